@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const meSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  email: z.string(),
+  avatarUrl: z.string().nullable(),
+  isEmployer: z.boolean(),
+  isModerator: z.boolean(),
+  /** Set while the member is banned: they can read and delete, but not post. */
+  banReason: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const meChangesSchema = z.strictObject({ isEmployer: z.boolean() });
+export type MeChanges = z.infer<typeof meChangesSchema>;
