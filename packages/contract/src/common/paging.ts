@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const PAGE_SIZE = 20;
+
+export const cursorSchema = z.string().max(400).optional();
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** An ISO time in UTC. */
+export const momentSchema = z.iso.datetime();
+
+export const idParamsSchema = z.object({ id: z.string().max(200) });

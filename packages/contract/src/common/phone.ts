@@ -1,0 +1,30 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { settle, typedText } from './fields';
+import { sayFault } from './messages';
+import type { Reading } from './whole-number';
+
+/** Reads a number in national or international form as E.164. Its length must be possible. */
+export function readPhone(typed: string, region: string): Reading<string> {
+  // Contact lists wrap copied numbers in invisible direction marks.
+  const text = typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^\(\+/, '+(');
+  if (text === '') return { fault: sayFault('required') };
+  const phone = parsePhoneNumberFromString(text, { defaultCountry: region as CountryCode, extract: false });
+  if (!phone?.isPossible()) return { fault: sayFault('phone') };
+  return phone.ext ? { fault: sayFault('phoneExtension') } : { value: phone.number };
+}
+
+export const phoneField = (region: string) =>
+  typedText
+    .transform((typed, context) => settle(readPhone(typed, region), context))
+    .meta({ description: 'In national or international form' });
+
+/** A stored number as people read it: national for the city's own country, international otherwise. */
+export function displayPhone(stored: string, region: string): string {
+  const phone = parsePhoneNumberFromString(stored);
+  if (!phone) return stored;
+  return phone.country === region ? phone.formatNational() : phone.formatInternational();
+}

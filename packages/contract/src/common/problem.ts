@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+const fieldFaultSchema = z.object({ path: z.string(), message: z.string() });
+
+/** An RFC 9457 problem. `detail` is a sentence for the user, and `code` is for programs. */
+export const problemSchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.number(),
+  code: z.string(),
+  detail: z.string(),
+  errors: z.array(fieldFaultSchema).optional(),
+});
+
+export type FieldFault = z.infer<typeof fieldFaultSchema>;
+export type ProblemBody = z.infer<typeof problemSchema>;
+
+/** One entry for each faulty field, with an unknown key reported as a field of its own. */
+export function fieldFaultsOf(error: z.ZodError): FieldFault[] {
+  return error.issues.flatMap((issue) =>
+    issue.code === 'unrecognized_keys'
+      ? issue.keys.slice(0, 20).map((key) => ({
+          path: [...issue.path, key].join('.'),
+          message: `"${key.slice(0, 60)}" is not accepted here`,
+        }))
+      : [{ path: issue.path.join('.'), message: issue.message }],
+  );
+}
