@@ -1,0 +1,34 @@
+import { TZDate } from '@date-fns/tz';
+
+const DAY_MS = 86_400_000;
+
+/** The calendar date, as `YYYY-MM-DD`, that the city's clocks show at an instant. */
+export function cityDate(instant: Date, timeZone: string): string {
+  return new TZDate(instant, timeZone).toISOString().slice(0, 10);
+}
+
+export function shiftDate(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** The instant at which the city's clocks show `HH:mm` on a date. */
+export function cityInstant(date: string, time: string, timeZone: string): Date {
+  const wall = new Date(`${date}T${time}Z`);
+  const zoned = new TZDate(
+    wall.getUTCFullYear(),
+    wall.getUTCMonth(),
+    wall.getUTCDate(),
+    wall.getUTCHours(),
+    wall.getUTCMinutes(),
+    timeZone,
+  );
+  return new Date(zoned.getTime());
+}
+
+/** A city's day, which is 23 or 25 hours long when the clocks change. `end` is exclusive. */
+export function cityDay(date: string, timeZone: string): { start: Date; end: Date } {
+  return {
+    start: cityInstant(date, '00:00', timeZone),
+    end: cityInstant(shiftDate(date, 1), '00:00', timeZone),
+  };
+}
