@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { textField } from '../common/fields';
+import { cursorSchema } from '../common/paging';
+import { COMMENT_TARGETS } from './kinds';
+import { guidePostSchema, targetIdSchema } from './posts';
+
+const commentTargetSchema = z.strictObject({ targetType: z.enum(COMMENT_TARGETS), targetId: targetIdSchema });
+
+export const commentInputSchema = commentTargetSchema.extend({
+  text: textField({ min: 1, max: 1000, multiline: true }),
+});
+export type CommentInput = z.infer<typeof commentInputSchema>;
+
+export const commentsQuerySchema = commentTargetSchema.extend({ cursor: cursorSchema });
+
+export const commentSchema = guidePostSchema.extend({ targetType: z.enum(COMMENT_TARGETS) });
+export type MemberComment = z.infer<typeof commentSchema>;

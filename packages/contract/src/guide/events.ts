@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { cursorSchema, momentSchema } from '../common/paging';
+import { EVENT_CATEGORIES } from './kinds';
+import { ratingSchema } from './reviews';
+
+export const eventsQuerySchema = z.strictObject({
+  date: z.iso.date().regex(/^2/, 'Give a date from the year 2000 to 2999').optional(),
+  category: z.enum(EVENT_CATEGORIES).optional(),
+  cursor: cursorSchema,
+});
+export type EventsQuery = z.infer<typeof eventsQuerySchema>;
+
+const eventSessionSchema = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  startsAt: momentSchema,
+  endsAt: momentSchema.nullable(),
+  price: z.number().nullable(),
+  ticketUrl: z.string().nullable(),
+});
+export type EventSession = z.infer<typeof eventSessionSchema>;
+
+/** An event with its sessions on one day. `venue` is null once the directory no longer lists it. */
+export const eventListingSchema = ratingSchema.extend({
+  id: z.string(),
+  title: z.string(),
+  category: z.enum(EVENT_CATEGORIES),
+  posterUrl: z.string().nullable(),
+  venueId: z.string(),
+  venue: z.object({ id: z.string(), name: z.string(), address: z.string() }).nullable(),
+  sessions: z.array(eventSessionSchema),
+});
+export type EventListing = z.infer<typeof eventListingSchema>;
+
+/** An event with its sessions from today on. */
+export const cityEventSchema = eventListingSchema.extend({
+  description: z.string(),
+  commentCount: z.number(),
+});
+export type CityEvent = z.infer<typeof cityEventSchema>;

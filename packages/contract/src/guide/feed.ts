@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import { blankable, MAX_PRICE, textField } from '../common/fields';
+import { BANNER_PLACEMENTS, EVENT_CATEGORIES, SKY_CONDITIONS } from './kinds';
+
+export const MAX_SECTION_RECORDS = 100_000;
+export const MAX_STORY_HTML = 500_000;
+
+export const feedIdSchema = z
+  .union([z.string(), z.int()], 'Give an id, as text or a whole number')
+  .transform(String)
+  .pipe(textField({ min: 1, max: 100 }));
+
+const name = textField({ min: 1, max: 300 });
+const prose = blankable(textField({ max: 10_000, multiline: true })).transform((text) => text ?? '');
+const webAddress = z
+  .url({ protocol: /^https?$/, normalize: true, error: 'Give a full http or https address' })
+  .max(2000);
+const date = z.iso.date('Give a date such as 2027-01-31');
+const moment = z.iso
+  .datetime({ offset: true, local: true, error: 'Give a time such as 2027-01-31T19:30:00+01:00' })
+  .regex(/^(19|2\d)/, 'Give a year from 1900 to 2999')
+  .describe("ISO 8601. Without an offset it is the city's time.");
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time such as 09:00');
+const closingTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time such as 18:00');
+const phone = textField({ min: 1, max: 60 }).refine((text) => /\d/.test(text), 'Give a number to dial');
+const celsius = z.number().min(-90).max(60);
+const condition = textField({ min: 1, max: 60 }).describe(`${SKY_CONDITIONS.join(', ')}, or any text`);
+
+const listOf = <Item extends z.ZodType>(item: Item, max: number) =>
+  z
+    .array(item)
+    .max(max)
+    .nullish()
+    .transform((items) => items ?? []);
+
+/** The record of each section, in the order of import: a record may refer to the sections above its own. */
+export const feedRecordSchemas = {
+  categories: z.object({ id: feedIdSchema, name, parentId: blankable(feedIdSchema) }),
+  organisations: z.object({
+    id: feedIdSchema,
+    name,
+    categoryIds: listOf(feedIdSchema, 20),
+    address: name,
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    phones: listOf(phone, 10),
+    website: blankable(webAddress),
+    imageUrl: blankable(webAddress),
+    hours: listOf(
+      z.object({
+        weekday: z.int().min(0).max(6, 'Give a weekday from 0 (Sunday) to 6').describe('0 is Sunday'),
+        open: clockTime,
+        close: closingTime,
+      }),
+      42,
+    ),
+  }),
+  events: z.object({
+    id: feedIdSchema,
+    title: name,
+    category: z.enum(EVENT_CATEGORIES),
+    description: prose,
+    venueId: feedIdSchema,
+    posterUrl: blankable(webAddress),
+  }),
+  sessions: z.object({
+    id: feedIdSchema,
+    eventId: feedIdSchema,
+    startsAt: moment,
+    endsAt: blankable(moment),
+    price: blankable(z.number().min(0).max(MAX_PRICE)),
+    ticketUrl: blankable(webAddress),
+  }),
+  promotions: z
+    .object({
+      id: feedIdSchema,
+      organisationId: feedIdSchema,
+      title: name,
+      description: prose,
+      validFrom: date,
+      validTo: date.describe('The last day of the offer'),
+    })
+    .refine(({ validFrom, validTo }) => validFrom <= validTo, {
+      path: ['validTo'],
+      error: 'The last day is before the first',
+    }),
+  leisureCollections: z.object({ id: feedIdSchema, title: name, organisationIds: listOf(feedIdSchema, 50) }),
+  emergencyNumbers: z.object({
+    id: feedIdSchema,
+    service: name,
+    phone,
+    note: prose,
+    order: blankable(z.int32()),
+  }),
+  photoReports: z.object({
+    id: feedIdSchema,
+    title: name,
+    eventDate: blankable(date),
+    photoUrls: listOf(webAddress, 500),
+  }),
+  forecasts: z
+    .object({
+      date,
+      tempMin: celsius,
+      tempMax: celsius,
+      condition,
+      hourly: listOf(z.object({ time: clockTime, temp: celsius, condition }), 48),
+    })
+    .refine(({ tempMin, tempMax }) => tempMin <= tempMax, {
+      path: ['tempMax'],
+      error: 'The highest temperature is below the lowest',
+    }),
+  adSlots: z.object({
+    id: feedIdSchema,
+    placement: z.enum(BANNER_PLACEMENTS),
+    title: blankable(name).describe('Shown under the picture and read by screen readers'),
+    imageUrl: webAddress.describe('Shown four times as wide as high'),
+    targetUrl: webAddress,
+  }),
+  news: z.object({
+    id: feedIdSchema,
+    title: textField({ min: 1, max: 500 }),
+    body: z.string().max(MAX_STORY_HTML).nullish().describe('HTML'),
+    url: blankable(webAddress).describe(
+      "The story on the provider's site; relative links resolve against it",
+    ),
+    imageUrls: listOf(z.string().max(2000), 50),
+    publishedAt: blankable(moment),
+  }),
+};
+
+export type FeedSection = keyof typeof feedRecordSchemas;
+export type FeedRecord<Section extends FeedSection> = z.output<(typeof feedRecordSchemas)[Section]>;
+
+export const FEED_SECTIONS = z.object(feedRecordSchemas).keyof().options;
+
+/** A feed as a provider writes it. */
+export type ProviderFeed = { version: 1 } & {
+  [Section in FeedSection]?: z.input<(typeof feedRecordSchemas)[Section]>[];
+};
+
+/** The whole document. The importer checks record by record instead, so that one fault costs one record. */
+export const providerFeedSchema = z
+  .strictObject({
+    $schema: z.string().optional(),
+    version: z.literal(1),
+    ...Object.fromEntries(
+      FEED_SECTIONS.map((section) => [
+        section,
+        z.array(feedRecordSchemas[section]).max(MAX_SECTION_RECORDS).optional(),
+      ]),
+    ),
+  })
+  .meta({ title: 'City Guide provider feed, version 1' });
+
+export const providerFeedJsonSchema = () => z.toJSONSchema(providerFeedSchema, { io: 'input' });
+
+const skippedRecordSchema = z.object({ path: z.string(), id: z.string().nullable(), reason: z.string() });
+export type SkippedRecord = z.infer<typeof skippedRecordSchema>;
+
+export const importReportSchema = z.object({
+  imported: z.number(),
+  /** The first thousand; `skippedCount` counts them all. */
+  skipped: z.array(skippedRecordSchema),
+  skippedCount: z.number(),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;

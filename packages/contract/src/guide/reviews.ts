@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { textField } from '../common/fields';
+import { cursorSchema, momentSchema } from '../common/paging';
+import { defineTexts } from '../common/texts';
+import { REVIEW_TARGETS } from './kinds';
+import { guidePostSchema, targetIdSchema } from './posts';
+
+const say = defineTexts('review-faults', { rating: 'Choose from 1 to 5 stars' });
+
+const reviewTargetSchema = z.strictObject({ targetType: z.enum(REVIEW_TARGETS), targetId: targetIdSchema });
+
+export const reviewInputSchema = reviewTargetSchema.extend({
+  rating: z
+    .int({ error: () => say('rating') })
+    .min(1)
+    .max(5),
+  text: textField({ min: 10, max: 2000, multiline: true }),
+});
+export type ReviewInput = z.infer<typeof reviewInputSchema>;
+
+export const reviewsQuerySchema = reviewTargetSchema.extend({ cursor: cursorSchema });
+export const ownReviewsQuerySchema = reviewsQuerySchema.partial();
+
+/** Over the visible reviews of members in good standing. With none, both are 0. */
+export const ratingSchema = z.object({ ratingAvg: z.number(), ratingCount: z.number() });
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const reviewSchema = guidePostSchema.extend({
+  targetType: z.enum(REVIEW_TARGETS),
+  rating: z.number(),
+  updatedAt: momentSchema,
+});
+export type MemberReview = z.infer<typeof reviewSchema>;
+
+/** `targetName` is null once the guide no longer lists the place or event. */
+export const ownReviewSchema = reviewSchema.extend({ targetName: z.string().nullable() });
+export type OwnReview = z.infer<typeof ownReviewSchema>;
