@@ -1,0 +1,1 @@
+export type GuideTables = Record<never, never>;

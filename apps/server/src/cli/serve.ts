@@ -1,0 +1,19 @@
+import type { Settings } from '../platform/settings';
+import { startServer } from '../server';
+
+export async function serve(settings: Settings) {
+  const server = await startServer(settings);
+  const { publicUrl } = server.context;
+  console.log(
+    [
+      `${settings.city.name}${settings.isDemo ? ' (demo)' : ''} is running on ${server.url}`,
+      `  App          ${publicUrl}/`,
+      `  Back office  ${publicUrl}/backoffice`,
+      `  API          ${publicUrl}/api/v1/openapi.json`,
+      ...server.notes,
+    ].join('\n'),
+  );
+  // npm passes a terminal's signal on, so the same one can arrive twice.
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await server.stop();
+}

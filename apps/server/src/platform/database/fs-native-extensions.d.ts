@@ -1,0 +1,4 @@
+// Pinned at 1.5, which has no types: the binaries of 1.6 crash Node 20.
+declare module 'fs-native-extensions' {
+  export function tryLock(fileDescriptor: number): boolean;
+}

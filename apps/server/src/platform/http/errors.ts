@@ -1,0 +1,62 @@
+import { fieldFaultsOf, type ProblemBody } from '@city-guide/contract/common/problem';
+import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { z } from 'zod';
+import { invalid, Problem } from '../problem';
+
+type Failure = Error & { code?: string; statusCode?: number; constraint?: string };
+
+const CODES: Record<number, string> = {
+  404: 'not-found',
+  413: 'too-large',
+  415: 'unsupported-type',
+  429: 'rate-limit',
+};
+
+const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$|No space left/;
+const UNREACHABLE =
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08\w{3}|53300|57\w{3})$|Connection terminated|not queryable|timeout exceeded/;
+const UNSTORABLE_TEXT = /^(22021|22P05)$/;
+
+export function toProblem(failure: Failure): Problem {
+  if (failure instanceof Problem) return failure;
+  const is = (pattern: RegExp) => pattern.test(failure.code ?? '') || pattern.test(failure.message);
+  const { statusCode = 500 } = failure;
+  if (statusCode < 500) return new Problem(statusCode, CODES[statusCode] ?? 'bad-request', failure.message);
+  if (is(UNSTORABLE_TEXT)) return new Problem(400, 'bad-request', 'The request holds a null character.');
+  if (is(DISK_FULL))
+    return new Problem(507, 'storage-full', 'The server is out of storage. Try again later.');
+  if (is(UNREACHABLE))
+    return new Problem(503, 'unavailable', 'The database is not available. Try again shortly.');
+  return new Problem(500, 'internal', 'Something went wrong on the server. Try again.');
+}
+
+export function problemBody({ status, code, message, errors }: Problem): ProblemBody {
+  return {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? 'Error',
+    status,
+    code,
+    detail: message,
+    errors,
+  };
+}
+
+export function sendProblem(failure: Failure, request: FastifyRequest, reply: FastifyReply) {
+  const problem = toProblem(failure);
+  if (problem.status >= 500)
+    request.log.error({ err: failure }, `${request.method} ${request.routeOptions.url} failed`);
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  return reply
+    .code(problem.status)
+    .type('application/problem+json')
+    .send(JSON.stringify(problemBody(problem)));
+}
+
+/** Refuses with every faulty field at once, each under its dotted path. */
+export const zodValidator: FastifySchemaCompiler<z.ZodType> =
+  ({ schema }) =>
+  (input) => {
+    const result = schema.safeParse(input);
+    return result.success ? { value: result.data } : { error: invalid(fieldFaultsOf(result.error)) };
+  };

@@ -1,0 +1,47 @@
+import fastifyStatic from '@fastify/static';
+import { readFile } from 'node:fs/promises';
+import { render } from 'preact-render-to-string';
+import type { App, Area } from '../area';
+import type { Context } from '../context';
+import { packagePath } from '../paths';
+import { notFound } from '../problem';
+
+const NOT_SCREENS = /^\/(api|demo|backoffice|photos|_expo|assets)(\/|$)/;
+const HASHED_FILE = /[.-][0-9a-f]{32}/;
+
+/** Serves the app's web build. Every address that is not a file or a route is one of its screens. */
+export async function serveWebApp(app: App, context: Context, areas: Area[]) {
+  const root = packagePath('dist', 'web');
+  await app.register(fastifyStatic, {
+    root,
+    index: false,
+    preCompressed: true,
+    cacheControl: false,
+    allowedPath: (path) => path !== '/',
+    setHeaders: (reply, path) =>
+      reply.setHeader(
+        'cache-control',
+        HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  app.setNotFoundHandler(async (request, reply) => {
+    const [path = '/'] = request.url.split('?');
+    if (!['GET', 'HEAD'].includes(request.method) || NOT_SCREENS.test(path)) throw notFound('address');
+    const [page, ...extras] = await Promise.all([
+      readFile(`${root}/index.html`, 'utf8'),
+      ...areas.map((area) => area.head?.(context, path)),
+    ]);
+    // A document's title is its first, so an area's own wins over the city's name.
+    const head = render(
+      <>
+        {extras}
+        <title>{context.settings.city.name}</title>
+      </>,
+    );
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(page.replace(/<title>.*?<\/title>/, () => head));
+  });
+}

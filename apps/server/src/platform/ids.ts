@@ -1,0 +1,4 @@
+import { randomBytes } from 'node:crypto';
+
+/** A short id that cannot be guessed: 96 random bits. */
+export const newId = () => randomBytes(12).toString('base64url');

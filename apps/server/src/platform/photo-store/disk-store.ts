@@ -1,0 +1,21 @@
+import { mkdir, readFile, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { flushPath, writeDurably } from '../durable-files';
+import type { PhotoStore } from './photo-store';
+
+export function createDiskStore(root: string): PhotoStore {
+  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+  return {
+    async put(key, bytes) {
+      const created = await mkdir(dirname(pathOf(key)), { recursive: true });
+      if (created) await Promise.all([flushPath(root), flushPath(dirname(root))]);
+      await writeDurably(pathOf(key), bytes);
+    },
+    get: (key) =>
+      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return undefined;
+        throw error;
+      }),
+    remove: (key) => rm(pathOf(key), { force: true }),
+  };
+}

@@ -1,0 +1,92 @@
+import { foldedWords, foldText } from '@city-guide/contract/common/fold';
+import { sql, type RawBuilder } from 'kysely';
+import { createRequire } from 'node:module';
+
+// prettier-ignore
+const STEMMERS: Record<string, string> = {
+  ar: 'arabic', bg: 'bulgarian', da: 'danish', de: 'german', el: 'greek', en: 'english', es: 'spanish',
+  fi: 'finnish', fr: 'french', ga: 'irish', hu: 'hungarian', hy: 'armenian', id: 'indonesian', it: 'italian',
+  lt: 'lithuanian', nb: 'norwegian', ne: 'nepali', nl: 'dutch', no: 'norwegian', pt: 'portuguese', ro: 'romanian',
+  ru: 'russian', sr: 'serbian', sv: 'swedish', ta: 'tamil', tr: 'turkish', uk: 'ukrainian',
+};
+
+const MAX_WORD_LENGTH = 40;
+
+/** The ways to satisfy one word of a query: any of `terms`, or any term that starts with `prefix`. */
+export type WordMatch = { word: string; terms: string[]; prefix?: string };
+
+const isLetters = (word: string | undefined): word is string => word !== undefined && /^\p{L}/u.test(word);
+
+/** Marks two words written as one. The mark keeps such terms out of prefix matches. */
+const JOINED = '+';
+
+export const searchWords = (text: string) =>
+  foldedWords(text).map((word) =>
+    word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word,
+  );
+
+/**
+ * Turns text into index terms, and queries into matches, for one language. The database only compares the
+ * terms, so both engines find the same things whatever their locale.
+ */
+export function createSearchLanguage(locale: string) {
+  const name = STEMMERS[new Intl.Locale(locale).language];
+  const stemmer: ((word: string) => string) | undefined =
+    name && createRequire(import.meta.url)(`@orama/stemmers/${name}`).stemmer;
+
+  function stem(word: string): string {
+    if (!stemmer || !isLetters(word)) return word;
+    // The English rules cut "bus" to "bu" and "buses" to "buse"; the same goes for "gas" and "lens".
+    return (
+      foldText(
+        stemmer(name === 'english' ? word.replace(/^(\w*bus|gas|lens|atlas|canvas)es$/, '$1') : word),
+      ) || word
+    );
+  }
+
+  /** Each word and its stem. */
+  const termsOf = (text: string) => searchWords(text).flatMap((word) => [word, stem(word)]);
+
+  /** Neighbouring words written as one, so that `landcruiser` finds `Land Cruiser`. */
+  const joinedTermsOf = (text: string) =>
+    searchWords(text).flatMap((word, index, words) => {
+      const next = words[index + 1];
+      return isLetters(word) && isLetters(next) ? [JOINED + stem(word + next)] : [];
+    });
+
+  /** One match for each word, all of which must hold. The last word may be unfinished. */
+  function matchesOf(words: string[]): WordMatch[] {
+    return words.map((word, index) => {
+      const [before, after] = [words[index - 1], words[index + 1]];
+      const joins = isLetters(word)
+        ? [
+            JOINED + stem(word),
+            isLetters(before) && stem(before + word),
+            isLetters(after) && stem(word + after),
+          ]
+        : [];
+      return {
+        word,
+        terms: [stem(word), ...joins.filter((term) => term !== false)],
+        prefix: after === undefined ? word : undefined,
+      };
+    });
+  }
+
+  return { name: name ?? 'none', termsOf, joinedTermsOf, matchesOf };
+}
+
+export type SearchLanguage = ReturnType<typeof createSearchLanguage>;
+
+/** The value for a `tsvector` column, as text. Terms hold no quotes or backslashes, so quoting is enough. */
+export const termsVector = (terms: string[]) => [...new Set(terms)].map((term) => `'${term}'`).join(' ');
+
+/** The right-hand side of `column @@ …`. `mark` is put before each term. */
+export function termsQuery(matches: WordMatch[], mark = ''): RawBuilder<string> {
+  const anyOf = ({ terms, prefix }: WordMatch) =>
+    [
+      ...terms.filter((term) => term !== prefix).map((term) => `'${mark}${term}'`),
+      ...(prefix ? [`'${mark}${prefix}':*`] : []),
+    ].join('|');
+  return sql`${matches.map((match) => `(${anyOf(match)})`).join('&')}::tsquery`;
+}

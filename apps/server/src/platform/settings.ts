@@ -1,0 +1,84 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { guideSettings } from '../areas/guide-settings';
+import { membersSettings } from '../areas/members-settings';
+import { citySettingsSchema, SAMPLE_CITY } from './city-settings';
+import { OperatorError } from './problem';
+
+export type Mode = 'start' | 'demo';
+
+const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+
+const wholeNumber = (max: number) => {
+  const message = `must be a whole number from 0 to ${max}`;
+  return z.coerce.number(message).int(message).min(0, message).max(max, message);
+};
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true });
+
+const environmentSchema = z.object({
+  PORT: wholeNumber(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: webAddress
+    .refine((url) => new URL(url).pathname === '/', 'must have no path, such as https://guide.example')
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (list) => list.every((entry) => isIP(entry.replace(/\/\d+$/, ''))),
+      "must list the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    )
+    .optional(),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  S3_URL: webAddress.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  BACKOFFICE_KEY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  DEMO_ADS: wholeNumber(1_000_000).default(300),
+  ...membersSettings,
+  ...guideSettings,
+});
+
+function crossFaults(env: Record<string, string | undefined>, mode: Mode): string[] {
+  const missingKeys = ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'].filter((name) => env.S3_URL && !env[name]);
+  const strayCity = Object.keys(citySettingsSchema.in.shape).filter((name) => env[name] && !env.CITY_NAME);
+  const isExposedDemo = mode === 'demo' && env.HOST && !LOOPBACK_HOSTS.includes(env.HOST);
+  return [
+    ...missingKeys.map((name) => `${name}: is required once S3_URL is set`),
+    ...strayCity.map((name) => `${name}: has no effect until CITY_NAME is set`),
+    ...(isExposedDemo ? ['HOST: the demo listens on loopback only'] : []),
+  ];
+}
+
+/** Validates the environment, and stops with every wrong setting's name and cause. Empty means unset. */
+export function readSettings(mode: Mode, environment: Record<string, string | undefined>) {
+  const env = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const general = environmentSchema.safeParse(env);
+  const city = env.CITY_NAME ? citySettingsSchema.safeParse(env) : undefined;
+  const faults = [...(general.error?.issues ?? []), ...(city?.error?.issues ?? [])]
+    .map((issue) => `${String(issue.path[0])}: ${issue.message}`)
+    .concat(crossFaults(env, mode));
+  if (!general.success || faults.length > 0) {
+    throw new OperatorError(['These settings are wrong:', ...new Set(faults)].join('\n  '));
+  }
+  const isDemo = mode === 'demo';
+  return {
+    ...general.data,
+    DATA_DIR: resolve(general.data.DATA_DIR ?? (isDemo ? 'demo-data' : 'data')),
+    isDemo,
+    city: city?.data ?? SAMPLE_CITY,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;

@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+
+/** Bundles the server's own code and the contract. Libraries stay in node_modules. */
+export default async function buildServer() {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  await build({
+    entryPoints: {
+      cli: 'apps/server/src/cli/main.ts',
+      'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
+    },
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  });
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['apps/server/**/*.test.{ts,tsx}', 'packages/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/*.system.test.ts'],
+    globalSetup: 'scripts/build-server.mjs',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
