@@ -1,0 +1,2 @@
+import './src/lib/intl/polyfills';
+import 'expo-router/entry';

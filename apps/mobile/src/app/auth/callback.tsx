@@ -1,0 +1,1 @@
+export { AuthCallbackView as default } from '@/pages/sign-in';

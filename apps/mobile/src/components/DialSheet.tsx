@@ -1,0 +1,48 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canPlaceCalls, placeCall } from '@/lib/phone-line';
+import { showFailure, showToast } from '@/lib/toast';
+
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Sheet } from './Sheet';
+import { Column } from './Stacks';
+
+type Props = { title: string; phone: string; note?: string; onClose: () => void };
+
+/** Shows a number and asks before dialling it. A device that cannot call offers only to copy. Mount it to open it. */
+export function DialSheet({ title, phone, note, onClose }: Props) {
+  const { t } = useTranslation();
+  const [canCall, setCanCall] = useState(true);
+  useEffect(() => void canPlaceCalls().then(setCanCall), []);
+
+  const call = () => placeCall(phone.replace(/[^\d+]/g, '')).then(onClose, () => setCanCall(false));
+  const copy = () =>
+    setStringAsync(phone).then(() => {
+      onClose();
+      showToast(t('dial.copied'));
+    }, showFailure);
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column gap="xs">
+        <AppText variant="display" selectable>
+          {phone}
+        </AppText>
+        {note ? <AppText ink="muted">{note}</AppText> : null}
+        {!canCall && <AppText ink="muted">{t('dial.cannotCall')}</AppText>}
+      </Column>
+      <Column gap="sm">
+        {canCall && <ActionButton icon="call-outline" label={t('dial.call', { phone })} onPress={call} />}
+        <ActionButton
+          kind={canCall ? 'secondary' : 'primary'}
+          icon="copy-outline"
+          label={t('dial.copy')}
+          onPress={copy}
+        />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFreshness, type QueryResult } from '@/hooks/useFreshness';
+import { isOutage, toFailure } from '@/lib/failure';
+
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+/** A query's data, kept fresh while its screen is in front. An outage keeps saved data; a refusal hides it. */
+export function useShownData<Data>(query: QueryResult<Data>, maxAgeMs?: number) {
+  useFreshness(query, { visible: useIsFocused(), maxAgeMs });
+  return query.error && !isOutage(query.error) ? undefined : query.currentData;
+}
+
+/** What stands in for missing data: a skeleton, or the failure with Retry. */
+export function NotLoaded({ query, skeleton }: { query: QueryResult<unknown>; skeleton?: ReactNode }) {
+  const { t } = useTranslation();
+  if (!query.error || query.isFetching) return skeleton ?? <Skeleton />;
+  const { status, message } = toFailure(query.error);
+  if (status === 404)
+    return <EmptyState icon="eye-off-outline" title={t('failure.gone')} message={message} />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('failure.title')}
+      message={message}
+      action={{ label: t('retry'), onPress: () => query.refetch() }}
+    />
+  );
+}
+
+type Props<Data> = {
+  query: QueryResult<Data>;
+  children: (data: Data) => ReactNode;
+  skeleton?: ReactNode;
+  maxAgeMs?: number;
+};
+
+export function Loadable<Data>({ query, children, skeleton, maxAgeMs }: Props<Data>) {
+  const data = useShownData(query, maxAgeMs);
+  return data === undefined ? <NotLoaded query={query} skeleton={skeleton} /> : children(data);
+}

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { QueryResult } from '@/hooks/useFreshness';
+import { space } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { NotLoaded, useShownData } from './Loadable';
+import { Skeleton } from './Skeleton';
+
+// Enough for the last row to scroll clear of a floating button.
+const END_SPACE = 88;
+
+type Props<Data, Item> = {
+  query: QueryResult<Data> & { hasNextPage?: boolean; fetchNextPage?: () => unknown };
+  /** `pageItems` for an infinite query. */
+  items: (data: Data) => Item[];
+  renderItem: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  header?: ReactNode;
+  columns?: number;
+  maxAgeMs?: number;
+  onRefresh?: () => void;
+};
+
+/** A recycled list of a query's items, with paging, pull-to-refresh and every loading state. */
+export function QueryList<Data, Item extends { id: string | number }>(props: Props<Data, Item>) {
+  const { query, items, renderItem, empty, header, columns = 1, maxAgeMs, onRefresh } = props;
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const data = useShownData(query, maxAgeMs);
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    onRefresh?.();
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage?.();
+  const more =
+    query.error && !query.isFetching ? (
+      <ActionButton small kind="secondary" label={t('retry')} onPress={loadMore} />
+    ) : (
+      <Skeleton rows={1} />
+    );
+
+  return (
+    <FlashList
+      data={data === undefined ? [] : items(data)}
+      keyExtractor={(item) => String(item.id)}
+      renderItem={({ item }) => <View style={look.cell}>{renderItem(item)}</View>}
+      numColumns={columns}
+      ListHeaderComponent={header ? <View style={look.cell}>{header}</View> : null}
+      ListEmptyComponent={
+        <View style={look.cell}>
+          {data === undefined ? <NotLoaded query={query} /> : <EmptyState {...empty} />}
+        </View>
+      }
+      ListFooterComponent={
+        data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      refreshing={refreshing}
+      onRefresh={query.isUninitialized ? undefined : refresh}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={{
+        paddingHorizontal: space.gutter - HALF_GAP,
+        paddingBottom: bottom + END_SPACE,
+      }}
+    />
+  );
+}
+
+const HALF_GAP = space.md / 2;
+
+const look = StyleSheet.create({ cell: { paddingHorizontal: HALF_GAP, paddingBottom: space.md } });

@@ -1,0 +1,68 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/navigation';
+import { useAppSelector } from '@/lib/store';
+import { palette, space } from '@/theme';
+
+import { Heading } from './AppText';
+import { Callout } from './Callout';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stacks';
+
+type Props = {
+  title?: string;
+  /** Shows Back. An address says where it leads when the screen was opened from a link. */
+  back?: true | Href;
+  /** Replaces Back and the title. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Stays under the title while the content scrolls. */
+  toolbar?: ReactNode;
+  children: ReactNode;
+};
+
+export function Screen({ title, back, leading, actions, toolbar, children }: Props) {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const offline = useAppSelector((state) => state.outages > 0);
+
+  return (
+    <View style={[look.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Column gap="sm" style={look.header}>
+        <Row style={look.bar}>
+          {back && (
+            <IconButton
+              icon="chevron-back"
+              label={t('back')}
+              onPress={() => goBack(back === true ? '/' : back)}
+            />
+          )}
+          <Row gap="md" grow style={back && look.afterBack}>
+            {leading}
+            {title !== undefined && (
+              <Heading variant="display" numberOfLines={2} maxFontSizeMultiplier={1.4} style={look.title}>
+                {title}
+              </Heading>
+            )}
+          </Row>
+          {actions}
+        </Row>
+        {offline && <Callout tone="warning" message={t('offline')} />}
+        {toolbar}
+      </Column>
+      {children}
+    </View>
+  );
+}
+
+const look = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.canvas },
+  header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  bar: { minHeight: 48 },
+  afterBack: { marginLeft: space.xs },
+  title: { flexShrink: 1 },
+});

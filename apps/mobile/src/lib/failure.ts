@@ -1,0 +1,34 @@
+import type { FieldFault, ProblemBody } from '@city-guide/contract/common/problem';
+import { isAxiosError } from 'axios';
+
+import { i18n } from './i18n';
+
+/** Why a call failed. Status 0 means that no answer came. */
+export type Failure = { status: number; code: string; message: string; fields: FieldFault[] };
+
+const isFailure = (error: unknown): error is Failure =>
+  typeof error === 'object' && error !== null && 'fields' in error;
+
+/** Reads whatever a call, `unwrap()` or a query's `error` gave. */
+export function toFailure(error: unknown): Failure {
+  if (isFailure(error)) return error;
+  const unexpected = { status: 500, code: 'unexpected', message: i18n.t('failure.unexpected'), fields: [] };
+  if (!isAxiosError<Partial<ProblemBody> | null>(error)) return unexpected;
+  if (!error.response) {
+    return { status: 0, code: 'unreachable', message: i18n.t('failure.unreachable'), fields: [] };
+  }
+  const { status, data } = error.response;
+  return {
+    status,
+    code: data?.code ?? unexpected.code,
+    message: data?.detail ?? data?.title ?? unexpected.message,
+    fields: data?.errors ?? [],
+  };
+}
+
+/** An outage may pass, so saved data stays on screen. A refusal is the server's answer. */
+export function isOutage(error: unknown) {
+  if (!error) return false;
+  const { status } = toFailure(error);
+  return status === 0 || status >= 500;
+}

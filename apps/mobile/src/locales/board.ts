@@ -1,0 +1,3 @@
+import { common } from './en/common';
+
+export const boardTexts = { common };

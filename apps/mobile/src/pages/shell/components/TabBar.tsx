@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { palette, space } from '@/theme';
+
+export const TABS = [
+  { route: 'index', text: 'home', icon: 'home-outline' },
+  { route: 'events', text: 'events', icon: 'calendar-outline' },
+  { route: 'directory', text: 'directory', icon: 'map-outline' },
+  { route: 'classifieds', text: 'classifieds', icon: 'pricetags-outline' },
+  { route: 'more', text: 'more', icon: 'menu-outline' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={[look.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, text, icon }) => {
+        const selected = state.routes[state.index]?.name === route;
+        const ink = selected ? 'link' : 'muted';
+        const params = state.routes.find(({ name }) => name === route)?.params;
+        return (
+          <Tappable
+            key={route}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(route, params)}
+            style={look.tab}
+          >
+            {selected && <View style={look.marker} />}
+            <Icon name={icon} size={22} ink={ink} />
+            <AppText
+              variant="badge"
+              ink={ink}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={look.label}
+            >
+              {t(`tabs.${text}`)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const look = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
+  marker: {
+    position: 'absolute',
+    top: -1,
+    left: space.sm,
+    right: space.sm,
+    height: 2,
+    backgroundColor: palette.link,
+  },
+  label: { fontSize: 11 },
+});

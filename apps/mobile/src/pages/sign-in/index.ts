@@ -1,0 +1,2 @@
+export { AuthCallbackView } from './view/AuthCallbackView';
+export { SignInView } from './view/SignInView';
