@@ -1,10 +1,98 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
-export default {
-  name: 'City Guide',
+const ACCENT = '#C8F763';
+const CANVAS = '#F5F7F5';
+
+const appId = process.env.APP_ID ?? 'org.cityguide.app';
+const server = process.env.EXPO_PUBLIC_API_URL;
+const mapsKey = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
+
+// A shared ad opens in the app only from an https address.
+const linkHost = server?.startsWith('https://') ? new URL(server).host : undefined;
+
+/** Since Android 11 an app sees a dialler only if its manifest says that it looks for one. */
+const withDiallerQuery: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (android) => {
+    android.modResults.manifest.queries.push({
+      intent: [
+        {
+          action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+          data: [{ $: { 'android:scheme': 'tel' } }],
+        },
+      ],
+    });
+    return android;
+  });
+
+/** Notifications are local, so the push entitlement that their plugin adds is not needed. */
+const withoutRemotePush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (ios) => {
+    delete ios.modResults['aps-environment'];
+    return ios;
+  });
+
+const app: ExpoConfig = {
+  name: process.env.APP_NAME ?? 'City Guide',
   slug: 'city-guide',
   scheme: 'cityguide',
-  web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false } }]],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: { LSApplicationQueriesSchemes: ['tel'], ITSAppUsesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: ACCENT,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/ads/' }],
+          },
+        ]
+      : undefined,
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: CANVAS },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos for your ads.',
+        cameraPermission: 'Take photos for your ads.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Show the places nearest to you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey.android, iosGoogleMapsApiKey: mapsKey.ios }],
+  ],
+  extra: { hasMapsKey: { android: Boolean(mapsKey.android), ios: Boolean(mapsKey.ios) } },
   experiments: { typedRoutes: true, reactCompiler: true },
-} satisfies ExpoConfig;
+};
+
+export default withoutRemotePush(withDiallerQuery(app));

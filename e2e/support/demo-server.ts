@@ -10,9 +10,13 @@ export const BACKOFFICE_KEY = 'a-back-office-key-for-the-browser-tests';
 export type DemoServer = { url: string; output: string[]; stop: () => Promise<void> };
 
 /** Starts the built demo on a free port and an empty folder. */
-export async function startDemoServer(settings: Record<string, string> = {}): Promise<DemoServer> {
+export async function startDemoServer(
+  settings: Record<string, string> = {},
+  root = '.',
+): Promise<DemoServer> {
   const folder = await mkdtemp(join(tmpdir(), 'city-guide-e2e-'));
   const server = spawn(process.execPath, ['dist/cli.js', 'demo'], {
+    cwd: root,
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: folder, DEMO_ADS: '0', BACKOFFICE_KEY, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

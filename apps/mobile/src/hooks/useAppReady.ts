@@ -1,22 +1,18 @@
-import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { restoreStore } from '@/lib/store';
-import { fontAssets } from '@/theme/fonts';
+import { loadTypefaces } from '@/theme/fonts';
 
-const restored = restoreStore();
+// A font that fails to load leaves the system's, which is no reason not to start.
+const loaded = Promise.allSettled([restoreStore(), loadTypefaces()]);
 
 /** True once fonts and stored state are loaded. The splash screen stays until then. */
 export function useAppReady() {
-  const [fontsLoaded, fontError] = useFonts(fontAssets);
-  const [storeLoaded, setStoreLoaded] = useState(false);
-  const ready = storeLoaded && (fontsLoaded || fontError !== null);
-
-  useEffect(() => void restored.then(() => setStoreLoaded(true)), []);
+  const [ready, setReady] = useState(false);
+  useEffect(() => void loaded.then(() => setReady(true)), []);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
-
   return ready;
 }

@@ -18,7 +18,6 @@ void i18n.use(initReactI18next).init({
 });
 
 declare module 'i18next' {
-  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only interfaces merge
   interface CustomTypeOptions {
     defaultNS: 'common';
     resources: typeof en;

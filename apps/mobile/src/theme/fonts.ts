@@ -2,5 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { loadAsync } from 'expo-font';
 
-export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+export const loadTypefaces = () =>
+  loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold });
