@@ -4,7 +4,8 @@ import { readWholeNumber, type NumberUnit, type Reading } from './whole-number';
 
 export const MAX_PRICE = 999_999_999_999;
 
-const isBlank = (value: unknown) => value == null || (typeof value === 'string' && value.trim() === '');
+export const isBlank = (value: unknown) =>
+  value == null || (typeof value === 'string' && value.trim() === '');
 
 /** Turns a reading into a zod result: its value, or its fault as an issue on the field. */
 export function settle<Value>(reading: Reading<Value>, context: z.RefinementCtx): Value {

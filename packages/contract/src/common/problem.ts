@@ -10,6 +10,8 @@ export const problemSchema = z.object({
   code: z.string(),
   detail: z.string(),
   errors: z.array(fieldFaultSchema).optional(),
+  /** The address of the thing that the problem is about, where the client may not know it. */
+  instance: z.string().optional(),
 });
 
 export type FieldFault = z.infer<typeof fieldFaultSchema>;

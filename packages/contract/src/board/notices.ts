@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { momentSchema, pageOf } from '../common/paging';
+
+/** The notices that a member can turn off. One that is off is neither raised nor put in the inbox. */
+export const noticeSettingsSchema = z.strictObject({
+  moderation: z.boolean(),
+  expiry: z.boolean(),
+  savedSearches: z.boolean(),
+});
+
+export type NoticeSettings = z.infer<typeof noticeSettingsSchema>;
+
+export const NOTICE_SETTING_OF = {
+  approved: 'moderation',
+  rejected: 'moderation',
+  'edit-approved': 'moderation',
+  'edit-rejected': 'moderation',
+  'taken-down': 'moderation',
+  expiring: 'expiry',
+  expired: 'expiry',
+  'new-matches': 'savedSearches',
+} as const satisfies Record<string, keyof NoticeSettings>;
+
+export type NoticeKind = keyof typeof NOTICE_SETTING_OF;
+
+export const noticeSchema = z.object({
+  /** Later notices have higher ids. */
+  id: z.number(),
+  kind: z.enum(Object.keys(NOTICE_SETTING_OF) as NoticeKind[]),
+  targetType: z.enum(['ad', 'vacancy', 'saved-search']),
+  targetId: z.string(),
+  /** The title of the ad or vacancy, or the saved search's query string. */
+  subject: z.string(),
+  reason: z.string().nullable(),
+  /** How many new matches there are. */
+  count: z.number().nullable(),
+  isRead: z.boolean(),
+  createdAt: momentSchema,
+});
+
+export const noticePageSchema = pageOf(noticeSchema).extend({ unread: z.number() });
+
+export type Notice = z.infer<typeof noticeSchema>;
+export type NoticePage = z.infer<typeof noticePageSchema>;

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { momentSchema, pageOf } from '../common/paging';
+import { CATEGORIES } from './catalogue';
+import { AD_STATUSES, OWNER_ACTIONS, PRICE_TYPES } from './states';
+
+const values = z.record(z.string(), z.union([z.string(), z.number()]).optional());
+
+/** Addresses are relative to the server. */
+export const photoSchema = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string() });
+
+export const adCardSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  status: z.enum(AD_STATUSES),
+  category: z.enum(CATEGORIES),
+  subcategory: z.string(),
+  title: z.string(),
+  price: z.number(),
+  priceType: z.enum(PRICE_TYPES),
+  /** The price before a drop. */
+  previousPrice: z.number().nullable(),
+  vehicle: values.optional(),
+  attributes: values,
+  thumbUrl: z.string().nullable(),
+  createdAt: momentSchema,
+  /** When it was approved or last renewed: the date that the list shows and sorts by. */
+  publishedAt: momentSchema,
+});
+
+export const adPageSchema = pageOf(adCardSchema).extend({ correctedQuery: z.string().optional() });
+
+const counts = z.array(z.object({ value: z.string(), count: z.number() }));
+
+/** Facets go by parameter name, commonest value first. Each ignores its own filter. */
+export const adFacetsSchema = z.object({
+  total: z.number(),
+  facets: z.record(z.string(), counts),
+  correctedQuery: z.string().optional(),
+});
+
+export const sellerSchema = z.object({ id: z.string(), displayName: z.string(), createdAt: momentSchema });
+
+const photoFields = {
+  photoIds: z.array(z.string()),
+  photoUrls: z.array(z.string()),
+  photos: z.array(photoSchema),
+};
+
+/** What anyone sees. The phone is there while the ad is active. */
+export const publicAdSchema = adCardSchema.extend({
+  ...photoFields,
+  description: z.string(),
+  phone: z.string().optional(),
+  /** The phone as people read it. */
+  phoneText: z.string().optional(),
+  expiresAt: momentSchema,
+  seller: sellerSchema,
+});
+
+const contentSchema = publicAdSchema
+  .pick({ title: true, description: true, vehicle: true, attributes: true, thumbUrl: true })
+  .extend({
+    ...photoFields,
+    category: z.enum(CATEGORIES).optional(),
+    subcategory: z.string().optional(),
+    phone: z.string(),
+  });
+
+/** What the owner sees. A draft may lack its category and price, and what was never live has no dates. */
+export const ownAdSchema = publicAdSchema.extend({
+  ...contentSchema.shape,
+  price: z.number().nullable(),
+  publishedAt: momentSchema.nullable(),
+  expiresAt: momentSchema.nullable(),
+  revision: z.number(),
+  /** Why the ad, or its last change, was refused. */
+  rejectionReason: z.string().nullable(),
+  /** A change to a live ad, which others do not see. The form starts from it where there is one. */
+  edit: contentSchema.extend({ status: z.enum(['pending', 'rejected']) }).nullable(),
+  daysLeft: z.number().nullable(),
+  actions: z.array(z.enum(OWNER_ACTIONS)),
+});
+
+export const ownAdsSummarySchema = z.object({
+  places: z.object({ used: z.number(), max: z.number(), active: z.number(), pending: z.number() }),
+  counts: z.object({ current: z.number(), drafts: z.number(), ended: z.number() }),
+  /** The phone of the member's latest ad. */
+  lastPhone: z.string().nullable(),
+});
+
+export const savedSearchSchema = z.object({
+  id: z.string(),
+  /** The query string of `GET /ads`. */
+  query: z.string(),
+  newCount: z.number(),
+  createdAt: momentSchema,
+});
+
+export type AdPhoto = z.infer<typeof photoSchema>;
+export type AdCard = z.infer<typeof adCardSchema>;
+export type AdPage = z.infer<typeof adPageSchema>;
+export type AdFacets = z.infer<typeof adFacetsSchema>;
+export type Seller = z.infer<typeof sellerSchema>;
+export type PublicAd = z.infer<typeof publicAdSchema>;
+export type OwnAd = z.infer<typeof ownAdSchema>;
+export type OwnAdsSummary = z.infer<typeof ownAdsSummarySchema>;
+export type SavedSearch = z.infer<typeof savedSearchSchema>;
