@@ -5,6 +5,7 @@ const STORY_TAGS = [
   ...['a', 'img', 'figure', 'figcaption', 'b', 'strong', 'i', 'em', 'u', 's', 'del', 'sub', 'sup', 'small'],
   ...['ul', 'ol', 'li', 'dl', 'dt', 'dd', 'table', 'caption', 'thead', 'tbody', 'tr', 'th', 'td'],
 ];
+const UNSTORABLE = /[\0\p{Cs}]/gu;
 const MAX_NESTING = 40;
 const WEB_PROTOCOLS = ['http:', 'https:'];
 const LINK_PROTOCOLS = [...WEB_PROTOCOLS, 'mailto:', 'tel:'];
@@ -18,7 +19,7 @@ export function resolveAddress(address: string | undefined, base?: string, proto
 /** Cleans a story against the allow-list, makes its addresses absolute and lists its pictures. */
 export function cleanStoryHtml(html: string, base?: string): { body: string; imageUrls: string[] } {
   const imageUrls: string[] = [];
-  const body = sanitizeHtml(html.replaceAll('\0', ''), {
+  const body = sanitizeHtml(html.replace(UNSTORABLE, ''), {
     allowedTags: STORY_TAGS,
     allowedAttributes: {
       a: ['href'],

@@ -1,0 +1,60 @@
+import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
+import { sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { pageFrom, readCursor } from '../../platform/cursor';
+import type { Db } from '../../platform/database/tables';
+import { notFound } from '../../platform/problem';
+import { isPublicPost, type PostTable } from './visibility';
+
+type Target = ReviewTarget | CommentTarget;
+type Dated = { id: string; createdAt: Date };
+
+const TARGETS = {
+  organisation: { table: 'organisations', noun: 'place' },
+  event: { table: 'events', noun: 'event' },
+  news: { table: 'stories', noun: 'story' },
+  report: { table: 'photoReports', noun: 'photo report' },
+} as const;
+
+export async function requireTarget(db: Db, { targetType, targetId }: Target) {
+  const { table, noun } = TARGETS[targetType];
+  if (!(await db.selectFrom(table).select('id').where('id', '=', targetId).executeTakeFirst()))
+    throw notFound(noun);
+}
+
+/** The name of what a `post` is about, or null once the guide no longer lists it. */
+export const targetNameColumn = sql<string | null>`case post.target_type
+  when 'organisation' then (select name from organisations where id = post.target_id)
+  when 'event' then (select title from events where id = post.target_id)
+  when 'news' then (select title from stories where id = post.target_id)
+  else (select title from photo_reports where id = post.target_id) end`.as('targetName');
+
+export const authorNameColumn = sql<string>`(select display_name from members where id = post.user_id)`.as(
+  'authorName',
+);
+
+/** The posts on a target that a viewer sees: the public ones, less those of members whom they blocked. */
+export function isShownOn({ targetType, targetId }: Target, viewerId: string | undefined) {
+  return sql<SqlBool>`post.target_type = ${targetType} and post.target_id = ${targetId} and ${isPublicPost}
+    and not exists (select from blocks where member_id = ${viewerId ?? null} and blocked_id = post.user_id)`;
+}
+
+export const NEWEST_FIRST = sql`post.created_at desc, post.id desc`;
+
+export function isPastCursor(cursor: string | undefined) {
+  const last = readCursor(cursor, z.tuple([z.iso.datetime().startsWith('2'), z.string()]));
+  return last ? sql<SqlBool>`(post.created_at, post.id) < (${last[0]}, ${last[1]})` : sql.lit(true);
+}
+
+export const pageOfPosts = <Row extends Dated, Item>(rows: Row[], toItem: (row: Row) => Item) =>
+  pageFrom(rows, toItem, (row) => [row.createdAt, row.id]);
+
+export async function deleteOwnPost(db: Db, table: PostTable, id: string, userId: string) {
+  const deleted = await db
+    .deleteFrom(table)
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute();
+  if (deleted.length === 0) throw notFound(table === 'reviews' ? 'review' : 'comment');
+}

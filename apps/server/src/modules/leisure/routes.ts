@@ -1,0 +1,39 @@
+import { pageOf } from '@city-guide/contract/common/paging';
+import { leisureCollectionSchema } from '@city-guide/contract/guide/directory';
+import { sql } from 'kysely';
+import type { Module } from '../../platform/area';
+import { PAGE_FETCH } from '../../platform/cursor';
+import { cursorQuerySchema, offsetOf, pageAt } from '../feed/offset-paging';
+
+export const leisureRoutes: Module = (app, { db }) => {
+  app.get(
+    '/leisure-collections',
+    { schema: { querystring: cursorQuerySchema, response: { 200: pageOf(leisureCollectionSchema) } } },
+    async ({ query }) => {
+      const offset = offsetOf(query.cursor);
+      const collections = await db
+        .selectFrom('leisureCollections')
+        .select(['id', 'title', 'organisationIds'])
+        .orderBy('position')
+        .orderBy('id')
+        .limit(PAGE_FETCH)
+        .offset(offset)
+        .execute();
+      const places = await db
+        .selectFrom('organisations')
+        .select(['id', 'name', 'address', 'imageUrl'])
+        .where(
+          'id',
+          '=',
+          sql<string>`any(${collections.flatMap((collection) => collection.organisationIds)})`,
+        )
+        .execute();
+      const placesById = new Map(places.map((place) => [place.id, place]));
+      const withPlaces = collections.map((collection) => ({
+        ...collection,
+        organisations: [...new Set(collection.organisationIds)].flatMap((id) => placesById.get(id) ?? []),
+      }));
+      return pageAt(offset, withPlaces);
+    },
+  );
+};

@@ -1,0 +1,26 @@
+import { forecastSchema, type Forecast } from '@city-guide/contract/guide/forecast';
+import { max } from 'date-fns';
+import type { Module } from '../../platform/area';
+import type { Context } from '../../platform/context';
+import { Problem } from '../../platform/problem';
+import { todayIn } from '../feed/today';
+
+export async function currentForecast(context: Context): Promise<Forecast | null> {
+  const days = await context.db
+    .selectFrom('forecasts')
+    .select(['id as date', 'tempMin', 'tempMax', 'condition', 'hourly', 'changedAt'])
+    .where('id', '>=', todayIn(context))
+    .orderBy('id')
+    .limit(7)
+    .execute();
+  return days.length > 0 ? { days, updatedAt: max(days.map((day) => day.changedAt)).toISOString() } : null;
+}
+
+export const weatherRoutes: Module = (app, context) => {
+  app.get('/forecast', { schema: { response: { 200: forecastSchema } } }, async () => {
+    const forecast = await currentForecast(context);
+    // A refusal, unlike an empty answer, leaves the app's saved forecast in place.
+    if (!forecast) throw new Problem(404, 'forecast-unavailable', 'Forecast unavailable');
+    return forecast;
+  });
+};
