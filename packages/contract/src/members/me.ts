@@ -3,7 +3,8 @@ import { z } from 'zod';
 export const meSchema = z.object({
   id: z.string(),
   displayName: z.string(),
-  email: z.string(),
+  /** Null for the sample members of the demo. */
+  email: z.string().nullable(),
   avatarUrl: z.string().nullable(),
   isEmployer: z.boolean(),
   isModerator: z.boolean(),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-
+import { blankable, textField } from '../common/fields';
 import { maxReportNoteLength, reportReasons, reportTargetTypes } from './report-reasons';
 
 export const reportInputSchema = z.strictObject({
   targetType: z.enum(reportTargetTypes),
-  targetId: z.string().min(1).max(200),
+  targetId: textField({ min: 1, max: 200 }),
   reason: z.enum(reportReasons),
-  note: z.string().trim().max(maxReportNoteLength).optional(),
+  note: blankable(textField({ max: maxReportNoteLength, multiline: true })),
 });
-export type ReportInput = z.input<typeof reportInputSchema>;
+export type ReportInput = z.output<typeof reportInputSchema>;

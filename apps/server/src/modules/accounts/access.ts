@@ -6,12 +6,14 @@ import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { hashToken } from './members';
 
-function findByToken(db: Db, token: string) {
+export function findByToken(db: Db, token: string) {
   return db
     .selectFrom('accessTokens')
     .innerJoin('members', 'members.id', 'accessTokens.memberId')
     .select(['members.id', 'displayName', 'isEmployer', 'isModerator', 'bannedAt'])
     .where('hash', '=', hashToken(token))
+    .where('expiresAt', '>', new Date())
+    .where('revoked', 'is', null)
     .modifyEnd(prepared)
     .executeTakeFirst();
 }
@@ -29,6 +31,9 @@ declare module 'fastify' {
   }
 }
 
+export const bearerOf = (request: FastifyRequest) =>
+  /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
 export function memberOf(request: FastifyRequest): Member {
   if (!request.member) throw new Problem(401, 'sign-in', 'Sign in to do this.');
   return request.member;
@@ -40,7 +45,7 @@ export function guardApi(api: App, { db, settings }: Context) {
   api.decorateRequest('member', null);
   api.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearerOf(request);
     if (token && access === 'moderator' && hashToken(token) === keyHash) return;
     if (token) request.member = (await findByToken(db, token)) ?? null;
     if (!access) return;

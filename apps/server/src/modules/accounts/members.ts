@@ -1,6 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { DAY, shifted } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+
+export const TOKEN_LIFETIME_MS = 180 * DAY;
+
+export const newSecret = () => randomBytes(32).toString('base64url');
 
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
@@ -11,11 +16,26 @@ export async function createMembers(db: Db, displayNames: string[], now: Date): 
   return rows.map((row) => row.id);
 }
 
-export async function issueToken(db: Db, memberId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+/** Tokens keep real time, whatever the demo does to the rules' clock. */
+export async function issueToken(db: Db, memberId: string, lifetimeMs = TOKEN_LIFETIME_MS): Promise<string> {
+  const token = newSecret();
   await db
     .insertInto('accessTokens')
-    .values({ hash: hashToken(token), memberId })
+    .values({ id: newId(), hash: hashToken(token), memberId, expiresAt: shifted(new Date(), lifetimeMs) })
     .execute();
   return token;
+}
+
+export async function revokeToken(db: Db, token: string) {
+  await db.deleteFrom('accessTokens').where('hash', '=', hashToken(token)).execute();
+}
+
+/** Ends every token, unused code and reset link of a member. */
+export async function revokeAllAccess(db: Db, memberId: string) {
+  await db.deleteFrom('accessTokens').where('memberId', '=', memberId).execute();
+  await db.deleteFrom('signInSessions').where('userId', '=', memberId).execute();
+  await db
+    .deleteFrom('oneTimeCodes')
+    .where((eb) => eb(eb.fn('strpos', ['value', eb.val(memberId)]), '>', 0))
+    .execute();
 }

@@ -1,0 +1,3 @@
+import type { PostKind } from './post-kind';
+
+export const POST_KINDS: PostKind[] = [];

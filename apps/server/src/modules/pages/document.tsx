@@ -1,0 +1,57 @@
+import type { FastifyReply } from 'fastify';
+import type { ComponentChildren, VNode } from 'preact';
+import { render } from 'preact-render-to-string';
+
+export const ASSETS_PATH = '/page-assets';
+
+export const sendPage = (reply: FastifyReply, page: VNode, status = 200) =>
+  reply
+    .code(status)
+    .type('text/html; charset=utf-8')
+    .send(`<!doctype html>${render(page)}`);
+
+type DocumentProps = { title: string; head?: ComponentChildren; children: ComponentChildren };
+
+export function HtmlDocument({ title, head, children }: DocumentProps) {
+  return (
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{title}</title>
+        <link rel="icon" href={`${ASSETS_PATH}/mark.svg`} />
+        <link rel="stylesheet" href={`${ASSETS_PATH}/inter/wght.css`} />
+        <link rel="stylesheet" href={`${ASSETS_PATH}/pages.css`} />
+        {head}
+      </head>
+      <body>{children}</body>
+    </html>
+  );
+}
+
+export function Brand({ name }: { name: string }) {
+  return (
+    <p class="brand">
+      <img src={`${ASSETS_PATH}/mark.svg`} alt="" width={40} height={40} />
+      {name}
+    </p>
+  );
+}
+
+type NarrowPageProps = { site: string; title: string; lead?: string; children?: ComponentChildren };
+
+/** A single column for one short job, such as signing in. */
+export function NarrowPage({ site, title, lead, children }: NarrowPageProps) {
+  return (
+    <HtmlDocument title={`${title} · ${site}`}>
+      <main class="narrow stack roomy">
+        <Brand name={site} />
+        <div class="stack">
+          <h1>{title}</h1>
+          {lead && <p class="quiet">{lead}</p>}
+        </div>
+        {children}
+      </main>
+    </HtmlDocument>
+  );
+}
