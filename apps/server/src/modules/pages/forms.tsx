@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { createContext, type ComponentChildren, type VNode } from 'preact';
+import { createContext, createElement, type ComponentChildren, type VNode } from 'preact';
 import { useContext } from 'preact/hooks';
 import { Problem } from '../../platform/problem';
 import { sendPage } from './document';
@@ -69,6 +69,8 @@ export function LabelledInput({
 }: LabelledInputProps) {
   const { typed = value, fault } = useField(name);
   const remark = fault ?? hint;
+  // A password is never sent back.
+  const entry: Record<string, unknown> = { type, value: type === 'password' ? undefined : typed };
   const shared = {
     id: name,
     name,
@@ -81,10 +83,8 @@ export function LabelledInput({
       <label for={name}>{label}</label>
       {rows ? (
         <textarea {...shared} rows={rows} value={typed} />
-      ) : type === 'password' ? (
-        <input {...shared} type={type} />
       ) : (
-        <input {...shared} type={type} value={typed} />
+        createElement('input', { ...shared, ...entry })
       )}
       {remark && (
         <p id={`${name}-remark`} class={fault ? 'fault' : 'quiet small'}>

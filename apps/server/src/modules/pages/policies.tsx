@@ -10,7 +10,13 @@ async function readParagraphs(file: string) {
     .split(/^(#.*)$|\n\s*\n/m)
     .flatMap((block) => block?.trim() || []);
   return blocks.map((block) =>
-    block.startsWith('#') ? <h2>{block.replace(/^#+\s*/, '')}</h2> : <p class="prose">{block}</p>,
+    block.startsWith('#') ? (
+      <h2 key={block}>{block.replace(/^#+\s*/, '')}</h2>
+    ) : (
+      <p key={block} class="prose">
+        {block}
+      </p>
+    ),
   );
 }
 

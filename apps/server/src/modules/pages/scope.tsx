@@ -40,7 +40,7 @@ export async function servePages(app: App, { settings }: Context, formTargets: s
         lead={message}
       >
         {errors?.map((fault) => (
-          <p class="fault">{`${fault.path}: ${fault.message}`}</p>
+          <p key={fault.path} class="fault">{`${fault.path}: ${fault.message}`}</p>
         ))}
       </NarrowPage>
     );
