@@ -1,6 +1,11 @@
+import { pretendCinema } from '../demo/pretend-cinema';
 import { blockRoutes } from '../modules/accounts/blocks';
 import { accountsMigration } from '../modules/accounts/migration';
 import { accountRoutes } from '../modules/accounts/routes';
+import { jobsMigration } from '../modules/jobs/migration';
+import { resumeRoutes } from '../modules/jobs/resume-routes';
+import { expireVacancies, reindexJobs } from '../modules/jobs/upkeep';
+import { vacancyRoutes } from '../modules/jobs/vacancy-routes';
 import { moderationMigration } from '../modules/moderation/migration';
 import { reportRoutes } from '../modules/moderation/report-routes';
 import { pageAssets } from '../modules/pages/assets';
@@ -12,6 +17,11 @@ import { signInMigration } from '../modules/sign-in/migration';
 import { oauthEndpoints } from '../modules/sign-in/oauth';
 import { resetPages } from '../modules/sign-in/reset-pages';
 import { forgetExpiredAccess } from '../modules/sign-in/sweep';
+import { cinemaCallback } from '../modules/tickets/callback';
+import { ticketsMigration } from '../modules/tickets/migration';
+import { prepareTickets } from '../modules/tickets/orders';
+import { ticketReturnPage } from '../modules/tickets/return-page';
+import { ticketRoutes } from '../modules/tickets/routes';
 import type { Area } from '../platform/area';
 
 export const membersArea: Area = {
@@ -19,9 +29,23 @@ export const membersArea: Area = {
     '0010-accounts': accountsMigration,
     '0110-sign-in': signInMigration,
     '0120-moderation': moderationMigration,
+    '0130-jobs': jobsMigration,
+    '0140-tickets': ticketsMigration,
   },
-  api: [accountRoutes, blockRoutes, reportRoutes],
-  pages: [pageAssets, policyPages, oauthEndpoints, entryPages, resetPages, deletionPage],
-  jobs: [forgetExpiredAccess],
-  prepare: inviteFirstModerator,
+  api: [accountRoutes, blockRoutes, reportRoutes, vacancyRoutes, resumeRoutes, ticketRoutes, cinemaCallback],
+  pages: [
+    pageAssets,
+    policyPages,
+    oauthEndpoints,
+    entryPages,
+    resetPages,
+    deletionPage,
+    ticketReturnPage,
+    pretendCinema,
+  ],
+  jobs: [forgetExpiredAccess, expireVacancies],
+  async prepare(context) {
+    await reindexJobs(context);
+    return [...(await prepareTickets(context)), ...(await inviteFirstModerator(context))];
+  },
 };

@@ -1,0 +1,86 @@
+import { idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
+import {
+  resumeCardSchema,
+  resumeInputSchema,
+  resumeQuerySchema,
+  resumeSchema,
+} from '@city-guide/contract/members/jobs';
+import { sql, type SqlBool } from 'kysely';
+import type { Module } from '../../platform/area';
+import { pageFrom } from '../../platform/cursor';
+import { newestFirst } from '../../platform/newest-first';
+import { notFound } from '../../platform/problem';
+import { memberOf } from '../accounts/access';
+import { authorName, changeResume, saveResume, withTextDate } from './resumes';
+import { deleteJobPost, hasWelcomeAuthor, matchesSearch, ownListQuery, requireEmployer } from './shared';
+
+const isListedFor = (viewerId: string) => sql<SqlBool>`(status = 'active' and ${hasWelcomeAuthor(viewerId)})`;
+
+export const resumeRoutes: Module = (api, context) => {
+  const { db, language, settings } = context;
+  const body = resumeInputSchema(settings.city);
+  const one = { params: idParamsSchema, response: { 200: resumeSchema } };
+  const list = { querystring: resumeQuerySchema(settings.city), response: { 200: pageOf(resumeCardSchema) } };
+  const own = { querystring: ownListQuery, response: { 200: pageOf(resumeSchema) } };
+  const asMember = { config: { access: 'member' } } as const;
+  const asPoster = { config: { access: 'poster' } } as const;
+  const resumes = db.selectFrom('resumes').select(authorName);
+
+  // A ban also ends access to other people's phone numbers.
+  api.get('/resumes', { ...asPoster, onRequest: requireEmployer, schema: list }, async (request) => {
+    const { q, salaryMax, cursor } = request.query;
+    const rows = await resumes
+      .select(['id', 'userId', 'position', 'salaryWanted', 'updatedAt'])
+      .where(isListedFor(memberOf(request).id))
+      .where(matchesSearch(language, q))
+      .$if(salaryMax !== undefined, (query) => query.where('salaryWanted', '<=', salaryMax ?? 0))
+      .$call(newestFirst('updatedAt', 'id', cursor))
+      .execute();
+    return pageFrom(rows, withTextDate, (row) => [row.updatedAt, row.id]);
+  });
+
+  api.get('/resumes/:id', { ...asMember, schema: one }, async (request) => {
+    const { id, bannedAt } = memberOf(request);
+    const row = await resumes
+      .selectAll()
+      .where('id', '=', request.params.id)
+      .where((eb) => eb.or([eb('userId', '=', id), bannedAt ? eb.lit(false) : isListedFor(id)]))
+      .executeTakeFirst();
+    if (row?.userId !== id) await requireEmployer(request);
+    if (!row) throw notFound('résumé');
+    return withTextDate(row);
+  });
+
+  api.get('/me/resumes', { ...asMember, schema: own }, async (request) => {
+    const rows = await resumes
+      .selectAll()
+      .where('userId', '=', memberOf(request).id)
+      .$call(newestFirst('createdAt', 'id', request.query.cursor))
+      .execute();
+    return pageFrom(rows, withTextDate, (row) => [row.createdAt, row.id]);
+  });
+
+  api.post(
+    '/resumes',
+    { ...asPoster, schema: { body, response: { 201: resumeSchema } } },
+    async (request, reply) =>
+      reply.code(201).send(withTextDate(await saveResume(context, memberOf(request).id, request.body))),
+  );
+
+  api.put('/resumes/:id', { ...asPoster, schema: { ...one, body } }, async (request) =>
+    withTextDate(await saveResume(context, memberOf(request).id, request.body, request.params.id)),
+  );
+
+  api.post('/resumes/:id/hide', { ...asMember, schema: one }, async (request) =>
+    withTextDate(await changeResume(db, memberOf(request).id, request.params.id, { status: 'hidden' })),
+  );
+
+  api.post('/resumes/:id/show', { ...asPoster, schema: one }, async (request) =>
+    withTextDate(await changeResume(db, memberOf(request).id, request.params.id, { status: 'active' })),
+  );
+
+  api.delete('/resumes/:id', { ...asMember, schema: { params: idParamsSchema } }, async (request, reply) => {
+    await deleteJobPost(db, 'resumes', request.params.id, memberOf(request).id);
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,50 @@
+import { cursorSchema } from '@city-guide/contract/common/paging';
+import type { FastifyRequest } from 'fastify';
+import { sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { spendAllowance } from '../../platform/allowance';
+import { DAY } from '../../platform/clock';
+import type { Db, Trx } from '../../platform/database/tables';
+import { notFound, Problem } from '../../platform/problem';
+import { searchWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
+import { memberOf } from '../accounts/access';
+
+const SAVES = {
+  kind: 'job-post',
+  max: 60,
+  windowMs: DAY,
+  message: 'You can save 60 vacancies and résumés a day. Try again tomorrow.',
+};
+
+/** Also locks the member's row, so that a count of their posts holds until the transaction ends. */
+export const spendSave = (trx: Trx, memberId: string, now: Date) => spendAllowance(trx, memberId, SAVES, now);
+
+export const ownListQuery = z.strictObject({ cursor: cursorSchema });
+
+export async function requireEmployer(request: FastifyRequest) {
+  if (!memberOf(request).isEmployer)
+    throw new Problem(403, 'not-employer', 'This is for employers. Turn on "I am an employer" under More.');
+}
+
+export const termsFor = (language: SearchLanguage, heading: string, text: string) =>
+  termsVector([...language.termsOf(`${heading} ${text}`), ...language.joinedTermsOf(heading)]);
+
+export function matchesSearch(language: SearchLanguage, query = '') {
+  const words = searchWords(query);
+  return words.length > 0 ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(words))}` : sql.lit(true);
+}
+
+/** The post's author is not banned, nor blocked by the viewer. */
+export const hasWelcomeAuthor = (viewerId?: string) => sql<SqlBool>`
+  user_id not in (select id from members where banned_at is not null)
+  and user_id not in (select blocked_id from blocks where member_id = ${viewerId ?? null})`;
+
+export async function deleteJobPost(db: Db, table: 'vacancies' | 'resumes', id: string, userId: string) {
+  const deleted = await db
+    .deleteFrom(table)
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirst();
+  if (!deleted) throw notFound('post');
+}

@@ -1,0 +1,32 @@
+import type { Resume, Vacancy } from '@city-guide/contract/members/jobs';
+import type { Generated } from 'kysely';
+
+type JobPost = {
+  id: string;
+  userId: string;
+  phone: string;
+  terms: string;
+  rejectionReason: string | null;
+  createdAt: Date;
+  updatedAt: Date;
+};
+
+export type JobTables = {
+  vacancies: JobPost & {
+    title: string;
+    employerName: string;
+    salaryFrom: number | null;
+    salaryTo: number | null;
+    description: string;
+    status: Vacancy['status'];
+    revision: Generated<number>;
+    publishedAt: Date | null;
+    expiresAt: Date | null;
+  };
+  resumes: JobPost & {
+    position: string;
+    salaryWanted: number | null;
+    experience: string;
+    status: Resume['status'];
+  };
+};

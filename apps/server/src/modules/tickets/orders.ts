@@ -1,0 +1,93 @@
+import type { Ticket } from '@city-guide/contract/members/tickets';
+import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { spendAllowance } from '../../platform/allowance';
+import { HOUR, MINUTE, shifted } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { newId } from '../../platform/ids';
+import { notFound, Problem } from '../../platform/problem';
+import type { TicketRow } from './migration';
+
+export const RETURN_PATH = '/tickets/return';
+export const PRETEND_CHECKOUT_PATH = '/sample-cinema/checkout';
+
+const AWAITED_MS = 10 * MINUTE;
+const ORDERS = {
+  kind: 'ticket',
+  max: 30,
+  windowMs: HOUR,
+  message: 'You can start 30 checkouts an hour. Try again later.',
+};
+
+export const toTicket = (row: TicketRow, now: Date): Ticket => ({
+  ...row,
+  startsAt: row.startsAt.toISOString(),
+  createdAt: row.createdAt.toISOString(),
+  isAwaited: row.status === 'pending' && now < shifted(row.openedAt, AWAITED_MS),
+});
+
+/** `ticketUrl` is null once the session is not on sale. */
+export async function findSession({ db, clock }: Context, sessionId: string) {
+  const session = await db
+    .selectFrom('eventSessions')
+    .innerJoin('events', 'events.id', 'eventId')
+    .leftJoin('organisations as venue', 'venue.id', 'venueId')
+    .select([
+      'eventSessions.id as sessionId',
+      'eventId',
+      'events.title as eventTitle',
+      'startsAt',
+      'price',
+      'ticketUrl',
+    ])
+    .select(['venue.name as venueName', 'venue.address as venueAddress'])
+    .where('eventSessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw notFound('session');
+  return session.startsAt > clock.now() ? session : { ...session, ticketUrl: null };
+}
+
+/** Opens an order. While one for this session is pending it is reopened, so a second tap orders nothing twice. */
+export async function openOrder(context: Context, userId: string, sessionId: string): Promise<TicketRow> {
+  const { ticketUrl, ...summary } = await findSession(context, sessionId);
+  if (!ticketUrl) throw new Problem(409, 'not-on-sale', 'Tickets for this session are not on sale.');
+  const now = context.clock.now();
+  const orderRef = randomBytes(8).toString('hex').toUpperCase();
+  const checkout = new URL(ticketUrl);
+  checkout.searchParams.set('orderRef', orderRef);
+  checkout.searchParams.set('sessionId', sessionId);
+  checkout.searchParams.set('returnUrl', context.publicUrl + RETURN_PATH);
+  const isPretend = context.settings.city.isSample && checkout.pathname === PRETEND_CHECKOUT_PATH;
+
+  return context.db.transaction().execute(async (trx) => {
+    await spendAllowance(trx, userId, ORDERS, now);
+    return trx
+      .insertInto('tickets')
+      .values({
+        ...summary,
+        id: newId(),
+        userId,
+        orderRef,
+        status: 'pending',
+        checkoutUrl: checkout.href,
+        isPretend,
+        createdAt: now,
+        openedAt: now,
+      })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'sessionId'])
+          .where((eb) => eb('status', '=', sql.lit('pending')))
+          .doUpdateSet({ ...summary, openedAt: now }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** Lines for the operator. Nothing of the sample city survives into a configured one. */
+export async function prepareTickets({ db, settings }: Context): Promise<string[]> {
+  if (settings.city.isSample) return [];
+  await db.deleteFrom('tickets').where('isPretend', '=', true).execute();
+  return settings.CINEMA_SECRET ? [] : ['  CINEMA_SECRET is not set, so ticket orders will stay pending.'];
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import type { City } from '../common/city';
+import { blankable, textField, wholeNumberField } from '../common/fields';
+import { sayFault } from '../common/messages';
+import { cursorSchema, momentSchema } from '../common/paging';
+import { phoneField } from '../common/phone';
+import { currencyUnit } from '../common/whole-number';
+
+const MAX_SALARY = 999_999_999;
+
+const lineField = textField({ min: 2, max: 80 });
+const storyField = textField({ min: 1, max: 3000, multiline: true });
+
+export const salaryField = (city: City) =>
+  blankable(wholeNumberField({ max: MAX_SALARY, unit: currencyUnit(city) }));
+
+export const vacancyInputSchema = (city: City) =>
+  z
+    .object({
+      title: lineField,
+      employerName: lineField,
+      salaryFrom: salaryField(city),
+      salaryTo: salaryField(city),
+      description: storyField,
+      phone: phoneField(city.phoneRegion),
+    })
+    .refine(
+      ({ salaryFrom: from, salaryTo: to }) =>
+        typeof from !== 'number' || typeof to !== 'number' || from <= to,
+      {
+        path: ['salaryTo'],
+        error: sayFault('reversedRange'),
+        // Checked beside the other fields' faults, so that a refusal names all at once.
+        when: ({ value }) => typeof value === 'object' && value !== null,
+      },
+    );
+export type VacancyInput = z.output<ReturnType<typeof vacancyInputSchema>>;
+
+export const resumeInputSchema = (city: City) =>
+  z.object({
+    position: lineField,
+    salaryWanted: salaryField(city),
+    experience: storyField,
+    phone: phoneField(city.phoneRegion),
+  });
+export type ResumeInput = z.output<ReturnType<typeof resumeInputSchema>>;
+
+const searchShape = { q: blankable(textField({ max: 100 })), cursor: cursorSchema };
+
+/** A post that names no salary matches no salary filter. */
+export const vacancyQuerySchema = (city: City) =>
+  z.strictObject({ ...searchShape, salaryMin: salaryField(city) });
+export const resumeQuerySchema = (city: City) =>
+  z.strictObject({ ...searchShape, salaryMax: salaryField(city) });
+
+export const vacancyCardSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  title: z.string(),
+  employerName: z.string(),
+  salaryFrom: z.number().nullable(),
+  salaryTo: z.number().nullable(),
+  publishedAt: momentSchema.nullable(),
+});
+export type VacancyCard = z.infer<typeof vacancyCardSchema>;
+
+export const vacancySchema = vacancyCardSchema.extend({
+  description: z.string(),
+  phone: z.string(),
+  status: z.enum(['pending', 'active', 'closed', 'expired']),
+  expiresAt: momentSchema.nullable(),
+  /** Why a moderator closed it. */
+  rejectionReason: z.string().nullable(),
+});
+export type Vacancy = z.infer<typeof vacancySchema>;
+
+export const resumeCardSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  authorName: z.string(),
+  position: z.string(),
+  salaryWanted: z.number().nullable(),
+  updatedAt: momentSchema,
+});
+export type ResumeCard = z.infer<typeof resumeCardSchema>;
+
+export const resumeSchema = resumeCardSchema.extend({
+  experience: z.string(),
+  phone: z.string(),
+  status: z.enum(['active', 'hidden']),
+  /** Why a moderator hid it. Its owner can then only delete it. */
+  rejectionReason: z.string().nullable(),
+});
+export type Resume = z.infer<typeof resumeSchema>;
