@@ -1,1 +1,80 @@
-export type BoardTables = Record<never, never>;
+import type { AdContent } from '@city-guide/contract/board/ad-input';
+import type { NoticeKind, NoticeSettings, Notice } from '@city-guide/contract/board/notices';
+import type { AdMove, AdStatus, PriceType } from '@city-guide/contract/board/states';
+import type { Generated } from 'kysely';
+
+export type AdRow = {
+  id: string;
+  ownerId: string;
+  /** As last recorded. Read it through `statusAt`, which allows for an expiry that no job has seen yet. */
+  status: AdStatus;
+  revision: number;
+  content: AdContent;
+  price: number | null;
+  priceType: PriceType;
+  previousPrice: number | null;
+  /** A change to a live ad, which only the owner and moderators see. */
+  edit: AdContent | null;
+  editStatus: 'pending' | 'rejected' | null;
+  rejectionReason: string | null;
+  /** Set while the ad, or its edit, waits for a moderator. */
+  waitingSince: Date | null;
+  createdAt: Date;
+  updatedAt: Date;
+  publishedAt: Date | null;
+  expiresAt: Date | null;
+  isReminded: boolean;
+  /** The place in the list, where higher is newer. A renewal gives a new one. */
+  position: number | null;
+  firstPosition: number | null;
+  idempotencyKey: string | null;
+  requestDigest: string | null;
+};
+
+export type AdEvent = AdMove | 'edit' | 'approve-edit' | 'reject-edit' | 'delete';
+
+export type BoardTables = {
+  ads: AdRow;
+  adMoves: {
+    id: Generated<number>;
+    adId: string;
+    ownerId: string | null;
+    /** Null for the clock, for the back-office key and for a deleted account. */
+    actorId: string | null;
+    at: Date;
+    move: AdEvent;
+    fromStatus: AdStatus;
+    /** Null when the ad was deleted. */
+    toStatus: AdStatus | null;
+    reason: string | null;
+    title: string | null;
+  };
+  /** A photo without a member is discarded: nothing can attach it, and its files are about to go. */
+  photos: { id: string; memberId: string | null; digest: string; wasAttached: boolean; createdAt: Date };
+  adPhotos: { adId: string; photoId: string };
+  listings: { position: number; adId: string; kind: string; make: string; year: number | null; price: number };
+  listingSpellings: { tag: string; label: string };
+  listingSignature: { signature: string };
+  savedAds: { id: Generated<number>; memberId: string; adId: string };
+  savedSearches: {
+    id: string;
+    memberId: string;
+    query: string;
+    seenPosition: number;
+    notifiedPosition: number;
+    createdAt: Date;
+  };
+  notices: {
+    id: Generated<number>;
+    memberId: string;
+    kind: NoticeKind;
+    targetType: Notice['targetType'];
+    targetId: string;
+    subject: string;
+    reason: string | null;
+    count: number | null;
+    isRead: Generated<boolean>;
+    createdAt: Date;
+  };
+  noticeSettings: { memberId: string } & NoticeSettings;
+};

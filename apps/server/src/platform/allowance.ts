@@ -6,9 +6,13 @@ import { Problem } from './problem';
 /** At most `max` actions of one kind by one member in any window, which is a day at the longest. */
 export type Allowance = { kind: string; max: number; windowMs: number; message: string; code?: string };
 
-/** Counts one action, or refuses it with 429. It holds the member's row until the transaction ends. */
+/** Makes one member's transactions take turns, so that checking a limit and adding to it are one step. */
+export const holdMember = (trx: Trx, memberId: string) =>
+  trx.selectFrom('members').select('id').where('id', '=', memberId).forNoKeyUpdate().execute();
+
+/** Counts one action, or refuses it with 429. */
 export async function spendAllowance(trx: Trx, memberId: string, allowance: Allowance, now: Date) {
-  await trx.selectFrom('members').select('id').where('id', '=', memberId).forNoKeyUpdate().execute();
+  await holdMember(trx, memberId);
   const { spent } = await trx
     .selectFrom('memberActions')
     .select((eb) => eb.fn.countAll<number>().as('spent'))

@@ -3,6 +3,8 @@ import type { z } from 'zod';
 
 /** A refusal. The message is shown to the user as it is. */
 export class Problem extends Error {
+  instance?: string;
+
   constructor(
     readonly status: number,
     readonly code: string,

@@ -17,8 +17,9 @@ export type WordMatch = { word: string; terms: string[]; prefix?: string };
 
 const isLetters = (word: string | undefined): word is string => word !== undefined && /^\p{L}/u.test(word);
 
-/** Marks two words written as one. The mark keeps such terms out of prefix matches. */
-const JOINED = '+';
+// Marks keep these terms apart from words as people wrote them, which alone take prefixes and correct typos.
+const STEM = '=';
+export const JOINED = '+';
 
 export const searchWords = (text: string) =>
   foldedWords(text).map((word) =>
@@ -44,8 +45,18 @@ export function createSearchLanguage(locale: string) {
     );
   }
 
-  /** Each word and its stem. */
-  const termsOf = (text: string) => searchWords(text).flatMap((word) => [word, stem(word)]);
+  /** Each word, and its stem where that differs. */
+  const termsOf = (text: string) =>
+    searchWords(text).flatMap((word) => {
+      const root = stem(word);
+      return root === word ? word : [word, STEM + root];
+    });
+
+  /** The terms that any form of a word has one of. */
+  function formsOf(word: string): string[] {
+    const root = stem(word);
+    return isLetters(word) ? [word, root, STEM + root] : [word];
+  }
 
   /** Neighbouring words written as one, so that `landcruiser` finds `Land Cruiser`. */
   const joinedTermsOf = (text: string) =>
@@ -58,22 +69,17 @@ export function createSearchLanguage(locale: string) {
   function matchesOf(words: string[]): WordMatch[] {
     return words.map((word, index) => {
       const [before, after] = [words[index - 1], words[index + 1]];
-      const joins = isLetters(word)
-        ? [
-            JOINED + stem(word),
-            isLetters(before) && stem(before + word),
-            isLetters(after) && stem(word + after),
-          ]
-        : [];
-      return {
-        word,
-        terms: [stem(word), ...joins.filter((term) => term !== false)],
-        prefix: after === undefined ? word : undefined,
-      };
+      const terms = formsOf(word);
+      if (isLetters(word)) {
+        terms.push(JOINED + stem(word));
+        if (isLetters(before)) terms.push(...formsOf(before + word));
+        if (isLetters(after)) terms.push(...formsOf(word + after));
+      }
+      return { word, terms: [...new Set(terms)], prefix: after === undefined ? word : undefined };
     });
   }
 
-  return { name: name ?? 'none', termsOf, joinedTermsOf, matchesOf };
+  return { name: name ?? 'none', stem, termsOf, joinedTermsOf, formsOf, matchesOf };
 }
 
 export type SearchLanguage = ReturnType<typeof createSearchLanguage>;

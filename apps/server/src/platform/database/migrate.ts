@@ -11,6 +11,7 @@ export const platformMigrations = {
   '0020-platform': sqlMigration(`
     create table stored_values (name text primary key, value text not null);
     create table job_runs (name text primary key, started_at timestamptz not null);
+    comment on table job_runs is 'derived';
     create table member_actions (
       member_id text not null references members on delete cascade,
       kind text not null,

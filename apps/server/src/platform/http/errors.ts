@@ -31,7 +31,7 @@ export function toProblem(failure: Failure): Problem {
   return new Problem(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 
-export function problemBody({ status, code, message, errors }: Problem): ProblemBody {
+export function problemBody({ status, code, message, errors, instance }: Problem): ProblemBody {
   return {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',

@@ -1,0 +1,85 @@
+import type { AdFilters } from '@city-guide/contract/board/filters';
+import { isRange, offeredFilters, parameterOf } from '@city-guide/contract/board/scope';
+import type { AdFacets } from '@city-guide/contract/board/views';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { chosenTags } from './selection';
+import { isPrecounted, tallyOf, type Axis } from './tallies';
+import type { TextQuery } from './text-query';
+import { searchForgivingly } from './typos';
+
+/** A facet lists its commonest values, and always the chosen ones. */
+const MAX_VALUES = 200;
+
+/** `part` is the position of the tally that the row belongs to. */
+type Row = [part: number, kind: string, value: string, ads: number, label: string | null];
+type Counts = Map<string, { value: string; count: number }>;
+
+function without(filters: AdFilters, parameter: string): AdFilters {
+  const choices = Object.fromEntries(Object.entries(filters.choices).filter(([name]) => name !== parameter));
+  return { ...filters, choices };
+}
+
+/**
+ * One tally by kind and make gives the total and three facets. One by tag serves all the attributes that are not
+ * filtered, and each filtered attribute needs its own, which leaves its filter out.
+ */
+function talliesFor(filters: AdFilters): { axis: Axis; filters: AdFilters; facets: string[] }[] {
+  const filtered = Object.keys(filters.choices).filter((name) => name !== 'make');
+  const unfiltered = offeredFilters(filters)
+    .filter((attribute) => !isRange(attribute))
+    .map(parameterOf)
+    .filter((name) => name !== 'make' && !filtered.includes(name));
+  const wholeBoard = { ...without(filters, 'make'), category: undefined, subcategory: undefined };
+  return [
+    { axis: 'make', filters: wholeBoard, facets: ['category', 'subcategory', 'make'] },
+    ...(unfiltered.length > 0 ? [{ axis: 'tag' as const, filters, facets: unfiltered }] : []),
+    ...filtered.map((name) => ({ axis: 'tag' as const, filters: without(filters, name), facets: [name] })),
+  ];
+}
+
+function listValues(counts: Counts, chosen: string[]) {
+  return [...counts]
+    .sort(([, a], [, b]) => b.count - a.count || (a.value < b.value ? -1 : 1))
+    .filter(([key], index) => index < MAX_VALUES || chosen.includes(key))
+    .map(([, entry]) => entry);
+}
+
+async function countFacets(context: Context, filters: AdFilters, text: TextQuery | undefined, viewerId?: string): Promise<AdFacets> {
+  const viewpoint = { now: context.clock.now(), viewerId };
+  const tallies = talliesFor(filters);
+  const parts = tallies.map(
+    (tally, part) => sql`select ${sql.lit(part)} as part, * from (${tallyOf(tally.axis, tally.filters, text, viewpoint)}) tally`,
+  );
+  // One statement, so that all the counts are of one moment.
+  const { rows } = await sql<{ rows: Row[] | null }>`
+    select json_agg(json_build_array(part, kind, value, ads, (select label from listing_spellings where tag = value))) as rows
+    from (${sql.join(parts, sql` union all `)}) parts
+    ${tallies.every((tally) => isPrecounted(tally.filters, text)) ? prepared : sql``}`.execute(context.db);
+
+  const facets = new Map(tallies.flatMap((tally) => tally.facets).map((name): [string, Counts] => [name, new Map()]));
+  const makes = filters.choices.make && chosenTags('make', filters.choices.make);
+  let total = 0;
+  for (const [part, kind, tag, ads, label] of rows[0]?.rows ?? []) {
+    const add = (facet: string, key: string, value = key) =>
+      facets.get(facet)?.set(key, { value, count: ads + (facets.get(facet)?.get(key)?.count ?? 0) });
+    const [category = '', subcategory = ''] = kind.split('/');
+    const [name = '', option] = tag.split(':');
+    const inCategory = (filters.category ?? category) === category;
+    const inScope = inCategory && (filters.subcategory ?? subcategory) === subcategory;
+    if (inScope && tallies[part]?.facets.includes(name)) add(name, tag, label ?? option);
+    if (part > 0 || (makes && !makes.includes(tag))) continue;
+    add('category', category);
+    if (inCategory) add('subcategory', subcategory);
+    if (inScope) total += ads;
+  }
+  const lists = [...facets].map(([name, counts]) => [name, listValues(counts, chosenTags(name, filters.choices[name] ?? []))]);
+  return { total, facets: Object.fromEntries(lists) };
+}
+
+export async function facetsOf(context: Context, filters: AdFilters, viewerId: string | undefined): Promise<AdFacets> {
+  const count = (text: TextQuery | undefined) => countFacets(context, filters, text, viewerId);
+  const { result, correctedQuery } = await searchForgivingly(context, filters.q, count, ({ total }) => total === 0);
+  return { ...result, correctedQuery };
+}

@@ -1,0 +1,100 @@
+import { sqlMigration } from '../../platform/database/migrate';
+
+export const listingsMigration = sqlMigration(`
+  create table listings (
+    position bigint primary key,
+    first_position bigint not null,
+    expires_at timestamptz not null,
+    price bigint not null,
+    cheapness bigint not null,
+    year integer,
+    mileage integer,
+    bucket smallint not null,
+    has_photos boolean not null,
+    kind text collate "C" not null,
+    make text collate "C" not null,
+    category text collate "C" not null,
+    seller_id text not null,
+    ad_id text collate "C" not null unique references ads on delete cascade,
+    tags text[] collate "C" not null,
+    numbers jsonb not null,
+    terms tsvector not null
+  );
+  create index on listings (category, position);
+  create index on listings (kind, position);
+  create index on listings (make, position) where make <> '';
+  create index on listings (price, position) include (kind, make);
+  create index on listings (category, price, position);
+  create index on listings (kind, price, position) include (expires_at, year, mileage, has_photos, make, category, seller_id, tags, numbers);
+  create index on listings (cheapness, position);
+  create index on listings (category, cheapness, position);
+  create index on listings (kind, cheapness, position) include (expires_at, year, mileage);
+  create index on listings (coalesce(year, -1), position);
+  create index on listings (coalesce(-mileage, -10000000), position);
+  create index on listings (expires_at);
+  create index on listings (seller_id);
+  create index listing_tags on listings using gin (tags) with (fastupdate = off);
+  create index listing_terms on listings using gin (terms);
+
+  create table listing_cards (position bigint primary key references listings on delete cascade, card text not null);
+
+  create table listing_counts (
+    axis text collate "C",
+    bucket smallint,
+    kind text collate "C",
+    value text collate "C",
+    ads integer not null,
+    primary key (axis, bucket, kind, value)
+  ) with (fillfactor = 80);
+
+  create table listing_words (word text collate "C" primary key, ads integer not null) with (fillfactor = 80);
+  create index on listing_words (reverse(word));
+
+  create table listing_spellings (tag text collate "C" primary key, label text not null);
+  create table listing_signature (signature text not null);
+
+  -- Triggers keep the two tallies right whatever removes a listing, a deleted account's cascade included.
+  create function tally_listings() returns trigger language plpgsql as $$
+  declare
+    step integer := case tg_op when 'INSERT' then 1 else -1 end;
+    spent_counts tid[];
+    spent_words tid[];
+  begin
+    with tallied as (
+      insert into listing_counts as counts
+      select axis, bucket, kind, value, step * count(*)
+      from changed, lateral (select 'make', make union all select 'tag', unnest(tags)) as facet (axis, value)
+      group by 1, 2, 3, 4
+      on conflict (axis, bucket, kind, value) do update set ads = counts.ads + excluded.ads
+      returning ctid, ads
+    )
+    select array_agg(ctid) filter (where ads = 0) into spent_counts from tallied;
+
+    -- The empty word counts all listings. Title terms and joined words are left out.
+    with tallied as (
+      insert into listing_words as words
+      select word, step * count(*)
+      from changed, unnest(tsvector_to_array(terms) || ''::text) as word
+      where left(word, 1) not in ('^', '+')
+      group by 1
+      on conflict (word) do update set ads = words.ads + excluded.ads
+      returning ctid, ads
+    )
+    select array_agg(ctid) filter (where ads = 0) into spent_words from tallied;
+
+    delete from listing_counts where ctid = any (spent_counts);
+    delete from listing_words where ctid = any (spent_words);
+    return null;
+  end $$;
+  create trigger tally_added after insert on listings referencing new table as changed
+    for each statement execute function tally_listings();
+  create trigger tally_removed after delete on listings referencing old table as changed
+    for each statement execute function tally_listings();
+
+  comment on table listings is 'derived';
+  comment on table listing_cards is 'derived';
+  comment on table listing_counts is 'derived';
+  comment on table listing_words is 'derived';
+  comment on table listing_spellings is 'derived';
+  comment on table listing_signature is 'derived';
+`);

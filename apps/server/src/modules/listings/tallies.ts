@@ -1,0 +1,50 @@
+import type { AdFilters } from '@city-guide/contract/board/filters';
+import { sql } from 'kysely';
+import { bucketOf, splitByBuckets } from './price-buckets';
+import { allOf, blockedSellers, conditionsOf, hasWords, inKinds, priceSpan, visibleFrom, type Condition, type Viewpoint } from './selection';
+import type { TextQuery } from './text-query';
+
+/** What is counted: each listing once under its make, which may be empty, or once under each of its tags. */
+export type Axis = 'make' | 'tag';
+
+const VALUES = { make: sql`make`, tag: sql`unnest(tags)` };
+
+/** Whether `listing_counts` knows enough to answer: it is kept by subcategory and price alone. */
+export const isPrecounted = ({ seller, withPhotos, ranges, choices }: AdFilters, text: TextQuery | undefined) =>
+  !text && !seller && !withPhotos && Object.keys(choices).length === 0 && Object.keys(ranges).every((name) => name === 'price');
+
+/**
+ * Exact counts from few rows: the stored counts of the price buckets inside the range, plus the listings at its
+ * two ends, less the listings that have just expired or whose seller the viewer has blocked.
+ */
+function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Viewpoint): Condition {
+  const scope = filters.category || filters.subcategory ? [inKinds(filters)] : [];
+  const span = filters.ranges.price && priceSpan(filters.ranges.price);
+  const { buckets, ends } = span ? splitByBuckets(span) : { buckets: [bucketOf(-1), bucketOf(Infinity)], ends: [] };
+  const listings = (ads: 1 | -1, source: Condition, where: Condition[]) =>
+    sql`select kind, ${VALUES[axis]}, ${sql.lit(ads)} from ${source} where ${allOf([...scope, ...where])}`;
+  const priced = ([min, max]: number[]) => sql`price between ${min} and ${max}`;
+  // Fenced off, and with two bounds, so that a prepared plan finds the few hidden listings by their own index.
+  const hidden = (where: Condition) => listings(-1, sql`(select * from listings where ${where} offset 0) hidden`, span ? [priced(span)] : []);
+
+  return sql.join(
+    [
+      sql`select kind, value, ads from listing_counts
+          where ${allOf([sql`axis = ${sql.lit(axis)} and bucket between ${buckets[0]} and ${buckets[1]}`, ...scope])}`,
+      ...ends.map((end) => listings(1, sql`listings`, [priced(end)])),
+      hidden(sql`expires_at between ${new Date(0)} and ${now}`),
+      ...(viewerId ? [hidden(sql`seller_id in ${blockedSellers(viewerId)} and expires_at > ${now}`)] : []),
+    ],
+    sql` union all `,
+  );
+}
+
+/** A query for the rows `(kind, value, ads)`: how many visible listings of each kind match and have each value. */
+export function tallyOf(axis: Axis, filters: AdFilters, text: TextQuery | undefined, viewpoint: Viewpoint): Condition {
+  if (isPrecounted(filters, text)) {
+    const parts = fromStoredCounts(axis, filters, viewpoint);
+    return sql`select kind, value, sum(ads) as ads from (${parts}) parts group by 1, 2 having sum(ads) > 0`;
+  }
+  const where = [visibleFrom(viewpoint), ...conditionsOf({ ...filters, sort: 'newest' }), ...(text ? [hasWords(text.matches)] : [])];
+  return sql`select kind, value, count(*) as ads from (select kind, ${VALUES[axis]} as value from listings where ${allOf(where)}) matched group by 1, 2`;
+}

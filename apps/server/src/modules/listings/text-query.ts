@@ -1,0 +1,61 @@
+import { MAKE_ALIASES } from '@city-guide/contract/board/makes';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import { JOINED, searchWords, type WordMatch } from '../../platform/search-language';
+
+/** A query's words, with what the table of words says of them. */
+export type TextQuery = {
+  matches: WordMatch[];
+  /** Words that no listing has in any form. */
+  unknown: string[];
+  /** How many listings would match if words fell independently. It only ever chooses a plan. */
+  expected: number;
+  listings: number;
+};
+
+// Up to this many, the words that a prefix stands for are named outright, which the index handles far better.
+const MAX_COMPLETIONS = 16;
+
+/** "CAT" is a way to write Caterpillar, but a cat is no Caterpillar. */
+const ORDINARY_WORDS = ['cat', 'mb'];
+
+const SYNONYMS = new Map<string, string[]>();
+for (const [make, aliases] of Object.entries(MAKE_ALIASES)) {
+  const [first = '', ...rest] = searchWords(make);
+  // An alias that is a part of the make, such as "Deere", needs no help.
+  const names = [first, ...aliases.flatMap(searchWords).filter((word) => !rest.includes(word) && !ORDINARY_WORDS.includes(word))];
+  for (const name of names) SYNONYMS.set(name, names);
+}
+
+export const startsWith = (expression: string, prefix: string) =>
+  sql`${sql.raw(expression)} >= ${prefix} and ${sql.raw(expression)} < ${`${prefix}\u{10ffff}`}`;
+
+export async function readTextQuery({ db, language }: Context, words: string[]): Promise<TextQuery> {
+  const wanted = language.matchesOf(words).map((match) => ({
+    ...match,
+    terms: [...match.terms, ...(SYNONYMS.get(match.word) ?? []).flatMap(language.formsOf)],
+  }));
+  const { rows } = await sql<{ word: string; ads: number; completes: boolean }>`
+    select word, ads, false as completes from listing_words where word = any(${['', ...wanted.flatMap((match) => match.terms)]})
+    union all
+    (select word, ads, true from listing_words where ${startsWith('word', words.at(-1) ?? '')} limit ${sql.lit(MAX_COMPLETIONS + 1)})
+    ${prepared}`.execute(db);
+
+  const adsWith = new Map(rows.map((row) => [row.word, row.ads]));
+  const completions = rows.filter((row) => row.completes).map((row) => row.word);
+  const listings = adsWith.get('') ?? 0;
+  const query: TextQuery = { matches: [], unknown: [], expected: listings, listings };
+
+  for (const { word, terms, prefix } of wanted) {
+    const isOpen = prefix !== undefined && completions.length > MAX_COMPLETIONS;
+    const all = [...new Set(prefix ? [...terms, ...completions] : terms)];
+    const known = all.filter((term) => adsWith.has(term));
+    const joined = all.filter((term) => term.startsWith(JOINED));
+    const share = known.reduce((sum, term) => sum + (adsWith.get(term) ?? 0), 0) / (listings || 1);
+    query.matches.push(isOpen ? { word, terms, prefix } : { word, terms: [...new Set([word, ...known, ...joined])] });
+    query.expected *= isOpen ? 1 : Math.min(1, share);
+    if (known.length === 0) query.unknown.push(word);
+  }
+  return query;
+}
