@@ -52,7 +52,14 @@ export type BoardTables = {
   /** A photo without a member is discarded: nothing can attach it, and its files are about to go. */
   photos: { id: string; memberId: string | null; digest: string; wasAttached: boolean; createdAt: Date };
   adPhotos: { adId: string; photoId: string };
-  listings: { position: number; adId: string; kind: string; make: string; year: number | null; price: number };
+  listings: {
+    position: number;
+    adId: string;
+    kind: string;
+    make: string;
+    year: number | null;
+    price: number;
+  };
   listingSpellings: { tag: string; label: string };
   listingSignature: { signature: string };
   savedAds: { id: Generated<number>; memberId: string; adId: string };

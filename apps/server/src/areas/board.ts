@@ -24,7 +24,16 @@ export const boardArea: Area = {
     '0032-saved': savedMigration,
     '0033-notices': noticesMigration,
   },
-  api: [listingRoutes, publicAdRoutes, ownerAdRoutes, adDecisionRoutes, photoUploadRoute, savedAdRoutes, savedSearchRoutes, noticeRoutes],
+  api: [
+    listingRoutes,
+    publicAdRoutes,
+    ownerAdRoutes,
+    adDecisionRoutes,
+    photoUploadRoute,
+    savedAdRoutes,
+    savedSearchRoutes,
+    noticeRoutes,
+  ],
   pages: [photoFiles],
   jobs: [expireAds, sweepPhotos, forgetUnusedSpellings, forgetOldNotices],
   async prepare(context) {

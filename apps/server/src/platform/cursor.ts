@@ -2,9 +2,8 @@ import { PAGE_SIZE, type Page } from '@city-guide/contract/common/paging';
 import type { z } from 'zod';
 import { invalid } from './problem';
 
-export const foreignCursor = () => invalid([
-      { path: 'cursor', message: 'This cursor is not from this list. Start from the first page' },
-    ]);
+export const foreignCursor = () =>
+  invalid([{ path: 'cursor', message: 'This cursor is not from this list. Start from the first page' }]);
 
 /** Reads back the position that `pageFrom` wrote. `shape` says what a valid one holds. */
 export function readCursor<Shape extends z.ZodType>(cursor: string | undefined, shape: Shape) {

@@ -19,6 +19,7 @@ describe('readWholeNumber', () => {
     [' 40 euros ', 40],
     ['EUR 12', 12],
     ['0', 0],
+    ['0,000', 0],
   ])('reads the price %s', (typed, value) => {
     expect(readWholeNumber(typed, euros)).toEqual({ value });
   });

@@ -52,6 +52,8 @@ function affixFault(affix: string, unit: NumberUnit | undefined): string | undef
 }
 
 function readDigits(digits: string): Reading<number> {
+  // Zero is zero however it is grouped.
+  if (!/[1-9]/.test(digits)) return { value: 0 };
   const [, whole = digits, mark, decimals] = DECIMALS.exec(digits) ?? [];
   if (!WHOLE.test(whole) || (mark && whole.includes(mark))) return { fault: sayFault('grouping') };
   if (Number(decimals ?? 0) !== 0) return { fault: sayFault('fraction') };

@@ -9,15 +9,27 @@ import { approveAd, rejectAd, takeDownAd } from './decisions';
 import { loadSeller } from './reading';
 import { ownView } from './views';
 
-type Decide<Body> = (context: Context, decision: Body & { adId: string; moderatorId: string | null }) => Promise<AdRow>;
+type Decide<Body> = (
+  context: Context,
+  decision: Body & { adId: string; moderatorId: string | null },
+) => Promise<AdRow>;
 
 export const adDecisionRoutes: Module = (app, context) => {
-  function route<Body extends object>(move: string, summary: string, body: z.ZodType<Body>, decide: Decide<Body>) {
+  function route<Body extends object>(
+    move: string,
+    summary: string,
+    body: z.ZodType<Body>,
+    decide: Decide<Body>,
+  ) {
     app.post(
       `/backoffice/ads/:id/${move}`,
       { config: { access: 'moderator' }, schema: { summary, params, body, response: { 200: ownAdSchema } } },
       async (request) => {
-        const decision = { ...(request.body as Body), adId: request.params.id, moderatorId: request.member?.id ?? null };
+        const decision = {
+          ...(request.body as Body),
+          adId: request.params.id,
+          moderatorId: request.member?.id ?? null,
+        };
         const ad = await decide(context, decision);
         return ownView(context, ad, await loadSeller(context.db, ad.ownerId));
       },

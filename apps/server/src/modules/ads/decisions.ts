@@ -19,12 +19,20 @@ function decide(
 ): Promise<AdRow> {
   return changeAd(context, { adId, actorId: moderatorId }, async (change, before) => {
     if (revision !== undefined && revision !== before.revision) {
-      throw new Problem(409, 'stale-revision', 'The seller has changed this ad since you opened it. Read it again.');
+      throw new Problem(
+        409,
+        'stale-revision',
+        'The seller has changed this ad since you opened it. Read it again.',
+      );
     }
     const [event, kind, decided] = await outcomeOf(change, before);
     const ad = await saveAd(change, before, decided, event);
     const about = { targetType: 'ad', targetId: ad.id, subject: ad.content.title } as const;
-    await notify(change.trx, { ...about, memberId: ad.ownerId, kind, reason: ad.rejectionReason }, change.now);
+    await notify(
+      change.trx,
+      { ...about, memberId: ad.ownerId, kind, reason: ad.rejectionReason },
+      change.now,
+    );
     return ad;
   });
 }

@@ -24,7 +24,13 @@ const activeUntil = (db: Db, time: Date, ownerId?: string) =>
     .limit(BATCH);
 
 const noticesOf = (kind: 'expiring' | 'expired', ads: { id: string; ownerId: string; title: string }[]) =>
-  ads.map((ad) => ({ memberId: ad.ownerId, kind, targetType: 'ad' as const, targetId: ad.id, subject: ad.title }));
+  ads.map((ad) => ({
+    memberId: ad.ownerId,
+    kind,
+    targetType: 'ad' as const,
+    targetId: ad.id,
+    subject: ad.title,
+  }));
 
 /** Records a batch of expiries, of one member or of anyone, and tells the owners. Reads never wait for it. */
 export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<number> {
@@ -35,9 +41,18 @@ export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<
     .returning(['id', 'ownerId', 'expiresAt', title])
     .execute();
   if (ads.length === 0) return 0;
-  await unlist(trx, ads.map((ad) => ad.id));
+  await unlist(
+    trx,
+    ads.map((ad) => ad.id),
+  );
   const move = { move: 'expire', fromStatus: 'active', toStatus: 'expired' } as const;
-  const moves = ads.map((ad) => ({ ...move, adId: ad.id, ownerId: ad.ownerId, at: ad.expiresAt ?? now, title: ad.title }));
+  const moves = ads.map((ad) => ({
+    ...move,
+    adId: ad.id,
+    ownerId: ad.ownerId,
+    at: ad.expiresAt ?? now,
+    title: ad.title,
+  }));
   await trx.insertInto('adMoves').values(moves).execute();
   await notify(trx, noticesOf('expired', ads), now);
   return ads.length;
@@ -46,7 +61,9 @@ export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<
 const reminderHorizon = (now: Date) => shifted(now, BOARD_LIMITS.reminderDays * DAY);
 
 async function remindDue(trx: Trx, now: Date, ownerId?: string): Promise<number> {
-  const due = activeUntil(trx, reminderHorizon(now), ownerId).where('isReminded', '=', false).where('expiresAt', '>', now);
+  const due = activeUntil(trx, reminderHorizon(now), ownerId)
+    .where('isReminded', '=', false)
+    .where('expiresAt', '>', now);
   const ads = await trx
     .updateTable('ads')
     .set({ isReminded: true })
@@ -64,7 +81,10 @@ export async function catchUpExpiry(context: Context, ownerId: string) {
     .where((eb) => eb('isReminded', '=', false).or('expiresAt', '<=', now))
     .executeTakeFirst();
   if (!due) return;
-  await changeBoard(context, async (trx) => (await expireDue(trx, now, ownerId)) + (await remindDue(trx, now, ownerId)));
+  await changeBoard(
+    context,
+    async (trx) => (await expireDue(trx, now, ownerId)) + (await remindDue(trx, now, ownerId)),
+  );
 }
 
 export const expireAds: Job = {

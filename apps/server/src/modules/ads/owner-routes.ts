@@ -1,7 +1,7 @@
 import { adInputSchema } from '@city-guide/contract/board/ad-input';
 import { ownAdSchema, ownAdsSummarySchema } from '@city-guide/contract/board/views';
 import { cursorSchema, idParamsSchema as params, pageOf } from '@city-guide/contract/common/paging';
-import type { FastifyRequest, FastifySchemaCompiler } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import { z } from 'zod';
 import type { AdRow } from '../../areas/board-tables';
 import type { Module } from '../../platform/area';
@@ -16,19 +16,26 @@ import { readAdInput } from './read-input';
 import { listOwnAds, loadSeller, summariseOwnAds } from './reading';
 import { ownView } from './views';
 
-const member = { access: 'member' } as const;
-const poster = { access: 'poster' } as const;
+const member: FastifyContextConfig = { access: 'member' };
+const poster: FastifyContextConfig = { access: 'poster' };
 const response = { 200: ownAdSchema };
 
 const headers = z.looseObject({ 'idempotency-key': z.string().max(200).optional() });
-const querystring = z.strictObject({ group: z.enum(['current', 'drafts', 'ended']).optional(), cursor: cursorSchema });
+const querystring = z.strictObject({
+  group: z.enum(['current', 'drafts', 'ended']).optional(),
+  cursor: cursorSchema,
+});
 
 /** An ad's rules depend on its subcategory, so the handlers read it. The route's schema only describes it. */
-const allButBody: FastifySchemaCompiler<z.ZodType> = (route) =>
+const allButBody: FastifySchemaCompiler<unknown> = (route) =>
   route.httpPart === 'body' ? () => true : zodValidator(route);
 
 const MOVES = {
-  submit: { act: submitAd, config: poster, summary: 'Send a draft, a rejected ad or an expired one for review' },
+  submit: {
+    act: submitAd,
+    config: poster,
+    summary: 'Send a draft, a rejected ad or an expired one for review',
+  },
   renew: { act: renewAd, config: poster, summary: 'Renew an ad for 30 days' },
   sold: { act: markSold, config: member, summary: 'Mark an ad sold' },
 };
@@ -64,8 +71,15 @@ export const ownerAdRoutes: Module = (app, context) => {
 
   app.put(
     '/ads/:id',
-    { config: poster, schema: { summary: 'Edit an ad', params, body, response }, validatorCompiler: allButBody },
-    async (request) => answer(await changeOwn(request, (change, ad) => editAd(change, ad, readAdInput(context, request.body)))),
+    {
+      config: poster,
+      schema: { summary: 'Edit an ad', params, body, response },
+      validatorCompiler: allButBody,
+    },
+    async (request) =>
+      answer(
+        await changeOwn(request, (change, ad) => editAd(change, ad, readAdInput(context, request.body))),
+      ),
   );
 
   for (const [move, { act, config, summary }] of Object.entries(MOVES)) {
@@ -74,20 +88,30 @@ export const ownerAdRoutes: Module = (app, context) => {
     );
   }
 
-  app.delete('/ads/:id', { config: member, schema: { summary: 'Delete an ad and its photos', params } }, async (request, reply) => {
-    await changeOwn(request, deleteAd);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/ads/:id',
+    { config: member, schema: { summary: 'Delete an ad and its photos', params } },
+    async (request, reply) => {
+      await changeOwn(request, deleteAd);
+      return reply.code(204).send();
+    },
+  );
 
   app.get(
     '/me/ads',
-    { config: member, schema: { summary: "The member's own ads", querystring, response: { 200: pageOf(ownAdSchema) } } },
+    {
+      config: member,
+      schema: { summary: "The member's own ads", querystring, response: { 200: pageOf(ownAdSchema) } },
+    },
     (request) => listOwnAds(context, memberOf(request).id, request.query),
   );
 
   app.get(
     '/me/ads/summary',
-    { config: member, schema: { summary: 'Places used, and counts of own ads', response: { 200: ownAdsSummarySchema } } },
+    {
+      config: member,
+      schema: { summary: 'Places used, and counts of own ads', response: { 200: ownAdsSummarySchema } },
+    },
     (request) => summariseOwnAds(context, memberOf(request).id),
   );
 };

@@ -12,7 +12,11 @@ import type { Change } from './ad-store';
 export const statusInSql = (now: Date) =>
   sql<AdStatus>`case when ads.status = 'active' and ads.expires_at <= ${now} then 'expired' else ads.status end`;
 
-export async function countOwnAds(db: Db, ownerId: string, now: Date): Promise<Omit<OwnAdsSummary, 'lastPhone'>> {
+export async function countOwnAds(
+  db: Db,
+  ownerId: string,
+  now: Date,
+): Promise<Omit<OwnAdsSummary, 'lastPhone'>> {
   const rows = await db
     .selectFrom('ads')
     .select((eb) => [statusInSql(now).as('state'), eb.fn.countAll<number>().as('ads')])
@@ -39,7 +43,11 @@ export async function requireFreePlace({ trx, now }: Change, ownerId: string) {
 export async function requireFreeDraft({ trx, now }: Change, ownerId: string) {
   const { counts } = await countOwnAds(trx, ownerId, now);
   if (counts.drafts < BOARD_LIMITS.drafts) return;
-  throw new Problem(409, 'draft-limit', `You have reached the limit of ${BOARD_LIMITS.drafts} drafts. Delete one first.`);
+  throw new Problem(
+    409,
+    'draft-limit',
+    `You have reached the limit of ${BOARD_LIMITS.drafts} drafts. Delete one first.`,
+  );
 }
 
 const SUBMISSIONS = {
@@ -50,4 +58,5 @@ const SUBMISSIONS = {
   message: `You can send ${BOARD_LIMITS.submissionsPerDay} ads for review in 24 hours. Try again later.`,
 };
 
-export const countSubmission = ({ trx, now }: Change, ownerId: string) => spendAllowance(trx, ownerId, SUBMISSIONS, now);
+export const countSubmission = ({ trx, now }: Change, ownerId: string) =>
+  spendAllowance(trx, ownerId, SUBMISSIONS, now);

@@ -60,7 +60,10 @@ export async function postAd(change: Change, ownerId: string, input: AdSubmissio
   if (earlier) return earlier;
 
   await requireOwnPhotos(change.trx, ownerId, input.content.photoIds);
-  const draft = { ...newDraft(ownerId, input, change.now), ...(idempotencyKey && { idempotencyKey, requestDigest }) };
+  const draft = {
+    ...newDraft(ownerId, input, change.now),
+    ...(idempotencyKey && { idempotencyKey, requestDigest }),
+  };
   if (input.isDraft) await requireFreeDraft(change, ownerId);
   const ad = input.isDraft ? draft : await intoReview(change, draft);
   await change.trx.insertInto('ads').values(ad).execute();
@@ -72,7 +75,12 @@ export async function postAd(change: Change, ownerId: string, input: AdSubmissio
 /** A drop keeps the earlier price, to be shown as "was". Any other new price forgets it. */
 function repriced(ad: AdRow, { price, priceType }: AdPrice): AdRow {
   const isDrop = ad.publishedAt && priceType !== 'on-request' && (price ?? 0) < (ad.price ?? 0);
-  return { ...ad, price, priceType, previousPrice: price === ad.price ? ad.previousPrice : isDrop ? ad.price : null };
+  return {
+    ...ad,
+    price,
+    priceType,
+    previousPrice: price === ad.price ? ad.previousPrice : isDrop ? ad.price : null,
+  };
 }
 
 /** The approved content stays live, and the change waits beside it. Going back to that content withdraws it. */
@@ -91,7 +99,9 @@ export async function editAd(change: Change, before: AdRow, input: AdSubmission)
 
   const priced = repriced(before, input);
   const isLive = before.status === 'active';
-  const edited = isLive ? await withLiveEdit(change, priced, input.content) : { ...priced, content: input.content };
+  const edited = isLive
+    ? await withLiveEdit(change, priced, input.content)
+    : { ...priced, content: input.content };
   const isEdit = !isDeepStrictEqual(edited, before);
   const ad = { ...edited, revision: before.revision + Number(isEdit) };
   if (isLive || input.isDraft || before.status === 'pending') {

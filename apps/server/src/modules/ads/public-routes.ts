@@ -18,7 +18,11 @@ export const publicAdRoutes: Module = (app, context) => {
   app.get(
     '/ads/:id',
     {
-      schema: { summary: 'An ad; its owner sees more', params, response: { 200: z.union([ownAdSchema, publicAdSchema]) } },
+      schema: {
+        summary: 'An ad; its owner sees more',
+        params,
+        response: { 200: z.union([ownAdSchema, publicAdSchema]) },
+      },
       serializerCompiler: () => JSON.stringify,
     },
     async (request) => {

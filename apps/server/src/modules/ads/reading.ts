@@ -12,7 +12,9 @@ import { ownView, type SellerRow } from './views';
 /** Whether `members` is someone whose things the viewer may see: not banned, and not blocked by them. */
 const isShown = (viewerId: string | undefined) =>
   sql<boolean>`members.banned_at is null ${
-    viewerId ? sql`and not exists (select from blocks where member_id = ${viewerId} and blocked_id = members.id)` : sql``
+    viewerId
+      ? sql`and not exists (select from blocks where member_id = ${viewerId} and blocked_id = members.id)`
+      : sql``
   }`;
 
 /** For a query on `ads` joined to its owner in `members`. */
@@ -39,7 +41,8 @@ export async function findAd(db: Db, id: string, viewerId?: string) {
 const sellers = (db: Db, id: string) =>
   db.selectFrom('members').select(['id', 'displayName', 'createdAt']).where('id', '=', id);
 
-export const loadSeller = (db: Db, id: string): Promise<SellerRow> => sellers(db, id).executeTakeFirstOrThrow();
+export const loadSeller = (db: Db, id: string): Promise<SellerRow> =>
+  sellers(db, id).executeTakeFirstOrThrow();
 
 /** A member is public as a seller only through an ad of theirs that is. */
 export const findPublicSeller = (db: Db, id: string, viewerId: string | undefined): Promise<SellerRow> =>
@@ -49,7 +52,11 @@ export const findPublicSeller = (db: Db, id: string, viewerId: string | undefine
 
 const ownCursor = z.tuple([z.iso.datetime(), z.string().max(64)]);
 
-export async function listOwnAds(context: Context, ownerId: string, query: { group?: OwnAdGroup; cursor?: string }) {
+export async function listOwnAds(
+  context: Context,
+  ownerId: string,
+  query: { group?: OwnAdGroup; cursor?: string },
+) {
   const { db, clock } = context;
   const after = readCursor(query.cursor, ownCursor);
   let select = db.selectFrom('ads').selectAll().where('ownerId', '=', ownerId);
@@ -57,7 +64,11 @@ export async function listOwnAds(context: Context, ownerId: string, query: { gro
   if (after) select = select.where(sql<boolean>`(created_at, id) < (${after[0]}, ${after[1]})`);
   const ads = await select.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(PAGE_FETCH).execute();
   const seller = await loadSeller(db, ownerId);
-  return pageFrom(ads, (ad) => ownView(context, ad, seller), (ad) => [ad.createdAt, ad.id]);
+  return pageFrom(
+    ads,
+    (ad) => ownView(context, ad, seller),
+    (ad) => [ad.createdAt, ad.id],
+  );
 }
 
 export async function summariseOwnAds({ db, clock }: Context, ownerId: string) {

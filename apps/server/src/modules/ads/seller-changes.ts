@@ -4,7 +4,12 @@ import { relist } from '../listings/indexing';
 
 /** Takes a member's ads off the board after a ban, or puts them back after it is lifted. Call it in `changeBoard`. */
 export async function relistSeller(context: Context, trx: Trx, memberId: string) {
-  const ads = await trx.selectFrom('ads').selectAll().where('ownerId', '=', memberId).where('status', '=', 'active').execute();
+  const ads = await trx
+    .selectFrom('ads')
+    .selectAll()
+    .where('ownerId', '=', memberId)
+    .where('status', '=', 'active')
+    .execute();
   await relist(context, trx, ads);
 }
 
@@ -13,5 +18,9 @@ export async function relistSeller(context: Context, trx: Trx, memberId: string)
  * discards their photos, and leaves the history of moves without a name.
  */
 export async function forgetSeller(trx: Trx, memberId: string) {
-  await trx.updateTable('adMoves').set({ title: null, reason: null }).where('ownerId', '=', memberId).execute();
+  await trx
+    .updateTable('adMoves')
+    .set({ title: null, reason: null })
+    .where('ownerId', '=', memberId)
+    .execute();
 }

@@ -16,14 +16,33 @@ export const sellerView = ({ id, displayName, createdAt }: SellerRow): Seller =>
 
 function contentView(content: AdContent) {
   const photos = content.photoIds.map(photoView);
-  return { ...content, photos, photoUrls: photos.map((photo) => photo.url), thumbUrl: photos[0]?.thumbUrl ?? null };
+  return {
+    ...content,
+    photos,
+    photoUrls: photos.map((photo) => photo.url),
+    thumbUrl: photos[0]?.thumbUrl ?? null,
+  };
 }
 
 function summaryOf(ad: AdRow, status: AdCard['status']) {
   const { category, subcategory, title, vehicle, attributes, thumbUrl } = contentView(ad.content);
   const { id, ownerId: userId, price, priceType, previousPrice } = ad;
   const dates = { createdAt: ad.createdAt.toISOString(), publishedAt: ad.publishedAt?.toISOString() ?? null };
-  return { id, userId, status, category, subcategory, title, price, priceType, previousPrice, vehicle, attributes, thumbUrl, ...dates };
+  return {
+    id,
+    userId,
+    status,
+    category,
+    subcategory,
+    title,
+    price,
+    priceType,
+    previousPrice,
+    vehicle,
+    attributes,
+    thumbUrl,
+    ...dates,
+  };
 }
 
 /** For an ad that has been published, and therefore has a category, a price and dates. */

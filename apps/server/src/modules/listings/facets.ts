@@ -46,11 +46,17 @@ function listValues(counts: Counts, chosen: string[]) {
     .map(([, entry]) => entry);
 }
 
-async function countFacets(context: Context, filters: AdFilters, text: TextQuery | undefined, viewerId?: string): Promise<AdFacets> {
+async function countFacets(
+  context: Context,
+  filters: AdFilters,
+  text: TextQuery | undefined,
+  viewerId?: string,
+): Promise<AdFacets> {
   const viewpoint = { now: context.clock.now(), viewerId };
   const tallies = talliesFor(filters);
   const parts = tallies.map(
-    (tally, part) => sql`select ${sql.lit(part)} as part, * from (${tallyOf(tally.axis, tally.filters, text, viewpoint)}) tally`,
+    (tally, part) =>
+      sql`select ${sql.lit(part)} as part, * from (${tallyOf(tally.axis, tally.filters, text, viewpoint)}) tally`,
   );
   // One statement, so that all the counts are of one moment.
   const { rows } = await sql<{ rows: Row[] | null }>`
@@ -58,7 +64,9 @@ async function countFacets(context: Context, filters: AdFilters, text: TextQuery
     from (${sql.join(parts, sql` union all `)}) parts
     ${tallies.every((tally) => isPrecounted(tally.filters, text)) ? prepared : sql``}`.execute(context.db);
 
-  const facets = new Map(tallies.flatMap((tally) => tally.facets).map((name): [string, Counts] => [name, new Map()]));
+  const facets = new Map(
+    tallies.flatMap((tally) => tally.facets).map((name): [string, Counts] => [name, new Map()]),
+  );
   const makes = filters.choices.make && chosenTags('make', filters.choices.make);
   let total = 0;
   for (const [part, kind, tag, ads, label] of rows[0]?.rows ?? []) {
@@ -74,12 +82,24 @@ async function countFacets(context: Context, filters: AdFilters, text: TextQuery
     if (inCategory) add('subcategory', subcategory);
     if (inScope) total += ads;
   }
-  const lists = [...facets].map(([name, counts]) => [name, listValues(counts, chosenTags(name, filters.choices[name] ?? []))]);
+  const lists = [...facets].map(([name, counts]) => [
+    name,
+    listValues(counts, chosenTags(name, filters.choices[name] ?? [])),
+  ]);
   return { total, facets: Object.fromEntries(lists) };
 }
 
-export async function facetsOf(context: Context, filters: AdFilters, viewerId: string | undefined): Promise<AdFacets> {
+export async function facetsOf(
+  context: Context,
+  filters: AdFilters,
+  viewerId: string | undefined,
+): Promise<AdFacets> {
   const count = (text: TextQuery | undefined) => countFacets(context, filters, text, viewerId);
-  const { result, correctedQuery } = await searchForgivingly(context, filters.q, count, ({ total }) => total === 0);
+  const { result, correctedQuery } = await searchForgivingly(
+    context,
+    filters.q,
+    count,
+    ({ total }) => total === 0,
+  );
   return { ...result, correctedQuery };
 }

@@ -14,7 +14,10 @@ import { LISTING_FORMAT, listingOf } from './listing-row';
 const REBUILD_BATCH = 1000;
 
 export const unlist = (trx: Trx, adIds: string[]) =>
-  trx.deleteFrom('listings').where('adId', '=', sql<string>`any(${adIds})`).execute();
+  trx
+    .deleteFrom('listings')
+    .where('adId', '=', sql<string>`any(${adIds})`)
+    .execute();
 
 /** Lists those of the ads that are active and whose seller is not banned. None of them may be listed yet. */
 export async function addListings({ language }: Context, trx: Trx, ads: AdRow[]) {
@@ -26,20 +29,31 @@ export async function addListings({ language }: Context, trx: Trx, ads: AdRow[])
     .where('id', '=', sql<string>`any(${active.map((ad) => ad.ownerId)})`)
     .where('bannedAt', 'is not', null)
     .execute();
-  const listings = active.filter((ad) => !banned.some(({ id }) => id === ad.ownerId)).map((ad) => listingOf(ad, language));
+  const listings = active
+    .filter((ad) => !banned.some(({ id }) => id === ad.ownerId))
+    .map((ad) => listingOf(ad, language));
   await insertJson(trx, 'listings', JSON.stringify(listings.map(({ row }) => row)));
   await insertJson(trx, 'listing_cards', JSON.stringify(listings.map(({ card }) => card)));
   // Left in the index's pending list, new terms would be read through by every search.
   await sql`select gin_clean_pending_list('listing_terms')`.execute(trx);
 
-  const spellings = [...new Map(listings.flatMap((each) => each.spellings).map((each) => [each.tag, each])).values()];
+  const spellings = [
+    ...new Map(listings.flatMap((each) => each.spellings).map((each) => [each.tag, each])).values(),
+  ];
   if (spellings.length === 0) return;
-  await trx.insertInto('listingSpellings').values(spellings).onConflict((conflict) => conflict.doNothing()).execute();
+  await trx
+    .insertInto('listingSpellings')
+    .values(spellings)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Makes the board show these ads as they are now. Call it in `changeBoard`. */
 export async function relist(context: Context, trx: Trx, ads: AdRow[]) {
-  await unlist(trx, ads.map((ad) => ad.id));
+  await unlist(
+    trx,
+    ads.map((ad) => ad.id),
+  );
   await addListings(context, trx, ads);
 }
 
@@ -51,9 +65,20 @@ export async function rebuildListingsIfStale(context: Context) {
   if (stored?.signature === signature) return;
 
   await changeBoard(context, async (trx) => {
-    await sql`truncate listings, listing_cards, listing_counts, listing_words, listing_spellings, listing_signature`.execute(trx);
-    const active = trx.selectFrom('ads').selectAll().where('status', '=', 'active').orderBy('id').limit(REBUILD_BATCH);
-    for (let ads = await active.execute(); ads.length > 0; ads = await active.where('id', '>', ads.at(-1)?.id ?? '').execute()) {
+    await sql`truncate listings, listing_cards, listing_counts, listing_words, listing_spellings, listing_signature`.execute(
+      trx,
+    );
+    const active = trx
+      .selectFrom('ads')
+      .selectAll()
+      .where('status', '=', 'active')
+      .orderBy('id')
+      .limit(REBUILD_BATCH);
+    for (
+      let ads = await active.execute();
+      ads.length > 0;
+      ads = await active.where('id', '>', ads.at(-1)?.id ?? '').execute()
+    ) {
       await addListings(context, trx, ads);
     }
     await trx.insertInto('listingSignature').values({ signature }).execute();
@@ -65,6 +90,8 @@ export const forgetUnusedSpellings: Job = {
   everyMs: HOUR,
   run: (context) =>
     changeBoard(context, (trx) =>
-      sql`delete from listing_spellings where not exists (select from listing_counts where value = tag)`.execute(trx),
+      sql`delete from listing_spellings where not exists (select from listing_counts where value = tag)`.execute(
+        trx,
+      ),
     ),
 };

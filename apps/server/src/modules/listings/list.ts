@@ -5,7 +5,6 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../platform/cursor';
 import { prepared } from '../../platform/database/prepared';
-import { searchWords } from '../../platform/search-language';
 import { HEADLINE } from './listing-row';
 import { allOf, conditionsOf, hasWords, visibleFrom, type Condition } from './selection';
 import { readTextQuery, type TextQuery } from './text-query';
@@ -27,7 +26,9 @@ const orderOf = ({ key }: Run) => sql.raw(key ? `${key} desc, position desc` : '
 
 function whereOf({ key, after, where }: Run): Condition {
   if (!after) return allOf(where);
-  const isLater = key ? sql`(${sql.raw(key)}, position) < (${after[0]}::bigint, ${after[1]})` : sql`position < ${after[1]}`;
+  const isLater = key
+    ? sql`(${sql.raw(key)}, position) < (${after[0]}::bigint, ${after[1]})`
+    : sql`position < ${after[1]}`;
   return allOf([...where, isLater]);
 }
 
@@ -62,10 +63,15 @@ async function searchPage(context: Context, run: Run, text: TextQuery, matches: 
 async function bestMatchPage(context: Context, run: Run, text: TextQuery): Promise<Row[]> {
   const inHeadline = hasWords(text.matches, HEADLINE);
   const isPastHeadlines = run.after?.[0] === 0;
-  const best = isPastHeadlines ? [] : (await searchPage(context, run, text, inHeadline)).map((row) => ({ ...row, key: 1 }));
+  const best = isPastHeadlines
+    ? []
+    : (await searchPage(context, run, text, inHeadline)).map((row) => ({ ...row, key: 1 }));
   if (best.length === PAGE_FETCH) return best;
   const restRun = { ...run, after: isPastHeadlines ? run.after : undefined };
-  return [...best, ...(await searchPage(context, restRun, text, sql`${hasWords(text.matches)} and not ${inHeadline}`))];
+  return [
+    ...best,
+    ...(await searchPage(context, restRun, text, sql`${hasWords(text.matches)} and not ${inHeadline}`)),
+  ];
 }
 
 const cursorShape = z.tuple([z.enum(AD_SORTS), z.int(), z.int()]);
@@ -88,19 +94,38 @@ export async function listCards(context: Context, asked: AdFilters, viewerId: st
   };
   const search = (text: TextQuery | undefined) => {
     if (!text) return firstPage(context, run, sql`listings where ${whereOf(run)}`, run.isUnfiltered);
-    return sort === 'relevance' ? bestMatchPage(context, run, text) : searchPage(context, run, text, hasWords(text.matches));
+    return sort === 'relevance'
+      ? bestMatchPage(context, run, text)
+      : searchPage(context, run, text, hasWords(text.matches));
   };
-  const { result, correctedQuery } = await searchForgivingly(context, asked.q, search, (rows) => rows.length === 0);
-  return { ...pageFrom(result, (row) => row.card, (row) => [sort, row.key, row.position]), correctedQuery };
+  const { result, correctedQuery } = await searchForgivingly(
+    context,
+    asked.q,
+    search,
+    (rows) => rows.length === 0,
+  );
+  return {
+    ...pageFrom(
+      result,
+      (row) => row.card,
+      (row) => [sort, row.key, row.position],
+    ),
+    correctedQuery,
+  };
 }
 
 /** Counts other members' matching ads that were first published after one position and up to another. */
-export async function countNewListings(context: Context, filters: AdFilters, viewerId: string, after: number, upTo: number) {
-  const words = searchWords(filters.q ?? '');
+export async function countNewListings(
+  context: Context,
+  filters: AdFilters,
+  viewerId: string,
+  after: number,
+  upTo: number,
+) {
   const where = [
     visibleFrom({ now: context.clock.now(), viewerId }),
     ...conditionsOf(filters),
-    ...(words.length > 0 ? [hasWords((await readTextQuery(context, words)).matches)] : []),
+    ...(filters.q ? [hasWords((await readTextQuery(context, filters.q)).matches)] : []),
   ];
   const { rows } = await sql<{ ads: number }>`
     select count(*) as ads from listings

@@ -1,6 +1,12 @@
 import type { Attribute } from '@city-guide/contract/board/catalogue';
 import { MAKE_ALIASES, spellingKey } from '@city-guide/contract/board/makes';
-import { attributesWithin, attributeValue, isRange, parameterOf, type Scope } from '@city-guide/contract/board/scope';
+import {
+  attributesWithin,
+  attributeValue,
+  isRange,
+  parameterOf,
+  type Scope,
+} from '@city-guide/contract/board/scope';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import type { AdRow } from '../../areas/board-tables';
 import { termsVector, type SearchLanguage } from '../../platform/search-language';

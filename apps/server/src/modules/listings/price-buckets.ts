@@ -21,5 +21,11 @@ export function splitByBuckets([min, max]: Span): { buckets: Span; ends: [Span, 
   const [first, next] = [bucketOf(min - 1) + 1, bucketOf(max + 1)];
   const innerMin = Math.min(FLOORS[first] ?? Infinity, max + 1);
   const innerEnd = Math.max(FLOORS[next] ?? 0, innerMin);
-  return { buckets: [first, next - 1], ends: [[min, innerMin - 1], [innerEnd, max]] };
+  return {
+    buckets: [first, next - 1],
+    ends: [
+      [min, innerMin - 1],
+      [innerEnd, max],
+    ],
+  };
 }

@@ -20,7 +20,13 @@ export const listingRoutes: Module = (app, context) => {
 
   app.get(
     '/ads/facets',
-    { schema: { summary: 'Exact counts for the same filters', querystring, response: { 200: adFacetsSchema } } },
+    {
+      schema: {
+        summary: 'Exact counts for the same filters',
+        querystring,
+        response: { 200: adFacetsSchema },
+      },
+    },
     (request) => facetsOf(context, request.query, request.member?.id),
   );
 };

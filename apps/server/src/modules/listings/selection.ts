@@ -24,10 +24,13 @@ export function filtersSchemaOf(context: Context) {
 export const allOf = (conditions: Condition[]): Condition =>
   conditions.length > 0 ? sql.join(conditions, sql` and `) : sql`true`;
 
-export const blockedSellers = (viewerId: string) => sql`(select blocked_id from blocks where member_id = ${viewerId})`;
+export const blockedSellers = (viewerId: string) =>
+  sql`(select blocked_id from blocks where member_id = ${viewerId})`;
 
 export const visibleFrom = ({ now, viewerId }: Viewpoint): Condition =>
-  viewerId ? sql`expires_at > ${now} and seller_id not in ${blockedSellers(viewerId)}` : sql`expires_at > ${now}`;
+  viewerId
+    ? sql`expires_at > ${now} and seller_id not in ${blockedSellers(viewerId)}`
+    : sql`expires_at > ${now}`;
 
 export const inKinds = (scope: Scope): Condition =>
   sql`kind in (${sql.join(kindsWithin(scope).map((kind) => sql.lit(kindOf(kind))))})`;
@@ -44,9 +47,12 @@ function inRange(name: string, range: Range, sort: AdFilters['sort']): Condition
   if (name === 'price') {
     // Said of the column that the list is sorted by, so that one index serves both.
     const [min, max] = priceSpan(range);
-    return sort === 'price-asc' ? sql`cheapness between ${-max} and ${-min}` : sql`price between ${min} and ${max}`;
+    return sort === 'price-asc'
+      ? sql`cheapness between ${-max} and ${-min}`
+      : sql`price between ${min} and ${max}`;
   }
-  const value = name === 'year' || name === 'mileage' ? sql.ref(name) : sql`(numbers -> ${sql.lit(name)})::integer`;
+  const value =
+    name === 'year' || name === 'mileage' ? sql.ref(name) : sql`(numbers -> ${sql.lit(name)})::integer`;
   return sql`${value} between ${range.min ?? 0} and ${range.max ?? 2 ** 31 - 1}`;
 }
 
@@ -67,4 +73,5 @@ export function conditionsOf(filters: AdFilters): Condition[] {
   ];
 }
 
-export const hasWords = (matches: WordMatch[], mark?: string): Condition => sql`terms @@ ${termsQuery(matches, mark)}`;
+export const hasWords = (matches: WordMatch[], mark?: string): Condition =>
+  sql`terms @@ ${termsQuery(matches, mark)}`;

@@ -8,11 +8,18 @@ const SHOWN = 8;
 const NEIGHBOURS = 40;
 
 /** Among the subcategory's nearest ads by price, those of the same make or deal come first. */
-export async function similarCards({ db, clock }: Context, ad: AdRow, viewerId: string | undefined): Promise<AdCard[]> {
+export async function similarCards(
+  { db, clock }: Context,
+  ad: AdRow,
+  viewerId: string | undefined,
+): Promise<AdCard[]> {
   const { subcategory, vehicle, attributes } = ad.content;
   if (!subcategory) return [];
   const price = ad.price ?? 0;
-  const alike = [...chosenTags('make', [String(vehicle?.make)]), ...chosenTags('deal', [String(attributes.deal)])];
+  const alike = [
+    ...chosenTags('make', [String(vehicle?.make)]),
+    ...chosenTags('deal', [String(attributes.deal)]),
+  ];
   const neighbours = (comparison: '<' | '>=', direction: 'asc' | 'desc') => sql`(
     select position, price, tags || make as tags from listings
     where ${inKinds(ad.content)} and price ${sql.raw(comparison)} ${price} and ad_id <> ${ad.id}

@@ -1,7 +1,17 @@
 import type { AdFilters } from '@city-guide/contract/board/filters';
 import { sql } from 'kysely';
 import { bucketOf, splitByBuckets } from './price-buckets';
-import { allOf, blockedSellers, conditionsOf, hasWords, inKinds, priceSpan, visibleFrom, type Condition, type Viewpoint } from './selection';
+import {
+  allOf,
+  blockedSellers,
+  conditionsOf,
+  hasWords,
+  inKinds,
+  priceSpan,
+  visibleFrom,
+  type Condition,
+  type Viewpoint,
+} from './selection';
 import type { TextQuery } from './text-query';
 
 /** What is counted: each listing once under its make, which may be empty, or once under each of its tags. */
@@ -10,8 +20,15 @@ export type Axis = 'make' | 'tag';
 const VALUES = { make: sql`make`, tag: sql`unnest(tags)` };
 
 /** Whether `listing_counts` knows enough to answer: it is kept by subcategory and price alone. */
-export const isPrecounted = ({ seller, withPhotos, ranges, choices }: AdFilters, text: TextQuery | undefined) =>
-  !text && !seller && !withPhotos && Object.keys(choices).length === 0 && Object.keys(ranges).every((name) => name === 'price');
+export const isPrecounted = (
+  { seller, withPhotos, ranges, choices }: AdFilters,
+  text: TextQuery | undefined,
+) =>
+  !text &&
+  !seller &&
+  !withPhotos &&
+  Object.keys(choices).length === 0 &&
+  Object.keys(ranges).every((name) => name === 'price');
 
 /**
  * Exact counts from few rows: the stored counts of the price buckets inside the range, plus the listings at its
@@ -20,12 +37,15 @@ export const isPrecounted = ({ seller, withPhotos, ranges, choices }: AdFilters,
 function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Viewpoint): Condition {
   const scope = filters.category || filters.subcategory ? [inKinds(filters)] : [];
   const span = filters.ranges.price && priceSpan(filters.ranges.price);
-  const { buckets, ends } = span ? splitByBuckets(span) : { buckets: [bucketOf(-1), bucketOf(Infinity)], ends: [] };
+  const { buckets, ends } = span
+    ? splitByBuckets(span)
+    : { buckets: [bucketOf(-1), bucketOf(Infinity)], ends: [] };
   const listings = (ads: 1 | -1, source: Condition, where: Condition[]) =>
     sql`select kind, ${VALUES[axis]}, ${sql.lit(ads)} from ${source} where ${allOf([...scope, ...where])}`;
   const priced = ([min, max]: number[]) => sql`price between ${min} and ${max}`;
   // Fenced off, and with two bounds, so that a prepared plan finds the few hidden listings by their own index.
-  const hidden = (where: Condition) => listings(-1, sql`(select * from listings where ${where} offset 0) hidden`, span ? [priced(span)] : []);
+  const hidden = (where: Condition) =>
+    listings(-1, sql`(select * from listings where ${where} offset 0) hidden`, span ? [priced(span)] : []);
 
   return sql.join(
     [
@@ -40,11 +60,20 @@ function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Vie
 }
 
 /** A query for the rows `(kind, value, ads)`: how many visible listings of each kind match and have each value. */
-export function tallyOf(axis: Axis, filters: AdFilters, text: TextQuery | undefined, viewpoint: Viewpoint): Condition {
+export function tallyOf(
+  axis: Axis,
+  filters: AdFilters,
+  text: TextQuery | undefined,
+  viewpoint: Viewpoint,
+): Condition {
   if (isPrecounted(filters, text)) {
     const parts = fromStoredCounts(axis, filters, viewpoint);
     return sql`select kind, value, sum(ads) as ads from (${parts}) parts group by 1, 2 having sum(ads) > 0`;
   }
-  const where = [visibleFrom(viewpoint), ...conditionsOf({ ...filters, sort: 'newest' }), ...(text ? [hasWords(text.matches)] : [])];
+  const where = [
+    visibleFrom(viewpoint),
+    ...conditionsOf({ ...filters, sort: 'newest' }),
+    ...(text ? [hasWords(text.matches)] : []),
+  ];
   return sql`select kind, value, count(*) as ads from (select kind, ${VALUES[axis]} as value from listings where ${allOf(where)}) matched group by 1, 2`;
 }

@@ -20,18 +20,26 @@ const MAX_COMPLETIONS = 16;
 /** "CAT" is a way to write Caterpillar, but a cat is no Caterpillar. */
 const ORDINARY_WORDS = ['cat', 'mb'];
 
+/** Stands for a query of punctuation alone, which finds nothing. */
+const NO_SUCH_WORD = '?';
+
 const SYNONYMS = new Map<string, string[]>();
 for (const [make, aliases] of Object.entries(MAKE_ALIASES)) {
   const [first = '', ...rest] = searchWords(make);
   // An alias that is a part of the make, such as "Deere", needs no help.
-  const names = [first, ...aliases.flatMap(searchWords).filter((word) => !rest.includes(word) && !ORDINARY_WORDS.includes(word))];
+  const names = [
+    first,
+    ...aliases.flatMap(searchWords).filter((word) => !rest.includes(word) && !ORDINARY_WORDS.includes(word)),
+  ];
   for (const name of names) SYNONYMS.set(name, names);
 }
 
 export const startsWith = (expression: string, prefix: string) =>
   sql`${sql.raw(expression)} >= ${prefix} and ${sql.raw(expression)} < ${`${prefix}\u{10ffff}`}`;
 
-export async function readTextQuery({ db, language }: Context, words: string[]): Promise<TextQuery> {
+export async function readTextQuery({ db, language }: Context, typed: string): Promise<TextQuery> {
+  const words = searchWords(typed);
+  if (words.length === 0) words.push(NO_SUCH_WORD);
   const wanted = language.matchesOf(words).map((match) => ({
     ...match,
     terms: [...match.terms, ...(SYNONYMS.get(match.word) ?? []).flatMap(language.formsOf)],
@@ -53,7 +61,9 @@ export async function readTextQuery({ db, language }: Context, words: string[]):
     const known = all.filter((term) => adsWith.has(term));
     const joined = all.filter((term) => term.startsWith(JOINED));
     const share = known.reduce((sum, term) => sum + (adsWith.get(term) ?? 0), 0) / (listings || 1);
-    query.matches.push(isOpen ? { word, terms, prefix } : { word, terms: [...new Set([word, ...known, ...joined])] });
+    query.matches.push(
+      isOpen ? { word, terms, prefix } : { word, terms: [...new Set([word, ...known, ...joined])] },
+    );
     query.expected *= isOpen ? 1 : Math.min(1, share);
     if (known.length === 0) query.unknown.push(word);
   }

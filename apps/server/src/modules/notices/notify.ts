@@ -13,9 +13,16 @@ export async function notify(trx: Db, notice: NewNotice | NewNotice[], now: Date
   const notices = [notice].flat();
   if (notices.length === 0) return;
   const memberIds = notices.map(({ memberId }) => memberId);
-  const settings = await trx.selectFrom('noticeSettings').selectAll().where('memberId', 'in', memberIds).execute();
+  const settings = await trx
+    .selectFrom('noticeSettings')
+    .selectAll()
+    .where('memberId', 'in', memberIds)
+    .execute();
   const wanted = notices
-    .filter(({ memberId, kind }) => settings.find((row) => row.memberId === memberId)?.[NOTICE_SETTING_OF[kind]] ?? true)
+    .filter(
+      ({ memberId, kind }) =>
+        settings.find((row) => row.memberId === memberId)?.[NOTICE_SETTING_OF[kind]] ?? true,
+    )
     .map((each) => ({ ...each, createdAt: now }));
   if (wanted.length > 0) await trx.insertInto('notices').values(wanted).execute();
 }
@@ -23,5 +30,9 @@ export async function notify(trx: Db, notice: NewNotice | NewNotice[], now: Date
 export const forgetOldNotices: Job = {
   name: 'forget-old-notices',
   everyMs: DAY,
-  run: ({ db, clock }) => db.deleteFrom('notices').where('createdAt', '<', shifted(clock.now(), -KEPT_DAYS * DAY)).execute(),
+  run: ({ db, clock }) =>
+    db
+      .deleteFrom('notices')
+      .where('createdAt', '<', shifted(clock.now(), -KEPT_DAYS * DAY))
+      .execute(),
 };

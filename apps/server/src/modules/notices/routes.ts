@@ -15,17 +15,40 @@ export const noticeRoutes: Module = (app, context) => {
 
   app.get(
     '/me/notices',
-    { config, schema: { summary: 'The inbox', querystring: z.strictObject({ cursor: cursorSchema }), response: { 200: noticePageSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'The inbox',
+        querystring: z.strictObject({ cursor: cursorSchema }),
+        response: { 200: noticePageSchema },
+      },
+    },
     async (request) => {
       const { id } = memberOf(request);
       const before = readCursor(request.query.cursor, z.int());
-      if (before === undefined) await Promise.all([catchUpExpiry(context, id), announceNewMatches(context, id)]);
+      if (before === undefined)
+        await Promise.all([catchUpExpiry(context, id), announceNewMatches(context, id)]);
       const inbox = db.selectFrom('notices').where('memberId', '=', id);
       const [rows, { unread }] = await Promise.all([
-        inbox.selectAll().where('id', '<', before ?? Number.MAX_SAFE_INTEGER).orderBy('id', 'desc').limit(PAGE_FETCH).execute(),
-        inbox.select((eb) => eb.fn.countAll<number>().as('unread')).where('isRead', '=', false).executeTakeFirstOrThrow(),
+        inbox
+          .selectAll()
+          .where('id', '<', before ?? Number.MAX_SAFE_INTEGER)
+          .orderBy('id', 'desc')
+          .limit(PAGE_FETCH)
+          .execute(),
+        inbox
+          .select((eb) => eb.fn.countAll<number>().as('unread'))
+          .where('isRead', '=', false)
+          .executeTakeFirstOrThrow(),
       ]);
-      return { ...pageFrom(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }), (row) => row.id), unread };
+      return {
+        ...pageFrom(
+          rows,
+          (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+          (row) => row.id,
+        ),
+        unread,
+      };
     },
   );
 
@@ -57,7 +80,14 @@ export const noticeRoutes: Module = (app, context) => {
 
   app.put(
     '/me/notice-settings',
-    { config, schema: { summary: 'Turn notices on or off', body: noticeSettingsSchema, response: { 200: noticeSettingsSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Turn notices on or off',
+        body: noticeSettingsSchema,
+        response: { 200: noticeSettingsSchema },
+      },
+    },
     async (request) => {
       await db
         .insertInto('noticeSettings')

@@ -4,7 +4,12 @@ import { invalid } from '../../platform/problem';
 /** Only the uploader can attach a photo. Someone else's is refused in the same words as a swept one. */
 export async function requireOwnPhotos(trx: Trx, memberId: string, photoIds: string[]) {
   if (photoIds.length === 0) return;
-  const own = await trx.selectFrom('photos').select('id').where('id', 'in', photoIds).where('memberId', '=', memberId).execute();
+  const own = await trx
+    .selectFrom('photos')
+    .select('id')
+    .where('id', 'in', photoIds)
+    .where('memberId', '=', memberId)
+    .execute();
   const faults = photoIds.flatMap((id, index) =>
     own.some((photo) => photo.id === id)
       ? []
@@ -18,7 +23,10 @@ export async function linkPhotos(trx: Trx, adId: string, before: string[], after
   const added = after.filter((id) => !before.includes(id));
   const dropped = before.filter((id) => !after.includes(id));
   if (added.length > 0) {
-    await trx.insertInto('adPhotos').values(added.map((photoId) => ({ adId, photoId }))).execute();
+    await trx
+      .insertInto('adPhotos')
+      .values(added.map((photoId) => ({ adId, photoId })))
+      .execute();
     await trx.updateTable('photos').set({ wasAttached: true }).where('id', 'in', added).execute();
   }
   if (dropped.length > 0) {
@@ -27,7 +35,9 @@ export async function linkPhotos(trx: Trx, adId: string, before: string[], after
       .updateTable('photos')
       .set({ memberId: null })
       .where('id', 'in', dropped)
-      .where(({ not, exists, selectFrom }) => not(exists(selectFrom('adPhotos').whereRef('photoId', '=', 'photos.id'))))
+      .where(({ not, exists, selectFrom }) =>
+        not(exists(selectFrom('adPhotos').whereRef('photoId', '=', 'photos.id'))),
+      )
       .execute();
   }
 }

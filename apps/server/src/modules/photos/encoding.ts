@@ -19,7 +19,11 @@ export async function reencodePhoto(upload: Buffer): Promise<{ full: Buffer; thu
   if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
     throw new Problem(415, 'photo-type', 'A photo must be a JPEG or a PNG.');
   }
-  const { data, info } = await sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: PHOTO_LIMITS.pixels })
+  const { data, info } = await sharp(upload, {
+    autoOrient: true,
+    failOn: 'error',
+    limitInputPixels: PHOTO_LIMITS.pixels,
+  })
     .resize(PHOTO_LIMITS.longEdge, PHOTO_LIMITS.longEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
@@ -27,10 +31,14 @@ export async function reencodePhoto(upload: Buffer): Promise<{ full: Buffer; thu
     .toBuffer({ resolveWithObject: true })
     .catch((error: Error) => Promise.reject(refusalOf(error)));
 
-  const pixels = () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const pixels = () =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
   const [full, thumb] = await Promise.all([
     pixels().jpeg({ quality: 82 }).toBuffer(),
-    pixels().resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 76 }).toBuffer(),
+    pixels()
+      .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 76 })
+      .toBuffer(),
   ]);
   return { full, thumb };
 }

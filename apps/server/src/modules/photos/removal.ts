@@ -11,7 +11,12 @@ const BATCH = 50;
 export async function removeDiscardedPhotos({ db, photos, log }: Context) {
   try {
     for (;;) {
-      const rows = await db.selectFrom('photos').select('id').where('memberId', 'is', null).limit(BATCH).execute();
+      const rows = await db
+        .selectFrom('photos')
+        .select('id')
+        .where('memberId', 'is', null)
+        .limit(BATCH)
+        .execute();
       if (rows.length === 0) return;
       const ids = rows.map((row) => row.id);
       await Promise.all(ids.flatMap((id) => Object.values(photoKeys(id))).map((key) => photos.remove(key)));

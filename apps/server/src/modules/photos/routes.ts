@@ -14,7 +14,8 @@ import { storePhoto } from './upload';
 const UPLOADS_AT_ONCE = 64;
 const UPLOADS_AT_ONCE_BY_MEMBER = 2 * PHOTO_LIMITS.perAd;
 
-const tooLarge = () => new Problem(413, 'photo-too-large', `A photo can be up to ${PHOTO_LIMITS.bytes / 2 ** 20} MB.`);
+const tooLarge = () =>
+  new Problem(413, 'photo-too-large', `A photo can be up to ${PHOTO_LIMITS.bytes / 2 ** 20} MB.`);
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > 2 * PHOTO_LIMITS.bytes) throw tooLarge();
@@ -28,7 +29,9 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 }
 
 export const photoUploadRoute: Module = async (app, context) => {
-  await app.register(multipart, { limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 4, fieldSize: 1024 } });
+  await app.register(multipart, {
+    limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 4, fieldSize: 1024 },
+  });
   const uploaders: string[] = [];
 
   app.post(
@@ -63,6 +66,9 @@ export const photoFiles: Module = (app, { photos }) => {
     const { key } = request.params;
     const bytes = PHOTO_KEY.test(key) && (await photos.get(key));
     if (!bytes) throw notFound('photo');
-    return reply.type('image/jpeg').headers({ 'cache-control': 'public, max-age=31536000, immutable', etag: `"${key}"` }).send(bytes);
+    return reply
+      .type('image/jpeg')
+      .headers({ 'cache-control': 'public, max-age=31536000, immutable', etag: `"${key}"` })
+      .send(bytes);
   });
 };

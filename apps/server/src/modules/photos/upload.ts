@@ -14,7 +14,11 @@ const UPLOADS = {
 };
 
 /** The row goes in before the files, so that whatever a crash leaves behind is found and swept. */
-export async function storePhoto({ db, clock, photos }: Context, memberId: string, files: { full: Buffer; thumb: Buffer }) {
+export async function storePhoto(
+  { db, clock, photos }: Context,
+  memberId: string,
+  files: { full: Buffer; thumb: Buffer },
+) {
   const id = newId();
   const digest = createHash('sha256').update(files.full).digest('base64url');
   await db.transaction().execute(async (trx) => {

@@ -29,7 +29,14 @@ const savedIds = async (db: Db, memberId: string) =>
 export const savedAdRoutes: Module = (app, { db, clock }) => {
   app.get(
     '/me/saved-ads',
-    { config, schema: { summary: 'Saved ads, latest first', querystring: z.strictObject({ cursor: cursorSchema }), response: { 200: pageOf(adCardSchema) } } },
+    {
+      config,
+      schema: {
+        summary: 'Saved ads, latest first',
+        querystring: z.strictObject({ cursor: cursorSchema }),
+        response: { 200: pageOf(adCardSchema) },
+      },
+    },
     async (request) => {
       const rows = await savedBy(db, memberOf(request).id)
         .selectAll('ads')
@@ -38,32 +45,62 @@ export const savedAdRoutes: Module = (app, { db, clock }) => {
         .orderBy('savedAds.id', 'desc')
         .limit(PAGE_FETCH)
         .execute();
-      return pageFrom(rows, (ad) => cardView(ad, statusAt(ad, clock.now())), (ad) => ad.savedId);
+      return pageFrom(
+        rows,
+        (ad) => cardView(ad, statusAt(ad, clock.now())),
+        (ad) => ad.savedId,
+      );
     },
   );
 
   app.get(
     '/me/saved-ads/ids',
-    { config, schema: { summary: 'The ids of all saved ads', response: { 200: z.object({ ids: z.array(z.string()) }) } } },
+    {
+      config,
+      schema: {
+        summary: 'The ids of all saved ads',
+        response: { 200: z.object({ ids: z.array(z.string()) }) },
+      },
+    },
     async (request) => ({ ids: await savedIds(db, memberOf(request).id) }),
   );
 
-  app.put('/me/saved-ads/:id', { config, schema: { summary: 'Save an ad', params } }, async (request, reply) => {
-    const [memberId, adId] = [memberOf(request).id, request.params.id];
-    await db.transaction().execute(async (trx) => {
-      await holdMember(trx, memberId);
-      if (!(await findAd(trx, adId, memberId))) throw notFound('ad');
-      const others = (await savedIds(trx, memberId)).filter((id) => id !== adId);
-      if (others.length >= BOARD_LIMITS.savedAds) {
-        throw new Problem(409, 'saved-ad-limit', `You can save up to ${BOARD_LIMITS.savedAds} ads. Remove one first.`);
-      }
-      await trx.insertInto('savedAds').values({ memberId, adId }).onConflict((conflict) => conflict.doNothing()).execute();
-    });
-    return reply.code(204).send();
-  });
+  app.put(
+    '/me/saved-ads/:id',
+    { config, schema: { summary: 'Save an ad', params } },
+    async (request, reply) => {
+      const [memberId, adId] = [memberOf(request).id, request.params.id];
+      await db.transaction().execute(async (trx) => {
+        await holdMember(trx, memberId);
+        if (!(await findAd(trx, adId, memberId))) throw notFound('ad');
+        const others = (await savedIds(trx, memberId)).filter((id) => id !== adId);
+        if (others.length >= BOARD_LIMITS.savedAds) {
+          throw new Problem(
+            409,
+            'saved-ad-limit',
+            `You can save up to ${BOARD_LIMITS.savedAds} ads. Remove one first.`,
+          );
+        }
+        await trx
+          .insertInto('savedAds')
+          .values({ memberId, adId })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+      });
+      return reply.code(204).send();
+    },
+  );
 
-  app.delete('/me/saved-ads/:id', { config, schema: { summary: 'Forget a saved ad', params } }, async (request, reply) => {
-    await db.deleteFrom('savedAds').where('memberId', '=', memberOf(request).id).where('adId', '=', request.params.id).execute();
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/me/saved-ads/:id',
+    { config, schema: { summary: 'Forget a saved ad', params } },
+    async (request, reply) => {
+      await db
+        .deleteFrom('savedAds')
+        .where('memberId', '=', memberOf(request).id)
+        .where('adId', '=', request.params.id)
+        .execute();
+      return reply.code(204).send();
+    },
+  );
 };

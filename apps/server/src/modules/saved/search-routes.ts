@@ -14,14 +14,24 @@ export const savedSearchRoutes: Module = (app, context) => {
 
   app.get(
     '/me/saved-searches',
-    { config, schema: { summary: 'All saved searches, with counts of new matches', response: { 200: pageOf(savedSearchSchema) } } },
+    {
+      config,
+      schema: {
+        summary: 'All saved searches, with counts of new matches',
+        response: { 200: pageOf(savedSearchSchema) },
+      },
+    },
     async (request) => ({ items: await listSearches(context, memberOf(request).id), nextCursor: null }),
   );
 
   app.post(
     '/me/saved-searches',
-    { config, schema: { summary: 'Save the query string of a search', body, response: { 201: savedSearchSchema } } },
-    async (request, reply) => reply.code(201).send(await saveSearch(context, memberOf(request).id, request.body.query)),
+    {
+      config,
+      schema: { summary: 'Save the query string of a search', body, response: { 201: savedSearchSchema } },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await saveSearch(context, memberOf(request).id, request.body.query)),
   );
 
   app.post(
@@ -39,8 +49,16 @@ export const savedSearchRoutes: Module = (app, context) => {
     },
   );
 
-  app.delete('/me/saved-searches/:id', { config, schema: { summary: 'Forget a saved search', params } }, async (request, reply) => {
-    await db.deleteFrom('savedSearches').where('id', '=', request.params.id).where('memberId', '=', memberOf(request).id).execute();
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/me/saved-searches/:id',
+    { config, schema: { summary: 'Forget a saved search', params } },
+    async (request, reply) => {
+      await db
+        .deleteFrom('savedSearches')
+        .where('id', '=', request.params.id)
+        .where('memberId', '=', memberOf(request).id)
+        .execute();
+      return reply.code(204).send();
+    },
+  );
 };

@@ -28,11 +28,18 @@ const searchView = ({ id, query, createdAt }: Row, newCount: number): SavedSearc
 });
 
 const searchesOf = ({ db }: Pick<Context, 'db'>, memberId: string) =>
-  db.selectFrom('savedSearches').selectAll().where('memberId', '=', memberId).orderBy('createdAt', 'desc').execute();
+  db
+    .selectFrom('savedSearches')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .orderBy('createdAt', 'desc')
+    .execute();
 
 export async function listSearches(context: Context, memberId: string): Promise<SavedSearch[]> {
   const [searches, last] = await Promise.all([searchesOf(context, memberId), lastPosition(context.db)]);
-  return Promise.all(searches.map(async (row) => searchView(row, await countMatches(context, row, row.seenPosition, last))));
+  return Promise.all(
+    searches.map(async (row) => searchView(row, await countMatches(context, row, row.seenPosition, last))),
+  );
 }
 
 /** Saving a search that the member already has gives that one. */
@@ -48,7 +55,14 @@ export function saveSearch(context: Context, memberId: string, typed: string): P
       throw new Problem(409, 'saved-search-limit', message);
     }
     const position = await lastPosition(trx);
-    const row = { id: newId(), memberId, query, seenPosition: position, notifiedPosition: position, createdAt: context.clock.now() };
+    const row = {
+      id: newId(),
+      memberId,
+      query,
+      seenPosition: position,
+      notifiedPosition: position,
+      createdAt: context.clock.now(),
+    };
     await trx.insertInto('savedSearches').values(row).execute();
     return searchView(row, 0);
   });

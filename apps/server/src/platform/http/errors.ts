@@ -39,6 +39,7 @@ export function problemBody({ status, code, message, errors, instance }: Problem
     code,
     detail: message,
     errors,
+    instance,
   };
 }
 
@@ -54,9 +55,9 @@ export function sendProblem(failure: Failure, request: FastifyRequest, reply: Fa
 }
 
 /** Refuses with every faulty field at once, each under its dotted path. */
-export const zodValidator: FastifySchemaCompiler<z.ZodType> =
+export const zodValidator: FastifySchemaCompiler<unknown> =
   ({ schema }) =>
   (input) => {
-    const result = schema.safeParse(input);
+    const result = (schema as z.ZodType).safeParse(input);
     return result.success ? { value: result.data } : { error: invalid(fieldFaultsOf(result.error)) };
   };
