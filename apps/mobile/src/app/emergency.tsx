@@ -1,0 +1,1 @@
+export { EmergencyView as default } from '@/pages/emergency';

@@ -1,0 +1,1 @@
+export { CityEventView as default } from '@/pages/event';

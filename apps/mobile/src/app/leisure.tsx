@@ -1,0 +1,1 @@
+export { LeisureView as default } from '@/pages/leisure';

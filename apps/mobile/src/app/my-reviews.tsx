@@ -1,0 +1,1 @@
+export { MyReviewsView as default } from '@/pages/my-reviews';

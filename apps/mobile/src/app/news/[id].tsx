@@ -1,0 +1,1 @@
+export { StoryView as default } from '@/pages/story';

@@ -1,0 +1,1 @@
+export { NewsListView as default } from '@/pages/news';

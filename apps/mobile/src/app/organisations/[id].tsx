@@ -1,0 +1,1 @@
+export { OrganisationView as default } from '@/pages/organisation';

@@ -1,0 +1,1 @@
+export { PhotoReportView as default } from '@/pages/photo-report';

@@ -1,0 +1,1 @@
+export { PhotoReportsView as default } from '@/pages/photo-reports';

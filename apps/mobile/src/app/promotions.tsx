@@ -1,0 +1,1 @@
+export { PromotionsView as default } from '@/pages/promotions';

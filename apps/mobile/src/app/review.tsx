@@ -1,0 +1,1 @@
+export { ReviewFormView as default } from '@/pages/review';

@@ -1,0 +1,1 @@
+export { WeatherView as default } from '@/pages/weather';

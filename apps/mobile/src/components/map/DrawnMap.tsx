@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { palette, space } from '@/theme';
+
+import { IconButton } from '../IconButton';
+import { Column } from '../Stacks';
+import { clamp, lonScaleAt, pinKey, zoomed, type PinMapProps } from './area';
+import { DrawnPin } from './DrawnPin';
+import { useDrag } from './useDrag';
+
+const GRID_STEP = 40;
+/** Names would run into each other among more pins than this. */
+const MOST_NAMED_PINS = 10;
+
+function gridPath(width: number, height: number) {
+  const steps = (length: number) =>
+    Array.from({ length: Math.ceil(length / GRID_STEP) }, (_, n) => (n + 0.5) * GRID_STEP);
+  return [
+    ...steps(width).map((x) => `M${x} 0V${height}`),
+    ...steps(height).map((y) => `M0 ${y}H${width}`),
+  ].join('');
+}
+
+/** Pins drawn by position on a plain ground, where no map service is at hand. */
+export function DrawnMap({ area, pins, controls }: PinMapProps) {
+  const { t } = useTranslation('directory');
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const perLat = Math.min(height / area.height, width / (area.width * lonScaleAt(area.lat)));
+  const perLon = perLat * lonScaleAt(area.lat);
+  const { offset, handlers } = useDrag(({ x, y }) =>
+    controls?.onMove({
+      ...area,
+      lat: clamp(area.lat + y / perLat, -85, 85),
+      lon: clamp(area.lon - x / perLon, -180, 180),
+    }),
+  );
+
+  return (
+    <View
+      style={[look.ground, controls && look.draggable]}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      {...(controls && handlers)}
+    >
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Path d={gridPath(width, height)} stroke={palette.card} strokeWidth={2} />
+      </Svg>
+      {width > 0 &&
+        pins.map((pin) => (
+          <DrawnPin
+            key={pinKey(pin)}
+            pin={pin}
+            x={width / 2 + (pin.lon - area.lon) * perLon + offset.x}
+            y={height / 2 - (pin.lat - area.lat) * perLat + offset.y}
+            named={pins.length <= MOST_NAMED_PINS}
+            onPress={controls?.onPinPress}
+          />
+        ))}
+      {controls && (
+        <Column gap="sm" style={look.zoom}>
+          <IconButton icon="add" label={t('pins.zoomIn')} onPress={() => controls.onMove(zoomed(area, 2))} />
+          <IconButton
+            icon="remove"
+            label={t('pins.zoomOut')}
+            onPress={() => controls.onMove(zoomed(area, 0.5))}
+          />
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const look = StyleSheet.create({
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: palette.accentWash },
+  draggable: { userSelect: 'none' },
+  zoom: { position: 'absolute', right: space.md, bottom: space.md },
+});

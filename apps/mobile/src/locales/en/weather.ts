@@ -1,0 +1,21 @@
+export const weather = {
+  title: 'Weather',
+  unavailable: 'Forecast unavailable',
+  unavailableHint: 'There is no saved forecast on this device yet.',
+  updated: 'Updated {{time}}',
+  saved: 'Saved forecast from {{time}}',
+  degrees: '{{value}}°',
+  range: 'High {{high}} · Low {{low}}',
+  today: 'Today',
+  hourly: 'Hourly',
+  week: 'Next 7 days',
+  sky: {
+    clear: 'Clear',
+    'partly-cloudy': 'Partly cloudy',
+    cloudy: 'Cloudy',
+    fog: 'Fog',
+    rain: 'Rain',
+    thunderstorm: 'Thunderstorm',
+    snow: 'Snow',
+  },
+} as const;

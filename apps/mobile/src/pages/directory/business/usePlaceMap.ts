@@ -1,0 +1,34 @@
+import type { OrganisationSummary, PlaceFilter, PlacePin } from '@city-guide/contract/guide/directory';
+import { useState } from 'react';
+
+import { useShownData } from '@/components/Loadable';
+import { areaAround, boundsOf, CLOSEST_HEIGHT, zoomed } from '@/components/map/area';
+import { showPlace } from '@/lib/guide/links';
+
+import { usePlacePinsQuery } from '../services/places';
+
+const CLUSTER_ZOOM = 4;
+
+export type PlaceMapInput = {
+  filter: PlaceFilter;
+  /** The places that the list has loaded. The map opens around them, and shows them while offline. */
+  listed: OrganisationSummary[];
+  /** For places so close together that no zoom parts them. */
+  onStack: (pin: PlacePin) => void;
+};
+
+export function usePlaceMap({ filter, listed, onStack }: PlaceMapInput) {
+  const [area, setArea] = useState(() => areaAround(listed));
+  const query = usePlacePinsQuery({ ...filter, ...boundsOf(area) });
+  const answer = useShownData(query);
+  const saved = listed.map(({ id, name, lat, lon }) => ({ id, name, lat, lon, count: 1 }));
+  const pins = answer?.items ?? (query.error ? saved : (query.data?.items ?? []));
+
+  function onPinPress(pin: PlacePin) {
+    if (pin.id !== null) showPlace(pin.id);
+    else if (area.height > CLOSEST_HEIGHT * 2) setArea(zoomed(area, CLUSTER_ZOOM, pin));
+    else onStack(pin);
+  }
+
+  return { area, pins, controls: { onMove: setArea, onPinPress }, isEmpty: answer?.items.length === 0 };
+}

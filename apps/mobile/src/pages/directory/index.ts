@@ -1,0 +1,1 @@
+export { DirectoryView } from './view/DirectoryView';

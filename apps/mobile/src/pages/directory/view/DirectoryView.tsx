@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { BannerRow, withBannerRow } from '@/components/guide/AdBanner';
+import { CategoryTreePills } from '@/components/guide/CategoryTreePills';
+import { OrganisationCard } from '@/components/guide/OrganisationCard';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { distinctItems } from '@/lib/guide/guide-backend';
+
+import { useDirectory } from '../business/useDirectory';
+import { NearMeSwitch } from '../components/NearMeSwitch';
+import { PlaceMap } from '../components/PlaceMap';
+
+export function DirectoryView() {
+  const { t } = useTranslation('directory');
+  const { text, setText, filter, setCategory, layout, setLayout, order, query, listKey } = useDirectory();
+  const other = layout === 'list' ? 'map' : 'list';
+  const listed = query.currentData ? distinctItems(query.currentData) : [];
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <ActionButton
+          small
+          kind="secondary"
+          icon={`${other}-outline`}
+          label={t(other)}
+          onPress={() => setLayout(other)}
+        />
+      }
+      toolbar={
+        <>
+          <SearchField placeholder={t('search')} value={text} onChangeText={setText} />
+          <CategoryTreePills value={filter.category} onChange={setCategory} />
+          <NearMeSwitch order={order} />
+        </>
+      }
+    >
+      {layout === 'map' && listed.length > 0 ? (
+        <PlaceMap
+          key={listKey}
+          filter={filter}
+          listed={listed}
+          onStack={(pin) => {
+            order.sortFrom(pin);
+            setLayout('list');
+          }}
+        />
+      ) : (
+        <QueryList
+          key={listKey}
+          query={query}
+          items={(data) => withBannerRow(distinctItems(data))}
+          renderItem={(place) => (
+            <BannerRow hasBanner={place.hasBanner}>
+              <OrganisationCard place={place} from={order.isNearMe ? order.origin : undefined} />
+            </BannerRow>
+          )}
+          empty={{ icon: 'search-outline', title: t('empty'), message: t('emptyHint') }}
+        />
+      )}
+    </Screen>
+  );
+}

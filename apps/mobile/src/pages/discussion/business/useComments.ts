@@ -1,0 +1,29 @@
+import { commentInputSchema } from '@city-guide/contract/guide/comments';
+import type { CommentTarget } from '@city-guide/contract/guide/kinds';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { showServerErrors } from '@/lib/form-errors';
+
+import { useAddCommentMutation, useCommentThreadInfiniteQuery } from '../services/comments';
+import { readDraft, useDraftKeeping } from './drafts';
+
+export const useComments = (target: CommentTarget) => useCommentThreadInfiniteQuery(target);
+
+export function useCommentForm(target: CommentTarget) {
+  const key = `comment ${target.targetType} ${target.targetId}`;
+  const [addComment, { isLoading }] = useAddCommentMutation();
+  const form = useForm({
+    resolver: zodResolver(commentInputSchema),
+    defaultValues: { ...target, text: readDraft(key)?.text ?? '' },
+  });
+  const dropDraft = useDraftKeeping(key, form.subscribe);
+
+  const submit = form.handleSubmit(async (comment) => {
+    const { error } = await addComment(comment);
+    if (error) return showServerErrors(form, error);
+    form.reset({ ...target, text: '' });
+    dropDraft();
+  });
+  return { control: form.control, submit, isSending: isLoading };
+}

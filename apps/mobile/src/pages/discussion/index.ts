@@ -1,0 +1,6 @@
+export { useDraftKeeping, readDraft } from './business/drafts';
+export { DeletePostButton } from './components/DeletePostButton';
+export { openReviewForm } from './business/useReviews';
+export { useOwnReviewsInfiniteQuery, useSaveReviewMutation } from './services/reviews';
+export { CommentSection } from './view/CommentSection';
+export { ReviewSection } from './view/ReviewSection';

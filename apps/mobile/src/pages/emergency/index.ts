@@ -1,0 +1,2 @@
+export { EmergencyView } from './view/EmergencyView';
+export { useEmergencyRefresh } from './business/useEmergencyNumbers';

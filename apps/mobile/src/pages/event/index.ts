@@ -1,0 +1,1 @@
+export { CityEventView } from './view/CityEventView';

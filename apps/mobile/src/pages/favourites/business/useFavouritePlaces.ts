@@ -1,0 +1,17 @@
+import { asMember, useSignedIn } from '@/hooks/useMember';
+import { showFailure } from '@/lib/toast';
+
+import { useFavouritePlacesQuery, useSetFavouritePlaceMutation } from '../services/favourites';
+
+export const useFavouritePlaces = () => useFavouritePlacesQuery(undefined, { skip: !useSignedIn() });
+
+export function useFavouriteToggle(id: string) {
+  const { currentData, isFetching } = useFavouritePlaces();
+  const [save, saving] = useSetFavouritePlaceMutation();
+  // The heart shows the tap at once, and holds it until the list has caught up.
+  const isCatchingUp = saving.isLoading || (saving.isSuccess && isFetching);
+  const isListed = currentData?.items.some((place) => place.id === id) ?? false;
+  const isFavourite = isCatchingUp ? Boolean(saving.originalArgs?.isFavourite) : isListed;
+  const toggle = () => asMember(() => save({ id, isFavourite: !isFavourite }).unwrap().catch(showFailure));
+  return { isFavourite, toggle };
+}

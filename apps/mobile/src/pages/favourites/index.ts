@@ -1,0 +1,2 @@
+export { FavouriteHeart } from './components/FavouriteHeart';
+export { FavouritePlaces } from './view/FavouritePlaces';

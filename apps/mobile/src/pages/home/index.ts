@@ -1,0 +1,1 @@
+export { FrontPageView } from './view/FrontPageView';

@@ -1,0 +1,3 @@
+import { useLeisureCollectionsInfiniteQuery } from '../services/collections';
+
+export const useLeisure = () => useLeisureCollectionsInfiniteQuery();

@@ -1,0 +1,1 @@
+export { LeisureView } from './view/LeisureView';

@@ -1,0 +1,1 @@
+export { MyReviewsView } from './view/MyReviewsView';

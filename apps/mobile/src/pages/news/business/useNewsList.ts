@@ -1,0 +1,3 @@
+import { useStoriesInfiniteQuery } from '../services/stories';
+
+export const useNewsList = () => useStoriesInfiniteQuery();

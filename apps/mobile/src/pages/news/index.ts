@@ -1,0 +1,1 @@
+export { NewsListView } from './view/NewsListView';

@@ -1,0 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useOrganisationQuery } from '../services/organisation';
+
+export const useOrganisation = () => useOrganisationQuery(useLocalSearchParams<{ id: string }>().id);

@@ -1,0 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { usePhotoReportQuery } from '../services/photo-report';
+
+export const usePhotoReport = () => usePhotoReportQuery(useLocalSearchParams<{ id: string }>().id);

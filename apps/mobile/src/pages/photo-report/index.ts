@@ -1,0 +1,1 @@
+export { PhotoReportView } from './view/PhotoReportView';

@@ -1,0 +1,42 @@
+import { AppText } from '@/components/AppText';
+import { PhotoCarousel } from '@/components/gallery/PhotoCarousel';
+import { AdBanner } from '@/components/guide/AdBanner';
+import { CoverCard } from '@/components/guide/CoverCard';
+import { Loadable } from '@/components/Loadable';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useFormat } from '@/hooks/useCity';
+import { writeReportFacts } from '@/lib/guide/photo-report-facts';
+import { CommentSection } from '@/pages/discussion';
+
+import { usePhotoReport } from '../business/usePhotoReport';
+
+export function PhotoReportView() {
+  const format = useFormat();
+  const query = usePhotoReport();
+  return (
+    <Screen back="/photo-reports">
+      <ScrollBody onRefresh={query.refetch}>
+        <Loadable query={query}>
+          {(report) => (
+            <>
+              <CoverCard
+                title={report.title}
+                media={report.photoCount > 0 && <PhotoCarousel urls={report.photoUrls} />}
+              >
+                <AppText variant="meta" ink="muted">
+                  {writeReportFacts(format, report)}
+                </AppText>
+              </CoverCard>
+              <CommentSection
+                target={{ targetType: 'report', targetId: report.id }}
+                count={report.commentCount}
+              />
+              <AdBanner placement="detail" />
+            </>
+          )}
+        </Loadable>
+      </ScrollBody>
+    </Screen>
+  );
+}

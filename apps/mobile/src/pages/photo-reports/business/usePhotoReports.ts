@@ -1,0 +1,3 @@
+import { usePhotoReportsInfiniteQuery } from '../services/photo-reports';
+
+export const usePhotoReports = () => usePhotoReportsInfiniteQuery();

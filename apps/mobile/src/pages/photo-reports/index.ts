@@ -1,0 +1,1 @@
+export { PhotoReportsView } from './view/PhotoReportsView';

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+import { usePromotionsInfiniteQuery } from '../services/promotions';
+
+export function usePromotions() {
+  const [category, setCategory] = useState<string>();
+  return { query: usePromotionsInfiniteQuery({ category }), category, setCategory };
+}

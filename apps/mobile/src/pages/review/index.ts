@@ -1,0 +1,1 @@
+export { ReviewFormView } from './view/ReviewFormView';
