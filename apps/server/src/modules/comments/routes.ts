@@ -3,15 +3,13 @@ import { commentInputSchema, commentSchema, commentsQuerySchema } from '@city-gu
 import { spendAllowance, type Allowance } from '../../platform/allowance';
 import type { Module } from '../../platform/area';
 import { HOUR } from '../../platform/clock';
-import { PAGE_FETCH } from '../../platform/cursor';
 import { newId } from '../../platform/ids';
 import { memberOf } from '../accounts/access';
 import {
   authorNameColumn,
   deleteOwnPost,
-  isPastCursor,
   isShownOn,
-  NEWEST_FIRST,
+  newestPosts,
   pageOfPosts,
   requireTarget,
 } from '../guide-posts/posts';
@@ -33,9 +31,7 @@ export const commentRoutes: Module = (app, { db, clock }) => {
         .selectAll()
         .select(authorNameColumn)
         .where(isShownOn(query, member?.id))
-        .where(isPastCursor(query.cursor))
-        .orderBy(NEWEST_FIRST)
-        .limit(PAGE_FETCH)
+        .$call(newestPosts(query.cursor))
         .execute();
       return pageOfPosts(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
     },

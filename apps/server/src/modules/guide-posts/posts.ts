@@ -1,8 +1,8 @@
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
-import { pageFrom, readCursor } from '../../platform/cursor';
+import { pageFrom } from '../../platform/cursor';
 import type { Db } from '../../platform/database/tables';
+import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { isPublicPost, type PostTable } from './visibility';
 
@@ -39,12 +39,7 @@ export function isShownOn({ targetType, targetId }: Target, viewerId: string | u
     and not exists (select from blocks where member_id = ${viewerId ?? null} and blocked_id = post.user_id)`;
 }
 
-export const NEWEST_FIRST = sql`post.created_at desc, post.id desc`;
-
-export function isPastCursor(cursor: string | undefined) {
-  const last = readCursor(cursor, z.tuple([z.iso.datetime().startsWith('2'), z.string()]));
-  return last ? sql<SqlBool>`(post.created_at, post.id) < (${last[0]}, ${last[1]})` : sql.lit(true);
-}
+export const newestPosts = (cursor: string | undefined) => newestFirst('post.createdAt', 'post.id', cursor);
 
 export const pageOfPosts = <Row extends Dated, Item>(rows: Row[], toItem: (row: Row) => Item) =>
   pageFrom(rows, toItem, (row) => [row.createdAt, row.id]);

@@ -9,15 +9,13 @@ import {
 import { spendAllowance, type Allowance } from '../../platform/allowance';
 import type { Module } from '../../platform/area';
 import { HOUR } from '../../platform/clock';
-import { PAGE_FETCH } from '../../platform/cursor';
 import { newId } from '../../platform/ids';
 import { memberOf } from '../accounts/access';
 import {
   authorNameColumn,
   deleteOwnPost,
-  isPastCursor,
   isShownOn,
-  NEWEST_FIRST,
+  newestPosts,
   pageOfPosts,
   requireTarget,
   targetNameColumn,
@@ -38,13 +36,7 @@ const withIsoTimes = <Row extends { createdAt: Date; updatedAt: Date }>(row: Row
 
 export const reviewRoutes: Module = (app, { db, clock }) => {
   const reviewsPast = (cursor: string | undefined) =>
-    db
-      .selectFrom('reviews as post')
-      .selectAll()
-      .select(authorNameColumn)
-      .where(isPastCursor(cursor))
-      .orderBy(NEWEST_FIRST)
-      .limit(PAGE_FETCH);
+    db.selectFrom('reviews as post').selectAll().select(authorNameColumn).$call(newestPosts(cursor));
 
   app.get(
     '/reviews',

@@ -18,7 +18,7 @@ export function MyReviewsView() {
       <MembersOnly>
         <QueryList
           query={query}
-          items={pageItems}
+          items={(data) => pageItems(data)}
           renderItem={(review) => <OwnReviewCard review={review} />}
           empty={{
             icon: 'star-outline',

@@ -18,7 +18,7 @@ export function PhotoReportsView() {
       <QueryList
         columns={2}
         query={usePhotoReports()}
-        items={distinctItems}
+        items={(data) => distinctItems(data)}
         renderItem={(report) => (
           <PictureCard
             upright
