@@ -6,13 +6,12 @@ import { isPublicPost, type PostTable } from './visibility';
 
 /** Comments and reviews go live at once; a moderator can only hide them. */
 function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDown'> {
-  const aliased = table === 'reviews' ? 'reviews as post' : 'comments as post';
   const stars = table === 'reviews' ? sql<number | null>`post.rating` : sql.lit(null);
   return {
     all: (db) => db.selectFrom(table).select(['id', 'userId as authorId', 'createdAt']),
     async find(ids, { db }) {
       const rows = await db
-        .selectFrom(aliased)
+        .selectFrom(db.dynamic.table(table).as('post'))
         .select(['id', 'userId as authorId', 'text', 'status', 'targetType', targetNameColumn])
         .select([stars.as('stars'), isPublicPost.$castTo<boolean>().as('isPublic')])
         .where('id', 'in', ids)
