@@ -10,10 +10,16 @@ import { AppText } from './AppText';
 import { Sheet } from './Sheet';
 import { Column } from './Stacks';
 
-type Props = { title: string; phone: string; note?: string; onClose: () => void };
+type Props = {
+  title: string;
+  phone: string;
+  /** How the number reads, where that is not how it is dialled. */ phoneText?: string;
+  note?: string;
+  onClose: () => void;
+};
 
 /** Shows a number and asks before dialling it. A device that cannot call offers only to copy. Mount it to open it. */
-export function DialSheet({ title, phone, note, onClose }: Props) {
+export function DialSheet({ title, phone, phoneText = phone, note, onClose }: Props) {
   const { t } = useTranslation();
   const [canCall, setCanCall] = useState(true);
   useEffect(() => void canPlaceCalls().then(setCanCall), []);
@@ -29,13 +35,15 @@ export function DialSheet({ title, phone, note, onClose }: Props) {
     <Sheet title={title} onClose={onClose}>
       <Column gap="xs">
         <AppText variant="display" selectable>
-          {phone}
+          {phoneText}
         </AppText>
         {note ? <AppText ink="muted">{note}</AppText> : null}
         {!canCall && <AppText ink="muted">{t('dial.cannotCall')}</AppText>}
       </Column>
       <Column gap="sm">
-        {canCall && <ActionButton icon="call-outline" label={t('dial.call', { phone })} onPress={call} />}
+        {canCall && (
+          <ActionButton icon="call-outline" label={t('dial.call', { phone: phoneText })} onPress={call} />
+        )}
         <ActionButton
           kind={canCall ? 'secondary' : 'primary'}
           icon="copy-outline"

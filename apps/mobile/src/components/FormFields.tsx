@@ -41,7 +41,7 @@ export function FormChoice<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <Field error={fieldState.error?.message} {...rest}>
-      <PillRow wrap>
+      <PillRow wrap label={rest.label}>
         {options.map(({ value, label }) => (
           <Pill
             key={value}

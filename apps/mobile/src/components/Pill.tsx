@@ -13,15 +13,18 @@ type Props = {
   selected?: boolean;
   count?: string;
   icon?: IconName;
+  /** Read aloud where the icon carries meaning. */
+  spoken?: string;
   /** `radio` for one of several, `checkbox` for any of several, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
 };
 
-export function Pill({ label, onPress, selected = false, count, icon, role = 'radio' }: Props) {
+export function Pill({ label, onPress, selected = false, count, icon, spoken, role = 'radio' }: Props) {
   const ink = selected ? 'text' : 'muted';
   return (
     <Tappable
       role={role}
+      aria-label={spoken}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
       style={look.target}
@@ -38,8 +41,13 @@ export function Pill({ label, onPress, selected = false, count, icon, role = 'ra
 }
 
 /** Pills or chips in a row that scrolls from edge to edge of the screen, or wraps inside a form. */
-export function PillRow({ children, wrap }: { children: ReactNode; wrap?: boolean }) {
-  if (wrap) return <View style={look.wrapping}>{children}</View>;
+export function PillRow({ children, wrap, label }: { children: ReactNode; wrap?: boolean; label?: string }) {
+  if (wrap)
+    return (
+      <View role="group" aria-label={label} style={look.wrapping}>
+        {children}
+      </View>
+    );
   return (
     <ScrollView
       horizontal

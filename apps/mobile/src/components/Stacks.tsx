@@ -1,4 +1,5 @@
-import { View, type ViewProps } from 'react-native';
+import { Children } from 'react';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -6,6 +7,18 @@ type Props = ViewProps & { gap?: keyof typeof space; grow?: boolean };
 
 export function Column({ gap, grow, style, ...rest }: Props) {
   return <View style={[{ gap: gap && space[gap] }, grow && { flex: 1 }, style]} {...rest} />;
+}
+
+/** Two fields side by side, or one under the other when large text leaves no room. */
+export function Pair({ children }: ViewProps) {
+  const flexBasis = 120 * useWindowDimensions().fontScale;
+  return (
+    <Row gap="md" wrap style={{ alignItems: 'flex-start' }}>
+      {Children.map(children, (child) => (
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{child}</View>
+      ))}
+    </Row>
+  );
 }
 
 export function Row({

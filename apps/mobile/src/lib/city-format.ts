@@ -11,14 +11,13 @@ type Conventions = { locale?: string; timeZone?: string; currency?: string };
 /** Numbers and dates as the city writes them. Whatever is not known yet follows the device. */
 export function createFormat({ locale, timeZone, currency }: Conventions) {
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const amounts = currency
-    ? new Intl.NumberFormat(locale, {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: 0,
-        maximumFractionDigits: 0,
-      })
-    : numbers;
+  const withDigits = (digits: number) =>
+    new Intl.NumberFormat(locale, {
+      ...(currency && { style: 'currency', currency }),
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  const amounts = withDigits(0);
   const inCity = { in: timeZone ? tz(timeZone) : undefined };
 
   // Making a formatter costs far more than using one, and a list formats a date in every row.
@@ -39,12 +38,14 @@ export function createFormat({ locale, timeZone, currency }: Conventions) {
     });
 
   return {
+    locale: locale ?? numbers.resolvedOptions().locale,
     number: (value: number) => numbers.format(value),
-    money: (amount: number) => amounts.format(amount),
+    money: (amount: number) => (Number.isInteger(amount) ? amounts : withDigits(2)).format(amount),
     currencySign: amounts.format(0).replace(numbers.format(0), '').trim(),
     date,
     time,
     day,
+    month: (moment: Moment) => date(moment, { month: 'long', year: 'numeric' }),
     dayAndTime: (moment: Moment) => `${day(moment)}, ${time(moment)}`,
     /** "Today 09:12", "Yesterday" or "4 Jan". */
     recent(moment: Moment, now: Moment = Date.now()) {

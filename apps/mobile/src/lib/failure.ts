@@ -4,7 +4,13 @@ import { isAxiosError } from 'axios';
 import { i18n } from './i18n';
 
 /** Why a call failed. Status 0 means that no answer came. */
-export type Failure = { status: number; code: string; message: string; fields: FieldFault[] };
+export type Failure = {
+  status: number;
+  code: string;
+  message: string;
+  fields: FieldFault[];
+  instance?: string;
+};
 
 const isFailure = (error: unknown): error is Failure =>
   typeof error === 'object' && error !== null && 'fields' in error;
@@ -13,7 +19,7 @@ const isFailure = (error: unknown): error is Failure =>
 export function toFailure(error: unknown): Failure {
   if (isFailure(error)) return error;
   const unexpected = { status: 500, code: 'unexpected', message: i18n.t('failure.unexpected'), fields: [] };
-  if (!isAxiosError<Partial<ProblemBody> | null>(error)) return unexpected;
+  if (!isAxiosError<Partial<ProblemBody & { instance: string }> | null>(error)) return unexpected;
   if (!error.response) {
     return { status: 0, code: 'unreachable', message: i18n.t('failure.unreachable'), fields: [] };
   }
@@ -23,6 +29,7 @@ export function toFailure(error: unknown): Failure {
     code: data?.code ?? unexpected.code,
     message: data?.detail ?? data?.title ?? unexpected.message,
     fields: data?.errors ?? [],
+    instance: data?.instance,
   };
 }
 

@@ -10,5 +10,11 @@ void translator.init({ lng: 'en', resources: {}, initAsync: false, interpolation
 export function defineTexts<Key extends string>(namespace: string, english: Record<Key, string>) {
   translator.addResourceBundle('en', namespace, english);
   return (key: Key, values?: Record<string, string | number>): string =>
-    translator.t(key, { ns: namespace, replace: values, keySeparator: false, nsSeparator: false });
+    translator.t(key, {
+      ns: namespace,
+      defaultValue: english[key],
+      replace: values,
+      keySeparator: false,
+      nsSeparator: false,
+    });
 }

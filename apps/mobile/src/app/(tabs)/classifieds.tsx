@@ -1,6 +1,1 @@
-import { Screen } from '@/components/Screen';
-import { i18n } from '@/lib/i18n';
-
-export default function Tab() {
-  return <Screen title={i18n.t('tabs.classifieds')}>{null}</Screen>;
-}
+export { ClassifiedsView as default } from '@/pages/classifieds';

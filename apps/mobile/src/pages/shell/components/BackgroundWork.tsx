@@ -5,6 +5,8 @@ import { useSignedIn } from '@/hooks/useMember';
 import { useFreshness } from '@/hooks/useFreshness';
 import { sessionApi } from '@/lib/session/endpoints';
 import { useEmergencyRefresh } from '@/pages/emergency';
+import { useDraftPhotoSweep } from '@/pages/ads';
+import { useNoticeDelivery } from '@/pages/notices';
 
 /** What the app keeps up to date on every screen. It draws nothing. */
 export function BackgroundWork() {
@@ -14,5 +16,7 @@ export function BackgroundWork() {
   useEffect(() => void import('@/app/emergency').catch(() => {}), []);
   const me = sessionApi.useMeQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });
   useFreshness(me, { visible: true });
+  useNoticeDelivery();
+  useDraftPhotoSweep();
   return null;
 }

@@ -1,0 +1,1 @@
+export { AdView as default } from '@/pages/ad';

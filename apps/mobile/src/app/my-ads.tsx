@@ -1,0 +1,1 @@
+export { MyAdsView as default } from '@/pages/my-ads';

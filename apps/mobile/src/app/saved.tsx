@@ -1,0 +1,1 @@
+export { SavedView as default } from '@/pages/saved';

@@ -1,0 +1,1 @@
+export { SellerView as default } from '@/pages/seller';

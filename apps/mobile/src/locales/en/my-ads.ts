@@ -1,0 +1,41 @@
+export const myAds = {
+  title: 'My ads',
+  places: '{{used}} of {{max}} places used',
+  breakdown: '{{active}} active · {{pending}} in review',
+  groups: { current: 'Current', drafts: 'Drafts', ended: 'Ended' },
+  counted: '{{label}} ({{count}})',
+  empty: {
+    current: 'You have no ads yet — post one',
+    drafts: 'No drafts. An ad that you start and don’t send is kept here.',
+    ended: 'Sold and expired ads will be kept here.',
+  },
+  daysLeft_one: 'Active · {{count}} day left',
+  daysLeft_other: 'Active · {{count}} days left',
+  onDevice: 'Draft on this device',
+  editPending: 'Your change is in review. The earlier version stays live.',
+  editRejected: 'Your change was rejected: {{reason}}',
+  actions: {
+    continue: 'Continue',
+    fix: 'Fix and resubmit',
+    renew: 'Renew',
+    sold: 'Mark sold',
+    edit: 'Edit',
+    copy: 'Post a similar ad',
+    delete: 'Delete',
+    more: 'More for {{title}}',
+  },
+  renewed: 'Renewed for {{days}} days',
+  confirm: {
+    sold: {
+      title: 'Mark as sold?',
+      message: '“{{title}}” leaves the board and frees a place. This can’t be undone.',
+      done: 'Marked as sold',
+    },
+    delete: {
+      title: 'Delete this ad?',
+      message: '“{{title}}” and its photos will be gone for good.',
+      done: 'Ad deleted',
+    },
+  },
+  sent: { title: 'Sent for review', message: 'We’ll tell you in your inbox as soon as it’s live.' },
+} as const;

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { DialSheet } from '@/components/DialSheet';
+import { Column } from '@/components/Stacks';
+import { useFormat } from '@/hooks/useCity';
+import { usePriceText } from '@/pages/ads';
+
+import type { ShownAd } from '../business/useAd';
+
+/** The price, and the main action: a buyer calls, and the owner edits. */
+export function AdFooter({ ad }: { ad: ShownAd }) {
+  const { t } = useTranslation(['ad', 'common']);
+  const format = useFormat();
+  const [dialling, setDialling] = useState(false);
+  const price = usePriceText(ad);
+  const terms = [
+    ad.previousPrice !== null && t('was', { amount: format.money(ad.previousPrice) }),
+    ad.priceType === 'negotiable' && t('negotiable'),
+  ].filter(Boolean);
+  const isOwn = 'revision' in ad;
+
+  return (
+    <>
+      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+        <AppText variant={price.length > 10 ? 'price' : 'display'}>{price}</AppText>
+        {terms.length > 0 && (
+          <AppText variant="caption" ink="muted">
+            {terms.join(' · ')}
+          </AppText>
+        )}
+      </Column>
+      {isOwn && ad.actions.includes('edit') && (
+        <ActionButton
+          icon="create-outline"
+          label={t('common:edit')}
+          onPress={() => router.push(`/post?edit=${ad.id}`)}
+        />
+      )}
+      {!isOwn && ad.phone && (
+        <ActionButton icon="call-outline" label={t('call')} onPress={() => setDialling(true)} />
+      )}
+      {dialling && ad.phone && (
+        <DialSheet
+          title={ad.seller.displayName}
+          phone={ad.phone}
+          phoneText={ad.phoneText}
+          note={ad.title}
+          onClose={() => setDialling(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PhotoCarousel } from '@/components/gallery/PhotoCarousel';
+import { Column } from '@/components/Stacks';
+import { useFormat } from '@/hooks/useCity';
+import { scopePath } from '@/pages/ads';
+import { space } from '@/theme';
+
+import type { ShownAd } from '../business/useAd';
+
+export function AdHeadline({ ad }: { ad: ShownAd }) {
+  const { t } = useTranslation('ad');
+  const format = useFormat();
+  return (
+    <Card style={look.card}>
+      {ad.photoUrls.length > 0 && <PhotoCarousel urls={ad.photoUrls} />}
+      <Column gap="xs" style={look.texts}>
+        <Heading variant="title" aria-level={1} selectable>
+          {ad.title || t('untitled')}
+        </Heading>
+        <AppText variant="meta" ink="muted">
+          {[scopePath(ad), format.recent(ad.publishedAt ?? ad.createdAt)].filter(Boolean).join(' · ')}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+const look = StyleSheet.create({ card: { padding: space.md }, texts: { padding: space.xs } });

@@ -1,0 +1,1 @@
+export { AdView } from './view/AdView';

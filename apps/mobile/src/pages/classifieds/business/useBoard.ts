@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useShownData } from '@/components/Loadable';
+import { useFormat } from '@/hooks/useCity';
+import {
+  adsApi,
+  filterChips,
+  scopeOf,
+  SEARCH_PARAMETERS,
+  searchFromRoute,
+  toQuery,
+  type Search,
+} from '@/pages/ads';
+
+/** The route holds the search, so that Back, a reload and a shared link all keep it. */
+export function useBoard() {
+  const search = searchFromRoute(useLocalSearchParams());
+  const query = toQuery(search);
+  const ads = adsApi.useAdsInfiniteQuery(query, { refetchOnMountOrArgChange: true });
+  const facets = adsApi.useAdFacetsQuery(toQuery({ ...search, sort: [] }), {
+    refetchOnMountOrArgChange: true,
+  });
+  const [sheet, setSheet] = useState<'filters' | 'sort'>();
+
+  function setSearch(next: Search) {
+    const params = SEARCH_PARAMETERS.filter((name) => name in search || next[name]?.length);
+    router.setParams(
+      Object.fromEntries(params.map((name) => [name, next[name]?.length ? next[name] : undefined])),
+    );
+    setSheet(undefined);
+  }
+
+  return {
+    search,
+    setSearch,
+    query,
+    scope: scopeOf(search),
+    chips: filterChips(search, useFormat()),
+    ads,
+    counts: useShownData(facets),
+    refreshCounts: () => void facets.refetch(),
+    correctedQuery: ads.currentData?.pages[0]?.correctedQuery,
+    sheet,
+    setSheet,
+  };
+}
+
+export type Board = ReturnType<typeof useBoard>;
+
+/** What is left when all filters go: the words, the category and the order. */
+export const withoutFilters = ({ q, category, subcategory, sort }: Search): Search => ({
+  q,
+  category,
+  subcategory,
+  sort,
+});

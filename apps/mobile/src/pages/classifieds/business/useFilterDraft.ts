@@ -1,0 +1,46 @@
+import { adFiltersSchema, filtersToQuery } from '@city-guide/contract/board/filters';
+import type { City } from '@city-guide/contract/common/city';
+import { fieldFaultsOf } from '@city-guide/contract/common/problem';
+import { useState } from 'react';
+
+import { useDebounced } from '@/hooks/useDebounced';
+import { adsApi, parseSearch, toQuery, type Search } from '@/pages/ads';
+
+const asQueryObject = (search: Search) =>
+  Object.fromEntries(
+    Object.entries(search).map(([name, values = []]) => [name, values.length > 1 ? values : values[0]]),
+  );
+
+/** The filter sheet's own copy of the search, read by the server's rules and counted as it changes. */
+export function useFilterDraft(applied: Search, city: City) {
+  const [draft, setDraft] = useState(applied);
+  const [schema] = useState(() => adFiltersSchema(city));
+
+  const reading = schema.safeParse(asQueryObject(draft));
+  const search = reading.success ? parseSearch(filtersToQuery(reading.data)) : undefined;
+  const query = search && toQuery({ ...search, sort: [] });
+  const settledQuery = useDebounced(query, 150);
+  const facets = adsApi.useAdFacetsQuery(settledQuery ?? '', {
+    skip: settledQuery === undefined,
+    refetchOnMountOrArgChange: 30,
+  });
+
+  // "20" on the way to "2018" is no mistake, so faults wait for a pause in the typing.
+  const paused = useDebounced(draft, 700) === draft;
+  const faults = reading.error && paused ? fieldFaultsOf(reading.error) : [];
+
+  return {
+    draft,
+    setDraft,
+    set: (changes: Search) => setDraft({ ...draft, ...changes }),
+    /** Undefined while a field cannot be read. */
+    search,
+    faults,
+    faultOf: (name: string) => faults.find(({ path }) => path === name)?.message,
+    /** The last counts stay while newer ones load, so that the sheet does not jump. */
+    counts: facets.isError ? undefined : facets.data,
+    total: query === settledQuery ? facets.currentData?.total : undefined,
+  };
+}
+
+export type FilterDraft = ReturnType<typeof useFilterDraft>;

@@ -1,0 +1,70 @@
+import { offeredFilters } from '@city-guide/contract/board/scope';
+import type { City } from '@city-guide/contract/common/city';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Field } from '@/components/Field';
+import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useFormat } from '@/hooks/useCity';
+import { scopeOf } from '@/pages/ads';
+
+import { withoutFilters, type Board } from '../business/useBoard';
+import { useFilterDraft } from '../business/useFilterDraft';
+import { AttributeFilter } from './AttributeFilter';
+import { CategoryPills } from './CategoryPills';
+import { RangeFilter } from './RangeFilter';
+
+export function FilterSheet({ board, city }: { board: Board; city: City }) {
+  const { t } = useTranslation('board');
+  const format = useFormat();
+  const filters = useFilterDraft(board.search, city);
+  const { draft, search, total, faults } = filters;
+  const scope = scopeOf(draft);
+  // The models of all makes at once help nobody.
+  const attributes = offeredFilters(scope).filter(
+    ({ key }) => key !== 'model' || draft.make?.length || draft.model?.length,
+  );
+  const counted =
+    total === undefined
+      ? t('filters.show')
+      : t('filters.showCount', { count: total, number: format.number(total) });
+
+  return (
+    <Sheet
+      tall
+      title={t('filters.title')}
+      onClose={() => board.setSheet(undefined)}
+      footer={
+        <>
+          <ActionButton
+            kind="secondary"
+            label={t('filters.reset')}
+            onPress={() => filters.setDraft(withoutFilters(draft))}
+          />
+          <ActionButton
+            grow
+            label={faults.length > 0 ? t('filters.fix', { count: faults.length }) : counted}
+            disabled={faults.length > 0}
+            onPress={() => search && board.setSearch(search)}
+          />
+        </>
+      }
+    >
+      {!board.scope.subcategory && (
+        <Field label={t('filters.category')} hint={scope.subcategory ? undefined : t('filters.narrow')}>
+          <CategoryPills wrap search={draft} counts={filters.counts} onChange={filters.setDraft} />
+        </Field>
+      )}
+      <RangeFilter filters={filters} name="price" label={t('filters.price')} unit={format.currencySign} />
+      {attributes.map((attribute) => (
+        <AttributeFilter key={attribute.key} filters={filters} attribute={attribute} />
+      ))}
+      <SwitchRow
+        label={t('filters.withPhotos')}
+        value={draft.withPhotos?.[0] === 'true'}
+        onChange={(on) => filters.set({ withPhotos: on ? ['true'] : [] })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { ClassifiedsView } from './view/ClassifiedsView';

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { FloatingButton } from '@/components/FloatingButton';
+import { IconButton } from '@/components/IconButton';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { Column, Row } from '@/components/Stacks';
+import { useCity } from '@/hooks/useCity';
+import { pageItems } from '@/lib/backend';
+import { AdListCard, scopeLabel } from '@/pages/ads';
+
+import { emptyBoard, startPosting } from '../business/empty-board';
+import { useBoard } from '../business/useBoard';
+import { useSearchWords } from '../business/useSearchWords';
+import { BoardShortcuts } from '../components/BoardShortcuts';
+import { CategoryPills } from '../components/CategoryPills';
+import { FilterSheet } from '../components/FilterSheet';
+import { RecentSearches } from '../components/RecentSearches';
+import { ResultsHeader } from '../components/ResultsHeader';
+import { SortSheet } from '../components/SortSheet';
+
+export function ClassifiedsView() {
+  const { t } = useTranslation('board');
+  const city = useCity();
+  const board = useBoard();
+  const words = useSearchWords(board);
+  const scope = scopeLabel(board.scope);
+
+  const toolbar = (
+    <>
+      <Row>
+        <Column grow>
+          <SearchField
+            placeholder={scope ? t('searchIn', { scope }) : t('search')}
+            value={words.text}
+            onChangeText={words.setText}
+            onFocus={words.showRecent}
+            onSubmitEditing={() => words.submit()}
+          />
+        </Column>
+        <IconButton
+          icon="options-outline"
+          label={t('filters.title')}
+          count={board.chips.length}
+          disabled={!city}
+          onPress={() => board.setSheet('filters')}
+          style={{ width: 48, height: 48 }}
+        />
+      </Row>
+      <CategoryPills search={board.search} counts={board.counts} onChange={board.setSearch} />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} actions={<BoardShortcuts />} toolbar={toolbar}>
+      <QueryList
+        key={board.query}
+        query={board.ads}
+        items={(data) => pageItems(data)}
+        renderItem={(ad) => <AdListCard ad={ad} onOpen={words.rememberApplied} />}
+        header={
+          words.recent.length > 0 ? (
+            <RecentSearches recent={words.recent} onPick={words.submit} onClear={words.forgetAll} />
+          ) : (
+            <ResultsHeader board={board} />
+          )
+        }
+        empty={emptyBoard(board)}
+        onRefresh={board.refreshCounts}
+      />
+      <FloatingButton label={t('post')} onPress={startPosting} />
+      {board.sheet === 'filters' && city && <FilterSheet board={board} city={city} />}
+      {board.sheet === 'sort' && <SortSheet board={board} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { InboxView } from './view/InboxView';

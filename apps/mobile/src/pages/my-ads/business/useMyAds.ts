@@ -1,0 +1,51 @@
+import type { OwnAd } from '@city-guide/contract/board/views';
+import type { Page } from '@city-guide/contract/common/paging';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { useShownData } from '@/components/Loadable';
+import { useRouteTab } from '@/hooks/useRouteTab';
+import { pageItems } from '@/lib/backend';
+import { isOutage } from '@/lib/failure';
+import { useKept } from '@/lib/store/kept-value';
+import { keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
+
+export const GROUPS = ['current', 'drafts', 'ended'] as const;
+
+// A moderator may decide at any moment, so coming back to this screen asks again.
+export const FRESH_FOR_MS = 5000;
+
+export type OwnRow = { id: string } & ({ ad: OwnAd } | { draft: Draft });
+
+export function useMyAds() {
+  const [group, setGroup] = useRouteTab(GROUPS);
+  const { sent } = useLocalSearchParams<{ sent?: string }>();
+  const ads = ownAdsApi.useOwnAdsInfiniteQuery(group, { refetchOnMountOrArgChange: true });
+  const summaryQuery = ownAdsApi.useOwnAdsSummaryQuery(undefined, { refetchOnMountOrArgChange: true });
+  const summary = useShownData(summaryQuery, FRESH_FOR_MS);
+  const kept = useKept(keptDrafts);
+  const onDevice = kept.filter(({ ad }) => !ad || ad.status === 'draft');
+  const showsDeviceOnly =
+    group === 'drafts' && onDevice.length > 0 && !ads.currentData && isOutage(ads.error);
+
+  /** The device's copy of a draft is the later one, and stands in for the server's. */
+  function rows(data: { pages: Page<OwnAd>[] }): OwnRow[] {
+    const drafts = group === 'drafts' ? onDevice : [];
+    const others = pageItems(data).filter(({ id }) => !drafts.some(({ ad }) => ad?.id === id));
+    return [...drafts.map((draft) => ({ id: draft.key, draft })), ...others.map((ad) => ({ id: ad.id, ad }))];
+  }
+
+  return {
+    group,
+    setGroup,
+    ads: showsDeviceOnly ? { ...ads, currentData: { pages: [], pageParams: [] } } : ads,
+    rows,
+    places: summary?.places,
+    counts: summary && {
+      ...summary.counts,
+      drafts: summary.counts.drafts + kept.filter(({ ad }) => !ad).length,
+    },
+    refreshSummary: () => void summaryQuery.refetch(),
+    sentId: group === 'current' ? sent : undefined,
+    dismissSent: () => router.setParams({ sent: undefined }),
+  };
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Row } from '@/components/Stacks';
+import { scopePath, type Draft } from '@/pages/ads';
+
+import type { AdActions } from '../business/useAdActions';
+import { OwnCard } from './OwnCard';
+
+export function DeviceDraftCard({ draft, actions }: { draft: Draft; actions: AdActions }) {
+  const { t } = useTranslation(['myAds', 'ad']);
+  const title = draft.values.title || scopePath(draft.values) || t('ad:untitled');
+  const resume = () => router.push(`/post?draft=${draft.key}`);
+  return (
+    <OwnCard
+      title={title}
+      thumbUrl={draft.photos[0]?.uploaded?.thumbUrl}
+      status={{ label: t('onDevice'), tone: 'neutral' }}
+      onOpen={resume}
+    >
+      <Row wrap>
+        <ActionButton small label={t('actions.continue')} onPress={resume} />
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('actions.delete')}
+          onPress={() => actions.ask({ about: 'delete', title, id: draft.ad?.id, draftKey: draft.key })}
+        />
+      </Row>
+    </OwnCard>
+  );
+}

@@ -1,0 +1,84 @@
+import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
+import type { OwnAd } from '@city-guide/contract/board/views';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Callout } from '@/components/Callout';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Stacks';
+import { scopePath, usePriceText } from '@/pages/ads';
+
+import type { AdActions } from '../business/useAdActions';
+import { OwnCard } from './OwnCard';
+
+const TONES = {
+  draft: 'neutral',
+  pending: 'warning',
+  active: 'success',
+  rejected: 'danger',
+  expired: 'neutral',
+  sold: 'dark',
+} as const;
+
+/** An ad with its state, and only the actions that the server allows for it. */
+export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
+  const { t } = useTranslation(['myAds', 'ad']);
+  const { id, status, daysLeft, edit, rejectionReason } = ad;
+  const title = ad.title || scopePath(ad) || t('ad:untitled');
+  const endsSoon = daysLeft !== null && daysLeft <= BOARD_LIMITS.renewalDays;
+  const label = daysLeft === null ? t(`ad:statuses.${status}`) : t('daysLeft', { count: daysLeft });
+  const needsWork = status === 'draft' || status === 'rejected';
+  const openForm = () => router.push(`/post?edit=${id}`);
+  const button = (text: 'sold' | 'edit' | 'copy' | 'delete', onPress: () => void) => (
+    <ActionButton small kind="secondary" label={t(`actions.${text}`)} onPress={onPress} />
+  );
+
+  return (
+    <OwnCard
+      title={title}
+      price={usePriceText(ad)}
+      thumbUrl={ad.thumbUrl}
+      status={{ label, tone: endsSoon ? 'warning' : TONES[status] }}
+      onOpen={status === 'draft' ? openForm : () => router.push(`/ads/${id}`)}
+    >
+      {status === 'rejected' && <Callout message={rejectionReason} />}
+      {edit?.status === 'rejected' && (
+        <Callout message={t('editRejected', { reason: rejectionReason ?? '' })} />
+      )}
+      {edit?.status === 'pending' && <Callout tone="warning" message={t('editPending')} />}
+      {actions.refusal?.id === id && <Callout message={actions.refusal.message} />}
+      <Row style={{ alignItems: 'flex-end' }}>
+        <Row wrap grow>
+          {needsWork && (
+            <ActionButton
+              small
+              label={t(status === 'draft' ? 'actions.continue' : 'actions.fix')}
+              onPress={openForm}
+            />
+          )}
+          {ad.actions.includes('renew') && (
+            <ActionButton
+              small
+              label={t('actions.renew')}
+              busy={actions.movingId === id}
+              onPress={() => actions.renew(id)}
+            />
+          )}
+          {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', id, title }))}
+          {ad.actions.includes('edit') && !needsWork && button('edit', openForm)}
+          {status === 'sold' && button('copy', () => router.push(`/post?copy=${id}`))}
+          {needsWork && button('delete', () => actions.ask({ about: 'delete', id, title }))}
+        </Row>
+        {!needsWork && (
+          <IconButton
+            bare
+            icon="ellipsis-horizontal"
+            label={t('actions.more', { title })}
+            onPress={() => actions.ask({ about: 'more', id, title })}
+          />
+        )}
+      </Row>
+    </OwnCard>
+  );
+}

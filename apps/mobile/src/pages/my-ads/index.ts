@@ -1,0 +1,1 @@
+export { MyAdsView } from './view/MyAdsView';

@@ -1,0 +1,62 @@
+import type { Attribute } from '@city-guide/contract/board/catalogue';
+import { attributeLabel } from '@city-guide/contract/board/labels';
+import { attributesWithin, attributeValue, type Kind } from '@city-guide/contract/board/scope';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/FormFields';
+import { TextButton } from '@/components/TextButton';
+
+import type { Wizard } from '../business/useWizardSteps';
+import { AttributeInput } from './AttributeInput';
+
+const showsAtFirst = ({ isRequired, isProminent }: Attribute) => isRequired ?? isProminent;
+
+export function DetailsStep({ wizard: { form }, kind }: { wizard: Wizard; kind: Kind }) {
+  const { t } = useTranslation('post');
+  const { control } = form;
+  const attributes = attributesWithin(kind);
+  const further = attributes.filter((attribute) => !showsAtFirst(attribute));
+  const [expanded, setExpanded] = useState(() =>
+    further.some((attribute) => attributeValue(form.getValues(), attribute)),
+  );
+
+  const input = (attribute: Attribute) => (
+    <AttributeInput
+      key={attribute.key}
+      control={control}
+      attribute={attribute}
+      subcategory={kind.subcategory}
+    />
+  );
+  const title = <FormText control={control} name="title" label={t('fields.title')} />;
+  // A vehicle's title is suggested from its attributes, so there it comes after them.
+  const isVehicle = kind.category === 'transport';
+  const teaser = further.slice(0, 3).map((attribute) => attributeLabel(attribute).toLowerCase());
+
+  return (
+    <>
+      {!isVehicle && title}
+      {attributes.filter(showsAtFirst).map(input)}
+      {isVehicle && title}
+      <FormText
+        control={control}
+        name="description"
+        label={t('fields.description')}
+        placeholder={t('fields.descriptionHint')}
+        optional
+        multiline
+      />
+      {expanded
+        ? further.map(input)
+        : further.length > 0 && (
+            <TextButton
+              label={t('moreDetails', {
+                fields: teaser.join(', ') + (further.length > teaser.length ? '…' : ''),
+              })}
+              onPress={() => setExpanded(true)}
+            />
+          )}
+    </>
+  );
+}

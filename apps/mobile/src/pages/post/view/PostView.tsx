@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { MembersOnly } from '@/components/MembersOnly';
+import { Skeleton } from '@/components/Skeleton';
+import { useCity } from '@/hooks/useCity';
+import { useMember, useSignedIn } from '@/hooks/useMember';
+
+import { PostGate } from '../components/PostGate';
+import { PostNotice } from '../components/PostNotice';
+
+export function PostView() {
+  const { t } = useTranslation('post');
+  const city = useCity();
+  const signedIn = useSignedIn();
+  const banReason = useMember()?.banReason;
+
+  if (signedIn && city && !banReason) return <PostGate city={city} />;
+  return (
+    <PostNotice>
+      <MembersOnly>
+        {banReason ? <EmptyState icon="ban-outline" title={t('banned')} message={banReason} /> : <Skeleton />}
+      </MembersOnly>
+    </PostNotice>
+  );
+}

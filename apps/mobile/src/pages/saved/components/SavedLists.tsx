@@ -1,0 +1,87 @@
+import type { SavedSearch } from '@city-guide/contract/board/views';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { QueryList } from '@/components/QueryList';
+import { Column, Row } from '@/components/Stacks';
+import { useFormat } from '@/hooks/useCity';
+import { pageItems } from '@/lib/backend';
+import { AdListCard, describeSearch, parseSearch } from '@/pages/ads';
+
+import { useSavedAds, useSavedSearches } from '../business/useSavedThings';
+
+const browse = () => router.dismissTo('/classifieds');
+
+export function SavedAds() {
+  const { t } = useTranslation('saved');
+  return (
+    <QueryList
+      query={useSavedAds()}
+      items={(data) => pageItems(data)}
+      renderItem={(ad) => <AdListCard ad={ad} />}
+      empty={{
+        icon: 'heart-outline',
+        title: t('noAds'),
+        message: t('noAdsHint'),
+        action: { label: t('browse'), onPress: browse },
+      }}
+    />
+  );
+}
+
+export function SavedSearches() {
+  const { t } = useTranslation('saved');
+  const format = useFormat();
+  const { searches, open, remove } = useSavedSearches();
+
+  function renderSearch(search: SavedSearch) {
+    const { name, filters } = describeSearch(parseSearch(search.query), format);
+    return (
+      <Card inset>
+        <Row gap="xs">
+          <Column grow style={{ paddingLeft: 4 }}>
+            <ListRow
+              role="link"
+              icon="search-outline"
+              label={name}
+              detail={filters || undefined}
+              trailing={
+                <Column>
+                  {search.newCount > 0 && (
+                    <Badge tone="success" label={t('new', { count: search.newCount })} />
+                  )}
+                </Column>
+              }
+              onPress={() => open(search)}
+            />
+          </Column>
+          <IconButton
+            bare
+            icon="trash-outline"
+            ink="muted"
+            label={t('delete', { name })}
+            onPress={() => remove(search)}
+          />
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <QueryList
+      query={searches}
+      items={(page) => page.items}
+      renderItem={renderSearch}
+      empty={{
+        icon: 'search-outline',
+        title: t('noSearches'),
+        message: t('noSearchesHint'),
+        action: { label: t('browse'), onPress: browse },
+      }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { SellerView } from './view/SellerView';

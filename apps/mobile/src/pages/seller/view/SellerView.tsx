@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { Column, Row } from '@/components/Stacks';
+import { useFormat } from '@/hooks/useCity';
+import { pageItems } from '@/lib/backend';
+import { AdListCard } from '@/pages/ads';
+
+import { useSeller } from '../business/useSeller';
+
+export function SellerView() {
+  const { t } = useTranslation('ad');
+  const format = useFormat();
+  const { seller, ads } = useSeller();
+
+  const header = seller && (
+    <Card>
+      <Row gap="md">
+        <IconTile name="person-outline" size={56} />
+        <Column grow>
+          <Heading variant="title">{seller.displayName}</Heading>
+          <AppText variant="meta" ink="muted">
+            {t('seller.since', { date: format.month(seller.createdAt) })}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+
+  return (
+    <Screen back="/classifieds" title={t('seller.title')}>
+      <QueryList
+        query={ads}
+        items={(data) => pageItems(data)}
+        renderItem={(ad) => <AdListCard ad={ad} />}
+        header={header}
+        empty={{ icon: 'pricetags-outline', title: t('seller.empty') }}
+      />
+    </Screen>
+  );
+}
