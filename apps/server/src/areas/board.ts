@@ -1,3 +1,4 @@
+import { seedSampleAds } from '../demo/sample-ads/seed';
 import { adDecisionRoutes } from '../modules/ads/decision-routes';
 import { expireAds } from '../modules/ads/expiry';
 import { adLinkPreview } from '../modules/ads/link-preview';
@@ -38,6 +39,7 @@ export const boardArea: Area = {
   jobs: [expireAds, sweepPhotos, forgetUnusedSpellings, forgetOldNotices],
   async prepare(context) {
     await rebuildListingsIfStale(context);
+    await seedSampleAds(context);
     return [];
   },
   head: adLinkPreview,

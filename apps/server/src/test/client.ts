@@ -8,7 +8,7 @@ export function connect(url: string) {
     const isRaw = body instanceof FormData || body instanceof Uint8Array;
     const response = await fetch(url + (path.startsWith('/demo') ? path : `/api/v1${path}`), {
       method,
-      body: isRaw ? body : JSON.stringify(body),
+      body: isRaw ? (body as BodyInit) : JSON.stringify(body),
       headers: {
         ...(!isRaw && body !== undefined && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
