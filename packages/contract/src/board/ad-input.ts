@@ -35,8 +35,10 @@ type Typed = { price?: unknown; priceType?: unknown } & Partial<
 
 const hasNoAmount = (priceType: unknown) => priceType === 'free' || priceType === 'on-request';
 
-const withoutBlanks = (values: AttributeValues) =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+const withoutBlanks = (values: AttributeValues | null | undefined) =>
+  values?.constructor === Object
+    ? Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)))
+    : values;
 
 function settlePrice(
   price: number | undefined,
@@ -83,8 +85,9 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
   const group = (inVehicle: true | undefined) => {
     const fields = attributes
       .filter((attribute) => attribute.inVehicle === inVehicle)
-      .map((attribute) => [attribute.key, blankable(attributeField(attribute, currentYear))] as const);
-    return z.strictObject(Object.fromEntries(fields)).nullish();
+      .map((attribute) => [attribute.key, attributeField(attribute, currentYear).optional()] as const);
+    // A form keeps the empty fields of a category that was chosen earlier.
+    return z.preprocess(withoutBlanks, z.strictObject(Object.fromEntries(fields)).nullish()).optional();
   };
   const siblings = kindsWithin({ category: CATEGORIES.find((category) => category === scope.category) });
 
@@ -120,7 +123,7 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
       { when: ({ value }) => typeof value === 'object' && value !== null },
     )
     .transform((ad): AdContent & AdPrice => {
-      const vehicle = withoutBlanks(ad.vehicle ?? {});
+      const vehicle = ad.vehicle ?? {};
       return {
         category: ad.category,
         subcategory: ad.subcategory,
@@ -129,7 +132,7 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
         phone: ad.phone ?? '',
         photoIds: ad.photoIds,
         ...(Object.keys(vehicle).length > 0 && { vehicle }),
-        attributes: withoutBlanks(ad.attributes ?? {}),
+        attributes: ad.attributes ?? {},
         ...settlePrice(ad.price, ad.priceType, ad.category),
       };
     });
