@@ -1,3 +1,4 @@
+import { officePages } from '../backoffice/pages';
 import { pretendCinema } from '../demo/pretend-cinema';
 import { blockRoutes } from '../modules/accounts/blocks';
 import { accountsMigration } from '../modules/accounts/migration';
@@ -6,6 +7,7 @@ import { jobsMigration } from '../modules/jobs/migration';
 import { resumeRoutes } from '../modules/jobs/resume-routes';
 import { expireVacancies, reindexJobs } from '../modules/jobs/upkeep';
 import { vacancyRoutes } from '../modules/jobs/vacancy-routes';
+import { adFlagsMigration } from '../modules/moderation/ad-flags';
 import { moderationMigration } from '../modules/moderation/migration';
 import { reportRoutes } from '../modules/moderation/report-routes';
 import { pageAssets } from '../modules/pages/assets';
@@ -31,6 +33,7 @@ export const membersArea: Area = {
     '0120-moderation': moderationMigration,
     '0130-jobs': jobsMigration,
     '0140-tickets': ticketsMigration,
+    '0290-ad-flags': adFlagsMigration,
   },
   api: [accountRoutes, blockRoutes, reportRoutes, vacancyRoutes, resumeRoutes, ticketRoutes, cinemaCallback],
   pages: [
@@ -42,6 +45,7 @@ export const membersArea: Area = {
     deletionPage,
     ticketReturnPage,
     pretendCinema,
+    officePages,
   ],
   jobs: [forgetExpiredAccess, expireVacancies],
   async prepare(context) {

@@ -1,4 +1,23 @@
+import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
+import type { Context } from '../../platform/context';
 import { commentKind, reviewKind } from '../guide-posts/moderation';
+import { resumeKind, vacancyKind } from '../jobs/post-kinds';
+import { adKind } from './ad-kind';
 import type { PostKind } from './post-kind';
 
-export const POST_KINDS: PostKind[] = [commentKind, reviewKind];
+const KINDS: Record<ReportTargetType, PostKind> = {
+  ad: adKind,
+  vacancy: vacancyKind,
+  comment: commentKind,
+  review: reviewKind,
+  resume: resumeKind,
+};
+
+export const POST_KINDS = Object.values(KINDS);
+
+export const kindOf = (type: ReportTargetType) => KINDS[type];
+
+export async function findInOrder(context: Context, kind: PostKind, ids: string[]) {
+  const posts = await kind.find(ids, context);
+  return posts.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+}

@@ -25,6 +25,7 @@ export const moderationMigration = sqlMigration(`
     member_id text references members on delete set null,
     target_type text,
     target_id text,
+    subject text,
     detail text
   );
   create index on audit_trail (at, id);

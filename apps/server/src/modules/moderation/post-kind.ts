@@ -22,12 +22,13 @@ export type Post = PostContent & {
   waiting?: { revision: number; edit?: PostContent };
 };
 
-export type Decision = { id: string; moderatorId: string };
+/** `moderatorId` is null for the back-office key. */
+export type Decision = { id: string; moderatorId: string | null };
 
 /** A kind that is published only after review. A stale `revision` is refused with a 409 problem. */
 type Review = {
   /** All that wait for a decision, and since when. */
-  waiting: (db: Db) => AliasableExpression<{ id: string; since: Date }>;
+  waiting: (db: Db) => AliasableExpression<{ id: string; authorId: string; since: Date }>;
   reasons: string[];
   approve: (trx: Trx, decision: Decision & { revision: number }, context: Context) => Promise<unknown>;
   reject: (
@@ -50,8 +51,6 @@ export type PostKind = {
   review?: Review;
   /** Hints of this kind's own, beside those that every text gets. */
   flags?: (id: string, context: Context) => Promise<string[]>;
-  /** Runs after `members.bannedAt` was set or cleared. */
-  afterBanChanged?: (trx: Trx, memberId: string, context: Context) => Promise<unknown>;
-  /** For what the cascade from `members` does not put right, such as stored counts. */
-  beforeAuthorIsDeleted?: (trx: Trx, memberId: string, context: Context) => Promise<unknown>;
+  /** The post's own past, newest first. */
+  history?: (id: string, context: Context) => Promise<{ at: Date; text: string }[]>;
 };

@@ -4,7 +4,7 @@ import type { Module } from '../../platform/area';
 import { DAY } from '../../platform/clock';
 import { notFound, Problem } from '../../platform/problem';
 import { memberOf } from '../accounts/access';
-import { POST_KINDS } from './kinds';
+import { kindOf } from './kinds';
 
 const REPORTS = {
   kind: 'report',
@@ -21,8 +21,7 @@ export const reportRoutes: Module = (api, context) => {
       const { targetType, targetId } = request.body;
       const reporterId = memberOf(request).id;
       const now = context.clock.now();
-      const [post] =
-        (await POST_KINDS.find(({ type }) => type === targetType)?.find([targetId], context)) ?? [];
+      const [post] = await kindOf(targetType).find([targetId], context);
       if (!post?.isPublic) throw notFound('post');
       if (post.authorId === reporterId)
         throw new Problem(400, 'own-post', 'You cannot report your own post.');

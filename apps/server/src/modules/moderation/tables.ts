@@ -32,6 +32,8 @@ export type ModerationTables = {
     memberId: string | null;
     targetType: ReportTargetType | null;
     targetId: string | null;
+    /** The post's title at the time. */
+    subject: string | null;
     detail: string | null;
   };
 };

@@ -10,11 +10,22 @@ import { NarrowPage, sendPage } from './document';
 const POLICY =
   "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; img-src 'self'; base-uri 'none'; frame-ancestors 'none'";
 
+type PageOptions = {
+  /** The places outside this site that a form may redirect to. */
+  formTargets?: string[];
+  /** Where an error page leads. */
+  home?: string;
+};
+
 /**
  * Makes a scope serve HTML pages: form bodies, cookies, a strict content security policy, errors as pages, and
- * no posts from other sites. `formTargets` are the places outside this site that a form may redirect to.
+ * no posts from other sites.
  */
-export async function servePages(app: App, { settings }: Context, formTargets: string[] = []) {
+export async function servePages(
+  app: App,
+  { settings }: Context,
+  { formTargets = [], home }: PageOptions = {},
+) {
   await app.register(formbody);
   await app.register(cookie);
   const policy = `${POLICY}; form-action ${["'self'", ...formTargets].join(' ')}`;
@@ -42,6 +53,11 @@ export async function servePages(app: App, { settings }: Context, formTargets: s
         {errors?.map((fault) => (
           <p key={fault.path} class="fault">{`${fault.path}: ${fault.message}`}</p>
         ))}
+        {home && (
+          <a class="button plain" href={home}>
+            Go back
+          </a>
+        )}
       </NarrowPage>
     );
     return sendPage(reply, page, status);

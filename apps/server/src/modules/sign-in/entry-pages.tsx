@@ -27,7 +27,9 @@ function leadFor({ client_id, invitation }: Purpose) {
 export const entryPages: Module = async (app, context) => {
   const site = context.settings.city.name;
   const schema = { querystring: purposeSchema };
-  await servePages(app, context, [new URL(appReturnAddress).protocol, ...webOrigins(context.publicUrl)]);
+  await servePages(app, context, {
+    formTargets: [new URL(appReturnAddress).protocol, ...webOrigins(context.publicUrl)],
+  });
 
   function serveEntry(
     path: string,

@@ -1,0 +1,69 @@
+import type { FastifyReply } from 'fastify';
+import { findByToken } from '../modules/accounts/access';
+import { hashToken } from '../modules/accounts/members';
+import { NarrowPage, sendPage } from '../modules/pages/document';
+import { servePages } from '../modules/pages/scope';
+import { SIGN_IN_PATH } from '../modules/sign-in/auth';
+import { OFFICE_COOKIE, OFFICE_PATH } from '../modules/sign-in/office-session';
+import type { App } from '../platform/area';
+import type { Context } from '../platform/context';
+import { Problem } from '../platform/problem';
+
+const OUTCOME_COOKIE = 'outcome';
+
+export type OfficeVisit = {
+  site: string;
+  moderatorId: string;
+  /** Every form sends this back. It derives from the session's token, which no other site can read. */
+  csrf: string;
+  /** What the previous request did. */
+  outcome?: string;
+};
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the back office's pages only. */
+    office: OfficeVisit;
+  }
+}
+
+/** Makes every route of a scope a page for moderators, and every post prove that it came from such a page. */
+export async function serveOffice(app: App, context: Context) {
+  const site = context.settings.city.name;
+  await servePages(app, context, { home: OFFICE_PATH });
+  app.decorateRequest('office');
+
+  app.addHook('onRequest', async (request, reply) => {
+    const { [OFFICE_COOKIE]: token, [OUTCOME_COOKIE]: outcome } = request.cookies;
+    const member = token && (await findByToken(context.db, token));
+    if (!member) return reply.redirect(SIGN_IN_PATH, 303);
+    if (!member.isModerator || member.bannedAt) {
+      const page = (
+        <NarrowPage
+          site={site}
+          title="For moderators only"
+          lead={`${member.displayName} is not a moderator.`}
+        >
+          <a class="button" href={SIGN_IN_PATH}>
+            Use another account
+          </a>
+        </NarrowPage>
+      );
+      return sendPage(reply, page, 403);
+    }
+    if (outcome) reply.clearCookie(OUTCOME_COOKIE, { path: OFFICE_PATH });
+    request.office = { site, moderatorId: member.id, csrf: hashToken(`csrf ${token}`), outcome };
+  });
+
+  app.addHook('preValidation', async ({ method, body, office }) => {
+    if (method === 'POST' && hashToken(String(Object(body).csrf)) !== hashToken(office.csrf)) {
+      throw new Problem(403, 'csrf', 'This form is from an earlier sign-in. Reload its page and try again.');
+    }
+  });
+}
+
+/** Ends a form's action: opens the next page, which says what was done. */
+export const finishWith = (reply: FastifyReply, outcome: string, address: string) =>
+  reply
+    .setCookie(OUTCOME_COOKIE, outcome, { path: OFFICE_PATH, httpOnly: true, sameSite: 'lax', maxAge: 60 })
+    .redirect(address, 303);

@@ -1,0 +1,159 @@
+import { textField } from '@city-guide/contract/common/fields';
+import { idParamsSchema } from '@city-guide/contract/common/paging';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { readTrail, recordAction } from '../modules/moderation/audit';
+import { findInOrder, POST_KINDS } from '../modules/moderation/kinds';
+import type { PostKind } from '../modules/moderation/post-kind';
+import { MAX_RESULTS, type MemberRow } from '../modules/moderation/search';
+import { setBan, setModerator } from '../modules/moderation/standing';
+import { sendPage } from '../modules/pages/document';
+import { FactList } from '../modules/pages/facts';
+import { LabelledInput, submitForm } from '../modules/pages/forms';
+import { issueResetLink } from '../modules/sign-in/credentials';
+import type { Module } from '../platform/area';
+import type { Context } from '../platform/context';
+import { parseOrRefuse, Problem } from '../platform/problem';
+import { finishWith } from './guard';
+import { NothingHere, OfficeForm, OfficePage, Panel } from './layout';
+import { actionText, findMember, memberAddress, MemberBadges, recordOf, TrailLines } from './member-parts';
+import { PostRows } from './post-parts';
+
+const PATH = '/backoffice/members/:id';
+
+const formSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.literal('ban'), reason: textField({ min: 1, max: 500, multiline: true }) }),
+  z.object({ action: z.enum(['unban', 'add-moderator', 'remove-moderator', 'reset-link']) }),
+]);
+
+const ActionForm = ({
+  action,
+  children,
+}: {
+  action: z.output<typeof formSchema>['action'];
+  children: string;
+}) => (
+  <OfficeForm class="stack">
+    <button class="button plain" name="action" value={action}>
+      {children}
+    </button>
+  </OfficeForm>
+);
+
+function StandingForms({ member }: { member: MemberRow }) {
+  if (member.isModerator) return <ActionForm action="remove-moderator">Remove as a moderator</ActionForm>;
+  if (member.bannedAt) return <ActionForm action="unban">Lift the ban</ActionForm>;
+  return (
+    <>
+      <OfficeForm class="stack">
+        <LabelledInput
+          name="reason"
+          label="Reason for a ban"
+          hint="The member reads this. Their posts leave every list."
+          rows={2}
+          required
+        />
+        <button class="button danger" name="action" value="ban">
+          Ban this member
+        </button>
+      </OfficeForm>
+      <ActionForm action="add-moderator">Make a moderator</ActionForm>
+    </>
+  );
+}
+
+async function postsBy(context: Context, kind: PostKind, memberId: string) {
+  const { db } = context;
+  const rows = await db
+    .selectFrom(kind.all(db).as('post'))
+    .select('id')
+    .where('authorId', '=', memberId)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_RESULTS)
+    .execute();
+  if (rows.length === 0) return [];
+  return (
+    <section key={kind.type} class="stack">
+      <h2>{kind.plural}</h2>
+      <PostRows
+        type={kind.type}
+        posts={await findInOrder(
+          context,
+          kind,
+          rows.map(({ id }) => id),
+        )}
+      />
+    </section>
+  );
+}
+
+export const memberPage: Module = (app, context) => {
+  const { db, settings } = context;
+  const schema = { params: idParamsSchema };
+
+  async function page(request: FastifyRequest, member: MemberRow, resetLink?: string) {
+    const posts = (await Promise.all(POST_KINDS.map((kind) => postsBy(context, kind, member.id)))).flat();
+    const trail = await readTrail(db, { memberId: member.id });
+    return (
+      <OfficePage request={request} section="Members" title={member.displayName}>
+        <p class="row quiet">
+          {member.email} <MemberBadges member={member} />
+        </p>
+        {member.banReason && <p class="note danger prose">{member.banReason}</p>}
+        {resetLink && (
+          <Panel title="Password link">
+            <LabelledInput
+              name="link"
+              label="Send this to the member"
+              hint="It works once, within an hour, and is not shown again."
+              value={resetLink}
+            />
+          </Panel>
+        )}
+        <div class="columns">
+          <div class="stack">
+            {posts.length > 0 ? posts : <NothingHere>This member has posted nothing.</NothingHere>}
+          </div>
+          <div class="stack">
+            <Panel title="Account">
+              <StandingForms member={member} />
+              {!settings.SMTP_URL && <ActionForm action="reset-link">Issue a password link</ActionForm>}
+            </Panel>
+            <Panel title="Record">
+              <FactList facts={await recordOf(context, member)} />
+              <TrailLines entries={trail} city={settings.city} />
+            </Panel>
+          </div>
+        </div>
+      </OfficePage>
+    );
+  }
+
+  app.get(PATH, { schema }, async (request, reply) =>
+    sendPage(reply, await page(request, await findMember(context, request.params.id))),
+  );
+
+  app.post(PATH, { schema }, async (request, reply) => {
+    const member = await findMember(context, request.params.id);
+    const act = { memberId: member.id, moderatorId: request.office.moderatorId };
+    return submitForm(
+      request,
+      reply,
+      () => page(request, member),
+      async () => {
+        const form = parseOrRefuse(formSchema, request.body);
+        const { action } = form;
+        if (action === 'reset-link') {
+          if (settings.SMTP_URL)
+            throw new Problem(409, 'by-mail', 'Members get their password links by email.');
+          await recordAction(db, { ...act, action, at: context.clock.now() });
+          return sendPage(reply, await page(request, member, await issueResetLink(context, member.id)));
+        }
+        if (action === 'ban' || action === 'unban')
+          await setBan(context, act, action === 'ban' ? form.reason : null);
+        else await setModerator(context, act, action === 'add-moderator');
+        return finishWith(reply, `${actionText(action)} ${member.displayName}.`, memberAddress(member.id));
+      },
+    );
+  });
+};

@@ -1,0 +1,21 @@
+import { SIGN_IN_PATH } from '../modules/sign-in/auth';
+import { closeOfficeSession } from '../modules/sign-in/office-session';
+import type { Module } from '../platform/area';
+import { auditPage } from './audit-page';
+import { serveOffice } from './guard';
+import { memberPage } from './member-page';
+import { postPage } from './post-page';
+import { queuePage } from './queue-page';
+import { searchPages } from './search-pages';
+import { wordsPage } from './words-page';
+
+export const officePages: Module = async (app, context) => {
+  await serveOffice(app, context);
+  for (const page of [queuePage, postPage, searchPages, memberPage, wordsPage, auditPage])
+    await page(app, context);
+
+  app.post('/backoffice/sign-out', async (request, reply) => {
+    await closeOfficeSession(context, request, reply);
+    return reply.redirect(SIGN_IN_PATH, 303);
+  });
+};

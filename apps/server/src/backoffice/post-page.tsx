@@ -1,0 +1,93 @@
+import { blankable, textField } from '@city-guide/contract/common/fields';
+import { idParamsSchema } from '@city-guide/contract/common/paging';
+import { reportTargetTypes } from '@city-guide/contract/members/report-reasons';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { kindOf } from '../modules/moderation/kinds';
+import { readQueue, type QueueFilter } from '../modules/moderation/queue';
+import { decide, findPost, type Verdict } from '../modules/moderation/verdicts';
+import { sendPage } from '../modules/pages/document';
+import { submitForm } from '../modules/pages/forms';
+import type { Module } from '../platform/area';
+import { invalid, parseOrRefuse } from '../platform/problem';
+import { finishWith } from './guard';
+import { OfficePage } from './layout';
+import { actionText } from './member-parts';
+import { filterQuery, postAddress } from './post-parts';
+import { postView } from './post-view';
+import { filterSchema } from './queue-page';
+
+const PATH = '/backoffice/posts/:type/:id';
+const LOOK_AHEAD = 500;
+
+const targetSchema = idParamsSchema.extend({ type: z.enum(reportTargetTypes) });
+type Target = z.output<typeof targetSchema>;
+
+const noteField = blankable(textField({ max: 800, multiline: true }));
+const formSchema = z.object({
+  action: z.enum(['approve', 'reject', 'take-down', 'dismiss']),
+  revision: z.coerce.number().int().default(0),
+  preset: blankable(textField({ max: 199 })),
+  note: noteField,
+  takeDownNote: noteField,
+});
+
+function readVerdict(body: unknown): Verdict {
+  const form = parseOrRefuse(formSchema, body);
+  const { action, revision } = form;
+  if (action === 'approve' || action === 'dismiss') return { action, revision };
+  const path = action === 'reject' ? 'note' : 'takeDownNote';
+  const reason = [form.preset, form[path]].filter(Boolean).join(' ');
+  if (!reason) throw invalid([{ path, message: 'Write the reason here, or press one above' }]);
+  return { action, revision, reason };
+}
+
+export const postPage: Module = (app, context) => {
+  const schema = { params: targetSchema, querystring: filterSchema };
+
+  /** Whether the post is in the queue, and the address of the one after it, wrapping round at the end. */
+  async function placeOf(target: Target, filter: QueueFilter) {
+    const entries = await readQueue(context.db, filter, LOOK_AHEAD);
+    const index = entries.findIndex(({ type, id }) => type === target.type && id === target.id);
+    const next = index >= 0 && entries.length > 1 ? entries[(index + 1) % entries.length] : undefined;
+    return { isQueued: index >= 0, next: next && postAddress(next, filter) };
+  }
+
+  async function page(request: FastifyRequest, target: Target, filter: QueueFilter) {
+    const kind = kindOf(target.type);
+    const post = await findPost(context, kind, target.id);
+    const { next } = await placeOf(target, filter);
+    return (
+      <OfficePage request={request} section="Queue" title={(post.waiting?.edit ?? post).title}>
+        {await postView(context, kind, post, next)}
+      </OfficePage>
+    );
+  }
+
+  app.get(PATH, { schema }, async (request, reply) =>
+    sendPage(reply, await page(request, request.params, request.query.show)),
+  );
+
+  app.post(PATH, { schema }, (request, reply) => {
+    const {
+      params: target,
+      query: { show },
+      office: { moderatorId },
+    } = request;
+    return submitForm(
+      request,
+      reply,
+      () => page(request, target, show),
+      async () => {
+        const verdict = readVerdict(request.body);
+        const { isQueued, next = `/backoffice${filterQuery(show)}` } = await placeOf(target, show);
+        const post = await decide(context, kindOf(target.type), { ...verdict, id: target.id, moderatorId });
+        return finishWith(
+          reply,
+          `${actionText(verdict.action)} “${post.title}”.`,
+          isQueued ? next : postAddress(target),
+        );
+      },
+    );
+  });
+};

@@ -1,0 +1,125 @@
+import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
+import type { ComponentChildren } from 'preact';
+import type { Post, PostContent } from '../modules/moderation/post-kind';
+import type { QueueFilter } from '../modules/moderation/queue';
+
+const TONES: Record<string, string> = {
+  active: 'success',
+  visible: 'success',
+  pending: 'warning',
+  rejected: 'danger',
+};
+
+export const filterQuery = (filter: QueueFilter) => (filter ? `?show=${filter}` : '');
+
+export const postAddress = ({ type, id }: { type: ReportTargetType; id: string }, filter?: QueueFilter) =>
+  `/backoffice/posts/${type}/${encodeURIComponent(id)}${filterQuery(filter)}`;
+
+export const StatusBadge = ({ status }: { status: string }) => (
+  <span class={`badge ${TONES[status] ?? ''}`}>{status.charAt(0).toUpperCase() + status.slice(1)}</span>
+);
+
+export const FlagBadges = ({ flags }: { flags: string[] }) => (
+  <>
+    {flags.map((flag) => (
+      <span key={flag} class="badge warning">
+        {flag}
+      </span>
+    ))}
+  </>
+);
+
+export function PhotoGrid({ photos = [], isLarge }: Pick<PostContent, 'photos'> & { isLarge?: boolean }) {
+  if (photos.length === 0) return null;
+  return (
+    <div class={isLarge ? 'photos large' : 'photos'}>
+      {photos.map(({ url, thumbUrl }, index) => (
+        <a key={url} href={url} target="_blank">
+          <img src={isLarge ? url : thumbUrl} alt={`Photo ${index + 1} of ${photos.length}`} loading="lazy" />
+        </a>
+      ))}
+    </div>
+  );
+}
+
+export const factLine = ({ facts = {} }: PostContent) => Object.values(facts).join(' · ');
+
+/** Posts as rows that lead to their pages. */
+export function PostRows({ type, posts }: { type: ReportTargetType; posts: Post[] }) {
+  return (
+    <ul class="entries">
+      {posts.map((post) => (
+        <li key={post.id} class="card entry">
+          {post.photos?.[0] && <img src={post.photos[0].thumbUrl} alt="" loading="lazy" />}
+          <div>
+            <a class="title" href={postAddress({ type, id: post.id })}>
+              {post.title}
+            </a>
+            <p class="quiet small clipped">{factLine(post) || post.text}</p>
+            <p>
+              <StatusBadge status={post.status} />
+            </p>
+          </div>
+        </li>
+      ))}
+    </ul>
+  );
+}
+
+const wordsOf = ({ title, text, facts }: PostContent): Record<string, string> => ({
+  Title: title,
+  Text: text,
+  ...facts,
+});
+
+function ChangeRow({
+  label,
+  before,
+  after,
+}: {
+  label: string;
+  before: ComponentChildren;
+  after: ComponentChildren;
+}) {
+  return (
+    <tr>
+      <th scope="row">{label}</th>
+      <td>{before}</td>
+      <td>{after}</td>
+    </tr>
+  );
+}
+
+/** Only what an edit changes, as before and after. */
+export function ChangeTable({ before, after }: { before: PostContent; after: PostContent }) {
+  const [was, is] = [wordsOf(before), wordsOf(after)];
+  const labels = Object.keys({ ...was, ...is }).filter((label) => was[label] !== is[label]);
+  return (
+    <table class="changes">
+      <thead>
+        <tr>
+          <th scope="col">Field</th>
+          <th scope="col">Before</th>
+          <th scope="col">After</th>
+        </tr>
+      </thead>
+      <tbody>
+        {labels.map((label) => (
+          <ChangeRow
+            key={label}
+            label={label}
+            before={was[label] || '(none)'}
+            after={<ins>{is[label] || '(none)'}</ins>}
+          />
+        ))}
+        {JSON.stringify(before.photos) !== JSON.stringify(after.photos) && (
+          <ChangeRow
+            label="Photos"
+            before={<PhotoGrid photos={before.photos} />}
+            after={<PhotoGrid photos={after.photos} />}
+          />
+        )}
+      </tbody>
+    </table>
+  );
+}

@@ -1,0 +1,89 @@
+import { readTrail } from '../modules/moderation/audit';
+import { flagsOf } from '../modules/moderation/flags';
+import type { Post, PostKind } from '../modules/moderation/post-kind';
+import { readOpenReports } from '../modules/moderation/queue';
+import { FactList, formatMoment } from '../modules/pages/facts';
+import type { Context } from '../platform/context';
+import { Panel } from './layout';
+import { findMember, MemberBadges, MemberLink, recordOf, TrailLines } from './member-parts';
+import { ChangeTable, FlagBadges, PhotoGrid, StatusBadge } from './post-parts';
+import { KeyHint, ReportsPanel, ReviewPanel, TakeDownPanel } from './verdict-forms';
+
+async function authorPanel(context: Context, memberId: string) {
+  const author = await findMember(context, memberId);
+  const trail = await readTrail(context.db, { memberId });
+  return (
+    <Panel title="Author">
+      <p class="row">
+        <MemberLink id={author.id} name={author.displayName} />
+        <MemberBadges member={author} />
+      </p>
+      <FactList facts={await recordOf(context, author)} />
+      <TrailLines entries={trail.slice(0, 5)} city={context.settings.city} />
+    </Panel>
+  );
+}
+
+/** All that a decision needs, on one page. `next` is the post that follows in the queue. */
+export async function postView(context: Context, kind: PostKind, post: Post, next?: string) {
+  const reports = await readOpenReports(context.db, kind.type, post.id);
+  const history = (await kind.history?.(post.id, context)) ?? [];
+  const { waiting } = post;
+  const shown = waiting?.edit ?? post;
+
+  return (
+    <>
+      <div class="row spread">
+        <p class="row">
+          <span class="badge">{kind.label}</span>
+          <StatusBadge status={post.status} />
+          <FlagBadges flags={await flagsOf(context, kind, post)} />
+        </p>
+        {next && (
+          <a class="button plain" href={next} aria-keyshortcuts="S">
+            Skip <KeyHint>S</KeyHint>
+          </a>
+        )}
+      </div>
+      <div class="columns">
+        <div class="stack">
+          {waiting?.edit && (
+            <Panel title="The edit">
+              <ChangeTable before={post} after={waiting.edit} />
+            </Panel>
+          )}
+          <article class="card stack roomy">
+            {waiting?.edit && <h2>As it will read</h2>}
+            <PhotoGrid photos={shown.photos} isLarge />
+            {shown.facts && <FactList facts={shown.facts} />}
+            {shown.text && <p class="prose">{shown.text}</p>}
+          </article>
+        </div>
+        <div class="stack verdicts">
+          {reports.length > 0 && <ReportsPanel reports={reports} />}
+          {waiting && kind.review && (
+            <ReviewPanel revision={waiting.revision} reasons={kind.review.reasons} />
+          )}
+          {post.isPublic && (!waiting || reports.length > 0) && (
+            <TakeDownPanel hasKeys={!waiting && reports.length > 0} />
+          )}
+        </div>
+        <div class="stack">
+          {await authorPanel(context, post.authorId)}
+          {history.length > 0 && (
+            <Panel title="History">
+              <ul class="lines">
+                {history.map(({ at, text }, index) => (
+                  <li key={index}>
+                    <p>{text}</p>
+                    <p class="quiet small">{formatMoment(at, context.settings.city)}</p>
+                  </li>
+                ))}
+              </ul>
+            </Panel>
+          )}
+        </div>
+      </div>
+    </>
+  );
+}

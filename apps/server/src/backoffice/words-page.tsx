@@ -1,0 +1,62 @@
+import { textField } from '@city-guide/contract/common/fields';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { recordAction } from '../modules/moderation/audit';
+import { readWordList, WORD_LIST } from '../modules/moderation/flags';
+import { sendPage } from '../modules/pages/document';
+import { LabelledInput, submitForm } from '../modules/pages/forms';
+import type { Module } from '../platform/area';
+import { parseOrRefuse } from '../platform/problem';
+import { writeStoredValue } from '../platform/stored-values';
+import { finishWith } from './guard';
+import { OfficeForm, OfficePage } from './layout';
+
+const PATH = '/backoffice/words';
+const HINT = 'One word or phrase a line. Whole words match, whatever their case and accents.';
+
+const formSchema = z.object({ words: textField({ max: 10_000, multiline: true }) });
+
+export const wordsPage: Module = (app, context) => {
+  const page = async (request: FastifyRequest) => (
+    <OfficePage request={request} section="Word list">
+      <p class="quiet">
+        A post that holds one of these gets a flag in the queue. It is not refused or hidden.
+      </p>
+      <OfficeForm class="card stack">
+        <LabelledInput
+          name="words"
+          label="Words and phrases"
+          hint={HINT}
+          rows={12}
+          value={(await readWordList(context)).join('\n')}
+        />
+        <button class="button">Save the list</button>
+      </OfficeForm>
+    </OfficePage>
+  );
+
+  app.get(PATH, async (request, reply) => sendPage(reply, await page(request)));
+
+  app.post(PATH, { bodyLimit: 256 * 1024 }, (request, reply) =>
+    submitForm(
+      request,
+      reply,
+      () => page(request),
+      async () => {
+        const lines = parseOrRefuse(formSchema, request.body).words.split('\n');
+        const words = [...new Set(lines.map((line) => line.trim()).filter(Boolean))];
+        await context.db.transaction().execute(async (trx) => {
+          await writeStoredValue(trx, WORD_LIST, words.join('\n'));
+          const { moderatorId } = request.office;
+          await recordAction(trx, {
+            at: context.clock.now(),
+            action: 'word-list',
+            moderatorId,
+            detail: `Entries now: ${words.length}`,
+          });
+        });
+        return finishWith(reply, 'Saved the word list.', PATH);
+      },
+    ),
+  );
+};

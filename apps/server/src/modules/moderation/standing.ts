@@ -1,0 +1,42 @@
+import type { Context } from '../../platform/context';
+import type { Trx } from '../../platform/database/tables';
+import { notFound, Problem } from '../../platform/problem';
+import { changeBoard } from '../ads/board-lock';
+import { relistSeller } from '../ads/seller-changes';
+import { recordAction } from './audit';
+
+type Act = { memberId: string; moderatorId: string };
+
+const standingOf = (trx: Trx, id: string) =>
+  trx
+    .selectFrom('members')
+    .select(['isModerator', 'bannedAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('member'));
+
+/** Bans a member for a reason, or with null lifts the ban. Their posts are kept, and only leave the lists. */
+export function setBan(context: Context, act: Act, reason: string | null) {
+  return changeBoard(context, async (trx, at) => {
+    const { isModerator, bannedAt } = await standingOf(trx, act.memberId);
+    if (reason && isModerator)
+      throw new Problem(409, 'is-moderator', 'Remove this member from the moderators first.');
+    if (!reason && !bannedAt) return;
+    await trx
+      .updateTable('members')
+      .set({ bannedAt: reason ? at : null, banReason: reason })
+      .where('id', '=', act.memberId)
+      .execute();
+    await relistSeller(context, trx, act.memberId);
+    await recordAction(trx, { ...act, at, action: reason ? 'ban' : 'unban', detail: reason });
+  });
+}
+
+export function setModerator(context: Context, act: Act, isModerator: boolean) {
+  return changeBoard(context, async (trx, at) => {
+    const before = await standingOf(trx, act.memberId);
+    if (before.isModerator === isModerator) return;
+    if (before.bannedAt) throw new Problem(409, 'banned', "Lift this member's ban first.");
+    await trx.updateTable('members').set({ isModerator }).where('id', '=', act.memberId).execute();
+    await recordAction(trx, { ...act, at, action: isModerator ? 'add-moderator' : 'remove-moderator' });
+  });
+}
