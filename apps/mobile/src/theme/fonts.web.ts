@@ -8,7 +8,7 @@ const WEIGHTS = {
 };
 
 // One variable file serves every weight. A browser starts from the last, and fetches another only for a missing letter.
-const ALPHABETS: string[] = [
+export const ALPHABETS: string[] = [
   require('@fontsource-variable/inter/files/inter-greek-wght-normal.woff2'),
   require('@fontsource-variable/inter/files/inter-cyrillic-wght-normal.woff2'),
   require('@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2'),

@@ -25,7 +25,7 @@ function gridPath(width: number, height: number) {
 }
 
 /** Pins drawn by position on a plain ground, where no map service is at hand. */
-export function DrawnMap({ area, pins, controls }: PinMapProps) {
+export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
   const { t } = useTranslation('directory');
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const perLat = Math.min(height / area.height, width / (area.width * lonScaleAt(area.lat)));
@@ -54,6 +54,7 @@ export function DrawnMap({ area, pins, controls }: PinMapProps) {
             pin={pin}
             x={width / 2 + (pin.lon - area.lon) * perLon + offset.x}
             y={height / 2 - (pin.lat - area.lat) * perLat + offset.y}
+            isChosen={pin.id === chosenId}
             named={pins.length <= MOST_NAMED_PINS}
             onPress={controls?.onPinPress}
           />

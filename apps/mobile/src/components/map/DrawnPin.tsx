@@ -10,14 +10,21 @@ import { PinMark } from './PinMark';
 
 const NAME_WIDTH = 84;
 
-type Props = { pin: PlacePin; x: number; y: number; named: boolean; onPress?: (pin: PlacePin) => void };
+type Props = {
+  pin: PlacePin;
+  x: number;
+  y: number;
+  named: boolean;
+  isChosen: boolean;
+  onPress?: (pin: PlacePin) => void;
+};
 
-export function DrawnPin({ pin, x, y, named, onPress }: Props) {
+export function DrawnPin({ pin, x, y, named, isChosen, onPress }: Props) {
   const { t } = useTranslation('directory');
   const position = [look.pin, { left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 }];
   const content = (
     <>
-      <PinMark count={pin.count} />
+      <PinMark count={pin.count} isChosen={isChosen} />
       {named && pin.name !== null && (
         <AppText variant="badge" centered numberOfLines={2} maxFontSizeMultiplier={1.2} style={look.name}>
           {pin.name}

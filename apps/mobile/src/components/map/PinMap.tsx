@@ -15,7 +15,7 @@ const regionOf = ({ lat, lon, height, width }: MapArea): Region => ({
   longitudeDelta: width,
 });
 
-function TiledMap({ area, pins, controls }: PinMapProps) {
+function TiledMap({ area, pins, chosenId, controls }: PinMapProps) {
   const { t } = useTranslation('directory');
   const map = useRef<MapView>(null);
   // The map reports where it came to rest. Sending it there again would make it creep.
@@ -53,7 +53,7 @@ function TiledMap({ area, pins, controls }: PinMapProps) {
             accessibilityLabel={pin.name ?? t('pins.cluster', { count: pin.count })}
             onPress={() => controls?.onPinPress(pin)}
           >
-            <PinMark count={pin.count} />
+            <PinMark count={pin.count} isChosen={pin.id === chosenId} />
           </Marker>
         ))}
       </MapView>

@@ -5,16 +5,16 @@ import { palette, radius, space } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-export function PinMark({ count }: { count: number }) {
+export function PinMark({ count, isChosen }: { count: number; isChosen: boolean }) {
   const isCluster = count > 1;
   return (
-    <View style={[look.mark, isCluster && look.cluster]}>
+    <View style={[look.mark, (isCluster || isChosen) && look.dark]}>
       {isCluster ? (
         <AppText variant="label" ink="onDark" maxFontSizeMultiplier={1.2}>
           {count}
         </AppText>
       ) : (
-        <Icon name="location" size={16} />
+        <Icon name="location" size={16} ink={isChosen ? 'accent' : 'text'} />
       )}
     </View>
   );
@@ -32,5 +32,5 @@ const look = StyleSheet.create({
     borderColor: palette.text,
     backgroundColor: palette.accent,
   },
-  cluster: { borderColor: palette.card, backgroundColor: palette.text },
+  dark: { borderColor: palette.card, backgroundColor: palette.text },
 });

@@ -7,6 +7,7 @@ export type MapArea = GeoPoint & { height: number; width: number };
 export type PinMapProps = {
   area: MapArea;
   pins: PlacePin[];
+  chosenId?: string | null;
   /** Left out, the map is a still picture. */
   controls?: { onMove: (area: MapArea) => void; onPinPress: (pin: PlacePin) => void };
 };

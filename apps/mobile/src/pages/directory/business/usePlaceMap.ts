@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { useShownData } from '@/components/Loadable';
 import { areaAround, boundsOf, CLOSEST_HEIGHT, zoomed } from '@/components/map/area';
-import { showPlace } from '@/lib/guide/links';
 
 import { usePlacePinsQuery } from '../services/places';
 
@@ -19,16 +18,24 @@ export type PlaceMapInput = {
 
 export function usePlaceMap({ filter, listed, onStack }: PlaceMapInput) {
   const [area, setArea] = useState(() => areaAround(listed));
+  const [chosen, setChosen] = useState<PlacePin>();
   const query = usePlacePinsQuery({ ...filter, ...boundsOf(area) });
   const answer = useShownData(query);
   const saved = listed.map(({ id, name, lat, lon }) => ({ id, name, lat, lon, count: 1 }));
   const pins = answer?.items ?? (query.error ? saved : (query.data?.items ?? []));
 
   function onPinPress(pin: PlacePin) {
-    if (pin.id !== null) showPlace(pin.id);
-    else if (area.height > CLOSEST_HEIGHT * 2) setArea(zoomed(area, CLUSTER_ZOOM, pin));
+    setChosen(pin);
+    if (pin.count === 1) return;
+    if (area.height > CLOSEST_HEIGHT * 2) setArea(zoomed(area, CLUSTER_ZOOM, pin));
     else onStack(pin);
   }
 
-  return { area, pins, controls: { onMove: setArea, onPinPress }, isEmpty: answer?.items.length === 0 };
+  return {
+    chosen,
+    area,
+    pins,
+    controls: { onMove: setArea, onPinPress },
+    isEmpty: answer?.items.length === 0,
+  };
 }

@@ -2,18 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/Callout';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { PinMap } from '@/components/map/PinMap';
-import { palette, radius, space } from '@/theme';
+import { showPlace } from '@/lib/guide/links';
+import { FLOATING_SHADOW, palette, radius, space } from '@/theme';
 
 import { usePlaceMap, type PlaceMapInput } from '../business/usePlaceMap';
 
 export function PlaceMap(input: PlaceMapInput) {
   const { t } = useTranslation('directory');
-  const { isEmpty, ...map } = usePlaceMap(input);
+  const { isEmpty, chosen, ...map } = usePlaceMap(input);
+  const { id, name } = chosen ?? {};
   return (
     <View style={look.frame}>
-      <PinMap {...map} />
-      <View style={look.note}>{isEmpty && <Callout tone="dark" message={t('pins.none')} />}</View>
+      <PinMap {...map} chosenId={id} />
+      <View style={look.note}>
+        {isEmpty && <Callout tone="dark" message={t('pins.none')} />}
+        {id && name && (
+          <Card inset style={look.chosen}>
+            <ListRow role="link" icon="storefront-outline" label={name} onPress={() => showPlace(id)} />
+          </Card>
+        )}
+      </View>
     </View>
   );
 }
@@ -28,5 +39,6 @@ const look = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.border,
   },
-  note: { position: 'absolute', top: space.md, alignSelf: 'center', pointerEvents: 'none' },
+  note: { position: 'absolute', top: space.md, left: space.md, right: space.md, gap: space.sm },
+  chosen: { boxShadow: FLOATING_SHADOW },
 });

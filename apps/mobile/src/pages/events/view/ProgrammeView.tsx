@@ -28,7 +28,7 @@ export function ProgrammeView() {
         date && <CalendarButton label={t('chooseDate')} value={date} min={today} onChange={setDate} />
       }
       toolbar={
-        <Column>
+        <Column gap="xs">
           {today && date && <DayPills today={today} value={date} onChange={setDate} />}
           <PillRow>
             <Pill label={t('all')} selected={!category} onPress={() => setCategory(undefined)} />

@@ -17,11 +17,11 @@ const STYLE = `
 
 const asAttribute = (url: string) => url.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
 
-/** The story's cleaned HTML as a page that can load pictures and nothing else. */
+/** The story's cleaned HTML as a page that can load pictures and the app's typeface, and nothing else. */
 export function storyDocument({ body, imageUrls }: NewsStory): string {
   const pictures = imageUrls.map(asAttribute).filter((url) => !body.includes(url));
   return `<!doctype html><html><head><meta charset="utf-8">
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src https: http:; style-src 'unsafe-inline'">
+    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src https: http:; font-src 'self'; style-src 'unsafe-inline'">
     <meta name="viewport" content="width=device-width, initial-scale=1"><meta name="referrer" content="no-referrer">
     <style>${STYLE}</style></head><body dir="auto">${pictures.map((url) => `<img src="${url}" alt="">`).join('')}${body}</body></html>`;
 }
