@@ -41,12 +41,16 @@ export function useFreshness(
   // Other arguments may bring an old entry on screen, and `fetchedAt` is the only sign of that.
   useEffect(() => {
     if (!active) return;
-    refreshIfStale();
+    // A parent's hook starts its query only after this effect, and `refetch` throws until then.
+    const arrival = setTimeout(refreshIfStale);
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'active' && refreshIfStale(),
     );
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(arrival);
+      subscription.remove();
+    };
   }, [active, signedInAt, fetchedAt]);
 
   useEffect(() => {

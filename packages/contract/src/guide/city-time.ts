@@ -1,10 +1,15 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 const DAY_MS = 86_400_000;
 
+/** A date whose UTC fields read as the city's clocks do at an instant. */
+export function wallClock(instant: Date, timeZone: string): Date {
+  return new Date(instant.getTime() + tzOffset(timeZone, instant) * 60_000);
+}
+
 /** The calendar date, as `YYYY-MM-DD`, that the city's clocks show at an instant. */
 export function cityDate(instant: Date, timeZone: string): string {
-  return new TZDate(instant, timeZone).toISOString().slice(0, 10);
+  return wallClock(instant, timeZone).toISOString().slice(0, 10);
 }
 
 export function shiftDate(date: string, days: number): string {

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { wallClock } from './city-time';
 
 /** Weekday 0 is Sunday. A `close` before `open` falls on the next day; equal times mean all day. */
 export type OpeningSpan = { weekday: number; open: string; close: string };
@@ -26,7 +26,7 @@ export function openingState(
   timeZone: string,
 ): 'open' | 'closed' | 'unknown' {
   if (hours.length === 0) return 'unknown';
-  const local = new TZDate(instant, timeZone);
-  const minuteOfWeek = local.getDay() * DAY_MINUTES + local.getHours() * 60 + local.getMinutes();
+  const local = wallClock(instant, timeZone);
+  const minuteOfWeek = local.getUTCDay() * DAY_MINUTES + local.getUTCHours() * 60 + local.getUTCMinutes();
   return hours.some((span) => covers(span, minuteOfWeek)) ? 'open' : 'closed';
 }

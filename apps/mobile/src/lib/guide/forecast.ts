@@ -1,6 +1,6 @@
 import type { Forecast, ForecastDay } from '@city-guide/contract/guide/forecast';
 import { SKY_CONDITIONS } from '@city-guide/contract/guide/kinds';
-import { cityDate, cityInstant } from '@city-guide/contract/guide/city-time';
+import { cityDate, wallClock } from '@city-guide/contract/guide/city-time';
 
 import { i18n } from '../i18n';
 import { defineKept } from '../store/kept-value';
@@ -31,7 +31,8 @@ export function outlookOf(forecast: Forecast, now: Date, timeZone: string) {
   if (!day) return undefined;
   const isToday = day.date === today;
   const allHours = [...day.hourly].sort((a, b) => a.time.localeCompare(b.time));
-  const begun = isToday ? allHours.filter(({ time }) => cityInstant(today, time, timeZone) <= now).length : 0;
+  const timeNow = wallClock(now, timeZone).toISOString().slice(11, 16);
+  const begun = isToday ? allHours.filter(({ time }) => time <= timeNow).length : 0;
   const hours = allHours.slice(Math.max(0, begun - 1));
   const current = (isToday && hours[0]) || { temp: day.tempMax, condition: day.condition };
   return { day, isToday, current, hours, days, updatedAt: forecast.updatedAt };
