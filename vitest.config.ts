@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['apps/server/**/*.test.{ts,tsx}', 'packages/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.system.test.ts'],
-    globalSetup: 'scripts/build-server.mjs',
+    globalSetup: 'apps/server/src/test/global-setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

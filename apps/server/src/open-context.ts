@@ -5,19 +5,15 @@ import { migrate } from './platform/database/migrate';
 import { openDatabase } from './platform/database/open';
 import { createLogger } from './platform/http/logger';
 import { openPhotoStore } from './platform/photo-store/photo-store';
+import { OperatorError } from './platform/problem';
 import { createSearchLanguage } from './platform/search-language';
 import type { Settings } from './platform/settings';
+import { storeValueOnce } from './platform/stored-values';
 
-/** Opens and migrates the database, for the server or for a single command. */
-export async function openContext(settings: Settings, localUrl: string, migrations = MIGRATIONS) {
+/** Opens the database and the photo store, for the server or for a single command. */
+export async function openContext(settings: Settings, localUrl: string) {
   const log = createLogger(settings.LOG_LEVEL);
   const database = await openDatabase(settings, log);
-  await database
-    .exclusively(() => migrate(database.db, migrations))
-    .catch(async (error: unknown) => {
-      await database.close();
-      throw error;
-    });
   const context: Context = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? localUrl,
@@ -28,4 +24,15 @@ export async function openContext(settings: Settings, localUrl: string, migratio
     log,
   };
   return { context, database };
+}
+
+/** Migrates the database and claims it. The demo lets anyone make members, so its data and a city's never mix. */
+export async function adoptDatabase({ db, settings }: Context) {
+  await migrate(db, MIGRATIONS);
+  const kind = settings.isDemo ? 'demo' : 'city';
+  if ((await storeValueOnce(db, 'kind', kind)) === kind) return;
+  const owner = settings.isDemo ? 'a real city, so the demo' : 'the demo, so a real city';
+  throw new OperatorError(
+    `This database belongs to ${owner} cannot use it. Set another DATA_DIR or DATABASE_URL.`,
+  );
 }

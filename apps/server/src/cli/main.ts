@@ -1,11 +1,40 @@
 #!/usr/bin/env node
-import { OperatorError } from '../platform/problem';
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { OperatorError, Problem } from '../platform/problem';
 import { readSettings } from '../platform/settings';
+import { runTask } from './run-task';
 import { serve } from './serve';
 
+const USAGE = `Usage: city-guide <command>
+
+  start           Serve the API, the web app and the back office
+  demo            The same on loopback, with sample members and ads and the demo controls
+  import <file>   Load a provider's JSON feed, or an RSS, Atom or JSON news feed
+  backup <file>   Write the database and the photos to one file, also while the server runs
+  restore <file>  Read a backup into a new DATA_DIR, or into an empty database at DATABASE_URL
+
+Settings come from the environment and, except for the demo, from ./.env. The package's .env.example lists them.`;
+
+async function run([command, file, ...rest]: string[]) {
+  if ([command, file].some((word) => word === '--help' || word === '-h')) return console.log(USAGE);
+  if (command !== 'demo' && existsSync('.env')) process.loadEnvFile();
+  if ((command === 'start' || command === 'demo') && !file) return serve(readSettings(command, process.env));
+  if ((command === 'import' || command === 'backup' || command === 'restore') && file && rest.length === 0) {
+    return console.log(
+      await runTask(readSettings('start', process.env), { task: command, file: resolve(file) }),
+    );
+  }
+  throw new OperatorError(USAGE);
+}
+
 try {
-  await serve(readSettings(process.argv[2] === 'demo' ? 'demo' : 'start', process.env));
+  await run(process.argv.slice(2));
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  const isExplained =
+    error instanceof OperatorError ||
+    error instanceof Problem ||
+    (error instanceof Error && 'syscall' in error);
+  console.error(isExplained ? error.message : error);
   process.exit(1);
 }

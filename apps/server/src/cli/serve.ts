@@ -1,8 +1,10 @@
 import type { Settings } from '../platform/settings';
 import { startServer } from '../server';
+import { acceptTasks } from './hand-over';
 
 export async function serve(settings: Settings) {
   const server = await startServer(settings);
+  const stopTasks = settings.DATABASE_URL ? undefined : await acceptTasks(server.context);
   const { publicUrl } = server.context;
   console.log(
     [
@@ -15,5 +17,6 @@ export async function serve(settings: Settings) {
   );
   // npm passes a terminal's signal on, so the same one can arrive twice.
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await stopTasks?.();
   await server.stop();
 }

@@ -1,5 +1,5 @@
-import { afterAll, beforeAll } from 'vitest';
-import { startTestServer, type Options, type TestServer } from './start';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { freshStorage, startTestServer, type Options, type TestServer } from './start';
 
 export { freshStorage, startTestServer, type TestServer } from './start';
 
@@ -9,4 +9,11 @@ export function serverForTests(options?: Options): TestServer {
   beforeAll(async () => void Object.assign(server, await startTestServer(options)));
   afterAll(() => server.stop());
   return server;
+}
+
+/** The settings of a fresh storage that is removed after the test. Pass '' for the embedded database. */
+export async function storageForTest(postgresUrl?: string) {
+  const { env, remove } = await freshStorage(postgresUrl);
+  onTestFinished(remove);
+  return env;
 }

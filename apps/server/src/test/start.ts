@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -16,6 +16,8 @@ async function administer(url: string, statement: string) {
 /** An empty folder, and an empty database of the PostgreSQL server at `postgresUrl` if one is given. */
 export async function freshStorage(postgresUrl = process.env.TEST_DATABASE_URL) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'city-guide-'));
+  const template = process.env.TEST_EMBEDDED_TEMPLATE;
+  if (template && !postgresUrl) await cp(template, join(DATA_DIR, 'database'), { recursive: true });
   const name = `test_${newId()}`;
   if (postgresUrl) await administer(postgresUrl, `create database "${name}"`);
   return {

@@ -1,11 +1,36 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { DAY, MINUTE, shifted } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
 import type { Job } from '../../platform/jobs';
 import { changeBoard } from '../ads/board-lock';
 import { photoKeys } from './addresses';
 
 const BATCH = 50;
+const HOLD = 'photo-hold:';
+
+const liveHolds = (db: Db) =>
+  db
+    .selectFrom('jobRuns')
+    .select('name')
+    .where('name', 'like', `${HOLD}%`)
+    .where('startedAt', '>', shifted(new Date(), -10 * MINUTE));
+
+/** Keeps every process from removing photos while `work` copies them. The hold of a killed process lapses. */
+export async function holdingPhotos<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+  const name = HOLD + newId();
+  await db.insertInto('jobRuns').values({ name, startedAt: new Date() }).execute();
+  const renew = () =>
+    db.updateTable('jobRuns').set({ startedAt: new Date() }).where('name', '=', name).execute();
+  const timer = setInterval(() => renew().catch(() => {}), MINUTE);
+  try {
+    return await work();
+  } finally {
+    clearInterval(timer);
+    await db.deleteFrom('jobRuns').where('name', '=', name).execute();
+  }
+}
 
 /** Removes the files of discarded photos, then their rows. It never fails its caller: the job tries again. */
 export async function removeDiscardedPhotos({ db, photos, log }: Context) {
@@ -15,6 +40,7 @@ export async function removeDiscardedPhotos({ db, photos, log }: Context) {
         .selectFrom('photos')
         .select('id')
         .where('memberId', 'is', null)
+        .where(({ not, exists }) => not(exists(liveHolds(db))))
         .limit(BATCH)
         .execute();
       if (rows.length === 0) return;

@@ -10,10 +10,11 @@ import type { Db } from './tables';
 export async function tidyEmbedded(db: Db) {
   await sql`select pg_stat_force_next_flush()`.execute(db);
   const { rows } = await sql<{ name: string }>`
-    select relname as name from pg_stat_user_tables
-    where last_analyze is null or greatest(n_dead_tup, n_mod_since_analyze) > 50 + n_live_tup / 20
+    select relid::regclass::text as name from pg_stat_all_tables
+    where (schemaname <> 'pg_toast' and n_dead_tup > 50 + n_live_tup / 20)
+      or (schemaname = 'public' and (last_analyze is null or n_mod_since_analyze > 50 + n_live_tup / 20))
   `.execute(db);
-  for (const { name } of rows) await sql`vacuum (analyze) ${sql.id(name)}`.execute(db);
+  for (const { name } of rows) await sql`vacuum (analyze) ${sql.raw(name)}`.execute(db);
   await sql`checkpoint`.execute(db);
 }
 

@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { fstatSync, fsyncSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { runCommand, spawnServer } from '../../test/process';
+import { startTestServer, storageForTest } from '../../test/server';
+import { createPglite, openPglite } from './pglite';
+import { tidyEmbedded } from './upkeep';
+
+vi.mock('node:fs', async (original) => {
+  const fs = await original();
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
+
+async function embeddedServer() {
+  const server = await startTestServer({ env: await storageForTest('') });
+  onTestFinished(server.stop);
+  return server;
+}
+
+it('calls fsync on the log before a commit returns', async () => {
+  const folder = join((await storageForTest('')).DATA_DIR, 'database');
+  await createPglite(folder);
+  const postgres = await openPglite(folder, expect.unreachable);
+  await postgres.exec('create table kept (n int)');
+  fsyncSync.mockClear();
+  await postgres.exec('insert into kept values (1)');
+  const flushed = fsyncSync.mock.calls.map(([descriptor]) => fstatSync(descriptor).ino);
+  const logs = readdirSync(join(folder, 'pg_wal')).map((name) => statSync(join(folder, 'pg_wal', name)).ino);
+  await postgres.close();
+  expect(flushed.filter((file) => logs.includes(file))).not.toEqual([]);
+});
+
+it('refuses a second process, and starts again at once after kill -9', async () => {
+  const env = await storageForTest('');
+  const first = await spawnServer(env);
+  const { token } = await first.member();
+  expect(await runCommand(['demo'], env)).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^Another process is using/),
+  });
+  await first.kill('SIGKILL');
+  expect((await (await spawnServer(env)).call('GET', '/me', { token })).status).toBe(200);
+});
+
+it('reuses the space of old rows, and keeps statistics and checkpoints current', async () => {
+  const { db } = await embeddedServer();
+  const one = async (query) => (await sql.raw(query).execute(db)).rows[0];
+  await one(`create table churn as select n, repeat('x', 500) as text from generate_series(1, 4000) n`);
+  const { size } = await one(`select pg_total_relation_size('churn') as size`);
+  for (let round = 0; round < 10; round++) {
+    await one('update churn set n = n + 1');
+    await tidyEmbedded(db);
+  }
+  expect((await one(`select pg_total_relation_size('churn') as size`)).size).toBeLessThan(3 * size);
+  expect(await one(`select reltuples from pg_class where relname = 'churn'`)).toEqual({ reltuples: 4000 });
+  expect(
+    (await one('select pg_current_wal_lsn() - redo_lsn as behind from pg_control_checkpoint()')).behind,
+  ).toBeLessThan(size / 4);
+});
+
+it('keeps serving while a query holds the database', async () => {
+  const server = await embeddedServer();
+  const query = sql`select count(*) from generate_series(1, 3000) a, generate_series(1, 8000) b`.execute(
+    server.db,
+  );
+  expect(await Promise.race([query.then(() => 'query'), server.get('/city').then(() => 'request')])).toBe(
+    'request',
+  );
+  await query;
+});

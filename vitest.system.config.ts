@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+import base from './vitest.config';
+
+// The server's tests again on a real PostgreSQL, and those that need other programs or several minutes.
+export default defineConfig({
+  test: {
+    ...base.test,
+    include: ['apps/server/**/*.test.{ts,tsx}'],
+    exclude: ['**/node_modules/**', '**/embedded.test.ts'],
+    globalSetup: ['apps/server/src/test/global-setup.ts', 'apps/server/src/system/global-setup.ts'],
+  },
+});
