@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import base from './vitest.config';
+import base from './vitest.config.ts';
 
 // The server's tests again on a real PostgreSQL, and those that need other programs or several minutes.
 export default defineConfig({

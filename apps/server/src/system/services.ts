@@ -93,7 +93,8 @@ export async function startS3() {
     );
   for (let tries = 0; tries < 240; tries++) {
     await put(bucket);
-    if (await put(`${bucket}/ready`, 'ready')) break;
+    // Large enough to need a volume, which SeaweedFS makes only some 15 seconds after it starts.
+    if (await put(`${bucket}/ready`, 'x'.repeat(200_000))) break;
     await setTimeout(500);
   }
   return {

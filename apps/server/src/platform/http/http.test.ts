@@ -38,7 +38,7 @@ describe('with no proxy configured', () => {
     [
       'an oversized body',
       413,
-      { method: 'POST', url: '/api/v1/tickets/callback', body: { text: 'x'.repeat(2e6) } },
+      { method: 'POST', url: '/api/v1/cinema/callback', body: { text: 'x'.repeat(2e6) } },
     ],
   ])('answers %s with a problem', async (_name, status, request) => {
     const reply = await server.app.inject(request);
