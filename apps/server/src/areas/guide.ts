@@ -1,3 +1,4 @@
+import { feedPage } from '../backoffice/feed-page';
 import { sampleCityJob, settleSampleCity } from '../demo/sample-city/load';
 import { samplePictureRoutes } from '../demo/sample-city/picture-routes';
 import { bannerRoutes } from '../modules/banners/routes';
@@ -35,7 +36,7 @@ export const guideArea: Area = {
     commentRoutes,
     favouriteRoutes,
   ],
-  pages: [samplePictureRoutes],
+  pages: [samplePictureRoutes, feedPage],
   jobs: [sampleCityJob, ...PULL_JOBS],
   async prepare(context) {
     await settleSampleCity(context);
