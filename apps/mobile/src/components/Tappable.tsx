@@ -10,7 +10,12 @@ export function Tappable({ style, disabled, ...rest }: TappableProps) {
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [look.target, style, pressed && look.pressed, disabled && look.disabled]}
+      style={({ pressed }) => [
+        look.target,
+        style,
+        pressed && look.pressed,
+        disabled && !rest['aria-busy'] && look.disabled,
+      ]}
       {...rest}
     />
   );

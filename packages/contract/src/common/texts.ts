@@ -10,9 +10,9 @@ void translator.init({ lng: 'en', resources: {}, initAsync: false, interpolation
 export function defineTexts<Key extends string>(namespace: string, english: Record<Key, string>) {
   translator.addResourceBundle('en', namespace, english);
   return (key: Key, values?: Record<string, string | number>): string =>
-    translator.t(key, {
+    translator.t(key as string, {
       ns: namespace,
-      defaultValue: english[key],
+      defaultValue: '',
       replace: values,
       keySeparator: false,
       nsSeparator: false,

@@ -1,1 +1,6 @@
-export { AuthCallbackView as default } from '@/pages/sign-in';
+import { Redirect } from 'expo-router';
+
+/** Reached only when no sign-in is waiting for this address. */
+export default function StrayCallback() {
+  return <Redirect href="/" />;
+}

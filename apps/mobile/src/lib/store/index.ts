@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import type { TagTypesFromApi } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 
@@ -10,12 +11,17 @@ import { keptSlice } from './kept';
 import { outagesSlice } from './outages';
 import { CACHE_VERSION, capCache, openCache } from './saved-cache';
 
+const providedTags = () =>
+  Object.keys(store.getState().backend.provided.tags) as TagTypesFromApi<typeof backend>[];
+
 const sessionEffects = createListenerMiddleware();
 
 sessionEffects.startListening({
   matcher: isAnyOf(sessionStarted, sessionEnded),
   effect: async (action, { dispatch }) => {
     if (sessionEnded.match(action)) dispatch(backend.util.resetApiState());
+    // What was fetched for a guest, or for the member before, no longer holds.
+    else if (store.getState().session.startedAt > 0) dispatch(backend.util.invalidateTags(providedTags()));
     await writeVault(store.getState().session.token);
   },
 });

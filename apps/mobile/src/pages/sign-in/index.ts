@@ -1,2 +1,1 @@
-export { AuthCallbackView } from './view/AuthCallbackView';
 export { SignInView } from './view/SignInView';

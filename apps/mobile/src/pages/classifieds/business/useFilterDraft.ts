@@ -1,9 +1,8 @@
-import { adFiltersSchema, filtersToQuery } from '@city-guide/contract/board/filters';
 import type { City } from '@city-guide/contract/common/city';
-import { fieldFaultsOf } from '@city-guide/contract/common/problem';
 import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
+import { useRules } from '@/lib/rules';
 import { adsApi, parseSearch, toQuery, type Search } from '@/pages/ads';
 
 const asQueryObject = (search: Search) =>
@@ -13,6 +12,7 @@ const asQueryObject = (search: Search) =>
 
 /** The filter sheet's own copy of the search, read by the server's rules and counted as it changes. */
 export function useFilterDraft(applied: Search, city: City) {
+  const { adFiltersSchema, fieldFaultsOf, filtersToQuery } = useRules();
   const [draft, setDraft] = useState(applied);
   const [schema] = useState(() => adFiltersSchema(city));
 

@@ -1,3 +1,4 @@
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/FloatingButton';
@@ -70,7 +71,7 @@ export function ClassifiedsView() {
         onRefresh={board.refreshCounts}
       />
       <FloatingButton label={t('post')} onPress={startPosting} />
-      {board.sheet === 'filters' && city && <FilterSheet board={board} city={city} />}
+      <Suspense>{board.sheet === 'filters' && city && <FilterSheet board={board} city={city} />}</Suspense>
       {board.sheet === 'sort' && <SortSheet board={board} />}
     </Screen>
   );

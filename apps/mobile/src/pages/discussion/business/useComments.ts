@@ -1,9 +1,8 @@
-import { commentInputSchema } from '@city-guide/contract/guide/comments';
 import type { CommentTarget } from '@city-guide/contract/guide/kinds';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { showServerErrors } from '@/lib/form-errors';
+import { useRules } from '@/lib/rules';
 
 import { useAddCommentMutation, useCommentThreadInfiniteQuery } from '../services/comments';
 import { readDraft, useDraftKeeping } from './drafts';
@@ -11,6 +10,7 @@ import { readDraft, useDraftKeeping } from './drafts';
 export const useComments = (target: CommentTarget) => useCommentThreadInfiniteQuery(target);
 
 export function useCommentForm(target: CommentTarget) {
+  const { commentInputSchema, zodResolver } = useRules();
   const key = `comment ${target.targetType} ${target.targetId}`;
   const [addComment, { isLoading }] = useAddCommentMutation();
   const form = useForm({

@@ -3,12 +3,13 @@ import type { NoticePage, NoticeSettings } from '@city-guide/contract/board/noti
 import { backend, cursorPaging } from '@/lib/backend';
 
 export const noticesApi = backend
-  .enhanceEndpoints({ addTagTypes: ['Unread', 'NoticeSettings'] })
+  .enhanceEndpoints({ addTagTypes: ['Notices', 'Unread', 'NoticeSettings'] })
   .injectEndpoints({
     endpoints: (build) => ({
       notices: build.infiniteQuery<NoticePage, void, string | null>({
         infiniteQueryOptions: cursorPaging,
         query: ({ pageParam }) => ({ url: '/me/notices', params: { cursor: pageParam } }),
+        providesTags: ['Notices'],
       }),
       /** Polled apart from the inbox, which keeps its "New" marks while it is open. */
       latestNotices: build.query<NoticePage, void>({ query: () => '/me/notices', providesTags: ['Unread'] }),

@@ -1,8 +1,6 @@
 import type { AdInput } from '@city-guide/contract/board/ad-input';
 import { attributesWithin, KINDS, type AttributeValues, type Scope } from '@city-guide/contract/board/scope';
 import type { OwnAd } from '@city-guide/contract/board/views';
-import type { City } from '@city-guide/contract/common/city';
-import { displayPhone } from '@city-guide/contract/common/phone';
 
 import { i18n } from '@/lib/i18n';
 import type { DraftValues } from '@/pages/ads';
@@ -26,23 +24,23 @@ export const kindOf = ({ category, subcategory }: Scope) =>
 const asTyped = (values: AttributeValues = {}) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, String(value ?? '')]));
 
-export const blankValues = (phone: string | null | undefined, city: City): DraftValues => ({
+export const blankValues = (phone: string): DraftValues => ({
   category: '',
   subcategory: '',
   title: '',
   description: '',
   price: '',
   priceType: 'fixed',
-  phone: displayPhone(phone ?? '', city.phoneRegion),
+  phone,
   vehicle: {},
   attributes: {},
 });
 
 /** The form for an existing ad. It starts from the change in review, where there is one. */
-export function valuesOf(ad: OwnAd, city: City): DraftValues {
+export function valuesOf(ad: OwnAd, showPhone: (stored: string) => string): DraftValues {
   const { category = '', subcategory = '', title, description, phone, vehicle, attributes } = ad.edit ?? ad;
   return {
-    ...blankValues(phone, city),
+    phone: showPhone(phone),
     category,
     subcategory,
     title,

@@ -1,12 +1,12 @@
 import type { City } from '@city-guide/contract/common/city';
-import { fieldFaultsOf, type FieldFault } from '@city-guide/contract/common/problem';
+import type { FieldFault } from '@city-guide/contract/common/problem';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 
 import type { DraftValues } from '@/pages/ads';
 
-import { readAd } from './ad-rules';
 import { suggestTitle } from './draft-values';
+import { useAdReader } from './useAdReader';
 import type { DraftHandle } from './useDraft';
 
 const asField = (path: string) => path as Path<DraftValues>;
@@ -17,10 +17,8 @@ export function useAdForm({ draft, change }: DraftHandle, city: City) {
   const suggestion = useRef(suggestTitle(draft.values));
   const flagged = useRef<string[]>([]);
 
-  function faults() {
-    const { error } = readAd(form.getValues(), city);
-    return error ? fieldFaultsOf(error) : [];
-  }
+  const read = useAdReader(city);
+  const faults = () => read(form.getValues()).faults;
 
   function showFaults(found: FieldFault[], { focus }: { focus: boolean }) {
     form.clearErrors();

@@ -6,6 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { isOutage } from '@/lib/failure';
+import { useRules } from '@/lib/rules';
 import { adsApi, dropDraft, keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
 
 import { blankValues, valuesOf } from './draft-values';
@@ -18,18 +19,20 @@ const newDraft = (values: Draft['values'], step: number): Draft => ({
   updatedAt: 0,
 });
 
-function draftOf(ad: OwnAd, city: City): Draft {
+function draftOf(ad: OwnAd, values: Draft['values']): Draft {
   const { id, status } = ad;
   const kept = keptDrafts.get().find((draft) => draft.ad?.id === id);
   const photos = (ad.edit ?? ad).photos.map((uploaded) => ({ key: uploaded.id, uploaded }));
   return {
-    ...(kept ?? { ...newDraft(valuesOf(ad, city), ad.subcategory ? 1 : 0), photos }),
+    ...(kept ?? { ...newDraft(values, ad.subcategory ? 1 : 0), photos }),
     ad: { id, status },
   };
 }
 
 /** Decides once what the form opens with: a kept draft, an ad to edit or copy, or nothing. */
 export function useStartingDraft(city: City) {
+  const { displayPhone } = useRules();
+  const showPhone = (stored: string) => displayPhone(stored, city.phoneRegion);
   const params = useLocalSearchParams<{ draft?: string; edit?: string; copy?: string }>();
   const sourceId = params.edit ?? params.copy;
   const source = adsApi.useAdQuery(sourceId ?? skipToken, { refetchOnMountOrArgChange: true });
@@ -46,10 +49,10 @@ export function useStartingDraft(city: City) {
 
   function decide() {
     const kept = keptDrafts.get().find(({ key }) => key === params.draft);
-    if (params.edit) return ad && draftOf(ad, city);
+    if (params.edit) return ad && draftOf(ad, valuesOf(ad, showPhone));
     if (kept) return kept;
-    if (params.copy) return ad && newDraft(valuesOf(ad, city), 1);
-    return newDraft(blankValues(summary.currentData?.lastPhone, city), 0);
+    if (params.copy) return ad && newDraft(valuesOf(ad, showPhone), 1);
+    return newDraft(blankValues(showPhone(summary.currentData?.lastPhone ?? '')), 0);
   }
 
   const places = summary.error ? undefined : summary.currentData?.places;

@@ -11,8 +11,8 @@ import { FormChoice, FormText } from '@/components/FormFields';
 import { useFormat } from '@/hooks/useCity';
 import { AdSummary } from '@/pages/ads';
 
-import { readAd } from '../business/ad-rules';
 import { hasAmount } from '../business/draft-values';
+import { useAdReader } from '../business/useAdReader';
 import type { Wizard } from '../business/useWizardSteps';
 
 export function PriceStep({
@@ -26,12 +26,13 @@ export function PriceStep({
 }) {
   const { t } = useTranslation('post');
   const { currencySign } = useFormat();
+  const read = useAdReader(city);
   const { control } = form;
   const [now] = useState(Date.now);
   const [priceType, price] = useWatch({ control, name: ['priceType', 'price'] });
   const values = { ...form.getValues(), priceType, price, phone: '' };
   // A price that cannot be read yet leaves the rest of the preview standing.
-  const ad = readAd(values, city, true).data ?? readAd({ ...values, price: '' }, city, true).data;
+  const ad = read(values, true).ad ?? read({ ...values, price: '' }, true).ad;
   const deal = ad?.attributes.deal;
   const thumbUrl = photos.photos[0]?.uploaded?.thumbUrl ?? null;
 

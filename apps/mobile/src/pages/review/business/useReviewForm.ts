@@ -1,6 +1,5 @@
 import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
-import { reviewInputSchema, type OwnReview } from '@city-guide/contract/guide/reviews';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { OwnReview } from '@city-guide/contract/guide/reviews';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/hooks/useMember';
 import { showServerErrors } from '@/lib/form-errors';
 import { goBack } from '@/lib/navigation';
+import { useRules } from '@/lib/rules';
 import { showToast } from '@/lib/toast';
 import {
   readDraft,
@@ -25,6 +25,7 @@ export function useReviewSubject() {
 
 export function useReviewForm(target: ReviewTarget, present: OwnReview | undefined) {
   const { t } = useTranslation('discussion');
+  const { reviewInputSchema, zodResolver } = useRules();
   const key = `review ${target.targetType} ${target.targetId}`;
   const [saveReview, { isLoading }] = useSaveReviewMutation();
   const { rating = 0, text = '' } = readDraft(key) ?? present ?? {};

@@ -9,6 +9,7 @@ import { store } from '@/lib/store';
 import { COLUMN_WIDTH, palette } from '@/theme';
 
 import { BackgroundWork } from '../components/BackgroundWork';
+import { keepCovered } from '../components/covered-screens';
 import { ToastHost } from '../components/ToastHost';
 
 export function AppFrame() {
@@ -20,7 +21,12 @@ export function AppFrame() {
         <View style={look.surround}>
           <View role="main" style={look.column}>
             <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.canvas } }}
+              {...keepCovered.stack}
+              screenOptions={{
+                ...keepCovered.stackScreen,
+                headerShown: false,
+                contentStyle: { backgroundColor: palette.canvas },
+              }}
             />
             <ToastHost />
           </View>

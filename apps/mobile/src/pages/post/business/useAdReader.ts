@@ -1,0 +1,19 @@
+import type { City } from '@city-guide/contract/common/city';
+import { TZDate } from '@date-fns/tz';
+
+import { useRules } from '@/lib/rules';
+import type { DraftValues } from '@/pages/ads';
+
+import { kindOf, toAdInput } from './draft-values';
+
+/** Reads the form by the same rules as the server. */
+export function useAdReader(city: City) {
+  const { adInputSchema, fieldFaultsOf } = useRules();
+  return (values: DraftValues, isDraft = false) => {
+    const currentYear = TZDate.tz(city.timeZone).getFullYear();
+    const { data, error } = adInputSchema({ ...kindOf(values), city, currentYear, isDraft }).safeParse(
+      toAdInput(values),
+    );
+    return { ad: data, faults: error ? fieldFaultsOf(error) : [] };
+  };
+}
