@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { PAGE_FETCH } from '../../platform/cursor';
 import type { Db } from '../../platform/database/tables';
+import { anyOf } from '../feed/content-store';
 import { offsetOf, pageAt } from '../feed/offset-paging';
 import { ratingColumns } from '../guide-posts/visibility';
 import { placeCondition } from './place-filter';
@@ -61,7 +62,7 @@ export async function listPins(
   const singles = await context.db
     .selectFrom('organisations')
     .select(['id', 'name'])
-    .where('id', '=', sql<string>`any(${cells.flatMap((cell) => cell.id ?? [])})`)
+    .where('id', '=', anyOf(cells.flatMap((cell) => cell.id ?? [])))
     .execute();
   const names = new Map<string | null, string>(singles.map(({ id, name }) => [id, name]));
   return cells.map((cell) => ({ ...cell, name: names.get(cell.id) ?? null }));

@@ -3,8 +3,10 @@ import type { EventKind } from '@city-guide/contract/guide/kinds';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/problem';
+import { anyOf } from '../feed/content-store';
 import { commentCountColumn, ratingColumns } from '../guide-posts/visibility';
 
 const MAX_SESSIONS = 1000;
@@ -38,11 +40,12 @@ async function sessionsOf(db: Db, eventIds: string[], span: Span) {
   const rows = await db
     .selectFrom('eventSessions')
     .select(['id', 'eventId', 'startsAt', 'endsAt', 'price', 'ticketUrl'])
-    .where('eventId', 'in', eventIds)
+    .where('eventId', '=', anyOf(eventIds))
     .where(overlaps(span))
     .orderBy('startsAt')
     .orderBy('id')
     .limit(MAX_SESSIONS)
+    .modifyEnd(prepared)
     .execute();
   return rows.map((row) => ({
     ...row,
@@ -69,7 +72,7 @@ export async function eventsOn({ db, settings }: Context, { date, category, limi
   const ids = page.map((row) => row.id);
   if (ids.length === 0) return [];
   const [events, sessions] = await Promise.all([
-    selectListings(db).where('id', 'in', ids).execute(),
+    selectListings(db).where('id', '=', anyOf(ids)).modifyEnd(prepared).execute(),
     sessionsOf(db, ids, day),
   ]);
   return events

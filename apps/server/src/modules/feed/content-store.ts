@@ -5,12 +5,15 @@ import { shifted } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 
 /** Rows a statement. The embedded database has one connection, and requests get it between statements. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 export type PlacedRow = { row: { id: string }; position: number };
 export type Stamp = { isSample: boolean; at: Date };
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** The right-hand side of `id = …` for a list, which may be empty. The statement is the same at any length. */
+export const anyOf = (ids: string[]) => sql<string>`any(${ids})`;
 
 export function inBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, n) =>

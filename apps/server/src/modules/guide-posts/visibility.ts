@@ -3,9 +3,9 @@ import { sql, type SqlBool } from 'kysely';
 
 export type PostTable = 'reviews' | 'comments';
 
-/** What everyone may see of a table aliased `post`. */
+/** What everyone may see of a table aliased `post`. With `not in`, the banned are read once a query, not once a row. */
 export const isPublicPost = sql<SqlBool>`post.status = 'visible'
-  and not exists (select from members where members.id = post.user_id and members.banned_at is not null)`;
+  and post.user_id not in (select id from members where banned_at is not null)`;
 
 function publicPostsOn(table: PostTable, targetType: string, idColumn: string) {
   return sql`${sql.table(table)} as post

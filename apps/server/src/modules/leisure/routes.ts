@@ -1,8 +1,8 @@
 import { pageOf } from '@city-guide/contract/common/paging';
 import { leisureCollectionSchema } from '@city-guide/contract/guide/directory';
-import { sql } from 'kysely';
 import type { Module } from '../../platform/area';
 import { PAGE_FETCH } from '../../platform/cursor';
+import { anyOf } from '../feed/content-store';
 import { cursorQuerySchema, offsetOf, pageAt } from '../feed/offset-paging';
 
 export const leisureRoutes: Module = (app, { db }) => {
@@ -22,11 +22,7 @@ export const leisureRoutes: Module = (app, { db }) => {
       const places = await db
         .selectFrom('organisations')
         .select(['id', 'name', 'address', 'imageUrl'])
-        .where(
-          'id',
-          '=',
-          sql<string>`any(${collections.flatMap((collection) => collection.organisationIds)})`,
-        )
+        .where('id', '=', anyOf(collections.flatMap((collection) => collection.organisationIds)))
         .execute();
       const placesById = new Map(places.map((place) => [place.id, place]));
       const withPlaces = collections.map((collection) => ({

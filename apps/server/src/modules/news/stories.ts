@@ -1,3 +1,4 @@
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/problem';
 import { commentCountColumn } from '../guide-posts/visibility';
@@ -26,6 +27,7 @@ export async function latestStories(db: Db, limit: number, offset = 0) {
     .where('id', 'in', page)
     .orderBy('listedAt', 'desc')
     .orderBy('id')
+    .modifyEnd(prepared)
     .execute();
   return rows.map(withDate);
 }

@@ -2,6 +2,7 @@ import { forecastSchema, type Forecast } from '@city-guide/contract/guide/foreca
 import { max } from 'date-fns';
 import type { Module } from '../../platform/area';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
 import { Problem } from '../../platform/problem';
 import { todayIn } from '../feed/today';
 
@@ -12,6 +13,7 @@ export async function currentForecast(context: Context): Promise<Forecast | null
     .where('id', '>=', todayIn(context))
     .orderBy('id')
     .limit(7)
+    .modifyEnd(prepared)
     .execute();
   return days.length > 0 ? { days, updatedAt: max(days.map((day) => day.changedAt)).toISOString() } : null;
 }
