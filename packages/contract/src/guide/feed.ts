@@ -3,7 +3,7 @@ import { blankable, MAX_PRICE, textField } from '../common/fields';
 import { BANNER_PLACEMENTS, EVENT_CATEGORIES, SKY_CONDITIONS } from './kinds';
 
 export const MAX_SECTION_RECORDS = 100_000;
-export const MAX_STORY_HTML = 500_000;
+const MAX_STORY_HTML = 500_000;
 
 export const feedIdSchema = z
   .union([z.string(), z.int()], 'Give an id, as text or a whole number')
@@ -16,14 +16,32 @@ const webAddress = z
   .url({ protocol: /^https?$/, normalize: true, error: 'Give a full http or https address' })
   .max(2000);
 const date = z.iso.date('Give a date such as 2027-01-31');
-const moment = z.iso
+const isoMoment = z.iso
   .datetime({ offset: true, local: true, error: 'Give a time such as 2027-01-31T19:30:00+01:00' })
   .regex(/^(19|2\d)/, 'Give a year from 1900 to 2999')
   .describe("ISO 8601. Without an offset it is the city's time.");
+// Exports from SQL and PHP write a space for the T, an offset without its colon, and numbers as text.
+const moment = z.preprocess(
+  (value) =>
+    typeof value === 'string'
+      ? value
+          .replace(
+            /^(.{10})[T ](\d\d:\d\d)(:\d\d)?/,
+            (_, day, time, seconds = ':00') => `${day}T${time}${seconds}`,
+          )
+          .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+      : value,
+  isoMoment,
+);
+const decimal = (schema: z.ZodNumber) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value),
+    schema,
+  );
 const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time such as 09:00');
 const closingTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time such as 18:00');
 const phone = textField({ min: 1, max: 60 }).refine((text) => /\d/.test(text), 'Give a number to dial');
-const celsius = z.number().min(-90).max(60);
+const celsius = decimal(z.number().min(-90).max(60));
 const condition = textField({ min: 1, max: 60 }).describe(`${SKY_CONDITIONS.join(', ')}, or any text`);
 
 const listOf = <Item extends z.ZodType>(item: Item, max: number) =>
@@ -41,14 +59,16 @@ export const feedRecordSchemas = {
     name,
     categoryIds: listOf(feedIdSchema, 20),
     address: name,
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    lat: decimal(z.number().min(-90).max(90)),
+    lon: decimal(z.number().min(-180).max(180)),
     phones: listOf(phone, 10),
     website: blankable(webAddress),
     imageUrl: blankable(webAddress),
     hours: listOf(
       z.object({
-        weekday: z.int().min(0).max(6, 'Give a weekday from 0 (Sunday) to 6').describe('0 is Sunday'),
+        weekday: decimal(z.int().min(0).max(6, 'Give a weekday from 0 (Sunday) to 6')).describe(
+          '0 is Sunday',
+        ),
         open: clockTime,
         close: closingTime,
       }),
@@ -68,7 +88,7 @@ export const feedRecordSchemas = {
     eventId: feedIdSchema,
     startsAt: moment,
     endsAt: blankable(moment),
-    price: blankable(z.number().min(0).max(MAX_PRICE)),
+    price: blankable(decimal(z.number().min(0).max(MAX_PRICE))),
     ticketUrl: blankable(webAddress),
   }),
   promotions: z
@@ -90,7 +110,7 @@ export const feedRecordSchemas = {
     service: name,
     phone,
     note: prose,
-    order: blankable(z.int32()),
+    order: blankable(decimal(z.int32())),
   }),
   photoReports: z.object({
     id: feedIdSchema,

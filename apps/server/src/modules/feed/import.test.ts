@@ -113,6 +113,22 @@ test("a time without an offset is the city's", async () => {
   ]);
 });
 
+test('reads times and numbers as SQL and PHP exports write them, but no decimal comma', async () => {
+  const session = (id, startsAt, price) => ({ id, eventId: 'metropolis', startsAt, price });
+  const { skipped } = await pushFeed(server, {
+    sessions: [
+      session(1, '2027-03-06 19:30', '9.50'),
+      session(2, '2027-03-07T19:30:00+0100', ''),
+      session(3, '2027-03-08T19:30Z', '9,50'),
+    ],
+  });
+  expect(skipped).toMatchObject([{ id: '3', reason: expect.stringMatching(/^price: [^;]+$/) }]);
+  expect((await server.get('/events/metropolis')).sessions).toMatchObject([
+    { startsAt: '2027-03-07T00:30:00.000Z', price: 9.5 },
+    { startsAt: '2027-03-07T18:30:00.000Z', price: null },
+  ]);
+});
+
 test('two imports at once leave the content of one of them', async () => {
   const places = (prefix) => Array.from({ length: 450 }, (_, n) => placeRecord(`${prefix}${n}`));
   await Promise.all(['a', 'b'].map((prefix) => pushFeed(server, { organisations: places(prefix) })));

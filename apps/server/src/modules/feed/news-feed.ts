@@ -73,6 +73,8 @@ function entriesOf(text: string): { site?: string; entries?: Entry[] } {
 
 /** Only ISO dates and those that spell the month are read: `01/02/2027` could be either of two days. */
 function isoTime(date = ''): string | undefined {
+  // With no offset it is the city's time, which the import knows.
+  if (/^\d{4}-\d\d-\d\d[T ][\d:]+$/.test(date) && Date.parse(date) >= 0) return date;
   const time = /^\d{4}-|[a-z]{3}\w*,? \d/i.test(date) ? Date.parse(date) : NaN;
   return time >= 0 ? new Date(time).toISOString() : undefined;
 }

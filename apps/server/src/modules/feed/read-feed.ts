@@ -10,7 +10,7 @@ export const MAX_FEED_BYTES = MAX_FEED_MEGABYTES * 1024 * 1024;
 export type FeedFile = { bytes: Buffer; contentType?: string | null };
 export type FeedDocument = Record<string, unknown>;
 
-const envelopeSchema = z.looseObject({ version: z.literal(1) });
+const envelopeSchema = z.looseObject({ version: z.literal([1, '1']) });
 
 export const feedTooLarge = () => new Problem(413, 'too-large', `The feed is over ${MAX_FEED_MEGABYTES} MB.`);
 
