@@ -10,9 +10,8 @@ void translator.init({ lng: 'en', resources: {}, initAsync: false, interpolation
 export function defineTexts<Key extends string>(namespace: string, english: Record<Key, string>) {
   translator.addResourceBundle('en', namespace, english);
   return (key: Key, values?: Record<string, string | number>): string =>
-    translator.t(key as string, {
+    translator.t(String(key), String(key), {
       ns: namespace,
-      defaultValue: '',
       replace: values,
       keySeparator: false,
       nsSeparator: false,

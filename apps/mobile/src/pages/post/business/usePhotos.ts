@@ -63,10 +63,10 @@ export function usePhotos({ draft, current, change }: DraftHandle) {
 
     // One at a time, because a decoded camera picture takes some 50 MB.
     let previous: Promise<unknown> = Promise.resolve();
-    for (const uri of picked.slice(0, room)) {
+    for (const picture of picked.slice(0, room)) {
       const key = randomUUID();
       change({ photos: [...current().photos, { key }] });
-      const shelved = previous.then(async () => photoShelf.put(key, await shrinkPhoto(uri)));
+      const shelved = previous.then(async () => photoShelf.put(key, await shrinkPhoto(picture)));
       previous = shelved.catch(() => {});
       void upload(key, () =>
         shelved.then(

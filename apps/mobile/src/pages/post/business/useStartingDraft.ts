@@ -42,7 +42,7 @@ export function useStartingDraft(city: City) {
   // For one render a saved answer looks final, before its refresh has begun.
   const [openedAt] = useState(Date.now);
   const isSettled = (query: typeof source | typeof summary) =>
-    !query.isFetching && (query.startedTimeStamp ?? 0) >= openedAt;
+    !query.isFetching && (query.isError || (query.fulfilledTimeStamp ?? 0) >= openedAt);
   const usable =
     isSettled(source) && (!source.error || isOutage(source.error)) ? source.currentData : undefined;
   const ad = usable && 'revision' in usable ? usable : undefined;

@@ -1,11 +1,14 @@
+import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 export type PhotoSource = 'library' | 'camera';
 
-const LONG_EDGE = 1600;
+const LONG_EDGE = PHOTO_LIMITS.longEdge;
+// A PNG of this size stays under the upload limit whatever it shows.
+const MOST_PNG_PIXELS = 1_000_000;
 
-/** The addresses of what the member picked, or null when they refuse the camera. */
+/** What the member picked, or null when they refuse the camera. */
 export async function pickPhotos(source: PhotoSource, selectionLimit: number) {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return null;
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -15,11 +18,11 @@ export async function pickPhotos(source: PhotoSource, selectionLimit: number) {
     orderedSelection: true,
     selectionLimit,
   });
-  return (assets ?? []).map((asset) => asset.uri);
+  return assets ?? [];
 }
 
-/** Makes a JPEG of at most 1600 px from any picture that the device can read, and never enlarges it. */
-export async function shrinkPhoto(uri: string) {
+/** Converts any picture that the device can read, HEIC too, and shrinks it to 1600 px. It never enlarges. */
+export async function shrinkPhoto({ uri, mimeType }: ImagePicker.ImagePickerAsset) {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height ignore a camera's rotation on some Android phones.
   const original = await context.renderAsync();
@@ -28,7 +31,12 @@ export async function shrinkPhoto(uri: string) {
   const image = isLarge
     ? await context.resize(width > height ? { width: LONG_EDGE } : { height: LONG_EDGE }).renderAsync()
     : original;
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
+  // JPEG would turn a transparent ground black.
+  const staysPng = mimeType === 'image/png' && width * height <= MOST_PNG_PIXELS;
+  const saved = await image.saveAsync({
+    format: staysPng ? SaveFormat.PNG : SaveFormat.JPEG,
+    compress: 0.82,
+  });
   for (const held of new Set([original, image, context])) held.release();
   return saved.uri;
 }
