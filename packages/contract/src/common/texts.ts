@@ -10,10 +10,9 @@ void translator.init({ lng: 'en', resources: {}, initAsync: false, interpolation
 export function defineTexts<Key extends string>(namespace: string, english: Record<Key, string>) {
   translator.addResourceBundle('en', namespace, english);
   return (key: Key, values?: Record<string, string | number>): string =>
-    translator.t(String(key), String(key), {
-      ns: namespace,
+    translator.t(`${namespace}:${key}`, String(key), {
       replace: values,
       keySeparator: false,
-      nsSeparator: false,
+      
     });
 }
