@@ -1,18 +1,13 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
-import { blankable, textField, wholeNumberField } from '../common/fields';
+import { blankable, textField } from '../common/fields';
 import { sayFault } from '../common/messages';
 import { cursorSchema, momentSchema } from '../common/paging';
 import { phoneField } from '../common/phone';
-import { currencyUnit } from '../common/whole-number';
-
-const MAX_SALARY = 999_999_999;
+import { salaryField } from './salary';
 
 const lineField = textField({ min: 2, max: 80 });
 const storyField = textField({ min: 1, max: 3000, multiline: true });
-
-export const salaryField = (city: City) =>
-  blankable(wholeNumberField({ max: MAX_SALARY, unit: currencyUnit(city) }));
 
 export const vacancyInputSchema = (city: City) =>
   z
@@ -67,6 +62,7 @@ export type VacancyCard = z.infer<typeof vacancyCardSchema>;
 export const vacancySchema = vacancyCardSchema.extend({
   description: z.string(),
   phone: z.string(),
+  phoneText: z.string(),
   status: z.enum(['pending', 'active', 'closed', 'expired']),
   expiresAt: momentSchema.nullable(),
   /** Why a moderator closed it. */
@@ -87,6 +83,7 @@ export type ResumeCard = z.infer<typeof resumeCardSchema>;
 export const resumeSchema = resumeCardSchema.extend({
   experience: z.string(),
   phone: z.string(),
+  phoneText: z.string(),
   status: z.enum(['active', 'hidden']),
   /** Why a moderator hid it. Its owner can then only delete it. */
   rejectionReason: z.string().nullable(),

@@ -1,6 +1,1 @@
-import { Screen } from '@/components/Screen';
-import { i18n } from '@/lib/i18n';
-
-export default function Tab() {
-  return <Screen title={i18n.t('tabs.more')}>{null}</Screen>;
-}
+export { MoreView as default } from '@/pages/more';

@@ -6,5 +6,6 @@ export { displayPhone } from '@city-guide/contract/common/phone';
 export { fieldFaultsOf } from '@city-guide/contract/common/problem';
 export { commentInputSchema } from '@city-guide/contract/guide/comments';
 export { reviewInputSchema } from '@city-guide/contract/guide/reviews';
-export { resumeInputSchema, salaryField, vacancyInputSchema } from '@city-guide/contract/members/jobs';
+export { resumeInputSchema, vacancyInputSchema } from '@city-guide/contract/members/jobs';
+export { salaryField } from '@city-guide/contract/members/salary';
 export { zodResolver } from '@hookform/resolvers/zod';

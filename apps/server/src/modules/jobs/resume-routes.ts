@@ -1,4 +1,5 @@
 import { idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
+import { displayPhone } from '@city-guide/contract/common/phone';
 import {
   resumeCardSchema,
   resumeInputSchema,
@@ -25,6 +26,10 @@ export const resumeRoutes: Module = (api, context) => {
   const asMember = { config: { access: 'member' } } as const;
   const asPoster = { config: { access: 'poster' } } as const;
   const resumes = db.selectFrom('resumes').select(authorName);
+  const toResume = <Row extends { updatedAt: Date; phone: string }>(row: Row) => ({
+    ...withTextDate(row),
+    phoneText: displayPhone(row.phone, settings.city.phoneRegion),
+  });
 
   // A ban also ends access to other people's phone numbers.
   api.get('/resumes', { ...asPoster, onRequest: requireEmployer, schema: list }, async (request) => {
@@ -48,7 +53,7 @@ export const resumeRoutes: Module = (api, context) => {
       .executeTakeFirst();
     if (row?.userId !== id) await requireEmployer(request);
     if (!row) throw notFound('résumé');
-    return withTextDate(row);
+    return toResume(row);
   });
 
   api.get('/me/resumes', { ...asMember, schema: own }, async (request) => {
@@ -57,26 +62,26 @@ export const resumeRoutes: Module = (api, context) => {
       .where('userId', '=', memberOf(request).id)
       .$call(newestFirst('createdAt', 'id', request.query.cursor))
       .execute();
-    return pageFrom(rows, withTextDate, (row) => [row.createdAt, row.id]);
+    return pageFrom(rows, toResume, (row) => [row.createdAt, row.id]);
   });
 
   api.post(
     '/resumes',
     { ...asPoster, schema: { body, response: { 201: resumeSchema } } },
     async (request, reply) =>
-      reply.code(201).send(withTextDate(await saveResume(context, memberOf(request).id, request.body))),
+      reply.code(201).send(toResume(await saveResume(context, memberOf(request).id, request.body))),
   );
 
   api.put('/resumes/:id', { ...asPoster, schema: { ...one, body } }, async (request) =>
-    withTextDate(await saveResume(context, memberOf(request).id, request.body, request.params.id)),
+    toResume(await saveResume(context, memberOf(request).id, request.body, request.params.id)),
   );
 
   api.post('/resumes/:id/hide', { ...asMember, schema: one }, async (request) =>
-    withTextDate(await changeResume(db, memberOf(request).id, request.params.id, { status: 'hidden' })),
+    toResume(await changeResume(db, memberOf(request).id, request.params.id, { status: 'hidden' })),
   );
 
   api.post('/resumes/:id/show', { ...asPoster, schema: one }, async (request) =>
-    withTextDate(await changeResume(db, memberOf(request).id, request.params.id, { status: 'active' })),
+    toResume(await changeResume(db, memberOf(request).id, request.params.id, { status: 'active' })),
   );
 
   api.delete('/resumes/:id', { ...asMember, schema: { params: idParamsSchema } }, async (request, reply) => {

@@ -1,3 +1,4 @@
+import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Vacancy, VacancyInput } from '@city-guide/contract/members/jobs';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -17,9 +18,10 @@ export const vacancyStatus = ({ status, expiresAt }: Row, now: Date) =>
 
 const isOpen = (row: Row, now: Date) => ['pending', 'active'].includes(vacancyStatus(row, now));
 
-export const toVacancy = (row: Row, now: Date): Vacancy => ({
+export const toVacancy = (row: Row, { clock, settings }: Context): Vacancy => ({
   ...row,
-  status: vacancyStatus(row, now),
+  phoneText: displayPhone(row.phone, settings.city.phoneRegion),
+  status: vacancyStatus(row, clock.now()),
   publishedAt: row.publishedAt?.toISOString() ?? null,
   expiresAt: row.expiresAt?.toISOString() ?? null,
 });

@@ -59,7 +59,7 @@ export const vacancyRoutes: Module = (api, context) => {
       .where((eb) => eb.or([eb('userId', '=', member?.id ?? ''), isListedFor(member?.id)]))
       .executeTakeFirst();
     if (!row) throw notFound('vacancy');
-    return toVacancy(row, clock.now());
+    return toVacancy(row, context);
   });
 
   api.get(
@@ -74,7 +74,7 @@ export const vacancyRoutes: Module = (api, context) => {
         .execute();
       return pageFrom(
         rows,
-        (row) => toVacancy(row, clock.now()),
+        (row) => toVacancy(row, context),
         (row) => [row.createdAt, row.id],
       );
     },
@@ -86,15 +86,15 @@ export const vacancyRoutes: Module = (api, context) => {
     async (request, reply) =>
       reply
         .code(201)
-        .send(toVacancy(await saveVacancy(context, memberOf(request).id, request.body), clock.now())),
+        .send(toVacancy(await saveVacancy(context, memberOf(request).id, request.body), context)),
   );
 
   api.put('/vacancies/:id', { ...asEmployer, schema: { ...one, body } }, async (request) =>
-    toVacancy(await saveVacancy(context, memberOf(request).id, request.body, request.params.id), clock.now()),
+    toVacancy(await saveVacancy(context, memberOf(request).id, request.body, request.params.id), context),
   );
 
   api.post('/vacancies/:id/close', { ...asMember, schema: one }, async (request) =>
-    toVacancy(await closeVacancy(context, memberOf(request).id, request.params.id), clock.now()),
+    toVacancy(await closeVacancy(context, memberOf(request).id, request.params.id), context),
   );
 
   api.delete(

@@ -7,6 +7,7 @@ import { sessionApi } from '@/lib/session/endpoints';
 import { useEmergencyRefresh } from '@/pages/emergency';
 import { useDraftPhotoSweep } from '@/pages/ads';
 import { useNoticeDelivery } from '@/pages/notices';
+import { useTicketWatch } from '@/pages/tickets';
 
 import { preloadScreens } from '../business/preload-screens';
 
@@ -18,6 +19,7 @@ export function BackgroundWork() {
   const me = sessionApi.useMeQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });
   useFreshness(me, { visible: true });
   useNoticeDelivery();
+  useTicketWatch();
   useDraftPhotoSweep();
   return null;
 }

@@ -1,0 +1,1 @@
+export { BlockedView as default } from '@/pages/blocked';

@@ -1,0 +1,1 @@
+export { CheckoutView as default } from '@/pages/checkout';

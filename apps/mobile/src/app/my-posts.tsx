@@ -1,0 +1,1 @@
+export { MyPostsView as default } from '@/pages/my-posts';

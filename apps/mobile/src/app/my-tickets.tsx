@@ -1,0 +1,1 @@
+export { MyTicketsView as default } from '@/pages/my-tickets';

@@ -1,0 +1,1 @@
+export { NoticeSettingsView as default } from '@/pages/notice-settings';

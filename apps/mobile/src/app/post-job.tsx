@@ -1,0 +1,1 @@
+export { PostJobView as default } from '@/pages/post-job';

@@ -1,0 +1,1 @@
+export { ResumeView as default } from '@/pages/resume';

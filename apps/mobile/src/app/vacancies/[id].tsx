@@ -1,0 +1,1 @@
+export { VacancyView as default } from '@/pages/vacancy';

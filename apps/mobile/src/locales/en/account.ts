@@ -1,0 +1,63 @@
+export const account = {
+  guest: {
+    title: 'You are browsing as a guest',
+    message: 'Sign in to post, save favourites and buy tickets.',
+  },
+  banned: 'Your account is banned from posting: {{reason}}',
+  groups: { guide: 'Around the city', own: 'Yours', settings: 'Settings', about: 'About' },
+  links: {
+    news: 'News',
+    jobs: 'Jobs',
+    promotions: 'Promotions',
+    leisure: 'Leisure',
+    photoReports: 'Photo reports',
+    weather: 'Weather',
+    emergency: 'Emergency numbers',
+    myAds: 'My ads',
+    myPosts: 'My résumés and vacancies',
+    myTickets: 'My tickets',
+    myReviews: 'My reviews',
+    favourites: 'Favourites',
+    inbox: 'Inbox',
+    terms: 'Terms and privacy',
+    contact: 'Contact',
+    backOffice: 'Back office',
+  },
+  employer: { label: 'I am an employer', hint: 'Post vacancies and read résumés.' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your saved tickets and unsent drafts are removed from this device. All that you posted stays in your account.',
+    done: 'Signed out',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'This removes your ads, photos, résumés, vacancies, reviews, comments, favourites and tickets. It can’t be undone.',
+    confirm: 'Delete my account',
+    done: 'Your account is deleted',
+  },
+  notices: {
+    title: 'Notification settings',
+    moderation: {
+      label: 'Moderation',
+      hint: 'An ad or vacancy of yours is approved, rejected or taken down.',
+    },
+    expiry: { label: 'Expiry', hint: 'An ad of yours is about to expire, or has expired.' },
+    savedSearches: { label: 'Saved searches', hint: 'New ads match a search that you saved.' },
+    note: 'These arrive in your inbox when you open the app. Only expiry reminders also arrive while it is closed.',
+    denied: 'Notifications are off for this app in your phone’s settings, so these reach only your inbox.',
+    openSettings: 'Open settings',
+  },
+  blocked: {
+    title: 'Blocked members',
+    since: 'Blocked {{date}}',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    done: 'Member unblocked',
+    empty: 'You haven’t blocked anyone',
+    emptyHint: 'To block a member, choose Report on one of their posts.',
+  },
+} as const;

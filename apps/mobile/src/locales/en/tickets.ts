@@ -1,0 +1,28 @@
+export const tickets = {
+  checkout: 'Ticket checkout',
+  mine: 'My tickets',
+  starts: 'Starts',
+  venue: 'Cinema',
+  price: 'Price',
+  seats: 'Seats',
+  order: 'Order {{orderRef}}',
+  howItWorks: 'You choose seats and pay on the cinema’s own page. Your ticket then appears here.',
+  notOnSale: 'Tickets for this session are no longer on sale.',
+  open: 'Continue to checkout',
+  reopen: 'Open checkout again',
+  tryAgain: 'Try again',
+  checkAgain: 'Check again',
+  seeMine: 'Open My tickets',
+  status: { paid: 'Paid', pending: 'Pending', failed: 'Failed' },
+  notes: {
+    paid: 'Show the order number at the cinema. It stays readable offline.',
+    awaited: 'Waiting for the cinema to confirm your payment…',
+    pending: 'The cinema has not confirmed this order. If you paid, give them the order number.',
+    failed: 'The cinema could not take the payment.',
+  },
+  empty: {
+    title: 'You have no tickets yet',
+    message: 'Choose a cinema session under Events.',
+    action: 'See what’s on',
+  },
+} as const;

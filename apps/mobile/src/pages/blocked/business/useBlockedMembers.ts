@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSignedIn } from '@/hooks/useMember';
+import { showFailure, showToast } from '@/lib/toast';
+
+import { useBlockedMembersInfiniteQuery, useLiftBlockMutation } from '../services/blocks';
+
+export function useBlockedMembers() {
+  const { t } = useTranslation('account');
+  const [liftBlock] = useLiftBlockMutation();
+  return {
+    query: useBlockedMembersInfiniteQuery(undefined, {
+      skip: !useSignedIn(),
+      refetchOnMountOrArgChange: true,
+    }),
+    unblock: (memberId: string) =>
+      liftBlock(memberId)
+        .unwrap()
+        .then(() => showToast(t('blocked.done')), showFailure),
+  };
+}

@@ -1,0 +1,1 @@
+export { BlockedView } from './view/BlockedView';

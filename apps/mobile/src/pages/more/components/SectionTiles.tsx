@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText, Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Column, Row } from '@/components/Stacks';
+import { asMember } from '@/hooks/useMember';
+import { radius, space } from '@/theme';
+
+const TILES = {
+  guide: [
+    { name: 'news', icon: 'newspaper-outline', href: '/news' },
+    { name: 'jobs', icon: 'briefcase-outline', href: '/jobs' },
+    { name: 'promotions', icon: 'pricetags-outline', href: '/promotions' },
+    { name: 'leisure', icon: 'leaf-outline', href: '/leisure' },
+    { name: 'photoReports', icon: 'images-outline', href: '/photo-reports' },
+    { name: 'weather', icon: 'partly-sunny-outline', href: '/weather' },
+    { name: 'emergency', icon: 'medkit-outline', href: '/emergency' },
+  ],
+  own: [
+    { name: 'myAds', icon: 'pricetag-outline', href: '/my-ads' },
+    { name: 'favourites', icon: 'heart-outline', href: '/saved?tab=places' },
+    { name: 'myTickets', icon: 'ticket-outline', href: '/my-tickets' },
+    { name: 'myReviews', icon: 'star-outline', href: '/my-reviews' },
+    { name: 'myPosts', icon: 'document-text-outline', href: '/my-posts' },
+    { name: 'inbox', icon: 'notifications-outline', href: '/inbox' },
+  ],
+} as const;
+
+export function SectionTiles({ group }: { group: keyof typeof TILES }) {
+  const { t } = useTranslation('account');
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column gap="sm">
+      <Heading>{t(`groups.${group}`)}</Heading>
+      <Row wrap style={look.grid}>
+        {TILES[group].map(({ name, icon, href }) => (
+          <Card
+            key={name}
+            style={[look.tile, { minWidth: 150 * fontScale }]}
+            onPress={() => (group === 'own' ? asMember(() => router.push(href)) : router.push(href))}
+          >
+            <IconTile name={icon} />
+            <AppText variant="strong" style={look.label}>
+              {t(`links.${name}`)}
+            </AppText>
+          </Card>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const look = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.md,
+    borderRadius: radius.listCard,
+  },
+  label: { flex: 1 },
+});

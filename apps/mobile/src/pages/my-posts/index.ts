@@ -1,0 +1,1 @@
+export { MyPostsView } from './view/MyPostsView';

@@ -1,0 +1,1 @@
+export { MyTicketsView } from './view/MyTicketsView';

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { MembersOnly } from '@/components/MembersOnly';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { pageItems } from '@/lib/backend';
+import { TicketCard } from '@/pages/tickets';
+
+import { useOwnTickets } from '../business/useOwnTickets';
+
+export function MyTicketsView() {
+  const { t } = useTranslation('tickets');
+  const query = useOwnTickets();
+  const action = { label: t('empty.action'), onPress: () => router.dismissTo('/events') };
+  return (
+    <Screen back="/more" title={t('mine')}>
+      <MembersOnly>
+        <QueryList
+          query={query}
+          items={(data) => pageItems(data)}
+          renderItem={(ticket) => <TicketCard ticket={ticket} />}
+          empty={{ icon: 'ticket-outline', title: t('empty.title'), message: t('empty.message'), action }}
+        />
+      </MembersOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { NoticeSettingsView } from './view/NoticeSettingsView';

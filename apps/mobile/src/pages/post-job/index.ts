@@ -1,0 +1,1 @@
+export { PostJobView } from './view/PostJobView';

@@ -1,0 +1,1 @@
+export { ResumeView } from './view/ResumeView';
