@@ -1,0 +1,30 @@
+import * as Location from 'expo-location';
+
+import { locate } from './locate';
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const fixAfter = (delay) =>
+  Location.getCurrentPositionAsync.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, delay, { coords: { latitude: 53, longitude: -6 } })),
+  );
+
+test.each([
+  [9900, { lat: 53, lon: -6 }],
+  [10_100, 'unavailable'],
+])('a fix after %d ms gives %j', async (delay, expected) => {
+  fixAfter(delay);
+  const fix = locate();
+  await jest.runAllTimersAsync();
+  expect(await fix).toEqual(expected);
+});
+
+test('location switched off is unavailable, not refused', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+  expect(await locate()).toBe('unavailable');
+});
