@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -12,13 +12,15 @@ import { EmergencyView } from '@/pages/emergency';
 import { ownNumbersFile } from '../scripts/emergency-numbers.cjs';
 
 jest.mock('axios', () => ({ create: () => ({ request: () => new Promise(() => {}) }) }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.useFakeTimers();
 
-const keep = (name, value) => store.dispatch(valueKept({ scope: 'device', name, value }));
+const keep = (name, value) => act(() => void store.dispatch(valueKept({ scope: 'device', name, value })));
 const open = () =>
   render(
     <Provider store={store}>
@@ -31,14 +33,12 @@ test("with no answer from the server: the bundled numbers, never the sample's in
   expect(screen.getByText('Gas leaks')).toBeTruthy();
 
   keep('city', { isSample: false });
-  open();
   expect(screen.queryByText('Gas leaks')).toBeNull();
 
   keep('emergency-numbers', {
     numbers: [{ id: '1', service: 'Coast guard', phone: '999', note: '' }],
     takenAt: 1,
   });
-  open();
   expect(screen.getByText('Coast guard')).toBeTruthy();
 });
 

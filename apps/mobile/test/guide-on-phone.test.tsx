@@ -8,12 +8,14 @@ import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { useCityRefresh } from '@/hooks/useCity';
+import { backend } from '@/lib/backend';
 import { store } from '@/lib/store';
 import { DirectoryView } from '@/pages/directory';
 import { ProgrammeView } from '@/pages/events';
 import { FrontPageView } from '@/pages/home';
 import { StoryView } from '@/pages/story';
 
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: () => ({ id: 'sample-story-0' }),
@@ -49,6 +51,12 @@ const open = (view) =>
       <WithCity>{view}</WithCity>
     </Provider>,
   );
+
+// Clears the cache's timers, and lets the store's last batched notice run while the test still exists.
+afterAll(async () => {
+  store.dispatch(backend.util.resetApiState());
+  await new Promise((resolve) => setTimeout(resolve, 200));
+});
 
 test('Home shows the weather, the events and the news', async () => {
   open(<FrontPageView />);
