@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { QueryResult } from '@/hooks/useFreshness';
-import { space } from '@/theme';
+import { palette, space } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { NotLoaded, useShownData } from './Loadable';
-import { Skeleton } from './Skeleton';
 
 // Enough for the last row to scroll clear of a floating button.
 const END_SPACE = 88;
@@ -47,7 +46,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
     query.error && !query.isFetching ? (
       <ActionButton small kind="secondary" label={t('retry')} onPress={loadMore} />
     ) : (
-      <Skeleton rows={1} />
+      <ActivityIndicator aria-label={t('loadingMore')} color={palette.link} />
     );
 
   return (

@@ -2,8 +2,6 @@ import * as Notifications from 'expo-notifications';
 
 import { pushGateway } from './local-gateway';
 
-jest.mock('expo-notifications');
-
 const message = { id: 'expiring-1', title: 'About to expire', body: 'Volvo FH', path: '/my-ads' };
 const tap = (path) => ({ notification: { request: { content: { data: { path } } } } });
 

@@ -1,7 +1,5 @@
 import * as rules from './all';
 
-export type Rules = typeof rules;
-
 export const loadRules = async () => rules;
 
 /** The contract's input rules. On a phone they are part of the one bundle. */

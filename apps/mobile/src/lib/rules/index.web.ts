@@ -1,11 +1,18 @@
 import { use } from 'react';
 
-type Rules = typeof import('./all');
+let loading: Promise<typeof import('./all')> | undefined;
 
-let loaded: Rules | undefined;
-let loading: Promise<Rules> | undefined;
-
-export const loadRules = () => (loading ??= import('./all').then((rules) => (loaded = rules)));
+export function loadRules() {
+  if (!loading) {
+    const promise = (loading = import('./all'));
+    // React reads a promise that is marked so without suspending.
+    void promise.then(
+      (value) => Object.assign(promise, { status: 'fulfilled', value }),
+      () => {},
+    );
+  }
+  return loading;
+}
 
 /** Suspends the screen until the rules have arrived, which is usually long before a form opens. */
-export const useRules = () => loaded ?? use(loadRules());
+export const useRules = () => use(loadRules());

@@ -9,6 +9,7 @@ export const common = {
   retry: 'Retry',
   seeAll: 'See all',
   loading: 'Loading',
+  loadingMore: 'Fetching more',
   clearSearch: 'Clear search',
   clearAll: 'Clear all',
   remove: 'Remove {{name}}',
