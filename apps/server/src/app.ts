@@ -7,18 +7,19 @@ import { sql } from 'kysely';
 import { AREAS } from './areas/all';
 import { demoControls } from './demo/controls';
 import { guardApi } from './modules/accounts/access';
-import type { App, Module } from './platform/area';
+import type { App } from './platform/area';
 import type { Context } from './platform/context';
 import { sendProblem, zodValidator } from './platform/http/errors';
 import { API_PREFIX, describeApi } from './platform/http/openapi';
-import { protect } from './platform/http/protection';
+import { limitFloods, protectApi, protectPages } from './platform/http/protection';
 import { serveWebApp } from './platform/http/web-app';
 import type { Scheduler } from './platform/jobs';
 
 const BODY_LIMIT = 64 * 1024;
 
-function mount(app: App, context: Context, modules: Module[]) {
-  for (const module of modules) app.register(async (scope: App) => module(scope, context));
+function mount(app: App, context: Context, part: 'api' | 'pages') {
+  for (const module of AREAS.flatMap((area) => area[part] ?? []))
+    app.register(async (scope: App) => module(scope, context));
 }
 
 /** A client that sends its JSON header on every call may still send no body. */
@@ -45,7 +46,7 @@ export async function buildApp(context: Context, scheduler: Scheduler): Promise<
   app.setErrorHandler(sendProblem);
   acceptEmptyJson(app);
 
-  await protect(app, context);
+  if (!settings.isDemo) await limitFloods(app);
   await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await describeApi(app);
@@ -57,25 +58,17 @@ export async function buildApp(context: Context, scheduler: Scheduler): Promise<
   });
   app.register(
     async (api: App) => {
+      protectApi(api);
       guardApi(api, context);
-      api.addHook('onRequest', (_request, reply, done) => {
-        reply.header('cache-control', 'private, no-cache');
-        done();
-      });
       api.get('/city', { schema: { response: { 200: citySchema } } }, () => settings.city);
-      mount(
-        api,
-        context,
-        AREAS.flatMap((area) => area.api),
-      );
+      mount(api, context, 'api');
     },
     { prefix: API_PREFIX },
   );
-  mount(
-    app,
-    context,
-    AREAS.flatMap((area) => area.pages ?? []),
-  );
-  await serveWebApp(app, context, AREAS);
+  app.register(async (pages: App) => {
+    await protectPages(pages, context);
+    mount(pages, context, 'pages');
+    await serveWebApp(pages, context, AREAS);
+  });
   return app;
 }

@@ -91,11 +91,11 @@ export async function startS3() {
       (reply) => reply.ok,
       () => false,
     );
-  for (let tries = 0; tries < 240; tries++) {
-    await put(bucket);
-    // Large enough to need a volume, which SeaweedFS makes only some 15 seconds after it starts.
-    if (await put(`${bucket}/ready`, 'x'.repeat(200_000))) break;
+  // The first write makes SeaweedFS add volumes, and the next ones wait some 15 seconds for that.
+  for (let tries = 0, written = 0; tries < 240 && written < 3; tries++) {
     await setTimeout(500);
+    await put(bucket);
+    if (await put(`${bucket}/ready`, 'ready')) written++;
   }
   return {
     env: { S3_URL: bucket, S3_ACCESS_KEY_ID: keys.accessKey, S3_SECRET_ACCESS_KEY: keys.secretKey },

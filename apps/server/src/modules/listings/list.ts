@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../platform/cursor';
-import { prepared } from '../../platform/database/prepared';
+import { prepared, unseen } from '../../platform/database/prepared';
+import { termsQuery } from '../../platform/search-language';
 import { HEADLINE } from './listing-row';
 import { allOf, conditionsOf, hasWords, visibleFrom, type Condition } from './selection';
 import { readTextQuery, type TextQuery } from './text-query';
@@ -47,21 +48,26 @@ async function firstPage({ db }: Context, run: Run, source: Condition, isPrepare
  * index and sort them. The planner misjudges which is cheaper, so the choice is made here. A walk is cut short,
  * and one that fails shows that there are few enough matches to gather.
  */
-async function searchPage(context: Context, run: Run, text: TextQuery, matches: Condition): Promise<Row[]> {
+async function searchPage(context: Context, run: Run, text: TextQuery, query: Condition): Promise<Row[]> {
+  const gather = (terms: Condition) =>
+    sql`(select * from listings where terms @@ ${terms} and ${whereOf(run)} offset 0) gathered`;
   const walkLength = Math.ceil(Math.sqrt(text.listings * PAGE_FETCH));
-  const isCommon = text.expected > walkLength;
-  if (isCommon) {
-    const first = sql`(select * from listings where ${whereOf(run)} order by ${orderOf(run)} limit ${sql.lit(walkLength)})`;
-    const rows = await firstPage(context, run, sql`${first} walked where ${matches}`);
-    if (rows.length === PAGE_FETCH) return rows;
+  if (text.expected <= walkLength) {
+    return firstPage(
+      context,
+      run,
+      gather(run.isUnfiltered ? unseen(query, 'tsquery') : query),
+      run.isUnfiltered,
+    );
   }
-  const gathered = sql`(select * from listings where ${matches} and ${whereOf(run)} offset 0) gathered`;
-  return firstPage(context, run, gathered, run.isUnfiltered && !isCommon);
+  const first = sql`(select * from listings where ${whereOf(run)} order by ${orderOf(run)} limit ${sql.lit(walkLength)})`;
+  const rows = await firstPage(context, run, sql`${first} walked where terms @@ ${query}`);
+  return rows.length === PAGE_FETCH ? rows : firstPage(context, run, gather(query));
 }
 
 /** Best match: first the ads whose title, make and model hold all the words, under key 1, and then the rest. */
 async function bestMatchPage(context: Context, run: Run, text: TextQuery): Promise<Row[]> {
-  const inHeadline = hasWords(text.matches, HEADLINE);
+  const inHeadline = termsQuery(text.matches, HEADLINE);
   const isPastHeadlines = run.after?.[0] === 0;
   const best = isPastHeadlines
     ? []
@@ -70,7 +76,7 @@ async function bestMatchPage(context: Context, run: Run, text: TextQuery): Promi
   const restRun = { ...run, after: isPastHeadlines ? run.after : undefined };
   return [
     ...best,
-    ...(await searchPage(context, restRun, text, sql`${hasWords(text.matches)} and not ${inHeadline}`)),
+    ...(await searchPage(context, restRun, text, sql`(${termsQuery(text.matches)} && !!${inHeadline})`)),
   ];
 }
 
@@ -96,7 +102,7 @@ export async function listCards(context: Context, asked: AdFilters, viewerId: st
     if (!text) return firstPage(context, run, sql`listings where ${whereOf(run)}`, run.isUnfiltered);
     return sort === 'relevance'
       ? bestMatchPage(context, run, text)
-      : searchPage(context, run, text, hasWords(text.matches));
+      : searchPage(context, run, text, termsQuery(text.matches));
   };
   const { result, correctedQuery } = await searchForgivingly(
     context,

@@ -11,13 +11,10 @@ import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import type { AdRow } from '../../areas/board-tables';
 import { termsVector, type SearchLanguage } from '../../platform/search-language';
 import { cardView } from '../ads/views';
-import { bucketOf } from './price-buckets';
+import { bandsOf, NO_PRICE } from './price-bands';
 
 /** Raise it when a listing's row or card changes shape: the next start then rebuilds them all. */
 export const LISTING_FORMAT = 1;
-
-/** The `price` of an on-request ad, which is below every price filter. */
-const NO_PRICE = -1;
 
 /** Put before the terms of the title, make and model, which "best match" ranks first. */
 export const HEADLINE = '^';
@@ -72,7 +69,7 @@ export function listingOf(ad: AdRow, language: SearchLanguage) {
     cheapness: price === NO_PRICE ? -MAX_PRICE - 1 : -price,
     year,
     mileage,
-    bucket: bucketOf(price),
+    bands: bandsOf(price),
     has_photos: ad.content.photoIds.length > 0,
     kind: kindOf(ad.content),
     make: makeTag,

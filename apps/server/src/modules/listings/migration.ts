@@ -9,7 +9,6 @@ export const listingsMigration = sqlMigration(`
     cheapness bigint not null,
     year integer,
     mileage integer,
-    bucket smallint not null,
     has_photos boolean not null,
     kind text collate "C" not null,
     make text collate "C" not null,
@@ -18,6 +17,7 @@ export const listingsMigration = sqlMigration(`
     ad_id text collate "C" not null unique references ads on delete cascade,
     tags text[] collate "C" not null,
     numbers jsonb not null,
+    bands smallint[] not null,
     terms tsvector not null
   );
   create index on listings (category, position);
@@ -40,11 +40,11 @@ export const listingsMigration = sqlMigration(`
 
   create table listing_counts (
     axis text collate "C",
-    bucket smallint,
+    band smallint,
     kind text collate "C",
     value text collate "C",
     ads integer not null,
-    primary key (axis, bucket, kind, value)
+    primary key (axis, band, kind, value)
   ) with (fillfactor = 80);
 
   create table listing_words (word text collate "C" primary key, ads integer not null) with (fillfactor = 80);
@@ -62,10 +62,11 @@ export const listingsMigration = sqlMigration(`
   begin
     with tallied as (
       insert into listing_counts as counts
-      select axis, bucket, kind, value, step * count(*)
-      from changed, lateral (select 'make', make union all select 'tag', unnest(tags)) as facet (axis, value)
+      select axis, band, kind, value, step * count(*)
+      from changed, unnest(bands) as band,
+        lateral (select 'make', make union all select 'tag', unnest(tags)) as facet (axis, value)
       group by 1, 2, 3, 4
-      on conflict (axis, bucket, kind, value) do update set ads = counts.ads + excluded.ads
+      on conflict (axis, band, kind, value) do update set ads = counts.ads + excluded.ads
       returning ctid, ads
     )
     select array_agg(ctid) filter (where ads = 0) into spent_counts from tallied;

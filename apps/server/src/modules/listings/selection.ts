@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
 import { termsQuery, type WordMatch } from '../../platform/search-language';
 import { kindOf, tagOf } from './listing-row';
-import type { Span } from './price-buckets';
+import type { Span } from './price-bands';
 
 export type Condition = RawBuilder<unknown>;
 
@@ -27,10 +27,11 @@ export const allOf = (conditions: Condition[]): Condition =>
 export const blockedSellers = (viewerId: string) =>
   sql`(select blocked_id from blocks where member_id = ${viewerId})`;
 
-export const visibleFrom = ({ now, viewerId }: Viewpoint): Condition =>
-  viewerId
-    ? sql`expires_at > ${now} and seller_id not in ${blockedSellers(viewerId)}`
-    : sql`expires_at > ${now}`;
+export function visibleFrom({ now, viewerId }: Viewpoint): Condition {
+  // Nearly every listing passes, so `is true` keeps the planner from reading the expiry index for it.
+  const isCurrent = sql`(expires_at > ${now}) is true`;
+  return viewerId ? sql`${isCurrent} and seller_id not in ${blockedSellers(viewerId)}` : isCurrent;
+}
 
 export const inKinds = (scope: Scope): Condition =>
   sql`kind in (${sql.join(kindsWithin(scope).map((kind) => sql.lit(kindOf(kind))))})`;
@@ -73,5 +74,4 @@ export function conditionsOf(filters: AdFilters): Condition[] {
   ];
 }
 
-export const hasWords = (matches: WordMatch[], mark?: string): Condition =>
-  sql`terms @@ ${termsQuery(matches, mark)}`;
+export const hasWords = (matches: WordMatch[]): Condition => sql`terms @@ ${termsQuery(matches)}`;

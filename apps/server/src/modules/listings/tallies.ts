@@ -1,6 +1,8 @@
 import type { AdFilters } from '@city-guide/contract/board/filters';
+import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql } from 'kysely';
-import { bucketOf, splitByBuckets } from './price-buckets';
+import { unseen } from '../../platform/database/prepared';
+import { NO_PRICE, splitIntoBands, type Span } from './price-bands';
 import {
   allOf,
   blockedSellers,
@@ -31,29 +33,35 @@ export const isPrecounted = (
   Object.keys(ranges).every((name) => name === 'price');
 
 /**
- * Exact counts from few rows: the stored counts of the price buckets inside the range, plus the listings at its
+ * Exact counts from few rows: the stored counts of the price bands inside the range, plus the listings at its
  * two ends, less the listings that have just expired or whose seller the viewer has blocked.
  */
 function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Viewpoint): Condition {
   const scope = filters.category || filters.subcategory ? [inKinds(filters)] : [];
-  const span = filters.ranges.price && priceSpan(filters.ranges.price);
-  const { buckets, ends } = span
-    ? splitByBuckets(span)
-    : { buckets: [bucketOf(-1), bucketOf(Infinity)], ends: [] };
-  const listings = (ads: 1 | -1, source: Condition, where: Condition[]) =>
-    sql`select kind, ${VALUES[axis]}, ${sql.lit(ads)} from ${source} where ${allOf([...scope, ...where])}`;
-  const priced = ([min, max]: number[]) => sql`price between ${min} and ${max}`;
-  // Fenced off, and with two bounds, so that a prepared plan finds the few hidden listings by their own index.
+  const span: Span = filters.ranges.price ? priceSpan(filters.ranges.price) : [NO_PRICE, MAX_PRICE];
+  const { bands, ends } = splitIntoBands(span);
+  const listings = (ads: 1 | -1, source: Condition, [min, max]: Span) => {
+    const priced = sql`price between ${unseen(min, 'bigint')} and ${unseen(max, 'bigint')}`;
+    return sql`select kind, ${VALUES[axis]}, ${sql.lit(ads)} from ${source} where ${allOf([...scope, priced])}`;
+  };
+  // Fenced off, so that the few hidden listings are found by their own index and not by price.
   const hidden = (where: Condition) =>
-    listings(-1, sql`(select * from listings where ${where} offset 0) hidden`, span ? [priced(span)] : []);
+    listings(-1, sql`(select * from listings where ${where} offset 0) hidden`, span);
+  const inBands = sql`axis = ${sql.lit(axis)} and band = any(${unseen(bands, 'smallint[]')})`;
 
   return sql.join(
     [
-      sql`select kind, value, ads from listing_counts
-          where ${allOf([sql`axis = ${sql.lit(axis)} and bucket between ${buckets[0]} and ${buckets[1]}`, ...scope])}`,
-      ...ends.map((end) => listings(1, sql`listings`, [priced(end)])),
-      hidden(sql`expires_at between ${new Date(0)} and ${now}`),
-      ...(viewerId ? [hidden(sql`seller_id in ${blockedSellers(viewerId)} and expires_at > ${now}`)] : []),
+      sql`select kind, value, ads from listing_counts where ${allOf([inBands, ...scope])}`,
+      ...ends.map((end) => listings(1, sql`listings`, end)),
+      // With one unseen bound the planner would expect a third of the table, and with two it expects few.
+      hidden(sql`expires_at between ${unseen('-infinity', 'timestamptz')} and ${unseen(now, 'timestamptz')}`),
+      ...(viewerId
+        ? [
+            hidden(
+              sql`seller_id in ${blockedSellers(viewerId)} and ${visibleFrom({ now, viewerId: undefined })}`,
+            ),
+          ]
+        : []),
     ],
     sql` union all `,
   );

@@ -1,7 +1,7 @@
 import { MAKE_ALIASES } from '@city-guide/contract/board/makes';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { prepared, unseen } from '../../platform/database/prepared';
 import { JOINED, searchWords, type WordMatch } from '../../platform/search-language';
 
 /** A query's words, with what the table of words says of them. */
@@ -35,7 +35,7 @@ for (const [make, aliases] of Object.entries(MAKE_ALIASES)) {
 }
 
 export const startsWith = (expression: string, prefix: string) =>
-  sql`${sql.raw(expression)} >= ${prefix} and ${sql.raw(expression)} < ${`${prefix}\u{10ffff}`}`;
+  sql`${sql.raw(expression)} between ${unseen(prefix, 'text')} and ${unseen(`${prefix}\u{10ffff}`, 'text')}`;
 
 export async function readTextQuery({ db, language }: Context, typed: string): Promise<TextQuery> {
   const words = searchWords(typed);
@@ -44,10 +44,11 @@ export async function readTextQuery({ db, language }: Context, typed: string): P
     ...match,
     terms: [...match.terms, ...(SYNONYMS.get(match.word) ?? []).flatMap(language.formsOf)],
   }));
+  const terms = ['', ...wanted.flatMap((match) => match.terms)];
   const { rows } = await sql<{ word: string; ads: number; completes: boolean }>`
-    select word, ads, false as completes from listing_words where word = any(${['', ...wanted.flatMap((match) => match.terms)]})
+    select word, ads, false as completes from listing_words where word = any(${unseen(terms, 'text[]')})
     union all
-    (select word, ads, true from listing_words where ${startsWith('word', words.at(-1) ?? '')} limit ${sql.lit(MAX_COMPLETIONS + 1)})
+    (select word, ads, true from listing_words where ${startsWith('word', words.at(-1) ?? '')} order by word limit ${sql.lit(MAX_COMPLETIONS + 1)})
     ${prepared}`.execute(db);
 
   const adsWith = new Map(rows.map((row) => [row.word, row.ads]));
@@ -55,15 +56,14 @@ export async function readTextQuery({ db, language }: Context, typed: string): P
   const listings = adsWith.get('') ?? 0;
   const query: TextQuery = { matches: [], unknown: [], expected: listings, listings };
 
-  for (const { word, terms, prefix } of wanted) {
+  for (const match of wanted) {
+    const { word, prefix } = match;
     const isOpen = prefix !== undefined && completions.length > MAX_COMPLETIONS;
-    const all = [...new Set(prefix ? [...terms, ...completions] : terms)];
+    const all = [...new Set(prefix ? [...match.terms, ...completions] : match.terms)];
     const known = all.filter((term) => adsWith.has(term));
     const joined = all.filter((term) => term.startsWith(JOINED));
     const share = known.reduce((sum, term) => sum + (adsWith.get(term) ?? 0), 0) / (listings || 1);
-    query.matches.push(
-      isOpen ? { word, terms, prefix } : { word, terms: [...new Set([word, ...known, ...joined])] },
-    );
+    query.matches.push(isOpen ? match : { word, terms: [...new Set([word, ...known, ...joined])] });
     query.expected *= isOpen ? 1 : Math.min(1, share);
     if (known.length === 0) query.unknown.push(word);
   }

@@ -10,6 +10,10 @@ const MAX_STATEMENTS = 500;
  */
 export const prepared = sql.raw(MARK);
 
+/** A value that the planner cannot look at. PostgreSQL goes on planning a prepared query whose values it can use. */
+export const unseen = (value: unknown, type: string) =>
+  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
+
 /** Gives marked queries a name, which is how node-postgres knows to keep them prepared. */
 export function withPreparedStatements(pool: Pool): PostgresPool {
   const names = new Map<string, string>();

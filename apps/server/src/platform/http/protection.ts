@@ -7,8 +7,8 @@ import { Problem } from '../problem';
 // A mobile carrier puts many people behind one address, and a list loads 20 thumbnails.
 const REQUESTS_PER_MINUTE = 3000;
 
-/** Security headers, and a limit on floods from one address. */
-export async function protect(app: App, { settings, publicUrl }: Context) {
+/** Security headers for pages and files. */
+export async function protectPages(app: App, { publicUrl }: Context) {
   const isHttps = publicUrl.startsWith('https:');
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -30,11 +30,24 @@ export async function protect(app: App, { settings, publicUrl }: Context) {
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: isHttps && { includeSubDomains: false },
   });
-  if (settings.isDemo) return;
+}
+
+/** What JSON needs of those headers. Helmet works its own out again for every request. */
+export function protectApi(api: App) {
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'private, no-cache').header('x-content-type-options', 'nosniff');
+    done();
+  });
+}
+
+/** Refuses a flood from one address before any other work is done for it. Each process counts on its own. */
+export async function limitFloods(app: App) {
   await app.register(rateLimit, {
+    global: false,
     max: REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
     errorResponseBuilder: (_request, { after }) =>
       new Problem(429, 'rate-limit', `Too many requests. Try again in ${after}.`),
   });
+  app.addHook('onRequest', app.rateLimit());
 }
