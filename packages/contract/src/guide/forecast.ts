@@ -11,5 +11,9 @@ const forecastDaySchema = z.object({
 export type ForecastDay = z.infer<typeof forecastDaySchema>;
 
 /** Up to seven days from today. `updatedAt` is when the provider last changed any of them. */
-export const forecastSchema = z.object({ updatedAt: momentSchema, days: z.array(forecastDaySchema) });
+export const forecastSchema = z.object({
+  updatedAt: momentSchema,
+  isSample: z.boolean(),
+  days: z.array(forecastDaySchema),
+});
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -9,13 +9,15 @@ import { todayIn } from '../feed/today';
 export async function currentForecast(context: Context): Promise<Forecast | null> {
   const days = await context.db
     .selectFrom('forecasts')
-    .select(['id as date', 'tempMin', 'tempMax', 'condition', 'hourly', 'changedAt'])
+    .select(['id as date', 'tempMin', 'tempMax', 'condition', 'hourly', 'changedAt', 'isSample'])
     .where('id', '>=', todayIn(context))
     .orderBy('id')
     .limit(7)
     .modifyEnd(prepared)
     .execute();
-  return days.length > 0 ? { days, updatedAt: max(days.map((day) => day.changedAt)).toISOString() } : null;
+  if (days.length === 0) return null;
+  const updatedAt = max(days.map((day) => day.changedAt)).toISOString();
+  return { days, updatedAt, isSample: days.some((day) => day.isSample) };
 }
 
 export const weatherRoutes: Module = (app, context) => {
