@@ -31,7 +31,7 @@ if (!existsSync(record) || statSync(record).mtimeMs + 2000 < statSync('package-l
 if (targets.includes('server')) await (await import('./build-server.mjs')).default();
 
 if (targets.includes('web')) {
-  const appFiles = ['src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+  const appFiles = ['src', 'assets', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
   const inputs = [
     'package-lock.json',
     'packages/contract/src',
