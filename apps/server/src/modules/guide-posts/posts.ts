@@ -4,7 +4,8 @@ import { pageFrom } from '../../platform/cursor';
 import type { Db } from '../../platform/database/tables';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
-import { isPublicPost, type PostTable } from './visibility';
+import { hasWelcomeAuthor } from '../accounts/authors';
+import type { PostTable } from './visibility';
 
 type Target = ReviewTarget | CommentTarget;
 type Dated = { id: string; createdAt: Date };
@@ -35,8 +36,8 @@ export const authorNameColumn = sql<string>`(select display_name from members wh
 
 /** The posts on a target that a viewer sees: the public ones, less those of members whom they blocked. */
 export function isShownOn({ targetType, targetId }: Target, viewerId: string | undefined) {
-  return sql<SqlBool>`post.target_type = ${targetType} and post.target_id = ${targetId} and ${isPublicPost}
-    and not exists (select from blocks where member_id = ${viewerId ?? null} and blocked_id = post.user_id)`;
+  return sql<SqlBool>`post.target_type = ${targetType} and post.target_id = ${targetId}
+    and post.status = 'visible' and ${hasWelcomeAuthor(viewerId)}`;
 }
 
 export const newestPosts = (cursor: string | undefined) => newestFirst('post.createdAt', 'post.id', cursor);

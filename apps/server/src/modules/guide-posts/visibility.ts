@@ -1,11 +1,11 @@
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 import { sql, type SqlBool } from 'kysely';
+import { hasUnbannedAuthor } from '../accounts/authors';
 
 export type PostTable = 'reviews' | 'comments';
 
-/** What everyone may see of a table aliased `post`. With `not in`, the banned are read once a query, not once a row. */
-export const isPublicPost = sql<SqlBool>`post.status = 'visible'
-  and post.user_id not in (select id from members where banned_at is not null)`;
+/** What everyone may see of a table aliased `post`. */
+export const isPublicPost = sql<SqlBool>`post.status = 'visible' and ${hasUnbannedAuthor}`;
 
 function publicPostsOn(table: PostTable, targetType: string, idColumn: string) {
   return sql`${sql.table(table)} as post

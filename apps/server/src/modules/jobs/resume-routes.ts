@@ -12,8 +12,9 @@ import { pageFrom } from '../../platform/cursor';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../accounts/access';
+import { hasWelcomeAuthor } from '../accounts/authors';
 import { authorName, changeResume, saveResume, withTextDate } from './resumes';
-import { deleteJobPost, hasWelcomeAuthor, matchesSearch, ownListQuery, requireEmployer } from './shared';
+import { deleteJobPost, matchesSearch, ownListQuery, requireEmployer } from './shared';
 
 const isListedFor = (viewerId: string) => sql<SqlBool>`(status = 'active' and ${hasWelcomeAuthor(viewerId)})`;
 

@@ -34,11 +34,6 @@ export function matchesSearch(language: SearchLanguage, query = '') {
   return words.length > 0 ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(words))}` : sql.lit(true);
 }
 
-/** The post's author is not banned, nor blocked by the viewer. */
-export const hasWelcomeAuthor = (viewerId?: string) => sql<SqlBool>`
-  user_id not in (select id from members where banned_at is not null)
-  and user_id not in (select blocked_id from blocks where member_id = ${viewerId ?? null})`;
-
 export async function deleteJobPost(db: Db, table: 'vacancies' | 'resumes', id: string, userId: string) {
   const deleted = await db
     .deleteFrom(table)

@@ -11,7 +11,8 @@ import { pageFrom } from '../../platform/cursor';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../accounts/access';
-import { deleteJobPost, hasWelcomeAuthor, matchesSearch, ownListQuery, requireEmployer } from './shared';
+import { hasWelcomeAuthor } from '../accounts/authors';
+import { deleteJobPost, matchesSearch, ownListQuery, requireEmployer } from './shared';
 import { closeVacancy, saveVacancy, toVacancy } from './vacancies';
 
 export const vacancyRoutes: Module = (api, context) => {

@@ -1,0 +1,9 @@
+import { sql, type SqlBool } from 'kysely';
+
+// Conditions on a table with a `user_id`. With `not in`, each list is read once a query, not once a row.
+
+export const hasUnbannedAuthor = sql<SqlBool>`user_id not in (select id from members where banned_at is not null)`;
+
+/** The post's author is not banned, nor blocked by the viewer. */
+export const hasWelcomeAuthor = (viewerId?: string) => sql<SqlBool>`${hasUnbannedAuthor}
+  and user_id not in (select blocked_id from blocks where member_id = ${viewerId ?? null})`;
