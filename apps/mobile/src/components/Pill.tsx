@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
-import { palette, radius, space } from '@/theme';
+import { COLUMN_WIDTH, palette, radius, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+
+/** Lets a pill that starts out chosen, as after a link, bring itself into view. */
+const RevealContext = createContext<((pill: LayoutRectangle) => void) | null>(null);
 
 type Props = {
   label: string;
@@ -20,9 +23,11 @@ type Props = {
 };
 
 export function Pill({ label, onPress, selected = false, count, icon, spoken, role = 'radio' }: Props) {
+  const reveal = use(RevealContext);
   const ink = selected ? 'text' : 'muted';
   return (
     <Tappable
+      onLayout={selected ? (event) => reveal?.(event.nativeEvent.layout) : undefined}
       role={role}
       aria-label={spoken}
       aria-checked={role === 'button' ? undefined : selected}
@@ -42,6 +47,14 @@ export function Pill({ label, onPress, selected = false, count, icon, spoken, ro
 
 /** Pills or chips in a row that scrolls from edge to edge of the screen, or wraps inside a form. */
 export function PillRow({ children, wrap, label }: { children: ReactNode; wrap?: boolean; label?: string }) {
+  const scroller = useRef<ScrollView>(null);
+  const visibleWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+
+  function reveal({ x, width }: LayoutRectangle) {
+    if (x + width > visibleWidth)
+      scroller.current?.scrollTo({ x: x - (visibleWidth - width) / 2, animated: false });
+  }
+
   if (wrap)
     return (
       <View role="group" aria-label={label} style={look.wrapping}>
@@ -50,13 +63,14 @@ export function PillRow({ children, wrap, label }: { children: ReactNode; wrap?:
     );
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={look.scroller}
       contentContainerStyle={look.scrolled}
     >
-      {children}
+      <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );
 }

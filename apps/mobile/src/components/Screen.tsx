@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
@@ -12,6 +12,8 @@ import { Heading } from './AppText';
 import { Callout } from './Callout';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stacks';
+
+const NARROW = 360;
 
 type Props = {
   title?: string;
@@ -28,12 +30,14 @@ type Props = {
 export function Screen({ title, back, leading, actions, toolbar, children }: Props) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const offline = useAppSelector((state) => state.outages > 0);
 
   return (
     <View style={[look.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Column gap="sm" style={look.header}>
-        <Row style={look.bar}>
+        {/* A tab's title is one word, so its actions move down before it would break. */}
+        <Row wrap={!back && !leading} style={look.bar}>
           {back && (
             <IconButton
               icon="chevron-back"
@@ -41,15 +45,21 @@ export function Screen({ title, back, leading, actions, toolbar, children }: Pro
               onPress={() => goBack(back === true ? '/' : back)}
             />
           )}
-          <Row gap="md" grow style={back && look.afterBack}>
+          <Row gap="md" style={[look.titles, back && look.afterBack]}>
             {leading}
             {title !== undefined && (
-              <Heading variant="display" numberOfLines={2} maxFontSizeMultiplier={1.4} style={look.title}>
+              <Heading
+                variant={width < NARROW ? 'title' : 'display'}
+                aria-level={1}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+                style={look.title}
+              >
                 {title}
               </Heading>
             )}
           </Row>
-          {actions}
+          {actions ? <Row>{actions}</Row> : null}
         </Row>
         {offline && <Callout tone="warning" message={t('offline')} />}
         {toolbar}
@@ -63,6 +73,7 @@ const look = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.canvas },
   header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   bar: { minHeight: 48 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   afterBack: { marginLeft: space.xs },
   title: { flexShrink: 1 },
 });

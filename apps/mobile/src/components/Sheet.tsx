@@ -1,15 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, palette, radius, space } from '@/theme';
 
 import { Heading } from './AppText';
 import { IconButton } from './IconButton';
-import { KeyboardAvoidingView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { Row } from './Stacks';
+
+const ABOVE_FOOTER = 128;
 
 type Props = {
   visible?: boolean;
@@ -49,9 +51,14 @@ export function Sheet({ visible = true, title, onClose, locked, tall, footer, ch
             </Heading>
             <IconButton icon="close" label={t('close')} disabled={locked} onPress={close} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={look.content}>
+          <KeyboardAwareScrollView
+            bottomOffset={ABOVE_FOOTER}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={look.content}
+          >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
           {footer ? (
             <Row gap="md" wrap style={look.footer}>
               {footer}

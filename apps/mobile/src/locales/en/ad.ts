@@ -8,7 +8,7 @@ export const ad = {
   linkCopied: 'Link copied',
   description: 'Description',
   call: 'Call seller',
-  manage: 'My ads',
+
   report: 'Report this ad',
   similar: 'Similar ads',
   untitled: 'Untitled ad',

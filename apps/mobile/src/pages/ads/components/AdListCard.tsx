@@ -3,7 +3,7 @@ import type { WithAttributes } from '@city-guide/contract/board/scope';
 import type { AdCard, OwnAd } from '@city-guide/contract/board/views';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -25,6 +25,7 @@ type Summary = WithAttributes &
 export function AdSummary({ ad }: { ad: Summary }) {
   const { t } = useTranslation('ad');
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const price = usePriceText(ad);
   const facts = keyFactsOf(ad, format.locale);
   const ended = ad.status !== 'active';
@@ -46,7 +47,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
             )
           )}
         </Row>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={Math.round(2 * fontScale)}>
           {ad.title}
         </AppText>
         {facts !== '' && (

@@ -63,5 +63,5 @@ const look = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.listCard,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });
