@@ -116,7 +116,7 @@ test('the other pages work on a small phone', async ({ page, client }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await publish(client, await client.demo('members'), truck({ title: 'Renault Magnum tanker' }));
 
-  await link(page, 'Word list').click();
+  await link(page, 'Words').click();
   await page.getByLabel('Words and phrases').fill('magnum');
   await button(page, 'Save the list').click();
   await expect(page.getByRole('status')).toBeVisible();
@@ -133,7 +133,7 @@ test('the other pages work on a small phone', async ({ page, client }) => {
   await expect(button(page, 'Remove as a moderator')).toBeVisible();
   await expectTidy(page);
 
-  for (const section of ['Members', 'Audit trail']) {
+  for (const section of ['Members', 'Audit']) {
     await link(page, section).click();
     await expect(title(page, section)).toBeVisible();
     await expectTidy(page);

@@ -34,7 +34,8 @@
 }
 
 .sections {
-  gap: 4px;
+  flex-wrap: wrap;
+  gap: 0;
   border-bottom: 1px solid var(--line);
   padding-bottom: 0;
   margin-bottom: 0;
@@ -44,7 +45,9 @@
   border-radius: 0;
   background: none;
   font-size: 0.875rem;
-  padding: 0 10px;
+  padding: 0 8px;
+  min-width: 44px;
+  justify-content: center;
   outline-offset: -2px;
 }
 .sections a[aria-current] {
@@ -218,7 +221,7 @@ kbd {
   margin-top: -8px;
 }
 .entry.tall .photos {
-  grid-template-columns: repeat(auto-fill, 6rem);
+  grid-template-columns: repeat(auto-fill, 5.25rem);
 }
 .clipped {
   overflow: hidden;

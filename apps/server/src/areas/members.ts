@@ -1,5 +1,6 @@
 import { officePages } from '../backoffice/pages';
 import { pretendCinema } from '../demo/pretend-cinema';
+import { seedSampleJobs } from '../demo/sample-jobs';
 import { blockRoutes } from '../modules/accounts/blocks';
 import { accountsMigration } from '../modules/accounts/migration';
 import { accountRoutes } from '../modules/accounts/routes';
@@ -11,7 +12,7 @@ import { adFlagsMigration } from '../modules/moderation/ad-flags';
 import { moderationMigration } from '../modules/moderation/migration';
 import { reportRoutes } from '../modules/moderation/report-routes';
 import { pageAssets } from '../modules/pages/assets';
-import { policyPages } from '../modules/pages/policies';
+import { contactNotes, policyPages } from '../modules/pages/policies';
 import { deletionPage } from '../modules/sign-in/deletion-page';
 import { entryPages } from '../modules/sign-in/entry-pages';
 import { inviteFirstModerator } from '../modules/sign-in/first-moderator';
@@ -50,6 +51,11 @@ export const membersArea: Area = {
   jobs: [forgetExpiredAccess, expireVacancies],
   async prepare(context) {
     await reindexJobs(context);
-    return [...(await prepareTickets(context)), ...(await inviteFirstModerator(context))];
+    await seedSampleJobs(context);
+    return [
+      ...contactNotes(context),
+      ...(await prepareTickets(context)),
+      ...(await inviteFirstModerator(context)),
+    ];
   },
 };

@@ -19,7 +19,7 @@ export const auditPage: Module = (app, { db, settings }) => {
       );
       return sendPage(
         reply,
-        <OfficePage request={request} section="Audit trail">
+        <OfficePage request={request} section="Audit" title="Audit trail">
           {items.length > 0 ? (
             <div class="card">
               <TrailLines entries={items} city={settings.city} />

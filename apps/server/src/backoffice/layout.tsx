@@ -8,8 +8,8 @@ const SECTIONS = {
   Queue: '/backoffice',
   Ads: '/backoffice/ads',
   Members: '/backoffice/members',
-  'Word list': '/backoffice/words',
-  'Audit trail': '/backoffice/audit',
+  Words: '/backoffice/words',
+  Audit: '/backoffice/audit',
   Feed: '/backoffice/feed',
 };
 

@@ -38,7 +38,7 @@ function readVerdict(body: unknown): Verdict {
   if (action === 'approve' || action === 'dismiss') return { action, revision };
   const path = action === 'reject' ? 'note' : 'takeDownNote';
   const reason = [form.preset, form[path]].filter(Boolean).join(' ');
-  if (!reason) throw invalid([{ path, message: 'Write the reason here, or press one above' }]);
+  if (!reason) throw invalid([{ path, message: 'Write the reason here, or press one below' }]);
   return { action, revision, reason };
 }
 

@@ -30,6 +30,12 @@ type ReasonsProps = { legend: string; reasons: string[]; noteName: string; hasKe
 function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
   return (
     <>
+      <LabelledInput
+        name={noteName}
+        label="Note to the author"
+        hint="Optional. It is added to the reason that you press below."
+        rows={2}
+      />
       <fieldset>
         <legend>{legend}</legend>
         <div class="choices">
@@ -46,12 +52,6 @@ function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
           ))}
         </div>
       </fieldset>
-      <LabelledInput
-        name={noteName}
-        label="Note to the author"
-        hint="Optional. It is added to the reason that you press."
-        rows={2}
-      />
     </>
   );
 }

@@ -18,7 +18,7 @@ const formSchema = z.object({ words: textField({ max: 10_000, multiline: true })
 
 export const wordsPage: Module = (app, context) => {
   const page = async (request: FastifyRequest) => (
-    <OfficePage request={request} section="Word list">
+    <OfficePage request={request} section="Words" title="Word list">
       <p class="quiet">
         A post that holds one of these gets a flag in the queue. It is not refused or hidden.
       </p>

@@ -3,7 +3,8 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { PAGE_FETCH, readCursor } from './cursor';
 
-const positionSchema = z.tuple([momentSchema, z.string()]);
+// PostgreSQL refuses the year 0, which ISO times allow.
+const positionSchema = z.tuple([momentSchema.regex(/^(?!0000)/), z.string()]);
 
 /** For `query.$call`: one page by a time column, newest first. Give `pageFrom` the position `[time, id]`. */
 export function newestFirst(timeColumn: string, idColumn: string, cursor: string | undefined) {

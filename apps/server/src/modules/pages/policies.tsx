@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Module } from '../../platform/area';
+import type { Context } from '../../platform/context';
 import { packagePath } from '../../platform/paths';
 import { NarrowPage, sendPage } from './document';
 import { servePages } from './scope';
@@ -19,6 +20,12 @@ async function readParagraphs(file: string) {
     ),
   );
 }
+
+/** Lines for the operator of a real city. */
+export const contactNotes = ({ settings: { city, CONTACT_EMAIL, CONTACT_FILE } }: Context) =>
+  city.isSample || CONTACT_EMAIL || CONTACT_FILE
+    ? []
+    : ['  Set CONTACT_EMAIL: the app stores require a published contact.'];
 
 /** The terms and the operator's contact. Their files are read on each request, so an edit needs no restart. */
 export const policyPages: Module = async (app, context) => {

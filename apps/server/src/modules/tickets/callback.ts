@@ -4,6 +4,7 @@ import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { Module } from '../../platform/area';
 import type { Context } from '../../platform/context';
+import { newId } from '../../platform/ids';
 import { notFound, parseOrRefuse, Problem } from '../../platform/problem';
 import { storeValueOnce } from '../../platform/stored-values';
 
@@ -20,6 +21,17 @@ export async function cinemaSigner({ db, settings }: Context) {
   return new Webhook(
     settings.CINEMA_SECRET ?? (await storeValueOnce(db, 'cinema-secret', randomBytes(32).toString('base64'))),
   );
+}
+
+/** The headers that a cinema sends with this body. */
+export function signCallback(signer: Webhook, body: string, sentAt = new Date()) {
+  const id = newId();
+  return {
+    'content-type': 'application/json',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+    'webhook-signature': signer.sign(id, sentAt, body),
+  };
 }
 
 const signatureSchema = z.object({

@@ -1,9 +1,14 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { Webhook } from 'standardwebhooks';
 import { beforeEach, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../platform/clock';
+import { packagePath } from '../../platform/paths';
 import { visit } from '../../test/browser';
 import { CONFIGURED_CITY } from '../../test/feed';
 import { freshStorage, serverForTests, startTestServer } from '../../test/server';
+import { signCallback } from './callback';
 
 const secretOf = (letter) => `whsec_${Buffer.from(letter.repeat(32)).toString('base64')}`;
 const CINEMA_SECRET = secretOf('a');
@@ -26,11 +31,7 @@ async function ordered(on = server) {
 }
 
 function callBack(type, data, { secret = CINEMA_SECRET, sentAt = new Date(), sentData = data } = {}) {
-  const headers = {
-    'webhook-id': 'message',
-    'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-    'webhook-signature': new Webhook(secret).sign('message', sentAt, JSON.stringify({ type, data })),
-  };
+  const headers = signCallback(new Webhook(secret), JSON.stringify({ type, data }), sentAt);
   return server.call('POST', '/cinema/callback', { headers, body: { type, data: sentData } });
 }
 
@@ -40,6 +41,14 @@ test.each(['paid', 'failed', 'pending'])('the pretend cinema leaves an order %s'
   const back = await visit(ticket.checkoutUrl, { outcome });
   expect((await visit(back.location)).text).toContain('Back to the app');
   expect(await read()).toMatchObject({ status: outcome, isAwaited: outcome === 'pending' });
+});
+
+test("the documentation's example pays an order", async () => {
+  const { ticket, read } = await ordered();
+  const [, example] = readFileSync(packagePath('docs/tickets.md'), 'utf8').match(/```js\n(.*?)```/s);
+  const env = { GUIDE_URL: server.url, CINEMA_SECRET, ORDER_REF: ticket.orderRef };
+  await promisify(execFile)(process.execPath, ['--input-type=module', '-e', example], { env });
+  expect(await read()).toMatchObject({ status: 'paid', seats: 'Row 7, seat 12' });
 });
 
 test('a forged, altered or old callback changes nothing', async () => {

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stacks';
 import { askToSignIn } from '@/lib/session/prompt';
+import { space } from '@/theme';
 
 import type { AccountControls } from '../business/useAccount';
 
@@ -16,7 +17,7 @@ export function AccountCard({ account: { isSignedIn, member } }: { account: Acco
     ? [member?.displayName ?? t('common:loading'), member?.email]
     : [t('guest.title'), t('guest.message')];
   return (
-    <Card>
+    <Card style={{ gap: space.md }}>
       <Row gap="md">
         <IconTile name="person-outline" size={48} />
         <Column grow>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { FormError, FormText } from '@/components/FormFields';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -32,10 +33,12 @@ export function JobForm(props: JobFormProps) {
           name={name}
           label={t(`fields.${name}`)}
           {...(input.inputMode === 'numeric' && { optional: true, unit: currencySign })}
-          hint={name === 'phone' ? t(`${kind}.note`) : undefined}
           {...input}
         />
       ))}
+      <AppText variant="meta" ink="muted">
+        {t(`${kind}.note`)}
+      </AppText>
     </ScrollBody>
   );
 }
