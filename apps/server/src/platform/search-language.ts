@@ -26,24 +26,24 @@ export const searchWords = (text: string) =>
     word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word,
   );
 
+function stemmerNamed(name: string): (word: string) => string {
+  // Without rules for a language, dropping final vowels still joins most plurals in Polish, Czech and their kin.
+  if (name === 'final-vowels') return (word) => word.replace(/(?<=\p{L}{3})[aeiouyаеиоуыя]{1,2}$/u, '');
+  const { stemmer } = createRequire(import.meta.url)(`@orama/stemmers/${name}`);
+  // The English rules cut "bus" to "bu" but "buses" to "buse", and likewise for a few more.
+  return name === 'english'
+    ? (word) => stemmer(word.replace(/^(\w*bus|gas|lens|atlas|canvas)es$/, '$1'))
+    : stemmer;
+}
+
 /**
  * Turns text into index terms, and queries into matches, for one language. The database only compares the
  * terms, so both engines find the same things whatever their locale.
  */
 export function createSearchLanguage(locale: string) {
-  const name = STEMMERS[new Intl.Locale(locale).language];
-  const stemmer: ((word: string) => string) | undefined =
-    name && createRequire(import.meta.url)(`@orama/stemmers/${name}`).stemmer;
-
-  function stem(word: string): string {
-    if (!stemmer || !isLetters(word)) return word;
-    // The English rules cut "bus" to "bu" and "buses" to "buse"; the same goes for "gas" and "lens".
-    return (
-      foldText(
-        stemmer(name === 'english' ? word.replace(/^(\w*bus|gas|lens|atlas|canvas)es$/, '$1') : word),
-      ) || word
-    );
-  }
+  const name = STEMMERS[new Intl.Locale(locale).language] ?? 'final-vowels';
+  const stemmer = stemmerNamed(name);
+  const stem = (word: string) => (isLetters(word) && foldText(stemmer(word))) || word;
 
   /** Each word, and its stem where that differs. */
   const termsOf = (text: string) =>
@@ -79,7 +79,7 @@ export function createSearchLanguage(locale: string) {
     });
   }
 
-  return { name: name ?? 'none', stem, termsOf, joinedTermsOf, formsOf, matchesOf };
+  return { name, stem, termsOf, joinedTermsOf, formsOf, matchesOf };
 }
 
 export type SearchLanguage = ReturnType<typeof createSearchLanguage>;
