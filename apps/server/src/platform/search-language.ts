@@ -52,10 +52,10 @@ export function createSearchLanguage(locale: string) {
       return root === word ? word : [word, STEM + root];
     });
 
-  /** The terms that any form of a word has one of. */
+  /** The terms that any form of a word has one of. A singular may be its plural's stem and not its own. */
   function formsOf(word: string): string[] {
     const root = stem(word);
-    return isLetters(word) ? [word, root, STEM + root] : [word];
+    return isLetters(word) ? [word, root, STEM + root, STEM + word] : [word];
   }
 
   /** Neighbouring words written as one, so that `landcruiser` finds `Land Cruiser`. */
