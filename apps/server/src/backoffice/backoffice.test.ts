@@ -130,6 +130,20 @@ describe('flags', () => {
   });
 });
 
+test('a price is compared only with ads of the same deal that name one', async () => {
+  const flat = (deal, price) =>
+    sofa({ category: 'real-estate', subcategory: 'flats', price, attributes: { deal } });
+  await board.load(
+    [0, 1500, 300_000].flatMap((price) =>
+      Array(price === 1500 ? 5 : 8).fill(flat(price > 1500 ? 'sale' : 'rent-month', price)),
+    ),
+  );
+  const pageFor = async (price) =>
+    (await office.open(pageOf(await board.post(seller.token, flat('rent-month', price))))).text;
+  expect(await pageFor(1400)).not.toContain('Price far');
+  expect(await pageFor(9000)).toContain('Price far above similar ads, which ask about €1,500');
+});
+
 describe('reports', () => {
   test('count once for each member, hide nothing, and do not return once dismissed', async () => {
     const ad = await board.publish(seller.token);

@@ -1,5 +1,5 @@
 import { readTrail } from '../modules/moderation/audit';
-import { flagsOf } from '../modules/moderation/flags';
+import { flagsOf, readWordList } from '../modules/moderation/flags';
 import type { Post, PostKind } from '../modules/moderation/post-kind';
 import { readOpenReports } from '../modules/moderation/queue';
 import { FactList, formatMoment } from '../modules/pages/facts';
@@ -37,7 +37,7 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <p class="row">
           <span class="badge">{kind.label}</span>
           <StatusBadge status={post.status} />
-          <FlagBadges flags={await flagsOf(context, kind, post)} />
+          <FlagBadges flags={await flagsOf(context, kind, post, await readWordList(context))} />
         </p>
         {next && (
           <a class="button plain" href={next} aria-keyshortcuts="S">

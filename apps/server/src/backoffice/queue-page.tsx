@@ -1,7 +1,7 @@
 import { reportTargetTypes } from '@city-guide/contract/members/report-reasons';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { flagsOf } from '../modules/moderation/flags';
+import { flagsOf, readWordList } from '../modules/moderation/flags';
 import { kindOf } from '../modules/moderation/kinds';
 import { countQueue, readQueue, type QueueFilter } from '../modules/moderation/queue';
 import { decide } from '../modules/moderation/verdicts';
@@ -30,11 +30,12 @@ export const queuePage: Module = (app, context) => {
   const schema = { querystring: filterSchema };
 
   async function page(request: FastifyRequest, filter: QueueFilter) {
+    const words = await readWordList(context);
     const items: QueueItem[] = [];
     for (const entry of await readQueue(context.db, filter, SHOWN)) {
       const kind = kindOf(entry.type);
       const [post] = await kind.find([entry.id], context);
-      if (post) items.push({ ...entry, kind, post, flags: await flagsOf(context, kind, post) });
+      if (post) items.push({ ...entry, kind, post, flags: await flagsOf(context, kind, post, words) });
     }
     return (
       <OfficePage request={request} section="Queue">

@@ -21,6 +21,7 @@ export const jobsMigration = sqlMigration(`
   );
   create index on vacancies (user_id, created_at);
   create index on vacancies (published_at, id) where status = 'active';
+  create index on vacancies (coalesce(salary_to, salary_from));
   create index on vacancies (updated_at) where status = 'pending';
   create index on vacancies using gin (terms) with (fastupdate = off) where status = 'active';
 
@@ -38,6 +39,7 @@ export const jobsMigration = sqlMigration(`
     updated_at timestamptz not null
   );
   create index on resumes (user_id, created_at);
+  create index on resumes (salary_wanted);
   create index on resumes (updated_at, id) where status = 'active';
   create index on resumes using gin (terms) with (fastupdate = off) where status = 'active';
 `);

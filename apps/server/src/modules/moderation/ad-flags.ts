@@ -1,5 +1,6 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { formatAmount } from '@city-guide/contract/board/facts';
+import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { AdRow } from '../../areas/board-tables';
 import type { Context } from '../../platform/context';
@@ -34,28 +35,31 @@ async function copyFlags(db: Db, ad: AdRow, content: AdContent) {
   const samePhoto = sql<boolean>`id in (
     select ad_id from photos as own join photos as twin using (digest) join ad_photos on photo_id = twin.id
     where own.id = any(${content.photoIds}))`;
-  return [await flag('text', sameText), await flag('photo', samePhoto)].flat();
+  return [
+    await flag('text', sameText),
+    content.photoIds.length > 0 ? await flag('photo', samePhoto) : [],
+  ].flat();
 }
 
 /** Compares with the median of recent ads of the same subcategory and deal, and for a vehicle of about its year. */
 async function priceFlags({ db, settings }: Context, { id, price }: AdRow, content: AdContent) {
   if (!price) return [];
+  const { deal } = content.attributes;
   const year = Number(content.vehicle?.year);
   const recent = db
     .selectFrom('listings')
-    .select(['adId', 'price', 'year'])
+    .select(['adId', 'price', 'year', sql.ref('tags').as('tags')])
     .where('kind', '=', `${content.category}/${content.subcategory}`)
     .orderBy('position', 'desc')
     .limit(SAMPLE_SIZE);
   const similar = await db
     .selectFrom(recent.as('recent'))
-    .innerJoin('ads', 'ads.id', 'adId')
-    .select('recent.price')
+    .select('price')
     .where('adId', '!=', id)
-    .where('ads.price', '>', 0)
-    .where(sql`content->'attributes'->>'deal'`, 'is not distinct from', content.attributes.deal ?? null)
+    .where((eb) => eb.between('price', 1, MAX_PRICE))
+    .$if(deal !== undefined, (query) => query.where(sql<boolean>`${`deal:${deal}`} = any(tags)`))
     .$if(year > 0, (query) => query.where((eb) => eb.between('year', year - 3, year + 3)))
-    .orderBy('recent.price')
+    .orderBy('price')
     .execute();
   const median = similar[Math.floor(similar.length / 2)]?.price;
   if (!median || similar.length < FEWEST_TO_COMPARE || (price > median / FAR && price < median * FAR))

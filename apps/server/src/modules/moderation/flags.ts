@@ -31,12 +31,13 @@ export const readWordList = async ({ db }: Context) =>
   ((await readStoredValue(db, WORD_LIST)) ?? '').split('\n').filter(Boolean);
 
 /** Hints about the version that is up for review. They decide nothing. */
-export async function flagsOf(context: Context, kind: PostKind, post: Post): Promise<string[]> {
+export async function flagsOf(
+  context: Context,
+  kind: PostKind,
+  post: Post,
+  words: string[],
+): Promise<string[]> {
   const { title, text } = post.waiting?.edit ?? post;
-  const common = textFlags(
-    `${title}\n${text}`,
-    await readWordList(context),
-    context.settings.city.phoneRegion,
-  );
+  const common = textFlags(`${title}\n${text}`, words, context.settings.city.phoneRegion);
   return [...common, ...((await kind.flags?.(post.id, context)) ?? [])];
 }
