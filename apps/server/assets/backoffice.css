@@ -65,6 +65,10 @@
 @media (min-width: 56rem) {
   .columns {
     grid-template-columns: minmax(0, 1fr) 23rem;
+    grid-template-rows: auto 1fr;
+  }
+  .verdicts {
+    grid-row: span 2;
   }
 }
 

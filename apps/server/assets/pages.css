@@ -202,7 +202,7 @@ fieldset {
 
 .note,
 .badge {
-  background: var(--well);
+  background: var(--line);
   color: var(--ink);
 }
 .note {

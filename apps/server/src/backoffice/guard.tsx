@@ -11,7 +11,7 @@ import { Problem } from '../platform/problem';
 
 const OUTCOME_COOKIE = 'outcome';
 
-export type OfficeVisit = {
+type OfficeVisit = {
   site: string;
   moderatorId: string;
   /** Every form sends this back. It derives from the session's token, which no other site can read. */

@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
 import { newId } from '../platform/ids';
 
-export const PASSWORD = 'correct horse battery';
-
 type Form = Record<string, string> | string[][];
 
 /** Opens a page, or posts a form to it, without following redirects. */
@@ -20,7 +18,7 @@ export async function visit(address: string, form?: Form, headers: Record<string
 export const newAccount = () => ({
   name: 'Sample member',
   email: `${newId().toLowerCase()}x@example.com`,
-  password: PASSWORD,
+  password: 'correct horse battery',
   terms: 'on',
 });
 

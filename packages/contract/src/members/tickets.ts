@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { blankable, textField } from '../common/fields';
 import { momentSchema } from '../common/paging';
 
-export const sessionSummarySchema = z.object({
+const sessionSummarySchema = z.object({
   sessionId: z.string(),
   eventId: z.string(),
   eventTitle: z.string(),

@@ -5,4 +5,4 @@ export { JobDetail } from './components/JobDetail';
 export { JobSummary } from './components/JobSummary';
 export { PostingArea } from './components/PostingArea';
 export { jobsApi } from './services/job-posts';
-export type { JobCard, JobKind, JobPost } from './types/job-post';
+export type { JobKind, JobPost } from './types/job-post';

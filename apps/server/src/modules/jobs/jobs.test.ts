@@ -1,8 +1,10 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { DAY } from '../../platform/clock';
+import { writeStoredValue } from '../../platform/stored-values';
 import { newEmployer, resume, vacancy } from '../../test/jobs';
 import { newModerator } from '../../test/office';
 import { serverForTests } from '../../test/server';
+import { reindexJobs } from './upkeep';
 
 const server = serverForTests();
 let office, token;
@@ -102,6 +104,16 @@ describe('a vacancy', () => {
     expect(await titles('?salaryMin=0')).toEqual(['Café cook', 'Lorry driver']);
     expect((await server.call('GET', '/vacancies?salaryMin=3k')).body.errors[0].message).toContain('in full');
   });
+});
+
+test('a change of language makes the search terms anew', async () => {
+  await publish();
+  await server.db.updateTable('vacancies').set({ terms: '' }).execute();
+  await reindexJobs(server.context);
+  expect(await titles('?q=drivers')).toEqual([]);
+  await writeStoredValue(server.db, 'jobs-language', 'german');
+  await reindexJobs(server.context);
+  expect(await titles('?q=drivers')).toEqual(['Lorry driver']);
 });
 
 describe('a résumé', () => {

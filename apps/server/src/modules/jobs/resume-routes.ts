@@ -12,9 +12,9 @@ import { pageFrom } from '../../platform/cursor';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../accounts/access';
-import { hasWelcomeAuthor } from '../accounts/authors';
+import { deleteOwnPost, hasWelcomeAuthor } from '../accounts/authors';
 import { authorName, changeResume, saveResume, withTextDate } from './resumes';
-import { deleteJobPost, matchesSearch, ownListQuery, requireEmployer } from './shared';
+import { matchesSearch, ownListQuery, requireEmployer } from './shared';
 
 const isListedFor = (viewerId: string) => sql<SqlBool>`(status = 'active' and ${hasWelcomeAuthor(viewerId)})`;
 
@@ -86,7 +86,7 @@ export const resumeRoutes: Module = (api, context) => {
   );
 
   api.delete('/resumes/:id', { ...asMember, schema: { params: idParamsSchema } }, async (request, reply) => {
-    await deleteJobPost(db, 'resumes', request.params.id, memberOf(request).id);
+    await deleteOwnPost(db, 'resumes', request.params.id, memberOf(request).id);
     return reply.code(204).send();
   });
 };

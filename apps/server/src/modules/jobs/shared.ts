@@ -4,8 +4,8 @@ import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { spendAllowance } from '../../platform/allowance';
 import { DAY } from '../../platform/clock';
-import type { Db, Trx } from '../../platform/database/tables';
-import { notFound, Problem } from '../../platform/problem';
+import type { Trx } from '../../platform/database/tables';
+import { Problem } from '../../platform/problem';
 import { searchWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
 import { memberOf } from '../accounts/access';
 
@@ -32,14 +32,4 @@ export const termsFor = (language: SearchLanguage, heading: string, text: string
 export function matchesSearch(language: SearchLanguage, query = '') {
   const words = searchWords(query);
   return words.length > 0 ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(words))}` : sql.lit(true);
-}
-
-export async function deleteJobPost(db: Db, table: 'vacancies' | 'resumes', id: string, userId: string) {
-  const deleted = await db
-    .deleteFrom(table)
-    .where('id', '=', id)
-    .where('userId', '=', userId)
-    .returning('id')
-    .executeTakeFirst();
-  if (!deleted) throw notFound('post');
 }

@@ -11,8 +11,8 @@ import { pageFrom } from '../../platform/cursor';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../accounts/access';
-import { hasWelcomeAuthor } from '../accounts/authors';
-import { deleteJobPost, matchesSearch, ownListQuery, requireEmployer } from './shared';
+import { deleteOwnPost, hasWelcomeAuthor } from '../accounts/authors';
+import { matchesSearch, ownListQuery, requireEmployer } from './shared';
 import { closeVacancy, saveVacancy, toVacancy } from './vacancies';
 
 export const vacancyRoutes: Module = (api, context) => {
@@ -102,7 +102,7 @@ export const vacancyRoutes: Module = (api, context) => {
     '/vacancies/:id',
     { ...asMember, schema: { params: idParamsSchema } },
     async (request, reply) => {
-      await deleteJobPost(db, 'vacancies', request.params.id, memberOf(request).id);
+      await deleteOwnPost(db, 'vacancies', request.params.id, memberOf(request).id);
       return reply.code(204).send();
     },
   );

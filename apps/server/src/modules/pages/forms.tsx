@@ -5,11 +5,11 @@ import { Problem } from '../../platform/problem';
 import { sendPage } from './document';
 
 /** What was typed into a refused form, and why it was refused. */
-export type Refusal = { typed: Record<string, unknown>; problem: Problem };
+type Refusal = { typed: Record<string, unknown>; problem: Problem };
 
 const RefusalContext = createContext<Refusal | undefined>(undefined);
 
-type Page = (refusal?: Refusal) => VNode | Promise<VNode>;
+type Page = () => VNode | Promise<VNode>;
 
 /** Runs a form's action. If it throws a `Problem`, shows the form's page again with the cause and all that was typed. */
 export async function submitForm(
@@ -23,7 +23,7 @@ export async function submitForm(
   } catch (problem) {
     if (!(problem instanceof Problem)) throw problem;
     const refusal = { typed: Object(request.body), problem };
-    const shown = <RefusalContext.Provider value={refusal}>{await page(refusal)}</RefusalContext.Provider>;
+    const shown = <RefusalContext.Provider value={refusal}>{await page()}</RefusalContext.Provider>;
     return sendPage(reply, shown, problem.status);
   }
 }
