@@ -57,7 +57,7 @@ export type BoardTables = {
     adId: string;
     kind: string;
     make: string;
-    year: number | null;
+    year: number;
     price: number;
   };
   listingSpellings: { tag: string; label: string };

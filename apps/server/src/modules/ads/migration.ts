@@ -24,6 +24,7 @@ export const adsMigration = sqlMigration(`
     idempotency_key text,
     request_digest text
   );
+  alter table ads alter content set statistics 0;
   create index on ads (owner_id, created_at);
   create index on ads (expires_at) where status = 'active';
   create index on ads (waiting_since) where waiting_since is not null;

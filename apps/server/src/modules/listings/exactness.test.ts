@@ -160,7 +160,6 @@ it('gives the results, order and counts of a plain computation', async () => {
       expect(total).toBe(expected.length);
       expect(Object.keys(facets)).toEqual(
         expect.arrayContaining([
-          'category',
           'subcategory',
           'make',
           ...(query.subcategory === 'cars' ? ['fuel', 'gearbox'] : []),

@@ -4,7 +4,7 @@ import type { AdFacets } from '@city-guide/contract/board/views';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
-import { chosenTags } from './selection';
+import { chosenTags, withoutKey } from './selection';
 import { isPrecounted, tallyOf, type Axis } from './tallies';
 import type { TextQuery } from './text-query';
 import { searchForgivingly } from './typos';
@@ -16,13 +16,13 @@ const MAX_VALUES = 200;
 type Row = [part: number, kind: string, value: string, ads: number, label: string | null];
 type Counts = Map<string, { value: string; count: number }>;
 
-function without(filters: AdFilters, parameter: string): AdFilters {
-  const choices = Object.fromEntries(Object.entries(filters.choices).filter(([name]) => name !== parameter));
-  return { ...filters, choices };
-}
+const without = (filters: AdFilters, name: string) => ({
+  ...filters,
+  choices: withoutKey(filters.choices, name),
+});
 
 /**
- * One tally by kind and make gives the total and three facets. One by tag serves all the attributes that are not
+ * One tally by kind and make gives the total and the facets of the tree and of makes. One by tag serves all the attributes that are not
  * filtered, and each filtered attribute needs its own, which leaves its filter out.
  */
 function talliesFor(filters: AdFilters): { axis: Axis; filters: AdFilters; facets: string[] }[] {
@@ -31,9 +31,13 @@ function talliesFor(filters: AdFilters): { axis: Axis; filters: AdFilters; facet
     .filter((attribute) => !isRange(attribute))
     .map(parameterOf)
     .filter((name) => name !== 'make' && !filtered.includes(name));
-  const wholeBoard = { ...without(filters, 'make'), category: undefined, subcategory: undefined };
+  const siblings = { ...without(filters, 'make'), subcategory: undefined };
   return [
-    { axis: 'make', filters: wholeBoard, facets: ['category', 'subcategory', 'make'] },
+    {
+      axis: 'make',
+      filters: siblings,
+      facets: [...(filters.category ? [] : ['category']), 'subcategory', 'make'],
+    },
     ...(unfiltered.length > 0 ? [{ axis: 'tag' as const, filters, facets: unfiltered }] : []),
     ...filtered.map((name) => ({ axis: 'tag' as const, filters: without(filters, name), facets: [name] })),
   ];
@@ -74,12 +78,11 @@ async function countFacets(
       facets.get(facet)?.set(key, { value, count: ads + (facets.get(facet)?.get(key)?.count ?? 0) });
     const [category = '', subcategory = ''] = kind.split('/');
     const [name = '', option] = tag.split(':');
-    const inCategory = (filters.category ?? category) === category;
-    const inScope = inCategory && (filters.subcategory ?? subcategory) === subcategory;
+    const inScope = (filters.subcategory ?? subcategory) === subcategory;
     if (inScope && tallies[part]?.facets.includes(name)) add(name, tag, label ?? option);
     if (part > 0 || (makes && !makes.includes(tag))) continue;
     add('category', category);
-    if (inCategory) add('subcategory', subcategory);
+    add('subcategory', subcategory);
     if (inScope) total += ads;
   }
   const lists = [...facets].map(([name, counts]) => [

@@ -133,3 +133,23 @@ it("offers similar ads and the seller's other ads", async () => {
     new Set([golf.userId]),
   );
 });
+
+it('finds what lies beyond the first few thousand ads of a sort', async () => {
+  const lamp = (fields) => sofa({ subcategory: 'electronics', title: 'Desk lamp', price: 20, ...fields });
+  const oldest = await board.load(
+    Array.from({ length: 25 }, () => lamp({ price: 30, attributes: { condition: 'new' } })),
+  );
+  let newest;
+  for (let batch = 0; batch < 3; batch++)
+    newest = await board.load(Array.from({ length: 700 }, () => lamp()));
+  const ids = (items) => items.map((ad) => ad.id).toReversed();
+  expect(ids((await server.get('/ads?q=lamps')).items)).toEqual(newest.slice(-20));
+  for (const query of [
+    'condition=new',
+    'q=lamp&priceMin=25',
+    'q=lamp&condition=new&sort=price-asc',
+    'q=lamp&priceMin=25&sort=relevance',
+  ]) {
+    expect(ids(await server.all(`/ads?${query}`)), query).toEqual(oldest);
+  }
+});

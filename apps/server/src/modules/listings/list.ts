@@ -4,79 +4,47 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../platform/cursor';
-import { prepared, unseen } from '../../platform/database/prepared';
+import type { Db } from '../../platform/database/tables';
 import { termsQuery } from '../../platform/search-language';
 import { HEADLINE } from './listing-row';
-import { allOf, conditionsOf, hasWords, visibleFrom, type Condition } from './selection';
+import { findPage, type After, type PageRequest, type PageRow } from './page-query';
+import {
+  allOf,
+  CHEAPNESS,
+  conditionsOf,
+  FRESHNESS,
+  PRICE,
+  visibleFrom,
+  YEAR,
+  type RangeColumn,
+} from './selection';
 import { readTextQuery, type TextQuery } from './text-query';
 import { searchForgivingly } from './typos';
 
-/** Lists run from the highest key down, and newest first within a key. Each key has its indexes. */
-const SORT_KEYS: Partial<Record<AdSort, string>> = {
-  'price-asc': 'cheapness',
-  'price-desc': 'price',
-  'year-desc': 'coalesce(year, -1)',
-  'mileage-asc': 'coalesce(-mileage, -10000000)',
+const SORT_KEYS: Partial<Record<AdSort, RangeColumn>> = {
+  'price-asc': CHEAPNESS,
+  'price-desc': PRICE,
+  'year-desc': YEAR,
+  'mileage-asc': FRESHNESS,
 };
 
-type Row = { key: number; position: number; card: string };
-type After = [key: number, position: number];
-type Run = { key: string | undefined; after: After | undefined; where: Condition[]; isUnfiltered: boolean };
-
-const orderOf = ({ key }: Run) => sql.raw(key ? `${key} desc, position desc` : 'position desc');
-
-function whereOf({ key, after, where }: Run): Condition {
-  if (!after) return allOf(where);
-  const isLater = key
-    ? sql`(${sql.raw(key)}, position) < (${after[0]}::bigint, ${after[1]})`
-    : sql`position < ${after[1]}`;
-  return allOf([...where, isLater]);
-}
-
-/** The first page of what `source`, a `from` clause over listings, gives. */
-async function firstPage({ db }: Context, run: Run, source: Condition, isPrepared = false): Promise<Row[]> {
-  const { rows } = await sql<Row>`
-    select key, position, (select card from listing_cards where position = page.position)
-    from (select ${sql.raw(run.key ?? '0')} as key, position from ${source} order by ${orderOf(run)} limit ${sql.lit(PAGE_FETCH)}) page
-    order by key desc, position desc
-    ${isPrepared ? prepared : sql``}`.execute(db);
-  return rows;
-}
-
-/**
- * There are two ways to search: walk the list in order until a page has matched, or gather all matches from the
- * index and sort them. The planner misjudges which is cheaper, so the choice is made here. A walk is cut short,
- * and one that fails shows that there are few enough matches to gather.
- */
-async function searchPage(context: Context, run: Run, text: TextQuery, query: Condition): Promise<Row[]> {
-  const gather = (terms: Condition) =>
-    sql`(select * from listings where terms @@ ${terms} and ${whereOf(run)} offset 0) gathered`;
-  const walkLength = Math.ceil(Math.sqrt(text.listings * PAGE_FETCH));
-  if (text.expected <= walkLength) {
-    return firstPage(
-      context,
-      run,
-      gather(run.isUnfiltered ? unseen(query, 'tsquery') : query),
-      run.isUnfiltered,
-    );
-  }
-  const first = sql`(select * from listings where ${whereOf(run)} order by ${orderOf(run)} limit ${sql.lit(walkLength)})`;
-  const rows = await firstPage(context, run, sql`${first} walked where terms @@ ${query}`);
-  return rows.length === PAGE_FETCH ? rows : firstPage(context, run, gather(query));
-}
-
-/** Best match: first the ads whose title, make and model hold all the words, under key 1, and then the rest. */
-async function bestMatchPage(context: Context, run: Run, text: TextQuery): Promise<Row[]> {
-  const inHeadline = termsQuery(text.matches, HEADLINE);
-  const isPastHeadlines = run.after?.[0] === 0;
-  const best = isPastHeadlines
+/** First the ads whose title, make and model hold all the words, under key 1, and then the rest. */
+async function bestMatchPage(
+  db: Db,
+  request: PageRequest,
+  { matches, expected }: TextQuery,
+): Promise<PageRow[]> {
+  const inHeadline = termsQuery(matches, HEADLINE);
+  const isPastHeadlines = request.after?.[0] === 0;
+  const headlines = isPastHeadlines
     ? []
-    : (await searchPage(context, run, text, inHeadline)).map((row) => ({ ...row, key: 1 }));
+    : await findPage(db, { ...request, text: { query: inHeadline, expected } });
+  const best = headlines.map((row) => ({ ...row, key: 1 }));
   if (best.length === PAGE_FETCH) return best;
-  const restRun = { ...run, after: isPastHeadlines ? run.after : undefined };
+  const text = { query: sql`(${termsQuery(matches)} && !!${inHeadline})`, expected };
   return [
     ...best,
-    ...(await searchPage(context, restRun, text, sql`(${termsQuery(text.matches)} && !!${inHeadline})`)),
+    ...(await findPage(db, { ...request, text, after: isPastHeadlines ? request.after : undefined })),
   ];
 }
 
@@ -89,24 +57,21 @@ function readAfter(cursor: string | undefined, sort: AdSort): After | undefined 
 }
 
 /** A page of the board, with each card as the JSON that was stored when the ad was listed. */
-export async function listCards(context: Context, asked: AdFilters, viewerId: string | undefined) {
-  const sort = asked.sort === 'newest' || usefulSorts(asked).includes(asked.sort) ? asked.sort : 'newest';
-  const conditions = conditionsOf(asked);
-  const run: Run = {
-    key: SORT_KEYS[sort],
-    after: readAfter(asked.cursor, sort),
-    where: [visibleFrom({ now: context.clock.now(), viewerId }), ...conditions],
-    isUnfiltered: conditions.length === 0,
-  };
-  const search = (text: TextQuery | undefined) => {
-    if (!text) return firstPage(context, run, sql`listings where ${whereOf(run)}`, run.isUnfiltered);
-    return sort === 'relevance'
-      ? bestMatchPage(context, run, text)
-      : searchPage(context, run, text, termsQuery(text.matches));
-  };
+export async function listCards(context: Context, filters: AdFilters, viewerId: string | undefined) {
+  const { db, clock } = context;
+  const sort = usefulSorts(filters).includes(filters.sort) ? filters.sort : 'newest';
+  const viewpoint = { now: clock.now(), viewerId };
+  const request = { filters, viewpoint, key: SORT_KEYS[sort], after: readAfter(filters.cursor, sort) };
+  const search = (text: TextQuery | undefined) =>
+    text && sort === 'relevance'
+      ? bestMatchPage(db, request, text)
+      : findPage(db, {
+          ...request,
+          text: text && { query: termsQuery(text.matches), expected: text.expected },
+        });
   const { result, correctedQuery } = await searchForgivingly(
     context,
-    asked.q,
+    filters.q,
     search,
     (rows) => rows.length === 0,
   );
@@ -128,11 +93,9 @@ export async function countNewListings(
   after: number,
   upTo: number,
 ) {
-  const where = [
-    visibleFrom({ now: context.clock.now(), viewerId }),
-    ...conditionsOf(filters),
-    ...(filters.q ? [hasWords((await readTextQuery(context, filters.q)).matches)] : []),
-  ];
+  const text = filters.q && (await readTextQuery(context, filters.q));
+  const where = [visibleFrom({ now: context.clock.now(), viewerId }), ...conditionsOf(filters)];
+  if (text) where.push(sql`terms @@ ${termsQuery(text.matches)}`);
   const { rows } = await sql<{ ads: number }>`
     select count(*) as ads from listings
     where position > ${after} and first_position between ${after + 1} and ${upTo} and seller_id <> ${viewerId} and ${allOf(where)}

@@ -16,6 +16,9 @@ import { bandsOf, NO_PRICE } from './price-bands';
 /** Raise it when a listing's row or card changes shape: the next start then rebuilds them all. */
 export const LISTING_FORMAT = 1;
 
+/** Sorts after the negative of any price or mileage. */
+const LAST = -MAX_PRICE - 1;
+
 /** Put before the terms of the title, make and model, which "best match" ranks first. */
 export const HEADLINE = '^';
 
@@ -66,9 +69,9 @@ export function listingOf(ad: AdRow, language: SearchLanguage) {
     first_position: ad.firstPosition,
     expires_at: ad.expiresAt,
     price,
-    cheapness: price === NO_PRICE ? -MAX_PRICE - 1 : -price,
-    year,
-    mileage,
+    cheapness: price === NO_PRICE ? LAST : -price,
+    year: year ?? -1,
+    freshness: mileage === undefined ? LAST : -mileage,
     bands: bandsOf(price),
     has_photos: ad.content.photoIds.length > 0,
     kind: kindOf(ad.content),

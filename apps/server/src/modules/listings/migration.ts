@@ -7,8 +7,8 @@ export const listingsMigration = sqlMigration(`
     expires_at timestamptz not null,
     price bigint not null,
     cheapness bigint not null,
-    year integer,
-    mileage integer,
+    freshness bigint not null,
+    year integer not null,
     has_photos boolean not null,
     kind text collate "C" not null,
     make text collate "C" not null,
@@ -25,16 +25,19 @@ export const listingsMigration = sqlMigration(`
   create index on listings (make, position) where make <> '';
   create index on listings (price, position) include (kind, make);
   create index on listings (category, price, position);
-  create index on listings (kind, price, position) include (expires_at, year, mileage, has_photos, make, category, seller_id, tags, numbers);
+  create index on listings (kind, price, position)
+    include (expires_at, cheapness, freshness, year, has_photos, make, category, seller_id, tags, numbers);
   create index on listings (cheapness, position);
   create index on listings (category, cheapness, position);
-  create index on listings (kind, cheapness, position) include (expires_at, year, mileage);
-  create index on listings (coalesce(year, -1), position);
-  create index on listings (coalesce(-mileage, -10000000), position);
+  create index on listings (kind, cheapness, position) include (expires_at, freshness, year);
+  create index on listings (year, position);
+  create index on listings (freshness, position);
   create index on listings (expires_at);
   create index on listings (seller_id);
   create index listing_tags on listings using gin (tags) with (fastupdate = off);
   create index listing_terms on listings using gin (terms);
+
+  alter table listings alter numbers set statistics 0, alter bands set statistics 0;
 
   create table listing_cards (position bigint primary key references listings on delete cascade, card text not null);
 

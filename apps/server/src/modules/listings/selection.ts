@@ -4,7 +4,6 @@ import { kindsWithin, parameterOf, type Scope } from '@city-guide/contract/board
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
-import { termsQuery, type WordMatch } from '../../platform/search-language';
 import { kindOf, tagOf } from './listing-row';
 import type { Span } from './price-bands';
 
@@ -12,6 +11,14 @@ export type Condition = RawBuilder<unknown>;
 
 /** Who is looking, and when: what decides which listings are hidden. */
 export type Viewpoint = { now: Date; viewerId: string | undefined };
+
+/** A column that holds the value of a range filter, or its negative. Listings without a value lie below any range. */
+export type RangeColumn = { range: string; column: string; isNegated?: true };
+
+export const PRICE: RangeColumn = { range: 'price', column: 'price' };
+export const CHEAPNESS: RangeColumn = { range: 'price', column: 'cheapness', isNegated: true };
+export const YEAR: RangeColumn = { range: 'year', column: 'year' };
+export const FRESHNESS: RangeColumn = { range: 'mileage', column: 'freshness', isNegated: true };
 
 const schemas = new WeakMap<Context, ReturnType<typeof adFiltersSchema>>();
 
@@ -36,7 +43,11 @@ export function visibleFrom({ now, viewerId }: Viewpoint): Condition {
 export const inKinds = (scope: Scope): Condition =>
   sql`kind in (${sql.join(kindsWithin(scope).map((kind) => sql.lit(kindOf(kind))))})`;
 
-export const priceSpan = ({ min = 0, max = MAX_PRICE }: Range): Span => [min, max];
+export const inScope = (scope: Scope): Condition[] =>
+  scope.subcategory ? [inKinds(scope)] : scope.category ? [sql`category = ${sql.lit(scope.category)}`] : [];
+
+export const spanOf = ({ min = 0, max = MAX_PRICE }: Range, column?: RangeColumn): Span =>
+  column?.isNegated ? [-max, -min] : [min, max];
 
 /** The tags of which a listing needs one, for a multi-select filter. */
 export function chosenTags(parameter: string, values: string[]): string[] {
@@ -44,34 +55,29 @@ export function chosenTags(parameter: string, values: string[]): string[] {
   return attribute ? values.map((value) => tagOf(attribute, value)) : [];
 }
 
-function inRange(name: string, range: Range, sort: AdFilters['sort']): Condition {
-  if (name === 'price') {
-    // Said of the column that the list is sorted by, so that one index serves both.
-    const [min, max] = priceSpan(range);
-    return sort === 'price-asc'
-      ? sql`cheapness between ${-max} and ${-min}`
-      : sql`price between ${min} and ${max}`;
-  }
-  const value =
-    name === 'year' || name === 'mileage' ? sql.ref(name) : sql`(numbers -> ${sql.lit(name)})::integer`;
-  return sql`${value} between ${range.min ?? 0} and ${range.max ?? 2 ** 31 - 1}`;
+function inRange(name: string, range: Range): Condition {
+  const own = [PRICE, YEAR, FRESHNESS].find((column) => column.range === name);
+  const value = own ? sql.raw(own.column) : sql`(numbers -> ${sql.lit(name)})::integer`;
+  const [min, max] = spanOf(range, own);
+  return sql`${value} between ${min}::bigint and ${max}::bigint`;
 }
 
 function hasChoice(name: string, values: string[]): Condition {
   const tags = chosenTags(name, values);
-  return name === 'make' ? sql`make <> '' and make in (${sql.join(tags)})` : sql`tags && ${tags}::text[]`;
+  return name === 'make' ? sql`make <> '' and make = any(${tags})` : sql`tags && ${tags}::text[]`;
 }
 
 /** The filters as conditions on `listings`, all but the query's words. */
 export function conditionsOf(filters: AdFilters): Condition[] {
-  const { category, subcategory, seller, withPhotos, ranges, choices, sort } = filters;
+  const { seller, withPhotos, ranges, choices } = filters;
   return [
-    ...(subcategory ? [inKinds(filters)] : category ? [sql`category = ${sql.lit(category)}`] : []),
+    ...inScope(filters),
     ...(seller ? [sql`seller_id = ${seller}`] : []),
     ...(withPhotos ? [sql`has_photos`] : []),
-    ...Object.entries(ranges).map(([name, range]) => inRange(name, range, sort)),
+    ...Object.entries(ranges).map(([name, range]) => inRange(name, range)),
     ...Object.entries(choices).map(([name, values]) => hasChoice(name, values)),
   ];
 }
 
-export const hasWords = (matches: WordMatch[]): Condition => sql`terms @@ ${termsQuery(matches)}`;
+export const withoutKey = <Value>(record: Record<string, Value>, key: string | undefined) =>
+  Object.fromEntries(Object.entries(record).filter(([name]) => name !== key));

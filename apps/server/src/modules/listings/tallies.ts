@@ -2,14 +2,14 @@ import type { AdFilters } from '@city-guide/contract/board/filters';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql } from 'kysely';
 import { unseen } from '../../platform/database/prepared';
+import { termsQuery } from '../../platform/search-language';
 import { NO_PRICE, splitIntoBands, type Span } from './price-bands';
 import {
   allOf,
   blockedSellers,
   conditionsOf,
-  hasWords,
   inKinds,
-  priceSpan,
+  spanOf,
   visibleFrom,
   type Condition,
   type Viewpoint,
@@ -38,7 +38,7 @@ export const isPrecounted = (
  */
 function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Viewpoint): Condition {
   const scope = filters.category || filters.subcategory ? [inKinds(filters)] : [];
-  const span: Span = filters.ranges.price ? priceSpan(filters.ranges.price) : [NO_PRICE, MAX_PRICE];
+  const span: Span = filters.ranges.price ? spanOf(filters.ranges.price) : [NO_PRICE, MAX_PRICE];
   const { bands, ends } = splitIntoBands(span);
   const listings = (ads: 1 | -1, source: Condition, [min, max]: Span) => {
     const priced = sql`price between ${unseen(min, 'bigint')} and ${unseen(max, 'bigint')}`;
@@ -67,6 +67,30 @@ function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Vie
   );
 }
 
+// With more matches than this, a plan that PostgreSQL shares between workers is the faster one.
+const PARALLEL_MATCHES = 200_000;
+
+function fromListings(
+  axis: Axis,
+  filters: AdFilters,
+  text: TextQuery | undefined,
+  viewpoint: Viewpoint,
+): Condition {
+  const where = conditionsOf(filters);
+  if (text) {
+    // Shown a common word alone, the planner tests it on every row, which is slower than reading its index.
+    const query = termsQuery(text.matches);
+    where.push(
+      sql`terms @@ ${where.length === 0 && text.expected < PARALLEL_MATCHES ? unseen(query, 'tsquery') : query}`,
+    );
+  }
+  // Many listings share all their tags, so grouping comes before taking the tags apart.
+  const column = sql.raw(axis === 'make' ? 'make' : 'tags');
+  return sql`
+    select kind, ${VALUES[axis]} as value, ads
+    from (select kind, ${column}, count(*)::integer as ads from listings where ${allOf([...where, visibleFrom(viewpoint)])} group by 1, 2) alike`;
+}
+
 /** A query for the rows `(kind, value, ads)`: how many visible listings of each kind match and have each value. */
 export function tallyOf(
   axis: Axis,
@@ -74,14 +98,8 @@ export function tallyOf(
   text: TextQuery | undefined,
   viewpoint: Viewpoint,
 ): Condition {
-  if (isPrecounted(filters, text)) {
-    const parts = fromStoredCounts(axis, filters, viewpoint);
-    return sql`select kind, value, sum(ads) as ads from (${parts}) parts group by 1, 2 having sum(ads) > 0`;
-  }
-  const where = [
-    visibleFrom(viewpoint),
-    ...conditionsOf({ ...filters, sort: 'newest' }),
-    ...(text ? [hasWords(text.matches)] : []),
-  ];
-  return sql`select kind, value, count(*) as ads from (select kind, ${VALUES[axis]} as value from listings where ${allOf(where)}) matched group by 1, 2`;
+  const parts = isPrecounted(filters, text)
+    ? fromStoredCounts(axis, filters, viewpoint)
+    : fromListings(axis, filters, text, viewpoint);
+  return sql`select kind, value, sum(ads) as ads from (${parts}) parts group by 1, 2 having sum(ads) > 0`;
 }

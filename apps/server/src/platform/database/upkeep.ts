@@ -4,17 +4,19 @@ import type { Job } from '../jobs';
 import type { Db } from './tables';
 
 /**
- * Vacuums and analyses each table that has changed by more than a twentieth, then takes a checkpoint. One
- * statement a table, so that requests get their turn in between.
+ * Vacuums each table of which a twentieth is new or dead, analyses each of which a fifth has changed, and takes a
+ * checkpoint. One statement a table, so that requests get their turn in between.
  */
 export async function tidyEmbedded(db: Db) {
   await sql`select pg_stat_force_next_flush()`.execute(db);
-  const { rows } = await sql<{ name: string }>`
-    select relid::regclass::text as name from pg_stat_all_tables
-    where (schemaname <> 'pg_toast' and n_dead_tup > 50 + n_live_tup / 20)
-      or (schemaname = 'public' and (last_analyze is null or n_mod_since_analyze > 50 + n_live_tup / 20))
+  const { rows } = await sql<{ statement: string }>`
+    select 'vacuum ' || relid::regclass as statement from pg_stat_all_tables
+    where schemaname <> 'pg_toast' and greatest(n_dead_tup, n_ins_since_vacuum) > 50 + n_live_tup / 20
+    union all
+    select 'analyze ' || relid::regclass from pg_stat_user_tables
+    where last_analyze is null or n_mod_since_analyze > 50 + n_live_tup / 5
   `.execute(db);
-  for (const { name } of rows) await sql`vacuum (analyze) ${sql.raw(name)}`.execute(db);
+  for (const { statement } of rows) await sql.raw(statement).execute(db);
   await sql`checkpoint`.execute(db);
 }
 
