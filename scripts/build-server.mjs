@@ -1,10 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
 /** Bundles the server's own code and the contract. Libraries stay in node_modules. */
 export default async function buildServer() {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-  await build({
+  const { outputFiles } = await build({
     entryPoints: {
       cli: 'apps/server/src/cli/main.ts',
       'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
@@ -16,5 +16,12 @@ export default async function buildServer() {
     target: 'node20.19',
     external: Object.keys(dependencies),
     logLevel: 'warning',
+    write: false,
   });
+  mkdirSync('dist', { recursive: true });
+  // Moved into place, since another server may be starting from these files.
+  for (const { path, contents } of outputFiles) {
+    writeFileSync(`${path}.${process.pid}`, contents, { mode: 0o755 });
+    renameSync(`${path}.${process.pid}`, path);
+  }
 }

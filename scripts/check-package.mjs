@@ -11,7 +11,10 @@ import { npm } from './npm.mjs';
 const SOURCES = {
   tarball(folder) {
     npm(['pack', '--silent', '--pack-destination', folder]);
-    return join(folder, readdirSync(folder).find((name) => name.endsWith('.tgz')));
+    return join(
+      folder,
+      readdirSync(folder).find((name) => name.endsWith('.tgz')),
+    );
   },
   // The last commit, not the working tree.
   git: () => `git+${pathToFileURL(process.cwd())}`,
@@ -19,7 +22,11 @@ const SOURCES = {
 
 async function check(folder) {
   const command = join(folder, 'node_modules/.bin/city-guide');
-  const options = (env) => ({ cwd: folder, encoding: 'utf8', env: { PATH: process.env.PATH, PORT: '0', ...env } });
+  const options = (env) => ({
+    cwd: folder,
+    encoding: 'utf8',
+    env: { PATH: process.env.PATH, PORT: '0', ...env },
+  });
   const run = (args, env) => execFileSync(command, args, options(env));
 
   async function whileServing(mode, env, look) {

@@ -23,7 +23,7 @@ export const NOTICE_SETTING_OF = {
 
 export type NoticeKind = keyof typeof NOTICE_SETTING_OF;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   /** Later notices have higher ids. */
   id: z.number(),
   kind: z.enum(Object.keys(NOTICE_SETTING_OF) as NoticeKind[]),

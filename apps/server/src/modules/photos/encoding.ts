@@ -1,4 +1,5 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Problem } from '../../platform/problem';
 
@@ -14,8 +15,7 @@ function refusalOf(error: Error): Problem {
     : new Problem(422, 'photo-damaged', 'This picture is damaged or incomplete. Choose another.');
 }
 
-/** Decodes an upload in full, and makes an upright JPEG and its thumbnail from the pixels alone. */
-export async function reencodePhoto(upload: Buffer): Promise<{ full: Buffer; thumb: Buffer }> {
+async function reencode(upload: Buffer): Promise<{ full: Buffer; thumb: Buffer }> {
   if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
     throw new Problem(415, 'photo-type', 'A photo must be a JPEG or a PNG.');
   }
@@ -42,3 +42,9 @@ export async function reencodePhoto(upload: Buffer): Promise<{ full: Buffer; thu
   ]);
   return { full, thumb };
 }
+
+// Two at a time bounds the memory for pixels, and leaves Node threads for files and compression.
+const inTurn = pLimit(2);
+
+/** Decodes an upload in full, and makes an upright JPEG and its thumbnail from the pixels alone. */
+export const reencodePhoto = (upload: Buffer) => inTurn(reencode, upload);

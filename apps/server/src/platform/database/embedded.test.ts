@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { runCommand, spawnServer } from '../../test/process';
 import { startTestServer, storageForTest } from '../../test/server';
-import { createPglite, openPglite } from './pglite';
+import { openPglite } from './pglite';
 import { tidyEmbedded } from './upkeep';
 
 vi.mock('node:fs', async (original) => {
@@ -20,7 +20,6 @@ async function embeddedServer() {
 
 it('calls fsync on the log before a commit returns', async () => {
   const folder = join((await storageForTest('')).DATA_DIR, 'database');
-  await createPglite(folder);
   const postgres = await openPglite(folder, expect.unreachable);
   await postgres.exec('create table kept (n int)');
   fsyncSync.mockClear();

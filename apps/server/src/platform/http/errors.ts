@@ -4,7 +4,7 @@ import { STATUS_CODES } from 'node:http';
 import type { z } from 'zod';
 import { invalid, Problem } from '../problem';
 
-type Failure = Error & { code?: string; statusCode?: number; constraint?: string };
+type Failure = Error & { code?: string; statusCode?: number };
 
 const CODES: Record<number, string> = {
   404: 'not-found',
@@ -16,6 +16,7 @@ const CODES: Record<number, string> = {
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$|No space left/;
 const UNREACHABLE =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08\w{3}|53300|57\w{3})$|Connection terminated|not queryable|timeout exceeded/;
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNSTORABLE_TEXT = /^(22021|22P05)$/;
 
 export function toProblem(failure: Failure): Problem {
@@ -24,6 +25,8 @@ export function toProblem(failure: Failure): Problem {
   const { statusCode = 500 } = failure;
   if (statusCode < 500) return new Problem(statusCode, CODES[statusCode] ?? 'bad-request', failure.message);
   if (is(UNSTORABLE_TEXT)) return new Problem(400, 'bad-request', 'The request holds a null character.');
+  if (failure.code === FOREIGN_KEY_VIOLATION)
+    return new Problem(409, 'gone', 'This was deleted a moment ago.');
   if (is(DISK_FULL))
     return new Problem(507, 'storage-full', 'The server is out of storage. Try again later.');
   if (is(UNREACHABLE))
