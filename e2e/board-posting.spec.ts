@@ -211,3 +211,21 @@ test('a similar ad starts from a copy, and a new one from the last phone', async
   await button(page, 'Next: price').click();
   await expect(field(page, 'Phone')).toHaveValue('+1 202 555 0142');
 });
+
+test('a photo that the server no longer has is uploaded again', async ({ page, client, member }) => {
+  const forgotten = async (route) => {
+    await route.fulfill({
+      status: 201,
+      json: { id: 'swept', url: '/favicon.ico', thumbUrl: '/favicon.ico' },
+    });
+  };
+  await page.route('**/api/v1/photos', forgotten, { times: 1 });
+  await page.goto('/post');
+  await describeTruck(page);
+  await button(page, 'Next: photos').click();
+  await addPhotos(page, [await photoFile('red')]);
+  await priceTruck(page);
+  await button(page, 'Post ad').click();
+  await expect(page.getByRole('article')).toContainText('Pending review');
+  expect((await ownAds(client, member))[0].photos).toHaveLength(1);
+});
