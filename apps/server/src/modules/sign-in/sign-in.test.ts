@@ -1,7 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE } from '../../platform/clock';
 import { codeFlow, newAccount, visit } from '../../test/browser';
 import { serverForTests } from '../../test/server';
+import { startTestServer } from '../../test/start';
 import { hashToken } from '../accounts/members';
 
 const server = serverForTests();
@@ -138,3 +139,21 @@ test('the printed link makes one moderator, once', async () => {
   );
   expect((await visit(link, newAccount())).status).toBe(410);
 });
+
+test.each(['https://guide.example', 'http://guide.example:4000'])(
+  'at %s, only that address is returned to',
+  async (PUBLIC_URL) => {
+    const city = await startTestServer({ mode: 'start', env: { PUBLIC_URL } });
+    onTestFinished(() => city.stop());
+    const account = newAccount();
+    const token = await codeFlow(city.url, { redirect_uri: `${PUBLIC_URL}/auth/callback` }).token(
+      'sign-up',
+      account,
+    );
+    expect((await city.get('/me', token)).email).toBe(account.email);
+    const local = await codeFlow(city.url, { redirect_uri: `${city.url}/auth/callback` }).start();
+    expect(local.location).toContain('/account/bad-link');
+    const { headers } = await visit(`${city.url}/account/sign-in`, account);
+    expect(headers.get('set-cookie').includes('Secure')).toBe(PUBLIC_URL.startsWith('https'));
+  },
+);
