@@ -8,10 +8,20 @@ import { isOutage, toFailure } from '@/lib/failure';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-/** A query's data, kept fresh while its screen is in front. An outage keeps saved data; a refusal hides it. */
+/** An outage keeps saved data on screen, and a refusal hides it. */
+export const shownData = <Data,>({ error, currentData }: QueryResult<Data>) =>
+  error && !isOutage(error) ? undefined : currentData;
+
+/** A query's data, kept fresh while its screen is in front. */
 export function useShownData<Data>(query: QueryResult<Data>, maxAgeMs?: number) {
   useFreshness(query, { visible: useIsFocused(), maxAgeMs });
-  return query.error && !isOutage(query.error) ? undefined : query.currentData;
+  return shownData(query);
+}
+
+/** The same as a component of its own, so that a change of focus does not draw its parent again. */
+export function KeepFresh({ query, maxAgeMs }: { query: QueryResult<unknown>; maxAgeMs?: number }) {
+  useShownData(query, maxAgeMs);
+  return null;
 }
 
 /** What stands in for missing data: a skeleton, or the failure with Retry. */

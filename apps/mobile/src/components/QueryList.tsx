@@ -9,7 +9,7 @@ import { palette, space } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { NotLoaded, useShownData } from './Loadable';
+import { KeepFresh, NotLoaded, shownData } from './Loadable';
 
 // Enough for the last row to scroll clear of a floating button.
 const END_SPACE = 88;
@@ -31,7 +31,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   const { query, items, renderItem, empty, header, columns = 1, maxAgeMs, onRefresh } = props;
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const data = useShownData(query, maxAgeMs);
+  const data = shownData(query);
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -50,7 +50,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
     );
 
   return (
-    <FlashList
+    <><KeepFresh query={query} maxAgeMs={maxAgeMs} /><FlashList
       data={data === undefined ? [] : items(data)}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => <View style={look.cell}>{renderItem(item)}</View>}

@@ -7,10 +7,10 @@ export type PushMessage = {
   path: string;
 };
 
-export type Reminder = PushMessage & { at: string };
+type Reminder = PushMessage & { at: string };
 
 /** How notifications reach the member. A vendor's push service would be another implementation. */
-export type PushGateway = {
+type PushGateway = {
   /** Asks for permission where it has not been asked yet, and says whether it is granted. */
   register: () => Promise<boolean>;
   /** Listens for tapped notifications, and returns the way to stop. */

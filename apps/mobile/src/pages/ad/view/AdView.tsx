@@ -1,25 +1,27 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Heading } from '@/components/AppText';
+import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
-import { AdBanner } from '@/components/guide/AdBanner';
 import { IconButton } from '@/components/IconButton';
 import { NotLoaded } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { AdListCard, SaveHeart } from '@/pages/ads';
+import { SaveHeart } from '@/pages/ads';
 
 import { shareAd } from '../business/share-ad';
 import { useAd } from '../business/useAd';
+import { AdExtras } from '../components/AdExtras';
 import { AdFacts } from '../components/AdFacts';
 import { AdFooter } from '../components/AdFooter';
 import { AdHeadline } from '../components/AdHeadline';
-import { SellerCard } from '../components/SellerCard';
 
 export function AdView() {
   const { t } = useTranslation('ad');
-  const { query, ad, similar } = useAd();
+  const { query, ad } = useAd();
+  // What lies below the fold waits, so that the ad itself shows at once.
+  const drawn = useDeferredValue(true, false);
 
   if (!ad) {
     return (
@@ -53,12 +55,7 @@ export function AdView() {
             <AppText selectable>{ad.description}</AppText>
           </Card>
         )}
-        {!isOwn && <SellerCard ad={ad} />}
-        {!isOwn && <AdBanner placement="detail" />}
-        {similar.length > 0 && <Heading>{t('similar')}</Heading>}
-        {similar.map((other) => (
-          <AdListCard key={other.id} ad={other} />
-        ))}
+        {!isOwn && drawn && <AdExtras ad={ad} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useShownData } from '@/components/Loadable';
+import { shownData } from '@/components/Loadable';
 import { useFormat } from '@/hooks/useCity';
 import {
   adsApi,
@@ -38,8 +38,9 @@ export function useBoard() {
     scope: scopeOf(search),
     chips: filterChips(search, useFormat()),
     ads,
-    counts: useShownData(facets),
-    refreshCounts: () => void facets.refetch(),
+    facets,
+    counts: shownData(facets),
+
     correctedQuery: ads.currentData?.pages[0]?.correctedQuery,
     sheet,
     setSheet,

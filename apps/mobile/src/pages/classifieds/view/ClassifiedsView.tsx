@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
+import { KeepFresh } from '@/components/Loadable';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -68,8 +69,9 @@ export function ClassifiedsView() {
           )
         }
         empty={emptyBoard(board)}
-        onRefresh={board.refreshCounts}
+        onRefresh={board.facets.refetch}
       />
+      <KeepFresh query={board.facets} />
       <FloatingButton label={t('post')} onPress={startPosting} />
       <Suspense>{board.sheet === 'filters' && city && <FilterSheet board={board} city={city} />}</Suspense>
       {board.sheet === 'sort' && <SortSheet board={board} />}

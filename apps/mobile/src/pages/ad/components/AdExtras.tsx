@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { Heading } from '@/components/AppText';
+import { AdBanner } from '@/components/guide/AdBanner';
+import { AdListCard } from '@/pages/ads';
+
+import { useSimilarAds, type ShownAd } from '../business/useAd';
+import { SellerCard } from './SellerCard';
+
+/** What a buyer finds under the ad itself. */
+export function AdExtras({ ad }: { ad: ShownAd }) {
+  const { t } = useTranslation('ad');
+  const similar = useSimilarAds(ad.id);
+  return (
+    <>
+      <SellerCard ad={ad} />
+      <AdBanner placement="detail" />
+      {similar.length > 0 && <Heading>{t('similar')}</Heading>}
+      {similar.map((other) => (
+        <AdListCard key={other.id} ad={other} />
+      ))}
+    </>
+  );
+}
