@@ -50,32 +50,35 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
     );
 
   return (
-    <><KeepFresh query={query} maxAgeMs={maxAgeMs} /><FlashList
-      data={data === undefined ? [] : items(data)}
-      keyExtractor={(item) => String(item.id)}
-      renderItem={({ item }) => <View style={look.cell}>{renderItem(item)}</View>}
-      numColumns={columns}
-      ListHeaderComponent={header ? <View style={look.cell}>{header}</View> : null}
-      ListEmptyComponent={
-        <View style={look.cell}>
-          {data === undefined ? <NotLoaded query={query} /> : <EmptyState {...empty} />}
-        </View>
-      }
-      ListFooterComponent={
-        data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
-      }
-      onEndReached={loadMore}
-      onEndReachedThreshold={1.5}
-      refreshing={refreshing}
-      onRefresh={query.isUninitialized ? undefined : refresh}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={{
-        paddingHorizontal: space.gutter - HALF_GAP,
-        paddingBottom: bottom + END_SPACE,
-      }}
-    />
+    <>
+      <KeepFresh query={query} maxAgeMs={maxAgeMs} />
+      <FlashList
+        data={data === undefined ? [] : items(data)}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item }) => <View style={look.cell}>{renderItem(item)}</View>}
+        numColumns={columns}
+        ListHeaderComponent={header ? <View style={look.cell}>{header}</View> : null}
+        ListEmptyComponent={
+          <View style={look.cell}>
+            {data === undefined ? <NotLoaded query={query} /> : <EmptyState {...empty} />}
+          </View>
+        }
+        ListFooterComponent={
+          data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        refreshing={refreshing}
+        onRefresh={query.isUninitialized ? undefined : refresh}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={{
+          paddingHorizontal: space.gutter - HALF_GAP,
+          paddingBottom: bottom + END_SPACE,
+        }}
+      />
+    </>
   );
 }
 
