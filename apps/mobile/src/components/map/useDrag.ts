@@ -13,8 +13,8 @@ export function useDrag(onEnd: (offset: typeof AT_REST) => void) {
     y: nativeEvent.pageY - start.current.y,
   });
 
-  function release() {
-    onEnd(offset);
+  function release(event: GestureResponderEvent) {
+    onEnd(offsetOf(event));
     setOffset(AT_REST);
   }
 
@@ -26,7 +26,7 @@ export function useDrag(onEnd: (offset: typeof AT_REST) => void) {
     onMoveShouldSetResponderCapture: (event) => Math.hypot(offsetOf(event).x, offsetOf(event).y) > DRAG_AFTER,
     onResponderMove: (event) => setOffset(offsetOf(event)),
     onResponderRelease: release,
-    onResponderTerminate: release,
+    onResponderTerminate: () => setOffset(AT_REST),
   };
   return { offset, handlers };
 }

@@ -1,4 +1,3 @@
-export { useDraftKeeping, readDraft } from './business/drafts';
 export { DeletePostButton } from './components/DeletePostButton';
 export { openReviewForm } from './business/useReviews';
 export { useOwnReviewsInfiniteQuery, useSaveReviewMutation } from './services/reviews';

@@ -5,14 +5,8 @@ import type { Module } from '../../platform/area';
 import { HOUR } from '../../platform/clock';
 import { newId } from '../../platform/ids';
 import { memberOf } from '../accounts/access';
-import {
-  authorNameColumn,
-  deleteOwnPost,
-  isShownOn,
-  newestPosts,
-  pageOfPosts,
-  requireTarget,
-} from '../guide-posts/posts';
+import { deleteOwnPost } from '../accounts/authors';
+import { authorNameColumn, isShownOn, newestPosts, pageOfPosts, requireTarget } from '../guide-posts/posts';
 
 const COMMENTING: Allowance = {
   kind: 'comment',

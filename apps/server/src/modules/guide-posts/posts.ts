@@ -5,7 +5,6 @@ import type { Db } from '../../platform/database/tables';
 import { newestFirst } from '../../platform/newest-first';
 import { notFound } from '../../platform/problem';
 import { hasWelcomeAuthor } from '../accounts/authors';
-import type { PostTable } from './visibility';
 
 type Target = ReviewTarget | CommentTarget;
 type Dated = { id: string; createdAt: Date };
@@ -44,13 +43,3 @@ export const newestPosts = (cursor: string | undefined) => newestFirst('post.cre
 
 export const pageOfPosts = <Row extends Dated, Item>(rows: Row[], toItem: (row: Row) => Item) =>
   pageFrom(rows, toItem, (row) => [row.createdAt, row.id]);
-
-export async function deleteOwnPost(db: Db, table: PostTable, id: string, userId: string) {
-  const deleted = await db
-    .deleteFrom(table)
-    .where('id', '=', id)
-    .where('userId', '=', userId)
-    .returning('id')
-    .execute();
-  if (deleted.length === 0) throw notFound(table === 'reviews' ? 'review' : 'comment');
-}

@@ -11,9 +11,9 @@ import type { Module } from '../../platform/area';
 import { HOUR } from '../../platform/clock';
 import { newId } from '../../platform/ids';
 import { memberOf } from '../accounts/access';
+import { deleteOwnPost } from '../accounts/authors';
 import {
   authorNameColumn,
-  deleteOwnPost,
   isShownOn,
   newestPosts,
   pageOfPosts,

@@ -1,11 +1,12 @@
+import type { CommentInput } from '@city-guide/contract/guide/comments';
 import type { CommentTarget } from '@city-guide/contract/guide/kinds';
 import { useForm } from 'react-hook-form';
 
+import { readFormDraft, useFormDraft } from '@/lib/form-drafts';
 import { showServerErrors } from '@/lib/form-errors';
 import { useRules } from '@/lib/rules';
 
 import { useAddCommentMutation, useCommentThreadInfiniteQuery } from '../services/comments';
-import { readDraft, useDraftKeeping } from './drafts';
 
 export const useComments = (target: CommentTarget) => useCommentThreadInfiniteQuery(target);
 
@@ -15,9 +16,9 @@ export function useCommentForm(target: CommentTarget) {
   const [addComment, { isLoading }] = useAddCommentMutation();
   const form = useForm({
     resolver: zodResolver(commentInputSchema),
-    defaultValues: { ...target, text: readDraft(key)?.text ?? '' },
+    defaultValues: { ...target, text: readFormDraft<CommentInput>(key)?.text ?? '' },
   });
-  const dropDraft = useDraftKeeping(key, form.subscribe);
+  const dropDraft = useFormDraft(key, form.subscribe);
 
   const submit = form.handleSubmit(async (comment) => {
     const { error } = await addComment(comment);

@@ -1,20 +1,16 @@
 import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
-import type { OwnReview } from '@city-guide/contract/guide/reviews';
+import type { OwnReview, ReviewInput } from '@city-guide/contract/guide/reviews';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSignedIn } from '@/hooks/useMember';
+import { readFormDraft, useFormDraft } from '@/lib/form-drafts';
 import { showServerErrors } from '@/lib/form-errors';
 import { goBack } from '@/lib/navigation';
 import { useRules } from '@/lib/rules';
 import { showToast } from '@/lib/toast';
-import {
-  readDraft,
-  useDraftKeeping,
-  useOwnReviewsInfiniteQuery,
-  useSaveReviewMutation,
-} from '@/pages/discussion';
+import { useOwnReviewsInfiniteQuery, useSaveReviewMutation } from '@/pages/discussion';
 
 /** What the address asks to review, and the member's present review of it. */
 export function useReviewSubject() {
@@ -28,12 +24,12 @@ export function useReviewForm(target: ReviewTarget, present: OwnReview | undefin
   const { reviewInputSchema, zodResolver } = useRules();
   const key = `review ${target.targetType} ${target.targetId}`;
   const [saveReview, { isLoading }] = useSaveReviewMutation();
-  const { rating = 0, text = '' } = readDraft(key) ?? present ?? {};
+  const { rating = 0, text = '' } = readFormDraft<ReviewInput>(key) ?? present ?? {};
   const form = useForm({
     resolver: zodResolver(reviewInputSchema),
     defaultValues: { ...target, rating, text },
   });
-  const dropDraft = useDraftKeeping(key, form.subscribe);
+  const dropDraft = useFormDraft(key, form.subscribe);
 
   const submit = form.handleSubmit(async (review) => {
     const { error } = await saveReview(review);
