@@ -73,7 +73,7 @@ test('a screen that was never opened still opens once the network has gone', asy
   await expect(cards(page).first()).toBeVisible();
   await (await last).finished();
   await context.setOffline(true);
-  await button(page, 'Inbox, 1').click();
+  await button(page, /^Inbox/).click();
   await expect(shown(page, 'Couldn’t load this')).toBeVisible();
 });
 

@@ -13,6 +13,8 @@ import {
   type Search,
 } from '@/pages/ads';
 
+const FRESH_FOR_MS = 60_000;
+
 /** The route holds the search, so that Back, a reload and a shared link all keep it. */
 export function useBoard() {
   const search = searchFromRoute(useLocalSearchParams());
@@ -41,6 +43,8 @@ export function useBoard() {
     facets,
     counts: shownData(facets),
 
+    // A refresh goes back to one page, so a list that was scrolled further keeps the usual, longer age.
+    maxAgeMs: ads.currentData?.pages.length === 1 ? FRESH_FOR_MS : undefined,
     correctedQuery: ads.currentData?.pages[0]?.correctedQuery,
     sheet,
     setSheet,

@@ -69,9 +69,10 @@ export function ClassifiedsView() {
           )
         }
         empty={emptyBoard(board)}
+        maxAgeMs={board.maxAgeMs}
         onRefresh={board.facets.refetch}
       />
-      <KeepFresh query={board.facets} />
+      <KeepFresh query={board.facets} maxAgeMs={board.maxAgeMs} />
       <FloatingButton label={t('post')} onPress={startPosting} />
       <Suspense>{board.sheet === 'filters' && city && <FilterSheet board={board} city={city} />}</Suspense>
       {board.sheet === 'sort' && <SortSheet board={board} />}
