@@ -5,8 +5,10 @@ import { CONFIGURED_CITY, exampleFeed, placeRecord, pushFeed } from '../../test/
 import { serverForTests } from '../../test/server';
 
 const server = serverForTests({ env: CONFIGURED_CITY });
-const within = (min, max) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);
-const point = fc.record({ lat: within(53, 54), lon: within(-7, -6) });
+const within = (min, max) =>
+  fc.integer({ min: Math.round(min * 1e4), max: Math.round(max * 1e4) }).map((n) => n / 1e4);
+// Close enough for some pages to lie within the first kilometre, and others beyond it.
+const point = fc.record({ lat: within(53.34, 53.36), lon: within(-6.28, -6.25) });
 const scattered = fc.sample(point, { seed: 1, numRuns: 70 }).map((at, n) => placeRecord(`p${n}`, at));
 const ids = async (path) => (await server.all(path)).map(({ id }) => id);
 
@@ -22,7 +24,7 @@ test('from any point, pages run from the nearest of all places to the farthest',
       expect(new Set(places.map(({ id }) => id)).size).toBe(72);
       expect(metres).toEqual(metres.toSorted((a, b) => a - b));
     }),
-    { seed: 1, numRuns: 8 },
+    { seed: 1, numRuns: 20 },
   );
 });
 
@@ -47,7 +49,7 @@ test.each(['lat=53', 'lat=91&lon=0', 'lat=x&lon=0', 'category=nothing', 'near=me
 );
 
 test('pins count every place in view once, and name those that stand alone', async () => {
-  const view = 'south=52.9&north=54.1&west=-7.1&east=-5.9';
+  const view = 'south=53.33&north=53.37&west=-6.29&east=-6.24';
   const pins = await server.all(`/organisation-pins?${view}`);
   expect(pins.reduce((sum, pin) => sum + pin.count, 0)).toBe(72);
   expect(pins.length).toBeLessThanOrEqual(48);

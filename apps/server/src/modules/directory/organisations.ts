@@ -1,6 +1,6 @@
 import type { OrganisationsQuery, PinsQuery, PlacePin } from '@city-guide/contract/guide/directory';
-import type { GeoPoint } from '@city-guide/contract/guide/distance';
-import { sql } from 'kysely';
+import { radiansOf, type GeoPoint } from '@city-guide/contract/guide/distance';
+import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../platform/context';
 import { PAGE_FETCH } from '../../platform/cursor';
 import type { Db } from '../../platform/database/tables';
@@ -12,6 +12,8 @@ import { onUnitSphere } from './sphere';
 
 /** A map view is cut into this many rows and columns, and each cell gives at most one pin. */
 const PIN_GRID = { rows: 8, columns: 6 };
+/** About 1.1 km. */
+const NEARBY_DEGREES = 0.01;
 
 export const selectSummaries = (db: Db) =>
   db
@@ -19,10 +21,16 @@ export const selectSummaries = (db: Db) =>
     .select(['id', 'name', 'categoryIds', 'address', 'lat', 'lon', 'phones', 'website', 'imageUrl', 'hours'])
     .select(ratingColumns('organisation', 'organisations.id'));
 
-function nearestFirst(origin: GeoPoint) {
+/** Grows with the distance from `origin`: the squared chord through the unit sphere. */
+function remoteness(origin: GeoPoint) {
   const { x, y, z } = onUnitSphere(origin);
-  return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}), id`;
+  return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
 }
+
+/** A circle around `origin`, with a band of latitude that holds it so that the index can be used. */
+const isNearby = (origin: GeoPoint) => sql<SqlBool>`
+  lat between ${origin.lat - NEARBY_DEGREES} and ${origin.lat + NEARBY_DEGREES}
+  and ${remoteness(origin)} < ${(2 * Math.sin(radiansOf(NEARBY_DEGREES) / 2)) ** 2}`;
 
 export async function listOrganisations(
   context: Context,
@@ -30,7 +38,8 @@ export async function listOrganisations(
 ) {
   const { db } = context;
   const offset = offsetOf(cursor);
-  const order = lat === undefined || lon === undefined ? sql`sort_name, id` : nearestFirst({ lat, lon });
+  const origin = lat === undefined || lon === undefined ? undefined : { lat, lon };
+  const order = origin ? sql`${remoteness(origin)}, id` : sql`sort_name, id`;
   const page = db
     .selectFrom('organisations')
     .select('id')
@@ -38,7 +47,12 @@ export async function listOrganisations(
     .orderBy(order)
     .limit(PAGE_FETCH)
     .offset(offset);
-  return pageAt(offset, await selectSummaries(db).where('id', 'in', page).orderBy(order).execute());
+  const summariesOf = (ids: typeof page) =>
+    selectSummaries(db).where('id', 'in', ids).orderBy(order).execute();
+  // Where the circle fills the page, nothing outside it can be nearer, and the rest of the city need not be ranked.
+  const isUnfiltered = !filter.q && !filter.category;
+  const nearby = origin && isUnfiltered ? await summariesOf(page.where(isNearby(origin))) : [];
+  return pageAt(offset, nearby.length === PAGE_FETCH ? nearby : await summariesOf(page));
 }
 
 export async function listPins(

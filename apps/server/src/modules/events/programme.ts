@@ -68,6 +68,7 @@ export async function eventsOn({ db, settings }: Context, { date, category, limi
     .orderBy('id')
     .limit(limit)
     .offset(offset)
+    .modifyEnd(prepared)
     .execute();
   const ids = page.map((row) => row.id);
   if (ids.length === 0) return [];
