@@ -16,7 +16,8 @@ async function takeNumbers(server, file = FILE) {
   const [city, { items }] = await Promise.all(
     ['city', 'emergency-numbers'].map((path) => fetchJson(new URL(`/api/v1/${path}`, server))),
   );
-  if (items.length === 0) throw new Error(`${city.name} has no emergency numbers. Import a feed that has them.`);
+  if (items.length === 0)
+    throw new Error(`${city.name} has no emergency numbers. Import a feed that has them.`);
   const bundledNumbers = { numbers: items, takenAt: Date.now(), isSample: city.isSample };
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(file, JSON.stringify({ server, bundledNumbers }));
