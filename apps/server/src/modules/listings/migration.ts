@@ -26,15 +26,15 @@ export const listingsMigration = sqlMigration(`
   create index on listings (price, position) include (kind, make);
   create index on listings (category, price, position);
   create index on listings (kind, price, position)
-    include (expires_at, cheapness, freshness, year, has_photos, make, category, seller_id, tags, numbers);
+    include (expires_at, cheapness, freshness, year, has_photos, make, seller_id, tags, numbers);
   create index on listings (cheapness, position);
   create index on listings (category, cheapness, position);
   create index on listings (kind, cheapness, position) include (expires_at, freshness, year);
-  create index on listings (year, position);
+  create index on listings (year, position)
+    include (expires_at, price, cheapness, freshness, kind, make, seller_id);
   create index on listings (freshness, position);
   create index on listings (expires_at);
   create index on listings (seller_id);
-  create index listing_tags on listings using gin (tags) with (fastupdate = off);
   create index listing_terms on listings using gin (terms);
 
   alter table listings alter numbers set statistics 0, alter bands set statistics 0;

@@ -6,7 +6,8 @@ import type { Db } from '../../platform/database/tables';
 import {
   allOf,
   conditionsOf,
-  inScope,
+  inKinds,
+  possibleKinds,
   spanOf,
   visibleFrom,
   withoutKey,
@@ -33,8 +34,9 @@ const WALK_LENGTH = 2000;
 
 const bigint = (value: number) => unseen(value, 'bigint');
 
-const orderOf = ({ key }: PageRequest) =>
-  sql.raw(key ? `${key.column} desc, position desc` : 'position desc');
+/** `suffix` goes after each column. Adding nought keeps an index from being used for the order. */
+const orderOf = ({ key }: PageRequest, suffix = '') =>
+  sql.raw([...(key ? [key.column] : []), 'position'].map((column) => `${column}${suffix} desc`).join(', '));
 
 function afterCursor({ key, after }: PageRequest): Condition[] {
   if (!after) return [];
@@ -48,37 +50,47 @@ function afterCursor({ key, after }: PageRequest): Condition[] {
 
 async function firstPage(
   db: Db,
-  request: PageRequest,
-  source: Condition,
+  { key }: PageRequest,
+  ordered: Condition,
   isPrepared: boolean,
 ): Promise<PageRow[]> {
   const { rows } = await sql<PageRow>`
     select key, position, (select card from listing_cards where position = page.position)
-    from (
-      select ${sql.raw(request.key?.column ?? '0')} as key, position from ${source}
-      order by ${orderOf(request)} limit ${sql.lit(PAGE_FETCH)}
-    ) page
+    from (select ${sql.raw(key?.column ?? '0')} as key, position from ${ordered} limit ${sql.lit(PAGE_FETCH)}) page
     order by key desc, position desc
     ${isPrepared ? prepared : sql``}`.execute(db);
   return rows;
 }
 
-/** Reads the sort's own index, narrowed by what that index holds, and tests the rest on each listing. */
+/** The newest and the prices are also indexed within each kind and each category. */
+function indexedScope({ filters, key }: PageRequest): Condition[] {
+  const kinds = !key || key.range === 'price' ? possibleKinds(filters) : [];
+  const [category, ...others] = new Set(kinds.map((kind) => kind.category));
+  if (!category || others.length > 0) return [];
+  return kinds.length === 1 ? inKinds(kinds) : [sql`category = ${sql.lit(category)}`];
+}
+
+/** Reads the sort's own index, narrowed by what that index holds, and tests the filters on each listing. */
 function walk(db: Db, request: PageRequest): Promise<PageRow[]> {
   const { filters, viewpoint, key, text } = request;
-  const scope = !key || key.range === 'price' ? inScope(filters) : [];
+  const indexed = [...indexedScope(request), ...afterCursor(request)];
   const range = key && filters.ranges[key.range];
-  const span = range && spanOf(range, key);
-  const indexed = [...scope, ...afterCursor(request)];
-  if (span) indexed.push(sql`${sql.raw(key.column)} between ${bigint(span[0])} and ${bigint(span[1])}`);
-
-  const unscoped = scope.length > 0 && { category: undefined, subcategory: undefined };
-  const tested = conditionsOf({ ...filters, ...unscoped, ranges: withoutKey(filters.ranges, key?.range) });
+  if (range) {
+    const [min, max] = spanOf(range, key);
+    indexed.push(sql`${sql.raw(key.column)} between ${bigint(min)} and ${bigint(max)}`);
+  }
+  const tested = conditionsOf({ ...filters, ranges: withoutKey(filters.ranges, key?.range) });
   tested.push(visibleFrom(viewpoint), ...(text ? [sql`terms @@ ${text.query}`] : []));
 
-  const first = sql`select * from listings where ${allOf(indexed)} order by ${orderOf(request)} limit ${sql.lit(WALK_LENGTH)}`;
+  const order = orderOf(request);
+  const first = sql`select * from listings where ${allOf(indexed)} order by ${order} limit ${sql.lit(WALK_LENGTH)}`;
   // `coalesce` hides the tests from the planner, which leaves it one plan for all values.
-  return firstPage(db, request, sql`(${first}) walked where coalesce(${allOf(tested)}, false)`, true);
+  return firstPage(
+    db,
+    request,
+    sql`(${first}) walked where coalesce(${allOf(tested)}, false) order by ${order}`,
+    true,
+  );
 }
 
 /** Lets the planner collect every match by whichever indexes suit the filters, and sorts them afterwards. */
@@ -88,7 +100,12 @@ function gather(db: Db, request: PageRequest): Promise<PageRow[]> {
   const isTextAlone = text !== undefined && conditions.length === 0;
   if (text) conditions.push(sql`terms @@ ${isTextAlone ? unseen(text.query, 'tsquery') : text.query}`);
   const where = allOf([...conditions, visibleFrom(viewpoint), ...afterCursor(request)]);
-  return firstPage(db, request, sql`(select * from listings where ${where} offset 0) gathered`, isTextAlone);
+  return firstPage(
+    db,
+    request,
+    sql`listings where ${where} order by ${orderOf(request, ' + 0')}`,
+    isTextAlone,
+  );
 }
 
 /**

@@ -1,6 +1,13 @@
-import { ATTRIBUTES } from '@city-guide/contract/board/catalogue';
+import { ATTRIBUTES, type Attribute } from '@city-guide/contract/board/catalogue';
 import { adFiltersSchema, type AdFilters, type Range } from '@city-guide/contract/board/filters';
-import { kindsWithin, parameterOf, type Scope } from '@city-guide/contract/board/scope';
+import {
+  attributesWithin,
+  KINDS,
+  kindsWithin,
+  parameterOf,
+  type Kind,
+  type Scope,
+} from '@city-guide/contract/board/scope';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -40,11 +47,26 @@ export function visibleFrom({ now, viewerId }: Viewpoint): Condition {
   return viewerId ? sql`${isCurrent} and seller_id not in ${blockedSellers(viewerId)}` : isCurrent;
 }
 
-export const inKinds = (scope: Scope): Condition =>
-  sql`kind in (${sql.join(kindsWithin(scope).map((kind) => sql.lit(kindOf(kind))))})`;
+const ATTRIBUTES_OF = new Map(KINDS.map((kind) => [kind, attributesWithin(kind)]));
 
-export const inScope = (scope: Scope): Condition[] =>
-  scope.subcategory ? [inKinds(scope)] : scope.category ? [sql`category = ${sql.lit(scope.category)}`] : [];
+/** The kinds in scope that have every filtered attribute: only trucks can be tippers, so no other need be read. */
+export function possibleKinds(filters: AdFilters): Kind[] {
+  const { ranges, choices } = filters;
+  const names = [...Object.keys(ranges), ...Object.keys(choices)].filter((name) => name !== 'price');
+  const canMeet = (attribute: Attribute, name: string) =>
+    parameterOf(attribute) === name &&
+    (attribute.type !== 'choice' || attribute.options.some((option) => choices[name]?.includes(option)));
+  return kindsWithin(filters).filter((kind) =>
+    names.every((name) => ATTRIBUTES_OF.get(kind)?.some((attribute) => canMeet(attribute, name))),
+  );
+}
+
+export function inKinds(kinds: Scope[]): Condition[] {
+  if (kinds.length === KINDS.length) return [];
+  return [
+    kinds.length > 0 ? sql`kind in (${sql.join(kinds.map((kind) => sql.lit(kindOf(kind))))})` : sql`false`,
+  ];
+}
 
 export const spanOf = ({ min = 0, max = MAX_PRICE }: Range, column?: RangeColumn): Span =>
   column?.isNegated ? [-max, -min] : [min, max];
@@ -71,7 +93,7 @@ function hasChoice(name: string, values: string[]): Condition {
 export function conditionsOf(filters: AdFilters): Condition[] {
   const { seller, withPhotos, ranges, choices } = filters;
   return [
-    ...inScope(filters),
+    ...inKinds(possibleKinds(filters)),
     ...(seller ? [sql`seller_id = ${seller}`] : []),
     ...(withPhotos ? [sql`has_photos`] : []),
     ...Object.entries(ranges).map(([name, range]) => inRange(name, range)),

@@ -2,7 +2,8 @@ import type { AdCard } from '@city-guide/contract/board/views';
 import { sql } from 'kysely';
 import type { AdRow } from '../../areas/board-tables';
 import type { Context } from '../../platform/context';
-import { chosenTags, inKinds, visibleFrom } from './selection';
+import { kindOf } from './listing-row';
+import { chosenTags, visibleFrom } from './selection';
 
 const SHOWN = 8;
 const NEIGHBOURS = 40;
@@ -22,7 +23,7 @@ export async function similarCards(
   ];
   const neighbours = (comparison: '<' | '>=', direction: 'asc' | 'desc') => sql`(
     select position, price, tags || make as tags from listings
-    where ${inKinds(ad.content)} and price ${sql.raw(comparison)} ${price} and ad_id <> ${ad.id}
+    where kind = ${kindOf(ad.content)} and price ${sql.raw(comparison)} ${price} and ad_id <> ${ad.id}
       and ${visibleFrom({ now: clock.now(), viewerId })}
     order by price ${sql.raw(direction)} limit ${sql.lit(NEIGHBOURS)}
   )`;

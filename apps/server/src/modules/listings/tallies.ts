@@ -1,4 +1,5 @@
 import type { AdFilters } from '@city-guide/contract/board/filters';
+import { kindsWithin } from '@city-guide/contract/board/scope';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql } from 'kysely';
 import { unseen } from '../../platform/database/prepared';
@@ -37,7 +38,7 @@ export const isPrecounted = (
  * two ends, less the listings that have just expired or whose seller the viewer has blocked.
  */
 function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Viewpoint): Condition {
-  const scope = filters.category || filters.subcategory ? [inKinds(filters)] : [];
+  const scope = inKinds(kindsWithin(filters));
   const span: Span = filters.ranges.price ? spanOf(filters.ranges.price) : [NO_PRICE, MAX_PRICE];
   const { bands, ends } = splitIntoBands(span);
   const listings = (ads: 1 | -1, source: Condition, [min, max]: Span) => {
