@@ -3,7 +3,9 @@ import { showFailure } from '@/lib/toast';
 
 import { useFavouritePlacesQuery, useSetFavouritePlaceMutation } from '../services/favourites';
 
-export const useFavouritePlaces = () => useFavouritePlacesQuery(undefined, { skip: !useSignedIn() });
+/** Asked for at each opening: the saved copy misses a heart set on another device or just before a restart. */
+export const useFavouritePlaces = () =>
+  useFavouritePlacesQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });
 
 export function useFavouriteToggle(id: string) {
   const { currentData, isFetching } = useFavouritePlaces();
