@@ -61,6 +61,7 @@ export type BoardTables = {
     price: number;
   };
   listingSpellings: { tag: string; label: string };
+  listingCells: { cell: Generated<number>; kind: string; make: string };
   listingSignature: { signature: string };
   savedAds: { id: Generated<number>; memberId: string; adId: string };
   savedSearches: {

@@ -1,19 +1,15 @@
 import type { AdFilters } from '@city-guide/contract/board/filters';
 import { isRange, offeredFilters, parameterOf } from '@city-guide/contract/board/scope';
 import type { AdFacets } from '@city-guide/contract/board/views';
-import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
 import { chosenTags, withoutKey } from './selection';
-import { isPrecounted, tallyOf, type Axis } from './tallies';
+import { countTallies, type Tally } from './tallies';
 import type { TextQuery } from './text-query';
 import { searchForgivingly } from './typos';
 
 /** A facet lists its commonest values, and always the chosen ones. */
 const MAX_VALUES = 200;
 
-/** `part` is the position of the tally that the row belongs to. */
-type Row = [part: number, kind: string, value: string, ads: number, label: string | null];
 type Counts = Map<string, { value: string; count: number }>;
 
 const without = (filters: AdFilters, name: string) => ({
@@ -25,7 +21,7 @@ const without = (filters: AdFilters, name: string) => ({
  * One tally by kind and make gives the total and the facets of the tree and of makes. One by tag serves all the attributes that are not
  * filtered, and each filtered attribute needs its own, which leaves its filter out.
  */
-function talliesFor(filters: AdFilters): { axis: Axis; filters: AdFilters; facets: string[] }[] {
+function talliesFor(filters: AdFilters): (Tally & { facets: string[] })[] {
   const filtered = Object.keys(filters.choices).filter((name) => name !== 'make');
   const unfiltered = offeredFilters(filters)
     .filter((attribute) => !isRange(attribute))
@@ -58,22 +54,14 @@ async function countFacets(
 ): Promise<AdFacets> {
   const viewpoint = { now: context.clock.now(), viewerId };
   const tallies = talliesFor(filters);
-  const parts = tallies.map(
-    (tally, part) =>
-      sql`select ${sql.lit(part)} as part, * from (${tallyOf(tally.axis, tally.filters, text, viewpoint)}) tally`,
-  );
-  // One statement, so that all the counts are of one moment.
-  const { rows } = await sql<{ rows: Row[] | null }>`
-    select json_agg(json_build_array(part, kind, value, ads, (select label from listing_spellings where tag = value))) as rows
-    from (${sql.join(parts, sql` union all `)}) parts
-    ${tallies.every((tally) => isPrecounted(tally.filters, text)) ? prepared : sql``}`.execute(context.db);
+  const rows = await countTallies(context.db, tallies, { filters, text, viewpoint });
 
   const facets = new Map(
     tallies.flatMap((tally) => tally.facets).map((name): [string, Counts] => [name, new Map()]),
   );
   const makes = filters.choices.make && chosenTags('make', filters.choices.make);
   let total = 0;
-  for (const [part, kind, tag, ads, label] of rows[0]?.rows ?? []) {
+  for (const [part, kind, tag, ads, label] of rows) {
     const add = (facet: string, key: string, value = key) =>
       facets.get(facet)?.set(key, { value, count: ads + (facets.get(facet)?.get(key)?.count ?? 0) });
     const [category = '', subcategory = ''] = kind.split('/');

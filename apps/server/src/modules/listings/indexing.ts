@@ -19,6 +19,24 @@ export const unlist = (trx: Trx, adIds: string[]) =>
     .where('adId', '=', sql<string>`any(${adIds})`)
     .execute();
 
+type Pair = { kind: string; make: string };
+
+/** Gives each row the number of its kind and make, numbering new pairs. */
+async function withCells<Row extends Pair>(trx: Trx, rows: Row[]) {
+  const keyOf = ({ kind, make }: Pair) => `${kind} ${make}`;
+  const pairs = new Map(rows.map(({ kind, make }) => [keyOf({ kind, make }), { kind, make }]));
+  const stored = await trx
+    .insertInto('listingCells')
+    .values([...pairs.values()])
+    .onConflict((conflict) =>
+      conflict.columns(['kind', 'make']).doUpdateSet((eb) => ({ kind: eb.ref('excluded.kind') })),
+    )
+    .returningAll()
+    .execute();
+  const cells = new Map(stored.map((row) => [keyOf(row), row.cell]));
+  return rows.map((row) => ({ ...row, cell: cells.get(keyOf(row)) }));
+}
+
 /** Lists those of the ads that are active and whose seller is not banned. None of them may be listed yet. */
 export async function addListings({ language }: Context, trx: Trx, ads: AdRow[]) {
   const active = ads.filter((ad) => ad.status === 'active');
@@ -32,7 +50,17 @@ export async function addListings({ language }: Context, trx: Trx, ads: AdRow[])
   const listings = active
     .filter((ad) => !banned.some(({ id }) => id === ad.ownerId))
     .map((ad) => listingOf(ad, language));
-  await insertJson(trx, 'listings', JSON.stringify(listings.map(({ row }) => row)));
+  if (listings.length === 0) return;
+  await insertJson(
+    trx,
+    'listings',
+    JSON.stringify(
+      await withCells(
+        trx,
+        listings.map(({ row }) => row),
+      ),
+    ),
+  );
   await insertJson(trx, 'listing_cards', JSON.stringify(listings.map(({ card }) => card)));
   // Left in the index's pending list, new terms would be read through by every search.
   await sql`select gin_clean_pending_list('listing_terms')`.execute(trx);
@@ -65,7 +93,7 @@ export async function rebuildListingsIfStale(context: Context) {
   if (stored?.signature === signature) return;
 
   await changeBoard(context, async (trx) => {
-    await sql`truncate listings, listing_cards, listing_counts, listing_words, listing_spellings, listing_signature`.execute(
+    await sql`truncate listings, listing_cards, listing_counts, listing_words, listing_spellings, listing_cells, listing_signature`.execute(
       trx,
     );
     const active = trx
@@ -90,8 +118,9 @@ export const forgetUnusedSpellings: Job = {
   everyMs: HOUR,
   run: (context) =>
     changeBoard(context, (trx) =>
-      sql`delete from listing_spellings where not exists (select from listing_counts where value = tag)`.execute(
-        trx,
-      ),
+      sql`
+        delete from listing_spellings where not exists (select from listing_counts where value = tag);
+        delete from listing_cells where not exists (select from listing_counts where value = make);
+      `.execute(trx),
     ),
 };

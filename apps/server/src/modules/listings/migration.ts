@@ -9,6 +9,7 @@ export const listingsMigration = sqlMigration(`
     cheapness bigint not null,
     freshness bigint not null,
     year integer not null,
+    cell integer not null,
     has_photos boolean not null,
     kind text collate "C" not null,
     make text collate "C" not null,
@@ -26,12 +27,12 @@ export const listingsMigration = sqlMigration(`
   create index on listings (price, position) include (kind, make);
   create index on listings (category, price, position);
   create index on listings (kind, price, position)
-    include (expires_at, cheapness, freshness, year, has_photos, make, seller_id, tags, numbers);
+    include (expires_at, cheapness, freshness, year, cell, has_photos, make, seller_id, tags, numbers);
   create index on listings (cheapness, position);
   create index on listings (category, cheapness, position);
   create index on listings (kind, cheapness, position) include (expires_at, freshness, year);
   create index on listings (year, position)
-    include (expires_at, price, cheapness, freshness, kind, make, seller_id);
+    include (expires_at, price, cheapness, freshness, cell, kind, make, seller_id);
   create index on listings (freshness, position);
   create index on listings (expires_at);
   create index on listings (seller_id);
@@ -54,6 +55,13 @@ export const listingsMigration = sqlMigration(`
   create index on listing_words (reverse(word));
 
   create table listing_spellings (tag text collate "C" primary key, label text not null);
+  -- A number for each pair of kind and make, which is much faster to count by.
+  create table listing_cells (
+    cell integer generated always as identity primary key,
+    kind text collate "C" not null,
+    make text collate "C" not null,
+    unique (kind, make)
+  );
   create table listing_signature (signature text not null);
 
   -- Triggers keep the two tallies right whatever removes a listing, a deleted account's cascade included.
@@ -100,5 +108,6 @@ export const listingsMigration = sqlMigration(`
   comment on table listing_counts is 'derived';
   comment on table listing_words is 'derived';
   comment on table listing_spellings is 'derived';
+  comment on table listing_cells is 'derived';
   comment on table listing_signature is 'derived';
 `);

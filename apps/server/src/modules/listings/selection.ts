@@ -89,17 +89,22 @@ function hasChoice(name: string, values: string[]): Condition {
   return name === 'make' ? sql`make <> '' and make = any(${tags})` : sql`tags && ${tags}::text[]`;
 }
 
+export const choiceConditions = ({ choices }: AdFilters) =>
+  Object.entries(choices).map(([name, values]) => hasChoice(name, values));
+
+/** The filters that no facet leaves out. */
+export const sharedConditions = ({ seller, withPhotos, ranges }: AdFilters): Condition[] => [
+  ...(seller ? [sql`seller_id = ${seller}`] : []),
+  ...(withPhotos ? [sql`has_photos`] : []),
+  ...Object.entries(ranges).map(([name, range]) => inRange(name, range)),
+];
+
 /** The filters as conditions on `listings`, all but the query's words. */
-export function conditionsOf(filters: AdFilters): Condition[] {
-  const { seller, withPhotos, ranges, choices } = filters;
-  return [
-    ...inKinds(possibleKinds(filters)),
-    ...(seller ? [sql`seller_id = ${seller}`] : []),
-    ...(withPhotos ? [sql`has_photos`] : []),
-    ...Object.entries(ranges).map(([name, range]) => inRange(name, range)),
-    ...Object.entries(choices).map(([name, values]) => hasChoice(name, values)),
-  ];
-}
+export const conditionsOf = (filters: AdFilters): Condition[] => [
+  ...inKinds(possibleKinds(filters)),
+  ...sharedConditions(filters),
+  ...choiceConditions(filters),
+];
 
 export const withoutKey = <Value>(record: Record<string, Value>, key: string | undefined) =>
   Object.fromEntries(Object.entries(record).filter(([name]) => name !== key));

@@ -2,13 +2,16 @@ import type { AdFilters } from '@city-guide/contract/board/filters';
 import { kindsWithin } from '@city-guide/contract/board/scope';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql } from 'kysely';
-import { unseen } from '../../platform/database/prepared';
+import { prepared, unseen } from '../../platform/database/prepared';
+import type { Db } from '../../platform/database/tables';
 import { termsQuery } from '../../platform/search-language';
 import { NO_PRICE, splitIntoBands, type Span } from './price-bands';
 import {
   allOf,
   blockedSellers,
-  conditionsOf,
+  choiceConditions,
+  possibleKinds,
+  sharedConditions,
   inKinds,
   spanOf,
   visibleFrom,
@@ -18,15 +21,19 @@ import {
 import type { TextQuery } from './text-query';
 
 /** What is counted: each listing once under its make, which may be empty, or once under each of its tags. */
-export type Axis = 'make' | 'tag';
+type Axis = 'make' | 'tag';
+
+export type Tally = { axis: Axis; filters: AdFilters };
+
+/** `part` is the position of the tally that the row belongs to. */
+type TallyRow = [part: number, kind: string, value: string, ads: number, label: string | null];
+
+type Counting = { filters: AdFilters; text: TextQuery | undefined; viewpoint: Viewpoint };
 
 const VALUES = { make: sql`make`, tag: sql`unnest(tags)` };
 
 /** Whether `listing_counts` knows enough to answer: it is kept by subcategory and price alone. */
-export const isPrecounted = (
-  { seller, withPhotos, ranges, choices }: AdFilters,
-  text: TextQuery | undefined,
-) =>
+const isPrecounted = ({ seller, withPhotos, ranges, choices }: AdFilters, text: TextQuery | undefined) =>
   !text &&
   !seller &&
   !withPhotos &&
@@ -71,36 +78,51 @@ function fromStoredCounts(axis: Axis, filters: AdFilters, { now, viewerId }: Vie
 // With more matches than this, a plan that PostgreSQL shares between workers is the faster one.
 const PARALLEL_MATCHES = 200_000;
 
-function fromListings(
-  axis: Axis,
-  filters: AdFilters,
-  text: TextQuery | undefined,
-  viewpoint: Viewpoint,
-): Condition {
-  const where = conditionsOf(filters);
+/** Tallies differ only in their subcategory and their choices, which kind, make and tags are enough to test. */
+const ownConditions = ({ filters }: Tally) =>
+  allOf([...inKinds(possibleKinds(filters)), ...choiceConditions(filters)]);
+
+const kindsOf = (tallies: Tally[]) =>
+  inKinds([...new Set(tallies.flatMap(({ filters }) => possibleKinds(filters)))]);
+
+/** One pass over the listings for all the tallies that need it, grouping those that are alike in every facet. */
+function alikeListings(tallies: Tally[], { filters, text, viewpoint }: Counting): Condition {
+  const where = [...kindsOf(tallies), ...sharedConditions(filters)];
   if (text) {
     // Shown a common word alone, the planner tests it on every row, which is slower than reading its index.
     const query = termsQuery(text.matches);
-    where.push(
-      sql`terms @@ ${where.length === 0 && text.expected < PARALLEL_MATCHES ? unseen(query, 'tsquery') : query}`,
-    );
+    const isAlone = where.length === 0 && text.expected < PARALLEL_MATCHES;
+    where.push(sql`terms @@ ${isAlone ? unseen(query, 'tsquery') : query}`);
   }
-  // Many listings share all their tags, so grouping comes before taking the tags apart.
-  const column = sql.raw(axis === 'make' ? 'make' : 'tags');
+  if (tallies.every((tally) => Object.keys(tally.filters.choices).length > 0)) {
+    where.push(sql`coalesce(${sql.join(tallies.map(ownConditions), sql` or `)}, false)`);
+  }
+  const tagged = tallies.filter(
+    ({ axis, filters }) => axis === 'tag' || Object.keys(filters.choices).length > 0,
+  );
+  const tags = sql`case when ${allOf(kindsOf(tagged))} then tags end`;
   return sql`
-    select kind, ${VALUES[axis]} as value, ads
-    from (select kind, ${column}, count(*)::integer as ads from listings where ${allOf([...where, visibleFrom(viewpoint)])} group by 1, 2) alike`;
+    select kind, make, tags, ads from listing_cells join (
+      select cell, ${tagged.length > 0 ? tags : sql`null::text[]`} as tags, count(*)::integer as ads from listings
+      where ${allOf([...where, visibleFrom(viewpoint)])} group by ${sql.raw(tagged.length > 0 ? '1, 2' : '1')}
+    ) counted using (cell)`;
 }
 
-/** A query for the rows `(kind, value, ads)`: how many visible listings of each kind match and have each value. */
-export function tallyOf(
-  axis: Axis,
-  filters: AdFilters,
-  text: TextQuery | undefined,
-  viewpoint: Viewpoint,
-): Condition {
-  const parts = isPrecounted(filters, text)
-    ? fromStoredCounts(axis, filters, viewpoint)
-    : fromListings(axis, filters, text, viewpoint);
-  return sql`select kind, value, sum(ads) as ads from (${parts}) parts group by 1, 2 having sum(ads) > 0`;
+/** How many visible listings of each kind match and have each value. One statement, so all are of one moment. */
+export async function countTallies(db: Db, tallies: Tally[], counting: Counting): Promise<TallyRow[]> {
+  const scanned = tallies.filter((tally) => !isPrecounted(tally.filters, counting.text));
+  const parts = tallies.map((tally, part) => {
+    const rows = scanned.includes(tally)
+      ? sql`select kind, ${VALUES[tally.axis]} as value, ads from alike where ${ownConditions(tally)}`
+      : fromStoredCounts(tally.axis, tally.filters, counting.viewpoint);
+    return sql`
+      select ${sql.lit(part)} as part, kind, value, sum(ads) as ads from (${rows}) counted
+      group by kind, value having sum(ads) > 0`;
+  });
+  const { rows } = await sql<{ rows: TallyRow[] | null }>`
+    ${scanned.length > 0 ? sql`with alike as materialized (${alikeListings(scanned, counting)})` : sql``}
+    select json_agg(json_build_array(part, kind, value, ads, (select label from listing_spellings where tag = value))) as rows
+    from (${sql.join(parts, sql` union all `)}) parts
+    ${scanned.length > 0 ? sql`` : prepared}`.execute(db);
+  return rows[0]?.rows ?? [];
 }

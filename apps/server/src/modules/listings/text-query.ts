@@ -11,11 +11,13 @@ export type TextQuery = {
   unknown: string[];
   /** How many listings would match if words fell independently. It only ever chooses a plan. */
   expected: number;
-  listings: number;
 };
 
-// Up to this many, the words that a prefix stands for are named outright, which the index handles far better.
-const MAX_COMPLETIONS = 16;
+// The index skips quickly through a few named words, but merges many of them faster as one prefix.
+const NAMED_COMPLETIONS = 2;
+
+// A prefix of more words than this is taken to be common.
+const MAX_COMPLETIONS = 40;
 
 /** "CAT" is a way to write Caterpillar, but a cat is no Caterpillar. */
 const ORDINARY_WORDS = ['cat', 'mb'];
@@ -54,17 +56,22 @@ export async function readTextQuery({ db, language }: Context, typed: string): P
   const adsWith = new Map(rows.map((row) => [row.word, row.ads]));
   const completions = rows.filter((row) => row.completes).map((row) => row.word);
   const listings = adsWith.get('') ?? 0;
-  const query: TextQuery = { matches: [], unknown: [], expected: listings, listings };
+  const query: TextQuery = { matches: [], unknown: [], expected: listings };
 
   for (const match of wanted) {
     const { word, prefix } = match;
-    const isOpen = prefix !== undefined && completions.length > MAX_COMPLETIONS;
     const all = [...new Set(prefix ? [...match.terms, ...completions] : match.terms)];
     const known = all.filter((term) => adsWith.has(term));
-    const joined = all.filter((term) => term.startsWith(JOINED));
+    const named = [...new Set([word, ...known, ...all.filter((term) => term.startsWith(JOINED))])];
+    const isOpen = prefix && completions.length > NAMED_COMPLETIONS;
+    query.matches.push(
+      isOpen
+        ? { word, prefix, terms: named.filter((term) => !term.startsWith(prefix)) }
+        : { word, terms: named },
+    );
+
     const share = known.reduce((sum, term) => sum + (adsWith.get(term) ?? 0), 0) / (listings || 1);
-    query.matches.push(isOpen ? match : { word, terms: [...new Set([word, ...known, ...joined])] });
-    query.expected *= isOpen ? 1 : Math.min(1, share);
+    query.expected *= prefix && completions.length > MAX_COMPLETIONS ? 1 : Math.min(1, share);
     if (known.length === 0) query.unknown.push(word);
   }
   return query;
