@@ -4,7 +4,7 @@ import type { Subcategory } from './catalogue';
 const list = (names: string) => names.split(',').map((name) => name.trim());
 
 /** The common makes of each vehicle subcategory. Any other make is accepted as typed. */
-export const MAKES: Partial<Record<Subcategory, string[]>> = {
+const MAKES: Partial<Record<Subcategory, string[]>> = {
   cars: list(`Alfa Romeo, Audi, BMW, BYD, Chevrolet, Chrysler, Citroën, Cupra, Dacia, Daewoo, Dodge, Fiat, Ford, Geely,
     Honda, Hyundai, Jaguar, Jeep, Kia, Lada, Land Rover, Lexus, Mahindra, Maruti Suzuki, Mazda, Mercedes-Benz, MG, Mini,
     Mitsubishi, Nissan, Opel, Peugeot, Porsche, Renault, Saab, SEAT, Škoda, Subaru, Suzuki, Tata, Tesla, Toyota,

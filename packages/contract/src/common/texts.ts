@@ -13,6 +13,5 @@ export function defineTexts<Key extends string>(namespace: string, english: Reco
     translator.t(`${namespace}:${key}`, String(key), {
       replace: values,
       keySeparator: false,
-      
     });
 }

@@ -3,8 +3,10 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { PAGE_FETCH, pageFrom, readCursor } from '../../platform/cursor';
-import { prepared } from '../../platform/database/prepared';
+import { batched } from '../../platform/database/batched';
+import { prepared, unseen } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
+import { isId } from '../../platform/ids';
 import { notFound } from '../../platform/problem';
 import { countOwnAds, statusInSql } from './places';
 import { ownView, type SellerRow } from './views';
@@ -21,19 +23,29 @@ const isShown = (viewerId: string | undefined) =>
 export const isPublicTo = (viewerId: string | undefined) =>
   sql<boolean>`(ads.status in (${sql.join(PUBLIC_STATUSES.map((status) => sql.lit(status)))}) and ${isShown(viewerId)})`;
 
-function adQuery(db: Db, id: string, viewerId: string | undefined) {
-  return db
+const withSellers = (db: Db, viewerId?: string) =>
+  db
     .selectFrom('ads')
     .innerJoin('members', 'members.id', 'ads.ownerId')
     .selectAll('ads')
     .select(['members.displayName', 'members.createdAt as joinedAt', isPublicTo(viewerId).as('isPublic')])
-    .where('ads.id', '=', id)
     .modifyEnd(prepared);
-}
+
+/** All guests see the same, so their look-ups can share a query. */
+const loadForGuest = batched(async (db, ids: readonly string[]) => {
+  const ads = await withSellers(db)
+    .where('ads.id', '=', sql<string>`any(${unseen(ids, 'text[]')})`)
+    .execute();
+  return ids.map((id) => ads.find((ad) => ad.id === id));
+});
 
 /** An ad and its seller, if the viewer may open it. */
 export async function findAd(db: Db, id: string, viewerId?: string) {
-  const ad = await adQuery(db, id, viewerId).executeTakeFirst();
+  // Checked here, since one id that the database refuses would fail its whole batch.
+  if (!isId(id)) return undefined;
+  const ad = await (viewerId
+    ? withSellers(db, viewerId).where('ads.id', '=', id).executeTakeFirst()
+    : loadForGuest(db, id));
   if (!ad || !(ad.isPublic || ad.ownerId === viewerId)) return undefined;
   return { ad, seller: { id: ad.ownerId, displayName: ad.displayName, createdAt: ad.joinedAt } };
 }

@@ -58,7 +58,7 @@ async function firstPage(
     select key, position, (select card from listing_cards where position = page.position)
     from (select ${sql.raw(key?.column ?? '0')} as key, position from ${ordered} limit ${sql.lit(PAGE_FETCH)}) page
     order by key desc, position desc
-    ${isPrepared ? prepared : sql``}`.execute(db);
+    ${isPrepared ? prepared : sql``}`.execute(db.withoutPlugins());
   return rows;
 }
 

@@ -1,6 +1,7 @@
 import { MAKE_ALIASES } from '@city-guide/contract/board/makes';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import { batched } from '../../platform/database/batched';
 import { prepared, unseen } from '../../platform/database/prepared';
 import { JOINED, searchWords, type WordMatch } from '../../platform/search-language';
 
@@ -36,8 +37,29 @@ for (const [make, aliases] of Object.entries(MAKE_ALIASES)) {
   for (const name of names) SYNONYMS.set(name, names);
 }
 
-export const startsWith = (expression: string, prefix: string) =>
-  sql`${sql.raw(expression)} between ${unseen(prefix, 'text')} and ${unseen(`${prefix}\u{10ffff}`, 'text')}`;
+/** The last text that starts with the prefix. */
+export const endOfPrefix = (prefix: string) => `${prefix}\u{10ffff}`;
+
+type WordRow = { word: string; ads: number; prefix: string | null };
+
+/** How many listings have each of the terms, and each word that completes the prefix. */
+const countWords = batched(async (db, lookUps: readonly { terms: string[]; prefix: string }[]) => {
+  const terms = lookUps.flatMap((lookUp) => lookUp.terms);
+  const prefixes = [...new Set(lookUps.map((lookUp) => lookUp.prefix))];
+  const { rows } = await sql<WordRow>`
+    select word, ads, null as prefix from listing_words where word = any(${unseen(terms, 'text[]')})
+    union all
+    select word, ads, prefix from unnest(${unseen(prefixes, 'text[]')}) as prefix, lateral (
+      select * from listing_words where word between prefix and prefix || ${sql.lit(endOfPrefix(''))}
+      order by word limit ${sql.lit(MAX_COMPLETIONS + 1)}
+    ) completion
+    ${prepared}`.execute(db);
+  const adsWith = new Map(rows.map((row) => [row.word, row.ads]));
+  return lookUps.map(({ prefix }) => ({
+    adsWith,
+    completions: rows.filter((row) => row.prefix === prefix).map((row) => row.word),
+  }));
+});
 
 export async function readTextQuery({ db, language }: Context, typed: string): Promise<TextQuery> {
   const words = searchWords(typed);
@@ -47,14 +69,7 @@ export async function readTextQuery({ db, language }: Context, typed: string): P
     terms: [...match.terms, ...(SYNONYMS.get(match.word) ?? []).flatMap(language.formsOf)],
   }));
   const terms = ['', ...wanted.flatMap((match) => match.terms)];
-  const { rows } = await sql<{ word: string; ads: number; completes: boolean }>`
-    select word, ads, false as completes from listing_words where word = any(${unseen(terms, 'text[]')})
-    union all
-    (select word, ads, true from listing_words where ${startsWith('word', words.at(-1) ?? '')} order by word limit ${sql.lit(MAX_COMPLETIONS + 1)})
-    ${prepared}`.execute(db);
-
-  const adsWith = new Map(rows.map((row) => [row.word, row.ads]));
-  const completions = rows.filter((row) => row.completes).map((row) => row.word);
+  const { adsWith, completions } = await countWords(db, { terms, prefix: words.at(-1) ?? '' });
   const listings = adsWith.get('') ?? 0;
   const query: TextQuery = { matches: [], unknown: [], expected: listings };
 

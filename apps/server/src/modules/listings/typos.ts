@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { readTextQuery, startsWith, type TextQuery } from './text-query';
+import { endOfPrefix, readTextQuery, type TextQuery } from './text-query';
 
 const MIN_LETTERS = 4;
 const MAX_TYPOS = 3;
@@ -32,7 +32,7 @@ async function guessesFor({ db }: Context, word: string): Promise<string[]> {
   ];
   const { rows } = await sql<{ word: string }>`
     select word from listing_words
-    where (${startsWith('word', start)} or ${startsWith('reverse(word)', end)})
+    where (word between ${start} and ${endOfPrefix(start)} or reverse(word) between ${end} and ${endOfPrefix(end)})
       and length(word) between ${letters.length - 1} and ${letters.length + 1}
     order by ads desc, word
   `.execute(db);

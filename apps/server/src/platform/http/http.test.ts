@@ -34,7 +34,7 @@ describe('with no proxy configured', () => {
   it.each([
     ['an unknown route', 404, { url: '/api/v1/nothing' }],
     ['a broken address', 400, { url: '/api/v1/ads/%E0%A4%A' }],
-    ['a null character', 400, { url: '/api/v1/ads/a%00' }],
+    ['a null character', 400, { url: '/api/v1/sellers/a%00' }],
     [
       'an oversized body',
       413,
