@@ -11,7 +11,7 @@ const megabytesIn = (folder) =>
   readdirSync(folder, { recursive: true }).reduce((sum, name) => sum + statSync(join(folder, name)).size, 0) /
   2 ** 20;
 
-// The edits write the rows that the API would, a thousand at a time. The history of moves is left out: it is kept.
+// The edits write the rows that the API would, a thousand at a time.
 it('keeps the embedded folder bounded through 100,000 edits', async () => {
   const env = await storageForTest('');
   const server = await startTestServer({ env });

@@ -40,6 +40,14 @@ export function moved(ad: AdRow, move: AdMove, now: Date): AdRow {
 export const NOTHING_WAITING = { edit: null, editStatus: null, waitingSince: null, rejectionReason: null };
 
 export async function recordEvent(change: Change, move: AdEvent, before: AdRow, after?: AdRow) {
+  if (move === 'edit') {
+    // Edits in a row are one entry, or an ad's history could be made to grow without end.
+    const last = change.trx
+      .selectFrom('adMoves')
+      .select((eb) => eb.fn.max('id').as('id'))
+      .where('adId', '=', before.id);
+    await change.trx.deleteFrom('adMoves').where('id', '=', last).where('move', '=', 'edit').execute();
+  }
   const isRefusal = move === 'reject' || move === 'reject-edit' || move === 'take-down';
   await change.trx
     .insertInto('adMoves')

@@ -113,7 +113,8 @@ describe('expiry', () => {
 
 it('records every move, with who made it and why', async () => {
   const ad = await board.post(token);
-  await board.decide(ad, 'reject', { reason: 'Wrong photos' });
+  await board.edit(token, ad, truck({ price: 1 }));
+  await board.decide(await board.edit(token, ad, truck()), 'reject', { reason: 'Wrong photos' });
   await board.decide(await board.edit(token, ad, truck({ description: 'Fixed' })), 'approve');
   await board.decide(ad, 'take-down', { reason: 'Stolen' });
   expect((await server.call('GET', `/ads/${ad.id}`)).status).toBe(404);
@@ -126,6 +127,7 @@ it('records every move, with who made it and why', async () => {
     .execute();
   expect(moves.map((move) => [move.fromStatus, move.toStatus, move.actorId, move.reason])).toEqual([
     ['draft', 'pending', id, null],
+    ['pending', 'pending', id, null],
     ['pending', 'rejected', null, 'Wrong photos'],
     ['rejected', 'pending', id, null],
     ['pending', 'active', null, null],

@@ -42,7 +42,7 @@ export const adsMigration = sqlMigration(`
     reason text,
     title text
   );
-  create index on ad_moves (ad_id);
+  create index on ad_moves (ad_id, id);
   create index on ad_moves (owner_id);
   create index on ad_moves (actor_id) where actor_id is not null;
 
