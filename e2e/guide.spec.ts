@@ -33,9 +33,13 @@ test('1. a fresh install shows news, events and weather, and no user content @ac
 test('6. emergency numbers open offline and ask before dialling @acceptance', async ({ page, context }) => {
   // The app has never been able to fetch the numbers.
   await page.route('**/api/v1/**', (route) => route.abort());
-  await page.goto('/', { waitUntil: 'networkidle' });
+  const preloaded = page.waitForResponse(/\/emergency-\w+\.js/);
+  await page.goto('/');
+  const shortcut = page.getByRole('button', { name: 'Emergency numbers' });
+  await expect(shortcut).toBeVisible();
+  await (await preloaded).finished();
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Emergency numbers' }).click();
+  await shortcut.click();
   await expect(link(page, /Gas leaks/)).toBeVisible();
   await link(page, /Ambulance, fire and police/).click();
   await expect(page.getByRole('dialog')).toContainText('Ambulance, fire and police');
