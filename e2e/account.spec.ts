@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/accessibility';
-import { button, publish, shown, truck } from './support/board';
+import { button, describeTruck, field, ownAds, publish, shown, truck } from './support/board';
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
 import { fillSignIn, fillSignUp, openSignInWindow, sampleAccount, signIn, signUp } from './support/sign-in';
@@ -73,6 +73,34 @@ for (const host of ['127.0.0.1', 'localhost']) {
     await expect(shown(page, second.email)).toBeVisible();
   });
 }
+
+test('signing out saves a draft to the account first, and asks about one that it cannot save', async ({
+  page,
+  client,
+  member,
+}) => {
+  for (const year of ['2015', '1940']) {
+    await page.goto('/post');
+    await describeTruck(page, year);
+    await expect(field(page, 'Title')).toHaveValue(`Volvo FH 500, ${year}`);
+    await expect.poll(() => deviceData(page)).toContain(`Volvo FH 500, ${year}`);
+  }
+  await page.goto('/more');
+  const sheet = page.getByRole('dialog');
+  const tryToLeave = async () => {
+    await button(page, 'Sign out').click();
+    await button(sheet, 'Sign out').click();
+    await expect(sheet.getByRole('status')).toHaveText('Volvo FH 500, 1940');
+  };
+  await tryToLeave();
+  await button(sheet, 'Stay signed in').click();
+  expect(await ownAds(client, member, 'drafts')).toMatchObject([{ title: 'Volvo FH 500, 2015' }]);
+
+  await tryToLeave();
+  await button(sheet, 'Discard and sign out').click();
+  await expect(shown(page, 'You are browsing as a guest')).toBeVisible();
+  await expect.poll(() => deviceData(page)).not.toContain('Volvo');
+});
 
 test('a forgotten password is reset through a moderator’s link', async ({ page, context, server }) => {
   await page.goto('/more');

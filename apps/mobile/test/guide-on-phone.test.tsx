@@ -8,12 +8,13 @@ import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { useCityRefresh } from '@/hooks/useCity';
-import { backend } from '@/lib/backend';
 import { store } from '@/lib/store';
 import { DirectoryView } from '@/pages/directory';
 import { ProgrammeView } from '@/pages/events';
 import { FrontPageView } from '@/pages/home';
 import { StoryView } from '@/pages/story';
+
+import './live-server';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-router', () => ({
@@ -53,11 +54,6 @@ const open = (view) =>
   );
 
 // Clears the cache's timers, and lets the store's last batched notice run while the test still exists.
-afterAll(async () => {
-  store.dispatch(backend.util.resetApiState());
-  await new Promise((resolve) => setTimeout(resolve, 200));
-});
-
 test('Home shows the weather, the events and the news', async () => {
   open(<FrontPageView />);
   await find(/High \d+° · Low \d+°/);

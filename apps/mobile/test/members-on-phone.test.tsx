@@ -4,13 +4,14 @@ import { openSettings } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Provider } from 'react-redux';
 
-import { backend } from '@/lib/backend';
 import { serverUrl } from '@/lib/server-url';
 import { sessionStarted } from '@/lib/session/slice';
 import { store } from '@/lib/store';
 import { CheckoutView } from '@/pages/checkout';
 import { MoreView } from '@/pages/more';
 import { NoticeSettingsView } from '@/pages/notice-settings';
+
+import './live-server';
 
 const mockParams = {};
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
@@ -34,11 +35,6 @@ const open = (view) => render(<Provider store={store}>{view}</Provider>);
 beforeAll(async () => {
   const { data } = await axios.post(serverUrl('/demo/members'), {});
   store.dispatch(sessionStarted({ token: data.token, startedAt: Date.now() }));
-});
-
-afterAll(async () => {
-  store.dispatch(backend.util.resetApiState());
-  await new Promise((resolve) => setTimeout(resolve, 200));
 });
 
 test("checkout opens the cinema in the in-app browser, and shows Paid only after the cinema's callback", async () => {

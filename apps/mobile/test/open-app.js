@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { backend } from '@/lib/backend';
 import { store } from '@/lib/store';
 
+import './live-server';
+
 export const APP = join(__dirname, '../src/app');
 export const PATIENCE = { timeout: 60_000 };
 
@@ -15,8 +17,6 @@ export async function openApp(address) {
   renderRouter(APP, { initialUrl: address });
   fakeTimers.mockRestore();
   jest.useRealTimers();
-  // Those answers arrive when they will, outside any act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   await waitFor(() => {
     expect(screen.getAllByRole(/heading|button/).length).toBeGreaterThan(0);

@@ -62,7 +62,36 @@
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
 }
+/* In one column the decision lies under the whole post, so its first step stays at the thumb. */
+.approval {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 1;
+  display: flex;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 28px 28px 0 0;
+  background: var(--card);
+  box-shadow: 0 -1px 0 var(--line);
+}
+.approval button {
+  flex: 1;
+}
+.office:has(.approval) {
+  padding-bottom: 96px;
+}
+html:has(.approval) {
+  scroll-padding: 16px 0 88px;
+}
 @media (min-width: 56rem) {
+  .approval {
+    position: static;
+    padding: 0;
+    box-shadow: none;
+  }
+  .approval a {
+    display: none;
+  }
   .columns {
     grid-template-columns: minmax(0, 1fr) 23rem;
     grid-template-rows: auto 1fr;
@@ -207,6 +236,16 @@ kbd {
 }
 .search .button {
   flex: none;
+}
+::file-selector-button {
+  margin-right: 12px;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 10px;
+  background: var(--well);
+  color: var(--ink);
+  font: inherit;
+  font-weight: 600;
 }
 .dock {
   position: sticky;

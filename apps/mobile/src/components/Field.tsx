@@ -2,6 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { useGroupedDigits } from '@/hooks/useGroupedDigits';
+
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Column } from './Stacks';
@@ -36,7 +38,9 @@ export function Field({ label, optional, hint, error, children }: FieldProps & {
 
 export type TextFieldProps = FieldProps & InputBoxProps & { unit?: string };
 
+/** With a `unit` it holds an amount, whose digits are shown grouped. */
 export function TextField({ label, optional, hint, error, unit, ...input }: TextFieldProps) {
+  const grouped = useGroupedDigits(input);
   return (
     <Field label={label} optional={optional} hint={hint} error={error}>
       <InputBox
@@ -50,6 +54,7 @@ export function TextField({ label, optional, hint, error, unit, ...input }: Text
           ) : undefined
         }
         {...input}
+        {...(unit && grouped)}
       />
     </Field>
   );

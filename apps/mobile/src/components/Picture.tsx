@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 type Props = {
   /** Absolute, or relative to the server. */
   url?: string | null;
+  /** A small copy, shown until the picture has loaded. */
+  thumbUrl?: string | null;
   label?: string;
   /** Shown when there is no picture. */
   icon?: IconName;
@@ -16,12 +18,14 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Picture({ url, label = '', icon = 'image-outline', fit = 'cover', style }: Props) {
+export function Picture({ url, thumbUrl, label = '', icon = 'image-outline', fit = 'cover', style }: Props) {
   return (
     <View style={[look.frame, style]}>
       {url ? (
         <Image
           source={{ uri: serverUrl(url) }}
+          placeholder={thumbUrl ? { uri: serverUrl(thumbUrl) } : undefined}
+          placeholderContentFit={fit}
           recyclingKey={url}
           accessibilityLabel={label}
           contentFit={fit}

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { QueryResult } from '@/hooks/useFreshness';
+import { useReadingPlace } from '@/hooks/useReadingPlace';
 import { palette, space } from '@/theme';
 
 import { ActionButton } from './ActionButton';
@@ -33,6 +34,8 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   const { bottom } = useSafeAreaInsets();
   const data = shownData(query);
   const [refreshing, setRefreshing] = useState(false);
+  const rows = data === undefined ? [] : items(data);
+  const { list, notePlace } = useReadingPlace(rows);
 
   async function refresh() {
     setRefreshing(true);
@@ -53,7 +56,8 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
     <>
       <KeepFresh query={query} maxAgeMs={maxAgeMs} />
       <FlashList
-        data={data === undefined ? [] : items(data)}
+        ref={list}
+        data={rows}
         keyExtractor={(item) => String(item.id)}
         renderItem={({ item }) => <View style={look.cell}>{renderItem(item)}</View>}
         numColumns={columns}
@@ -66,6 +70,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
         ListFooterComponent={
           data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
         }
+        onScroll={notePlace}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         refreshing={refreshing}

@@ -72,7 +72,7 @@ export function Screen({ title, back, leading, actions, toolbar, children }: Pro
 const look = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.canvas },
   header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
-  bar: { minHeight: 48 },
+  bar: { minHeight: 48, alignContent: 'center' },
   titles: { flexGrow: 1, flexShrink: 1 },
   afterBack: { marginLeft: space.xs },
   title: { flexShrink: 1 },

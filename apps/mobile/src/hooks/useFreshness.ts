@@ -15,7 +15,7 @@ export type QueryResult<Data> = {
   isFetching: boolean;
   isUninitialized: boolean;
   fulfilledTimeStamp?: number;
-  refetch: () => unknown;
+  refetch: (options?: { refetchCachedPages?: boolean }) => unknown;
 };
 
 /**
@@ -35,7 +35,8 @@ export function useFreshness(
 
   const refreshIfStale = useEffectEvent(() => {
     const stale = fetchedAt < Math.max(signedInAt, Date.now() - maxAgeMs);
-    if (!query.isFetching && (stale || unanswered)) query.refetch();
+    // All the pages of a list, because its reader may be far down it.
+    if (!query.isFetching && (stale || unanswered)) query.refetch({ refetchCachedPages: true });
   });
 
   // Other arguments may bring an old entry on screen, and `fetchedAt` is the only sign of that.

@@ -55,12 +55,15 @@ export const backend = createApi({
   endpoints: () => ({}),
 });
 
-/** `infiniteQueryOptions` for any list that answers `{items, nextCursor}`. A refresh asks for one page. */
+/** `infiniteQueryOptions` for any list that answers `{items, nextCursor}`. Opening or pulling it asks for one page. */
 export const cursorPaging = {
   initialPageParam: null,
   getNextPageParam: (page: Page<unknown>) => page.nextCursor,
   refetchCachedPages: false,
 };
+
+/** For a short list whose rows are changed in place: the refresh after a change keeps every page. */
+export const ownListPaging = { ...cursorPaging, refetchCachedPages: true };
 
 export const pageItems = <Item>(data: { pages: { items: Item[] }[] }) =>
   data.pages.flatMap((page) => page.items);

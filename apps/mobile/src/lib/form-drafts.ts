@@ -8,6 +8,10 @@ const drafts = defineKept<Record<string, FieldValues | undefined>>('member', 'fo
 export const readFormDraft = <Values extends FieldValues>(key: string) =>
   drafts.get()[key] as Partial<Values> | undefined;
 
+/** How many forms hold text that was never sent. */
+export const countFormDrafts = () =>
+  Object.values(drafts.get()).filter((values) => values && values.text !== '').length;
+
 function keep(key: string, values?: FieldValues) {
   drafts.set({ ...drafts.get(), [key]: values && { ...values } });
 }

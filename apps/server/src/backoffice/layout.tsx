@@ -15,7 +15,13 @@ const SECTIONS = {
 
 const CsrfContext = createContext('');
 
-type OfficeFormProps = { action?: string; class?: string; enctype?: string; children: ComponentChildren };
+type OfficeFormProps = {
+  id?: string;
+  action?: string;
+  class?: string;
+  enctype?: string;
+  children: ComponentChildren;
+};
 
 /** A form that passes the back office's CSRF check. */
 export function OfficeForm({ children, ...attributes }: OfficeFormProps) {

@@ -59,13 +59,16 @@ function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
 export function ReviewPanel({ revision, reasons }: { revision: number; reasons: string[] }) {
   return (
     <Panel title="Decision">
-      <OfficeForm class="stack">
+      <OfficeForm class="approval">
         <input type="hidden" name="revision" value={revision} />
+        <a class="button plain" href="#reject">
+          Reject…
+        </a>
         <button class="button" name="action" value="approve" aria-keyshortcuts="A">
           Approve <KeyHint>A</KeyHint>
         </button>
       </OfficeForm>
-      <OfficeForm class="stack">
+      <OfficeForm id="reject" class="stack">
         <input type="hidden" name="action" value="reject" />
         <input type="hidden" name="revision" value={revision} />
         <Reasons legend="Or reject, because" reasons={reasons} noteName="note" hasKeys />

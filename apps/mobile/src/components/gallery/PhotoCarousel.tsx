@@ -10,8 +10,8 @@ import { Tappable } from '../Tappable';
 import { FullScreenGallery } from './FullScreenGallery';
 import { Pager } from './Pager';
 
-/** Swipeable photos inside a card. A tap opens them full screen. */
-export function PhotoCarousel({ urls }: { urls: string[] }) {
+/** Swipeable photos inside a card. A tap opens them full screen. `thumbUrl` stands in while the first loads. */
+export function PhotoCarousel({ urls, thumbUrl }: { urls: string[]; thumbUrl?: string | null }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const [open, setOpen] = useState(false);
@@ -30,7 +30,7 @@ export function PhotoCarousel({ urls }: { urls: string[] }) {
             onPress={() => setOpen(true)}
             style={look.page}
           >
-            <Picture url={url} style={look.page} />
+            <Picture url={url} thumbUrl={page === 0 ? thumbUrl : null} style={look.page} />
           </Tappable>
         )}
       />

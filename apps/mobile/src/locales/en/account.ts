@@ -27,8 +27,13 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message:
-      'Your saved tickets and unsent drafts are removed from this device. All that you posted stays in your account.',
+    message: 'Your ads, drafts and tickets stay in your account, and are removed from this device.',
+    unsentTitle: 'Discard unsent work?',
+    unsent: 'This couldn’t be saved to your account, and is lost if you sign out:',
+    forms_one: '{{count}} unsent comment, review or job post',
+    forms_other: '{{count}} unsent comments, reviews or job posts',
+    stay: 'Stay signed in',
+    discard: 'Discard and sign out',
     done: 'Signed out',
   },
   deletion: {

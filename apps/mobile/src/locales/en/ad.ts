@@ -6,6 +6,7 @@ export const ad = {
   negotiable: 'negotiable',
   share: 'Share',
   linkCopied: 'Link copied',
+  partial: 'Offline — the description and phone will load when you are back online.',
   description: 'Description',
   call: 'Call seller',
 

@@ -1,4 +1,5 @@
 // What the board's pages share. It has no route of its own.
+export { hasAmount, kindOf, toAdInput } from './business/draft-input';
 export {
   type Draft,
   type DraftPhoto,
@@ -19,6 +20,7 @@ export {
   toQuery,
   withScope,
 } from './business/search';
+export { isUnsent, saveToAccount, sendDraft } from './business/send-draft';
 export { usePriceText } from './business/usePriceText';
 export { AdListCard, AdSummary } from './components/AdListCard';
 export { SaveHeart } from './components/SaveHeart';

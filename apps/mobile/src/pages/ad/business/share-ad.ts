@@ -2,7 +2,7 @@ import { serverUrl } from '@/lib/server-url';
 import { showFailure } from '@/lib/toast';
 
 import { shareLink } from '../services/share';
-import type { ShownAd } from './useAd';
+import type { AdOutline } from './useAd';
 
-export const shareAd = ({ id, title }: ShownAd) =>
+export const shareAd = ({ id, title }: AdOutline) =>
   shareLink(title, serverUrl(`/ads/${id}`)).catch(showFailure);

@@ -7,9 +7,9 @@ import type { IconName } from '@/components/Icon';
 import { useFormat } from '@/hooks/useCity';
 import { space } from '@/theme';
 
-import type { ShownAd } from '../business/useAd';
+import type { AdOutline } from '../business/useAd';
 
-export function AdFacts({ ad }: { ad: ShownAd }) {
+export function AdFacts({ ad }: { ad: AdOutline }) {
   const facts = factsOf(ad, useFormat().locale);
   const { fontScale } = useWindowDimensions();
   if (facts.length === 0) return null;

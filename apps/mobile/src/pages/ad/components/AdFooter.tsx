@@ -9,10 +9,10 @@ import { Column } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 import { usePriceText } from '@/pages/ads';
 
-import type { ShownAd } from '../business/useAd';
+import type { AdOutline } from '../business/useAd';
 
 /** The price, and the main action: a buyer calls, and the owner edits. */
-export function AdFooter({ ad }: { ad: ShownAd }) {
+export function AdFooter({ ad }: { ad: AdOutline }) {
   const { t } = useTranslation(['ad', 'common']);
   const format = useFormat();
   const [dialling, setDialling] = useState(false);
@@ -40,10 +40,10 @@ export function AdFooter({ ad }: { ad: ShownAd }) {
           onPress={() => router.push(`/post?edit=${ad.id}`)}
         />
       )}
-      {!isOwn && ad.phone && (
+      {!isOwn && 'phone' in ad && ad.phone && (
         <ActionButton icon="call-outline" label={t('call')} onPress={() => setDialling(true)} />
       )}
-      {dialling && ad.phone && (
+      {dialling && 'phone' in ad && ad.phone && (
         <DialSheet
           title={ad.seller.displayName}
           phone={ad.phone}

@@ -9,14 +9,15 @@ import { useFormat } from '@/hooks/useCity';
 import { scopePath } from '@/pages/ads';
 import { space } from '@/theme';
 
-import type { ShownAd } from '../business/useAd';
+import type { AdOutline } from '../business/useAd';
 
-export function AdHeadline({ ad }: { ad: ShownAd }) {
+export function AdHeadline({ ad }: { ad: AdOutline }) {
   const { t } = useTranslation('ad');
   const format = useFormat();
+  const urls = 'photoUrls' in ad ? ad.photoUrls : [ad.thumbUrl ?? []].flat();
   return (
     <Card style={look.card}>
-      {ad.photoUrls.length > 0 && <PhotoCarousel urls={ad.photoUrls} />}
+      {urls.length > 0 && <PhotoCarousel urls={urls} thumbUrl={ad.thumbUrl} />}
       <Column gap="xs" style={look.texts}>
         <Heading variant="title" aria-level={1} selectable>
           {ad.title || t('untitled')}

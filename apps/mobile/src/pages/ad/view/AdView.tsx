@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { NotLoaded } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { Skeleton } from '@/components/Skeleton';
 import { SaveHeart } from '@/pages/ads';
 
 import { shareAd } from '../business/share-ad';
@@ -18,12 +19,10 @@ import { AdFooter } from '../components/AdFooter';
 import { AdHeadline } from '../components/AdHeadline';
 
 export function AdView() {
-  const { t } = useTranslation('ad');
-  const { query, ad } = useAd();
-  // What lies below the fold waits, so that the ad itself shows at once.
-  const drawn = useDeferredValue(true, false);
+  const { t } = useTranslation(['ad', 'common']);
+  const { query, ad, outline, drawn } = useAd();
 
-  if (!ad) {
+  if (!outline) {
     return (
       <Screen back="/classifieds">
         <ScrollBody>
@@ -33,29 +32,41 @@ export function AdView() {
     );
   }
 
-  const isOwn = 'revision' in ad;
+  const { status } = outline;
+  const isOwn = 'revision' in outline;
+  const isPartial = !ad && query.error !== undefined;
+  const footer = (
+    <>
+      <AdFooter ad={outline} />
+      {isPartial && (
+        <ActionButton label={t('common:retry')} busy={query.isFetching} onPress={() => query.refetch()} />
+      )}
+    </>
+  );
   const actions = (
     <>
-      {!isOwn && <SaveHeart ad={ad} />}
-      {ad.status === 'active' && (
-        <IconButton icon="share-social-outline" label={t('share')} onPress={() => shareAd(ad)} />
+      {!isOwn && <SaveHeart ad={outline} />}
+      {status === 'active' && (
+        <IconButton icon="share-social-outline" label={t('share')} onPress={() => shareAd(outline)} />
       )}
     </>
   );
 
   return (
     <Screen back="/classifieds" actions={actions}>
-      <ScrollBody footer={<AdFooter ad={ad} />} onRefresh={query.refetch}>
-        {ad.status !== 'active' && <Callout tone="warning" message={t(`notes.${ad.status}`)} />}
-        {isOwn && <Callout message={ad.rejectionReason} />}
-        <AdHeadline ad={ad} />
-        <AdFacts ad={ad} />
-        {ad.description !== '' && (
+      <ScrollBody footer={footer} onRefresh={query.refetch}>
+        {status !== 'active' && <Callout tone="warning" message={t(`notes.${status}`)} />}
+        {isOwn && <Callout message={outline.rejectionReason} />}
+        {isPartial && <Callout tone="warning" message={t('partial')} />}
+        <AdHeadline ad={outline} />
+        <AdFacts ad={outline} />
+        {!ad && !isPartial && <Skeleton rows={1} />}
+        {ad && drawn && ad.description !== '' && (
           <Card title={t('description')}>
             <AppText selectable>{ad.description}</AppText>
           </Card>
         )}
-        {!isOwn && drawn && <AdExtras ad={ad} />}
+        {ad && !isOwn && drawn && <AdExtras ad={ad} />}
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { OwnAdGroup } from '@city-guide/contract/board/states';
 import type { OwnAd, OwnAdsSummary } from '@city-guide/contract/board/views';
 import type { Page } from '@city-guide/contract/common/paging';
 
-import { cursorPaging } from '@/lib/backend';
+import { ownListPaging } from '@/lib/backend';
 import { isOutage } from '@/lib/failure';
 
 import { boardBackend } from './ads';
@@ -15,7 +15,7 @@ const touched = (error: unknown, id?: string) =>
 export const ownAdsApi = boardBackend.injectEndpoints({
   endpoints: (build) => ({
     ownAds: build.infiniteQuery<Page<OwnAd>, OwnAdGroup, string | null>({
-      infiniteQueryOptions: cursorPaging,
+      infiniteQueryOptions: ownListPaging,
       query: ({ queryArg, pageParam }) => ({
         url: '/me/ads',
         params: { group: queryArg, cursor: pageParam },

@@ -1,7 +1,7 @@
 import type { AdCard, SavedSearch } from '@city-guide/contract/board/views';
 import type { Page } from '@city-guide/contract/common/paging';
 
-import { cursorPaging } from '@/lib/backend';
+import { ownListPaging } from '@/lib/backend';
 
 import { boardBackend } from './ads';
 
@@ -10,7 +10,7 @@ const searchesChanged = (_: unknown, error: unknown) => (error ? [] : (['SavedSe
 export const savedApi = boardBackend.injectEndpoints({
   endpoints: (build) => ({
     savedAds: build.infiniteQuery<Page<AdCard>, void, string | null>({
-      infiniteQueryOptions: cursorPaging,
+      infiniteQueryOptions: ownListPaging,
       query: ({ pageParam }) => ({ url: '/me/saved-ads', params: { cursor: pageParam } }),
       providesTags: ['Blocks'],
     }),

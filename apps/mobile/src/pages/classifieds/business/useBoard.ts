@@ -42,8 +42,7 @@ export function useBoard() {
     ads,
     facets,
     counts: shownData(facets),
-
-    // A refresh goes back to one page, so a list that was scrolled further keeps the usual, longer age.
+    // A refresh asks for every page, so a list that was scrolled further keeps the usual, longer age.
     maxAgeMs: ads.currentData?.pages.length === 1 ? FRESH_FOR_MS : undefined,
     correctedQuery: ads.currentData?.pages[0]?.correctedQuery,
     sheet,

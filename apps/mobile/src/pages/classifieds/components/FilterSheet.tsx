@@ -1,3 +1,4 @@
+import type { Attribute } from '@city-guide/contract/board/catalogue';
 import { offeredFilters } from '@city-guide/contract/board/scope';
 import type { City } from '@city-guide/contract/common/city';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,11 @@ export function FilterSheet({ board, city }: { board: Board; city: City }) {
   // The models of all makes at once help nobody.
   const attributes = offeredFilters(scope).filter(
     ({ key }) => key !== 'model' || draft.make?.length || draft.model?.length,
+  );
+  // A required choice, such as sale or rent, decides what a price means, so it comes before the price.
+  const leads = ({ isRequired, type }: Attribute) => isRequired && type === 'choice';
+  const filterOf = (attribute: Attribute) => (
+    <AttributeFilter key={attribute.key} filters={filters} attribute={attribute} />
   );
   const counted =
     total === undefined
@@ -56,10 +62,9 @@ export function FilterSheet({ board, city }: { board: Board; city: City }) {
           <CategoryPills wrap search={draft} counts={filters.counts} onChange={filters.setDraft} />
         </Field>
       )}
+      {attributes.filter(leads).map(filterOf)}
       <RangeFilter filters={filters} name="price" label={t('filters.price')} unit={format.currencySign} />
-      {attributes.map((attribute) => (
-        <AttributeFilter key={attribute.key} filters={filters} attribute={attribute} />
-      ))}
+      {attributes.filter((attribute) => !leads(attribute)).map(filterOf)}
       <SwitchRow
         label={t('filters.withPhotos')}
         value={draft.withPhotos?.[0] === 'true'}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { asMember, forgetSession, signOut, useMember, useSignedIn } from '@/hooks/useMember';
+import { asMember, forgetSession, useMember, useSignedIn } from '@/hooks/useMember';
 import { showFailure, showToast } from '@/lib/toast';
 
 import { useChangeMeMutation, useDeleteMeMutation } from '../services/account';
@@ -17,10 +17,6 @@ export function useAccount() {
     isEmployer: (change.isLoading ? change.originalArgs : member)?.isEmployer ?? false,
     setEmployer: (isEmployer: boolean) =>
       asMember(() => changeMe({ isEmployer }).unwrap().catch(showFailure)),
-    async signOut() {
-      await signOut();
-      showToast(t('signOut.done'));
-    },
     async deleteAccount() {
       await deleteMe().unwrap();
       forgetSession();

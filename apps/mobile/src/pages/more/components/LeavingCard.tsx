@@ -10,6 +10,7 @@ import { Tappable } from '@/components/Tappable';
 import { palette, space } from '@/theme';
 
 import type { AccountControls } from '../business/useAccount';
+import { SignOutSheet } from './SignOutSheet';
 
 const WAYS_OUT = [
   { way: 'signOut', icon: 'log-out-outline' },
@@ -19,7 +20,7 @@ const WAYS_OUT = [
 export function LeavingCard({ account }: { account: AccountControls }) {
   const { t } = useTranslation('account');
   const [asked, ask] = useState<(typeof WAYS_OUT)[number]['way']>();
-  const isDeletion = asked === 'deletion';
+  const close = () => ask(undefined);
   return (
     <Card style={look.card}>
       {WAYS_OUT.map(({ way, icon }) => (
@@ -30,14 +31,15 @@ export function LeavingCard({ account }: { account: AccountControls }) {
           </AppText>
         </Tappable>
       ))}
-      {asked && (
+      {asked === 'signOut' && <SignOutSheet onClose={close} />}
+      {asked === 'deletion' && (
         <ConfirmSheet
-          title={t(`${asked}.title`)}
-          message={t(`${asked}.message`)}
-          confirmLabel={t(isDeletion ? 'deletion.confirm' : 'signOut.action')}
-          danger={isDeletion}
-          onConfirm={isDeletion ? account.deleteAccount : account.signOut}
-          onClose={() => ask(undefined)}
+          danger
+          title={t('deletion.title')}
+          message={t('deletion.message')}
+          confirmLabel={t('deletion.confirm')}
+          onConfirm={account.deleteAccount}
+          onClose={close}
         />
       )}
     </Card>

@@ -7,7 +7,7 @@ import { useRouteTab } from '@/hooks/useRouteTab';
 import { pageItems } from '@/lib/backend';
 import { isOutage } from '@/lib/failure';
 import { useKept } from '@/lib/store/kept-value';
-import { keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
+import { isUnsent, keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
 
 export const GROUPS = ['current', 'drafts', 'ended'] as const;
 
@@ -23,7 +23,7 @@ export function useMyAds() {
   const summaryQuery = ownAdsApi.useOwnAdsSummaryQuery(undefined, { refetchOnMountOrArgChange: true });
   const summary = useShownData(summaryQuery, FRESH_FOR_MS);
   const kept = useKept(keptDrafts);
-  const onDevice = kept.filter(({ ad }) => !ad || ad.status === 'draft');
+  const onDevice = kept.filter(isUnsent);
   const showsDeviceOnly =
     group === 'drafts' && onDevice.length > 0 && !ads.currentData && isOutage(ads.error);
 

@@ -1,9 +1,8 @@
-import type { AdInput } from '@city-guide/contract/board/ad-input';
-import { attributesWithin, KINDS, type AttributeValues, type Scope } from '@city-guide/contract/board/scope';
+import type { AttributeValues } from '@city-guide/contract/board/scope';
 import type { OwnAd } from '@city-guide/contract/board/views';
 
 import { i18n } from '@/lib/i18n';
-import type { DraftValues } from '@/pages/ads';
+import { hasAmount, type DraftValues } from '@/pages/ads';
 
 export const STEPS = ['category', 'details', 'photos', 'price'] as const;
 export type StepName = (typeof STEPS)[number];
@@ -14,12 +13,6 @@ export function stepOf(path: string): StepName {
   if (path.startsWith('photoIds')) return 'photos';
   return /^(price|phone)/.test(path) ? 'price' : 'details';
 }
-
-export const hasAmount = ({ priceType }: Pick<DraftValues, 'priceType'>) =>
-  priceType === 'fixed' || priceType === 'negotiable';
-
-export const kindOf = ({ category, subcategory }: Scope) =>
-  KINDS.find((kind) => kind.category === category && kind.subcategory === subcategory);
 
 const asTyped = (values: AttributeValues = {}) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, String(value ?? '')]));
@@ -49,29 +42,6 @@ export function valuesOf(ad: OwnAd, showPhone: (stored: string) => string): Draf
     priceType: ad.priceType,
     vehicle: asTyped(vehicle),
     attributes: asTyped(attributes),
-  };
-}
-
-/** What is sent. Fields of a category that was chosen earlier stay in the form, and are left out here. */
-export function toAdInput(values: DraftValues): AdInput {
-  const kind = kindOf(values);
-  const groups: Pick<DraftValues, 'vehicle' | 'attributes'> = { vehicle: {}, attributes: {} };
-  for (const attribute of kind ? attributesWithin(kind) : []) {
-    const group = attribute.inVehicle ? 'vehicle' : 'attributes';
-    const typed = values[group][attribute.key];
-    if (typed && (attribute.type !== 'choice' || attribute.options.includes(typed)))
-      groups[group][attribute.key] = typed;
-  }
-  const { title, description, priceType, phone } = values;
-  return {
-    category: kind?.category,
-    subcategory: kind?.subcategory,
-    ...groups,
-    title,
-    description,
-    priceType,
-    phone,
-    price: hasAmount(values) ? values.price : '',
   };
 }
 

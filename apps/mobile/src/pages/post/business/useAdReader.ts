@@ -2,9 +2,7 @@ import type { City } from '@city-guide/contract/common/city';
 import { TZDate } from '@date-fns/tz';
 
 import { useRules } from '@/lib/rules';
-import type { DraftValues } from '@/pages/ads';
-
-import { kindOf, toAdInput } from './draft-values';
+import { kindOf, toAdInput, type DraftValues } from '@/pages/ads';
 
 /** Reads the form by the same rules as the server. */
 export function useAdReader(city: City) {

@@ -8,20 +8,19 @@ import { BackHandler, Platform } from 'react-native';
 import { goBack } from '@/lib/navigation';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { showToast } from '@/lib/toast';
-import { dropDraft, updateDraft, type Draft } from '@/pages/ads';
+import { dropDraft, isUnsent, saveToAccount, updateDraft, type Draft } from '@/pages/ads';
 
 import { stepOf, STEPS, type StepName } from './draft-values';
+import { submitDraft } from './submit-draft';
 import { useAdForm } from './useAdForm';
 import { useDraft } from './useDraft';
 import { usePhotos } from './usePhotos';
-import { isUnsent, useSending } from './useSending';
 
 export function useWizardSteps(start: Draft, city: City) {
   const { t } = useTranslation('post');
   const handle = useDraft(start);
   const { form, faults, showFaults } = useAdForm(handle, city);
   const photos = usePhotos(handle);
-  const sending = useSending(handle, photos);
   const [index, setIndex] = useState(start.step);
   const [refusal, setRefusal] = useState<string>();
   const [busy, setBusy] = useState(false);
@@ -49,7 +48,7 @@ export function useWizardSteps(start: Draft, city: City) {
     sendingNow.current = true;
     setBusy(true);
     setRefusal(undefined);
-    const outcome = await sending.submit();
+    const outcome = await submitDraft(handle, photos);
     if ('ad' in outcome) {
       const isNew = outcome.ad.status === 'pending' && start.ad?.status !== 'pending';
       router.dismissTo(isNew ? `/my-ads?sent=${outcome.ad.id}` : '/my-ads');
@@ -69,7 +68,7 @@ export function useWizardSteps(start: Draft, city: City) {
 
   function close() {
     if (handle.isKept && isUnsent(handle.current())) {
-      void sending.saveAsDraft();
+      void saveToAccount(handle.current());
       showToast(t('keptAsDraft'));
     }
     goBack('/classifieds');

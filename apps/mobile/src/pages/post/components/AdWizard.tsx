@@ -11,10 +11,9 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Column, Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
-import { scopePath, type Draft } from '@/pages/ads';
+import { isUnsent, kindOf, scopePath, type Draft } from '@/pages/ads';
 
-import { kindOf, STEPS } from '../business/draft-values';
-import { isUnsent } from '../business/useSending';
+import { STEPS } from '../business/draft-values';
 import { useWizardSteps } from '../business/useWizardSteps';
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';

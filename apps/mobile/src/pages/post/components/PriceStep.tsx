@@ -9,9 +9,8 @@ import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { FormChoice, FormText } from '@/components/FormFields';
 import { useFormat } from '@/hooks/useCity';
-import { AdSummary } from '@/pages/ads';
+import { AdSummary, hasAmount } from '@/pages/ads';
 
-import { hasAmount } from '../business/draft-values';
 import { useAdReader } from '../business/useAdReader';
 import type { Wizard } from '../business/useWizardSteps';
 

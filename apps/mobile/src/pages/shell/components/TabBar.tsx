@@ -28,6 +28,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={route}
             role="tab"
             aria-selected={selected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(`tabs.${text}`)}
             onPress={() => navigation.navigate(route, params)}
             style={look.tab}
           >
@@ -37,7 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="badge"
               ink={ink}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
               style={look.label}
             >
               {t(`tabs.${text}`)}
@@ -52,11 +55,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const look = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderTopWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
+  // A phone shrinks a large label to fit. A browser cannot, so there a tab is never narrower than its label.
+  tab: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
   marker: {
     position: 'absolute',
     top: -1,
@@ -65,5 +70,5 @@ const look = StyleSheet.create({
     height: 2,
     backgroundColor: palette.link,
   },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, paddingHorizontal: space.xs },
 });

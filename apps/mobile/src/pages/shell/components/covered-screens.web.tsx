@@ -1,10 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { palette } from '@/theme';
 
 function HiddenWhenCovered({ children }: { children: ReactElement }) {
-  const visibility = useIsFocused() ? undefined : 'hidden';
+  const focused = useIsFocused();
+  // Hiding restyles every element of the screen, so it waits until the one that covers it is drawn.
+  const wasFocused = useDeferredValue(focused);
+  const visibility = focused || wasFocused ? undefined : 'hidden';
   return (
     <div
       style={{

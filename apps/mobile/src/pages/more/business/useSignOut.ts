@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { signOut } from '@/hooks/useMember';
+import { countFormDrafts } from '@/lib/form-drafts';
+import { showToast } from '@/lib/toast';
+import { keptDrafts, saveToAccount, scopePath } from '@/pages/ads';
+
+/** Signing out clears the device. Drafts go to the account first, and what cannot go there is asked about. */
+export function useSignOut() {
+  const { t } = useTranslation(['account', 'ad']);
+  const [atRisk, setAtRisk] = useState<string[]>();
+  const [busy, setBusy] = useState(false);
+
+  async function saveDrafts() {
+    await Promise.all(keptDrafts.get().map(saveToAccount));
+    const ads = keptDrafts.get().map(({ values }) => values.title || scopePath(values) || t('ad:untitled'));
+    const count = countFormDrafts();
+    return count > 0 ? [...ads, t('signOut.forms', { count })] : ads;
+  }
+
+  async function confirm() {
+    setBusy(true);
+    const unsaved = atRisk ? [] : await saveDrafts();
+    if (unsaved.length > 0) {
+      setAtRisk(unsaved);
+    } else {
+      await signOut();
+      showToast(t('signOut.done'));
+    }
+    setBusy(false);
+  }
+
+  return { atRisk, busy, confirm };
+}
