@@ -7,14 +7,11 @@ import { writeVault } from '@/lib/session/token-vault';
 import savedState from './fixtures/saved-state-0.1.0.json';
 
 // What release 0.1.0 left on a device. Later releases must open its drafts; they may drop its cache.
-let app;
-
-beforeAll(async () => {
-  axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
-  await AsyncStorage.multiSet(Object.entries(savedState));
-  await writeVault('a-token');
-  app = require('./open-app');
-});
+axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+// The stand-ins store at once, and the app reads its storage as it loads.
+void AsyncStorage.multiSet(Object.entries(savedState));
+void writeVault('a-token');
+const app = require('./open-app');
 
 test('a draft opens as it was left, with no network', async () => {
   await app.openApp('/my-ads?tab=drafts');

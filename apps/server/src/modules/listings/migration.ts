@@ -33,7 +33,9 @@ export const listingsMigration = sqlMigration(`
   create index on listings (kind, cheapness, position) include (expires_at, freshness, year);
   create index on listings (year, position)
     include (expires_at, price, cheapness, freshness, cell, kind, make, seller_id);
+  create index on listings (kind, year, position);
   create index on listings (freshness, position);
+  create index on listings (kind, freshness, position);
   create index on listings (expires_at);
   create index on listings (seller_id);
   create index listing_terms on listings using gin (terms);

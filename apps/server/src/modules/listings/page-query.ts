@@ -62,12 +62,13 @@ async function firstPage(
   return rows;
 }
 
-/** The newest and the prices are also indexed within each kind and each category. */
+/** Every sort is also indexed within each kind, and the newest and the prices within each category. */
 function indexedScope({ filters, key }: PageRequest): Condition[] {
-  const kinds = !key || key.range === 'price' ? possibleKinds(filters) : [];
+  const kinds = possibleKinds(filters);
+  if (kinds.length === 1) return inKinds(kinds);
   const [category, ...others] = new Set(kinds.map((kind) => kind.category));
-  if (!category || others.length > 0) return [];
-  return kinds.length === 1 ? inKinds(kinds) : [sql`category = ${sql.lit(category)}`];
+  const isIndexed = category && others.length === 0 && (!key || key.range === 'price');
+  return isIndexed ? [sql`category = ${sql.lit(category)}`] : [];
 }
 
 /** Reads the sort's own index, narrowed by what that index holds, and tests the filters on each listing. */
