@@ -4,6 +4,9 @@ export const PAGE_SIZE = 20;
 
 export const cursorSchema = z.string().max(400).optional();
 
+/** The query of a list that has no filters. One that has extends it. */
+export const pageQuerySchema = z.strictObject({ cursor: cursorSchema });
+
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 

@@ -1,0 +1,52 @@
+import { pageOf, pageQuerySchema } from '../common/paging';
+import {
+  resumeCardSchema,
+  resumeInputSchema,
+  resumeQuerySchema,
+  resumeSchema,
+  vacancyCardSchema,
+  vacancyInputSchema,
+  vacancyQuerySchema,
+  vacancySchema,
+} from '../members/jobs';
+import type { Routes } from './route';
+
+export const jobRoutes = {
+  'GET /vacancies': {
+    summary: 'Find vacancies',
+    query: vacancyQuerySchema,
+    reply: pageOf(vacancyCardSchema),
+  },
+  'GET /vacancies/:id': { summary: 'A vacancy', reply: vacancySchema },
+  'GET /me/vacancies': {
+    summary: "The member's own vacancies",
+    query: pageQuerySchema,
+    reply: pageOf(vacancySchema),
+  },
+  'POST /vacancies': {
+    summary: 'Post a vacancy',
+    body: vacancyInputSchema,
+    reply: vacancySchema,
+    creates: true,
+  },
+  'PUT /vacancies/:id': { summary: 'Edit a vacancy', body: vacancyInputSchema, reply: vacancySchema },
+  'POST /vacancies/:id/close': { summary: 'Close a vacancy', reply: vacancySchema },
+  'DELETE /vacancies/:id': { summary: 'Delete a vacancy' },
+
+  'GET /resumes': {
+    summary: 'Find résumés, as an employer',
+    query: resumeQuerySchema,
+    reply: pageOf(resumeCardSchema),
+  },
+  'GET /resumes/:id': { summary: 'A résumé', reply: resumeSchema },
+  'GET /me/resumes': {
+    summary: "The member's own résumés",
+    query: pageQuerySchema,
+    reply: pageOf(resumeSchema),
+  },
+  'POST /resumes': { summary: 'Post a résumé', body: resumeInputSchema, reply: resumeSchema, creates: true },
+  'PUT /resumes/:id': { summary: 'Edit a résumé', body: resumeInputSchema, reply: resumeSchema },
+  'POST /resumes/:id/hide': { summary: 'Hide a résumé', reply: resumeSchema },
+  'POST /resumes/:id/show': { summary: 'Show a hidden résumé', reply: resumeSchema },
+  'DELETE /resumes/:id': { summary: 'Delete a résumé' },
+} satisfies Routes;

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { adFiltersSchema } from '../board/filters';
+import { adCardSchema, adFacetsSchema, adPageSchema, savedSearchSchema } from '../board/views';
+import { pageOf } from '../common/paging';
+import type { Routes } from './route';
+
+export const searchRoutes = {
+  'GET /ads': { summary: 'Find active ads', query: adFiltersSchema, reply: adPageSchema },
+  'GET /ads/facets': {
+    summary: 'Exact counts for the same filters',
+    query: adFiltersSchema,
+    reply: adFacetsSchema,
+  },
+  'GET /ads/:id/similar': { summary: 'Up to 8 ads like this one', reply: pageOf(adCardSchema) },
+
+  'GET /me/saved-searches': {
+    summary: 'All saved searches, with counts of new matches',
+    reply: pageOf(savedSearchSchema),
+  },
+  'POST /me/saved-searches': {
+    summary: 'Save the query string of a search',
+    body: z.object({ query: z.string().max(4000) }),
+    reply: savedSearchSchema,
+    creates: true,
+  },
+  'POST /me/saved-searches/:id/seen': { summary: "Count a saved search's new matches from now on" },
+  'DELETE /me/saved-searches/:id': { summary: 'Forget a saved search' },
+} satisfies Routes;
