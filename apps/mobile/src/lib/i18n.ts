@@ -1,25 +1,16 @@
-import { createInstance } from 'i18next';
+import { appTexts } from '@city-guide/contract/texts/en/app';
+import type { sharedTexts } from '@city-guide/contract/texts/en/shared';
+import { addTexts, translator } from '@city-guide/contract/texts/translator';
 import { initReactI18next } from 'react-i18next';
 
-import { boardTexts } from '@/locales/board';
-import { guideTexts } from '@/locales/guide';
-import { membersTexts } from '@/locales/members';
+addTexts('en', appTexts);
+initReactI18next.init(translator);
 
-const en = { ...boardTexts, ...guideTexts, ...membersTexts };
-
-export const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en },
-  defaultNS: 'common',
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+export const i18n = translator;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof sharedTexts & typeof appTexts;
   }
 }

@@ -1,5 +1,6 @@
 import { fieldFaultsOf, type FieldFault } from '@city-guide/contract/common/problem';
 import type { z } from 'zod';
+import { say } from './texts';
 
 /** A refusal. The message is shown to the user as it is. */
 export class Problem extends Error {
@@ -18,7 +19,7 @@ export class Problem extends Error {
 export const notFound = (what: string) => new Problem(404, 'not-found', `This ${what} is not available.`);
 
 export const invalid = (errors: FieldFault[]) =>
-  new Problem(400, 'validation', 'Some fields need correcting.', errors);
+  new Problem(400, 'validation', say('refusals:validation'), errors);
 
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);

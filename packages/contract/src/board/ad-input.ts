@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
-import { sayFault } from '../common/messages';
 import { phoneField } from '../common/phone';
 import { currencyUnit } from '../common/whole-number';
+import { say } from '../texts/translator';
 import { attributeField, choiceField } from './attribute-fields';
 import { CATEGORIES, type Attribute, type Category, type Subcategory } from './catalogue';
 import { attributeLabel } from './labels';
 import { BOARD_LIMITS, PHOTO_LIMITS } from './limits';
-import { sayBoardFault } from './messages';
 import { attributePath, attributesWithin, kindsWithin, type AttributeValues, type Scope } from './scope';
 import { PRICE_TYPES, type PriceType } from './states';
 
@@ -60,17 +59,17 @@ function crossFaults(
     isBlank((inVehicle ? ad.vehicle : ad.attributes)?.[key]);
   const faults: [string, string][] = [];
   if (hasNoAmount(ad.priceType) && typeof ad.price === 'number' && ad.price > 0) {
-    faults.push(['price', sayBoardFault('priceWithoutAmount')]);
+    faults.push(['price', say('faults:priceWithoutAmount')]);
   }
   if (isDraft) return faults;
-  if (!hasNoAmount(ad.priceType) && isBlank(ad.price)) faults.push(['price', sayFault('required')]);
+  if (!hasNoAmount(ad.priceType) && isBlank(ad.price)) faults.push(['price', say('faults:required')]);
   for (const attribute of attributes.filter((each) => each.isRequired && isMissing(each))) {
     const other = attributes.find(({ key }) => key === attribute.orElse);
     if (other && !isMissing(other)) continue;
-    const alone = attribute.type === 'choice' ? sayBoardFault('chooseOne') : sayFault('required');
+    const alone = attribute.type === 'choice' ? say('faults:chooseOne') : say('faults:required');
     faults.push([
       attributePath(attribute),
-      other ? sayBoardFault('eitherField', { other: attributeLabel(other) }) : alone,
+      other ? say('faults:eitherField', { other: attributeLabel(other) }) : alone,
     ]);
   }
   return faults;
@@ -93,11 +92,11 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
 
   return z
     .object({
-      category: needed(z.enum(CATEGORIES, sayBoardFault('category'))),
+      category: needed(z.enum(CATEGORIES, say('faults:category'))),
       subcategory: needed(
         z.enum(
           siblings.map((kind) => kind.subcategory),
-          sayBoardFault('subcategory'),
+          say('faults:subcategory'),
         ),
       ),
       title: needed(textField({ min: isDraft ? 0 : BOARD_LIMITS.titleMin, max: BOARD_LIMITS.titleMax })),
@@ -107,8 +106,8 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
       phone: needed(phoneField(city.phoneRegion)),
       photoIds: z
         .array(z.string().max(64))
-        .max(PHOTO_LIMITS.perAd, sayBoardFault('tooManyPhotos', { max: PHOTO_LIMITS.perAd }))
-        .refine((ids) => new Set(ids).size === ids.length, sayBoardFault('repeatedPhoto'))
+        .max(PHOTO_LIMITS.perAd, say('faults:tooManyPhotos', { max: PHOTO_LIMITS.perAd }))
+        .refine((ids) => new Set(ids).size === ids.length, say('faults:repeatedPhoto'))
         .default([]),
       vehicle: group(true),
       attributes: group(undefined),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { textField, wholeNumberField } from '../common/fields';
 import { KILOMETRES, type NumberUnit } from '../common/whole-number';
+import { say } from '../texts/translator';
 import { FIRST_VEHICLE_YEAR, type Attribute, type Unit } from './catalogue';
 import { unitLabel } from './labels';
 import { BOARD_LIMITS } from './limits';
 import { canonicalMake } from './makes';
-import { sayBoardFault } from './messages';
 
 const OTHER_SPELLINGS: Partial<Record<Unit, string[]>> = {
   cc: ['cm3', 'cm³', 'ccm'],
@@ -23,7 +23,7 @@ export function numberUnitOf(attribute: Attribute): NumberUnit | undefined {
 
 export const choiceField = <const Option extends string>(options: readonly Option[]) =>
   z.enum(options, {
-    error: ({ input }) => sayBoardFault(input ? 'choice' : 'chooseOne', { options: options.join(', ') }),
+    error: ({ input }) => say(input ? 'faults:choice' : 'faults:chooseOne', { options: options.join(', ') }),
   });
 
 export const attributeText = textField({ min: 1, max: BOARD_LIMITS.attributeTextMax });

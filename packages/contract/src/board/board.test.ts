@@ -5,7 +5,7 @@ import { adInputSchema } from './ad-input';
 import { ATTRIBUTES } from './catalogue';
 import { formatPrice, keyFactsOf } from './facts';
 import { adFiltersSchema, filtersToQuery } from './filters';
-import { hasLabel } from './labels';
+import { findLabel } from './labels';
 import { attributesWithin, KINDS, offeredFilters } from './scope';
 
 const city = { currency: 'EUR', locale: 'en-IE', phoneRegion: 'IE' };
@@ -35,11 +35,11 @@ describe('the catalogue', () => {
     const keys = [
       ...KINDS.flatMap((kind) => [`category.${kind.category}`, `subcategory.${kind.subcategory}`]),
       ...ATTRIBUTES.flatMap(({ key, options = [] }) => [
-        key,
-        ...options.filter((o) => o !== 'other').map((o) => `${key}.${o}`),
+        `attribute.${key}`,
+        ...options.filter((o) => o !== 'other').map((o) => `value.${key}.${o}`),
       ]),
     ];
-    expect(keys.filter((key) => !hasLabel(key))).toEqual([]);
+    expect(keys.filter((key) => !findLabel(key))).toEqual([]);
   });
 
   it('gives no subcategory two attributes of one name', () => {

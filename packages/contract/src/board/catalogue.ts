@@ -1,6 +1,6 @@
 /**
  * The board's categories and attributes. The form, the filters, the cards, the ad screen, validation and the
- * SQL all derive from this file: a new attribute is one entry here and its texts in `labels.ts`.
+ * SQL all derive from this file: a new attribute is one entry here and its labels in the texts.
  */
 
 export const SUBCATEGORIES = {

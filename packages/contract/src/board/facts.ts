@@ -1,6 +1,7 @@
 import type { City } from '../common/city';
+import { say } from '../texts/translator';
 import type { Attribute } from './catalogue';
-import { attributeLabel, hasLabel, optionLabel, sayCatalogue, unitLabel } from './labels';
+import { attributeLabel, findLabel, optionLabel, unitLabel } from './labels';
 import { attributesWithin, attributeValue, type AttributeValues, type WithAttributes } from './scope';
 import type { PriceType } from './states';
 
@@ -25,10 +26,9 @@ export function formatPrice(
   ad: { price: number; priceType: PriceType; attributes: AttributeValues },
   city: Money,
 ) {
-  if (ad.priceType === 'free' || ad.priceType === 'on-request') return sayCatalogue(`price.${ad.priceType}`);
+  if (ad.priceType === 'free' || ad.priceType === 'on-request') return say(`catalogue:price.${ad.priceType}`);
   const price = formatAmount(ad.price, city);
-  const period = `price.${ad.attributes.deal}`;
-  return hasLabel(period) ? sayCatalogue(period, { price }) : price;
+  return findLabel(`price.${ad.attributes.deal}`, { price }) ?? price;
 }
 
 /** A value with its unit: "640,000 km", "18 t", "Diesel", "Studio". */
@@ -36,12 +36,12 @@ export function formatAttribute(attribute: Attribute, value: string | number, lo
   if (attribute.type === 'choice') return optionLabel(attribute, String(value));
   if (attribute.type !== 'number' || typeof value === 'string') return String(value);
   const { key, unit } = attribute;
-  if (hasLabel(`${key}.${value}`)) return sayCatalogue(`${key}.${value}`);
+  const name = findLabel(`value.${key}.${value}`) ?? findLabel(`counted.${key}`, { count: value });
+  if (name) return name;
   if (unit === 'kg' && value >= 1000 && value % 100 === 0)
     return `${formatNumber(value / 1000, locale)} ${unitLabel('t')}`;
   const number = formatNumber(value, locale);
-  if (unit) return `${number} ${unitLabel(unit)}`;
-  return hasLabel(`${key}.count`) ? sayCatalogue(`${key}.count`, { number }) : number;
+  return unit ? `${number} ${unitLabel(unit)}` : number;
 }
 
 export type Fact = { attribute: Attribute; label: string; text: string };

@@ -2,14 +2,13 @@ import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
 import { foldedWords } from '../common/fold';
-import { sayFault } from '../common/messages';
 import { cursorSchema } from '../common/paging';
 import { currencyUnit } from '../common/whole-number';
+import { say } from '../texts/translator';
 import { attributeText, choiceField, numberUnitOf } from './attribute-fields';
 import { ATTRIBUTES, CATEGORIES, type Attribute, type Category } from './catalogue';
 import { BOARD_LIMITS } from './limits';
 import { canonicalMake } from './makes';
-import { sayBoardFault } from './messages';
 import { attributesWithin, isRange, KINDS, kindsWithin, parameterOf, type Scope } from './scope';
 import { AD_SORTS, type AdSort } from './sorts';
 
@@ -56,7 +55,7 @@ function attributeParameters(attribute: Attribute): [string, z.ZodType][] {
   const max = BOARD_LIMITS.valuesPerFilter;
   const values = z
     .array(attribute.type === 'choice' ? choiceField(optionsOf(name, ATTRIBUTES)) : text)
-    .max(max, sayBoardFault('tooManyValues', { max }));
+    .max(max, say('faults:tooManyValues', { max }));
   return [
     [name, z.preprocess((given) => [given].flat().filter((value) => !isBlank(value)), values).optional()],
   ];
@@ -75,17 +74,17 @@ function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refu
     const [min, max] = [query[`${name}Min`], query[`${name}Max`]] as (number | undefined)[];
     if (min === undefined && max === undefined) continue;
     ranges[name] = { min, max };
-    if (!applies(name)) refuse(name + (min === undefined ? 'Max' : 'Min'), sayBoardFault('filterOutOfScope'));
-    else if ((min ?? 0) > (max ?? Infinity)) refuse(`${name}Max`, sayFault('reversedRange'));
+    if (!applies(name)) refuse(name + (min === undefined ? 'Max' : 'Min'), say('faults:filterOutOfScope'));
+    else if ((min ?? 0) > (max ?? Infinity)) refuse(`${name}Max`, say('faults:reversedRange'));
   }
   for (const name of CHOICES) {
     const values = query[name] as string[] | undefined;
     if (!values?.length) continue;
     choices[name] = distinct(values);
     const options = optionsOf(name, attributesWithin(scope));
-    if (!applies(name)) refuse(name, sayBoardFault('filterOutOfScope'));
+    if (!applies(name)) refuse(name, say('faults:filterOutOfScope'));
     else if (options.length > 0 && values.some((value) => !options.includes(value))) {
-      refuse(name, sayBoardFault('choice', { options: options.join(', ') }));
+      refuse(name, say('faults:choice', { options: options.join(', ') }));
     }
   }
   return { ranges, choices };
@@ -94,7 +93,7 @@ function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refu
 /** The query of `GET /ads` and `GET /ads/facets`, which the filter sheet also checks its draft with. */
 export function adFiltersSchema(city: City) {
   const price = blankable(wholeNumberField({ max: MAX_PRICE, unit: currencyUnit(city) }));
-  const tooManyWords = sayBoardFault('tooManyWords', { max: BOARD_LIMITS.queryWords });
+  const tooManyWords = say('faults:tooManyWords', { max: BOARD_LIMITS.queryWords });
   const words = textField({ max: BOARD_LIMITS.queryMax }).refine(
     (text) => foldedWords(text).length <= BOARD_LIMITS.queryWords,
     tooManyWords,
@@ -115,7 +114,7 @@ export function adFiltersSchema(city: City) {
     .transform((query, context): AdFilters => {
       const refuse: Refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
       const { q, category, subcategory, seller, withPhotos = false, sort = 'newest', cursor } = query;
-      if (kindsWithin(query).length === 0) refuse('subcategory', sayBoardFault('subcategory'));
+      if (kindsWithin(query).length === 0) refuse('subcategory', say('faults:subcategory'));
       return {
         q,
         category,

@@ -1,3 +1,4 @@
+import { DAY } from '../common/durations';
 import { BOARD_LIMITS } from './limits';
 
 export const AD_STATUSES = ['draft', 'pending', 'active', 'rejected', 'expired', 'sold'] as const;
@@ -36,8 +37,6 @@ export type OwnAdGroup = keyof typeof OWN_AD_GROUPS;
 export const takesPlace = (status: AdStatus) => status === 'active' || status === 'pending';
 
 type Timed = { status: AdStatus; expiresAt: Date | null };
-
-const DAY = 86_400_000;
 
 /** An active ad is expired from its last moment on, whether or not that has been recorded yet. */
 export const statusAt = ({ status, expiresAt }: Timed, now: Date): AdStatus =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sayFault } from './messages';
+import { say } from '../texts/translator';
 import { readWholeNumber, type NumberUnit, type Reading } from './whole-number';
 
 export const MAX_PRICE = 999_999_999_999;
@@ -20,7 +20,7 @@ export function blankable<Field extends z.ZodType>(field: Field) {
 }
 
 export const typedText = z.string({
-  error: (issue) => sayFault(issue.input == null ? 'required' : 'notText'),
+  error: (issue) => say(issue.input == null ? 'faults:required' : 'faults:notText'),
 });
 
 // Control characters and halves of surrogate pairs cannot be stored; tabs and line breaks stay.
@@ -36,9 +36,12 @@ export function textField({ min = 0, max, multiline }: { min?: number; max: numb
         .normalize('NFC')
         .trim();
       const { length } = [...text];
-      if (length > max) return settle<string>({ fault: sayFault('tooLong', { max, length }) }, context);
+      if (length > max) return settle<string>({ fault: say('faults:tooLong', { max, length }) }, context);
       if (length >= min) return text;
-      return settle<string>({ fault: sayFault(min > 1 ? 'tooShort' : 'required', { min }) }, context);
+      return settle<string>(
+        { fault: say(min > 1 ? 'faults:tooShort' : 'faults:required', { min }) },
+        context,
+      );
     })
     .meta({ description: `${min} to ${max} characters` });
 }
@@ -47,19 +50,16 @@ type NumberRule = { min?: number; max: number; unit?: NumberUnit; isYear?: boole
 
 /** A whole number, sent as a number or as typed. */
 export function wholeNumberField({ min = 0, max, unit, isYear }: NumberRule) {
-  const outOfRange = isYear
-    ? sayFault('yearOutOfRange', { min, max })
-    : sayFault('outOfRange', { min: min.toLocaleString('en'), max: max.toLocaleString('en') });
   const read = (typed: string | number): Reading<number> => {
-    if (isBlank(typed)) return { fault: sayFault('required') };
+    if (isBlank(typed)) return { fault: say('faults:required') };
     const reading = readWholeNumber(typed, unit);
     return 'value' in reading && (reading.value < min || reading.value > max)
-      ? { fault: outOfRange }
+      ? { fault: say(isYear ? 'faults:yearOutOfRange' : 'faults:outOfRange', { min, max }) }
       : reading;
   };
   return z
     .union([z.number(), z.string()], {
-      error: (issue) => sayFault(issue.input == null ? 'required' : 'notNumber'),
+      error: (issue) => say(issue.input == null ? 'faults:required' : 'faults:notNumber'),
     })
     .transform((typed, context) => settle(read(typed), context))
     .meta({ description: `A whole number from ${min} to ${max}, also as typed` });

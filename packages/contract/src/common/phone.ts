@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { say } from '../texts/translator';
 import { settle, typedText } from './fields';
-import { sayFault } from './messages';
 import type { Reading } from './whole-number';
 
 /** Reads a number in national or international form as E.164. Its length must be possible. */
@@ -11,10 +11,10 @@ export function readPhone(typed: string, region: string): Reading<string> {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^\(\+/, '+(');
-  if (text === '') return { fault: sayFault('required') };
+  if (text === '') return { fault: say('faults:required') };
   const phone = parsePhoneNumberFromString(text, { defaultCountry: region as CountryCode, extract: false });
-  if (!phone?.isPossible()) return { fault: sayFault('phone') };
-  return phone.ext ? { fault: sayFault('phoneExtension') } : { value: phone.number };
+  if (!phone?.isPossible()) return { fault: say('faults:phone') };
+  return phone.ext ? { fault: say('faults:phoneExtension') } : { value: phone.number };
 }
 
 export const phoneField = (region: string) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { say } from '../texts/translator';
 
 const fieldFaultSchema = z.object({ path: z.string(), message: z.string() });
 
@@ -23,7 +24,7 @@ export function fieldFaultsOf(error: z.ZodError): FieldFault[] {
     issue.code === 'unrecognized_keys'
       ? issue.keys.slice(0, 20).map((key) => ({
           path: [...issue.path, key].join('.'),
-          message: `"${key.slice(0, 60)}" is not accepted here`,
+          message: say('faults:notAccepted', { name: key.slice(0, 60) }),
         }))
       : [{ path: issue.path.join('.'), message: issue.message }],
   );

@@ -1,4 +1,4 @@
-import { sayFault } from './messages';
+import { say } from '../texts/translator';
 
 /** What may stand before or after a number. `label` names it in messages; `spellings` are in lower case. */
 export type NumberUnit = { label: string; spellings: readonly string[]; isCurrency?: boolean };
@@ -43,20 +43,20 @@ function tidyAffix(text: string): string {
 
 function affixFault(affix: string, unit: NumberUnit | undefined): string | undefined {
   if (affix === '' || unit?.spellings.includes(affix)) return undefined;
-  if (/^[-−–]$/.test(affix)) return sayFault('negative');
-  if (ABBREVIATION.test(affix)) return sayFault('abbreviated');
-  if (!unit || /^[^\p{L}\p{Sc}]|\d/u.test(affix)) return sayFault('notNumber');
-  if (unit === KILOMETRES && MILES.test(affix)) return sayFault('miles');
+  if (/^[-−–]$/.test(affix)) return say('faults:negative');
+  if (ABBREVIATION.test(affix)) return say('faults:abbreviated');
+  if (!unit || /^[^\p{L}\p{Sc}]|\d/u.test(affix)) return say('faults:notNumber');
+  if (unit === KILOMETRES && MILES.test(affix)) return say('faults:miles');
   const isOtherCurrency = unit.isCurrency && CURRENCY.test(affix);
-  return sayFault(isOtherCurrency ? 'otherCurrency' : 'otherUnit', { unit: unit.label });
+  return say(isOtherCurrency ? 'faults:otherCurrency' : 'faults:otherUnit', { unit: unit.label });
 }
 
 function readDigits(digits: string): Reading<number> {
   // Zero is zero however it is grouped.
   if (!/[1-9]/.test(digits)) return { value: 0 };
   const [, whole = digits, mark, decimals] = DECIMALS.exec(digits) ?? [];
-  if (!WHOLE.test(whole) || (mark && whole.includes(mark))) return { fault: sayFault('grouping') };
-  if (Number(decimals ?? 0) !== 0) return { fault: sayFault('fraction') };
+  if (!WHOLE.test(whole) || (mark && whole.includes(mark))) return { fault: say('faults:grouping') };
+  if (Number(decimals ?? 0) !== 0) return { fault: say('faults:fraction') };
   return { value: Number(whole.replace(/\D/g, '')) };
 }
 
@@ -66,14 +66,14 @@ function readDigits(digits: string): Reading<number> {
  */
 export function readWholeNumber(typed: string | number, unit?: NumberUnit): Reading<number> {
   if (typeof typed === 'number') {
-    if (typed < 0) return { fault: sayFault('negative') };
-    return Number.isInteger(typed) ? { value: typed } : { fault: sayFault('fraction') };
+    if (typed < 0) return { fault: say('faults:negative') };
+    return Number.isInteger(typed) ? { value: typed } : { fault: say('faults:fraction') };
   }
   const parts = typed.length <= 60 && AROUND_DIGITS.exec(typed.replace(/\s+/g, ' '));
-  if (!parts) return { fault: sayFault('notNumber') };
+  if (!parts) return { fault: say('faults:notNumber') };
   const [, before = '', digits = '', after = ''] = parts;
   // ".50" is a half, while "Rs.50" is fifty.
-  if (/(?:^|\P{L})[.,]$/u.test(before)) return { fault: sayFault('fraction') };
+  if (/(?:^|\P{L})[.,]$/u.test(before)) return { fault: say('faults:fraction') };
   const fault = affixFault(tidyAffix(before), unit) ?? affixFault(tidyAffix(after), unit);
   return fault ? { fault } : readDigits(digits);
 }

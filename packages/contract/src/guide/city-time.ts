@@ -1,6 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-
-const DAY_MS = 86_400_000;
+import { DAY } from '../common/durations';
 
 /** A date whose UTC fields read as the city's clocks do at an instant. */
 export function wallClock(instant: Date, timeZone: string): Date {
@@ -13,7 +12,7 @@ export function cityDate(instant: Date, timeZone: string): string {
 }
 
 export function shiftDate(date: string, days: number): string {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }
 
 /** The instant at which the city's clocks show `HH:mm` on a date. */

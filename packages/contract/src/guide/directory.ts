@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { blankable, textField } from '../common/fields';
 import { cursorSchema } from '../common/paging';
+import { say } from '../texts/translator';
 import { ratingSchema } from './reviews';
 
 const degrees = (max: number) => z.coerce.number().min(-max).max(max);
@@ -12,7 +13,7 @@ export const organisationsQuerySchema = placeFilterSchema
   .extend({ lat: blankable(degrees(90)), lon: blankable(degrees(180)), cursor: cursorSchema })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
     path: ['lon'],
-    error: 'Give both lat and lon, or neither',
+    error: () => say('faults:halfPosition'),
   });
 export type OrganisationsQuery = z.infer<typeof organisationsQuerySchema>;
 
@@ -20,7 +21,7 @@ export const pinsQuerySchema = placeFilterSchema
   .extend({ south: degrees(90), north: degrees(90), west: degrees(180), east: degrees(180) })
   .refine(({ south, north, west, east }) => south < north && west < east, {
     path: ['north'],
-    error: 'South must be below north, and west below east',
+    error: () => say('faults:reversedArea'),
   });
 export type PinsQuery = z.infer<typeof pinsQuerySchema>;
 

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { cursorSchema, momentSchema } from '../common/paging';
+import { say } from '../texts/translator';
 import { EVENT_CATEGORIES } from './kinds';
 import { ratingSchema } from './reviews';
 
 export const eventsQuerySchema = z.strictObject({
-  date: z.iso.date().regex(/^2/, 'Give a date from the year 2000 to 2999').optional(),
+  date: z.iso
+    .date()
+    .regex(/^2/, { error: () => say('faults:farDate') })
+    .optional(),
   category: z.enum(EVENT_CATEGORIES).optional(),
   cursor: cursorSchema,
 });

@@ -1,17 +1,15 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
 import { cursorSchema, momentSchema } from '../common/paging';
-import { defineTexts } from '../common/texts';
+import { say } from '../texts/translator';
 import { REVIEW_TARGETS } from './kinds';
 import { guidePostSchema, targetIdSchema } from './posts';
-
-const say = defineTexts('review-faults', { rating: 'Choose from 1 to 5 stars' });
 
 const reviewTargetSchema = z.strictObject({ targetType: z.enum(REVIEW_TARGETS), targetId: targetIdSchema });
 
 export const reviewInputSchema = reviewTargetSchema.extend({
   rating: z
-    .int({ error: () => say('rating') })
+    .int({ error: () => say('faults:rating') })
     .min(1)
     .max(5),
   text: textField({ min: 10, max: 2000, multiline: true }),

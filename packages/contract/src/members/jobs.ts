@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, textField } from '../common/fields';
-import { sayFault } from '../common/messages';
 import { cursorSchema, momentSchema } from '../common/paging';
 import { phoneField } from '../common/phone';
+import { say } from '../texts/translator';
 import { salaryField } from './salary';
 
 const lineField = textField({ min: 2, max: 80 });
@@ -24,7 +24,7 @@ export const vacancyInputSchema = (city: City) =>
         typeof from !== 'number' || typeof to !== 'number' || from <= to,
       {
         path: ['salaryTo'],
-        error: sayFault('reversedRange'),
+        error: () => say('faults:reversedRange'),
         // Checked beside the other fields' faults, so that a refusal names all at once.
         when: ({ value }) => typeof value === 'object' && value !== null,
       },
