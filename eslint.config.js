@@ -4,7 +4,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
-const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/server/src/{test,system}/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/server/src/{test,system-tests}/**'];
 
 const otherPagesInsides = {
   group: ['@/pages/*/*', '../../*'],

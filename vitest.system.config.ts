@@ -7,6 +7,6 @@ export default defineConfig({
     ...base.test,
     include: ['apps/server/**/*.test.{ts,tsx}'],
     exclude: ['**/node_modules/**', '**/embedded.test.ts'],
-    globalSetup: ['apps/server/src/test/global-setup.ts', 'apps/server/src/system/global-setup.ts'],
+    globalSetup: ['apps/server/src/test/global-setup.ts', 'apps/server/src/system-tests/global-setup.ts'],
   },
 });

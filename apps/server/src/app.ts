@@ -1,66 +1,135 @@
-import { citySchema } from '@city-guide/contract/common/city';
-import compress from '@fastify/compress';
-import etag from '@fastify/etag';
-import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
-import { AREAS } from './areas/all';
+import { feedPage } from './backoffice/feed-page';
+import { officePages } from './backoffice/pages';
 import { demoControls } from './demo/controls';
-import { guardApi } from './modules/accounts/access';
-import type { App } from './platform/area';
+import { pretendCinema } from './demo/pretend-cinema';
+import { seedSampleAds } from './demo/sample-ads/seed';
+import { refreshSampleCity, sampleCityNotes, settleSampleCity } from './demo/sample-city/load';
+import { samplePictureRoutes } from './demo/sample-city/picture-routes';
+import { seedSampleJobs } from './demo/sample-jobs';
+import { catchUpExpiry, expireAds } from './modules/board/ads/expiry';
+import { adLinkPreview } from './modules/board/ads/link-preview';
+import { ownerAdRoutes } from './modules/board/ads/owner-routes';
+import { publicAdRoutes } from './modules/board/ads/public-routes';
+import { forgetSeller } from './modules/board/ads/seller-changes';
+import { removeDiscardedPhotos, sweepPhotos } from './modules/board/photos/removal';
+import { photoFiles, photoUploadRoute } from './modules/board/photos/routes';
+import { savedAdRoutes } from './modules/board/saved/ad-routes';
+import { savedSearchRoutes } from './modules/board/saved/search-routes';
+import { announceNewMatches } from './modules/board/saved/searches';
+import { forgetUnusedSpellings, rebuildListingsIfStale } from './modules/board/search/indexing';
+import { listingRoutes } from './modules/board/search/routes';
+import { bannerRoutes } from './modules/guide/banners/routes';
+import { cityRoutes } from './modules/guide/city/routes';
+import { commentRoutes } from './modules/guide/comments/routes';
+import { directoryRoutes } from './modules/guide/directory/routes';
+import { emergencyNumbersHead, emergencyRoutes } from './modules/guide/emergency/routes';
+import { eventRoutes } from './modules/guide/events/routes';
+import { favouriteRoutes } from './modules/guide/favourites/routes';
+import { PULL_TASKS, pullSoon } from './modules/guide/feed/pull';
+import { feedRoutes } from './modules/guide/feed/routes';
+import { homeRoutes } from './modules/guide/home/routes';
+import { leisureRoutes } from './modules/guide/leisure/routes';
+import { newsRoutes } from './modules/guide/news/routes';
+import { photoReportRoutes } from './modules/guide/photo-reports/routes';
+import { reviewRoutes } from './modules/guide/reviews/routes';
+import { weatherRoutes } from './modules/guide/weather/routes';
+import { resumeRoutes } from './modules/jobs/resume-routes';
+import { expireVacancies, reindexJobs } from './modules/jobs/upkeep';
+import { vacancyRoutes } from './modules/jobs/vacancy-routes';
+import { guardApi } from './modules/members/accounts/access';
+import type { DeletionStep } from './modules/members/accounts/deletion';
+import { accountRoutes } from './modules/members/accounts/routes';
+import { blockRoutes } from './modules/members/blocks/routes';
+import { forgetOldNotices } from './modules/members/notices/notify';
+import { noticeRoutes } from './modules/members/notices/routes';
+import { contactNotes, policyPages } from './modules/members/policies/pages';
+import { deletionPage } from './modules/members/sign-in/deletion-page';
+import { entryPages } from './modules/members/sign-in/entry-pages';
+import { inviteFirstModerator } from './modules/members/sign-in/first-moderator';
+import { oauthEndpoints } from './modules/members/sign-in/oauth';
+import { resetPages } from './modules/members/sign-in/reset-pages';
+import { forgetExpiredAccess } from './modules/members/sign-in/sweep';
+import { adDecisionRoutes } from './modules/moderation/ad-decision-routes';
+import { reportRoutes } from './modules/moderation/report-routes';
+import { cinemaCallback } from './modules/tickets/callback';
+import { prepareTickets } from './modules/tickets/orders';
+import { ticketReturnPage } from './modules/tickets/return-page';
+import { ticketRoutes } from './modules/tickets/routes';
+import { forgetOldActions } from './platform/allowance';
 import type { Context } from './platform/context';
-import { sendProblem, zodValidator } from './platform/http/errors';
-import { API_PREFIX, describeApi } from './platform/http/openapi';
-import { limitFloods, protectApi, protectPages } from './platform/http/protection';
+import { embeddedUpkeep } from './platform/database/upkeep';
+import { createApp } from './platform/http/create-app';
+import { API_PREFIX } from './platform/http/openapi';
+import { protectApi, protectPages } from './platform/http/protection';
 import { serveWebApp } from './platform/http/web-app';
-import type { Scheduler } from './platform/jobs';
+import type { App, Module } from './platform/module';
+import { pageAssets } from './platform/pages/assets';
+import type { Scheduler } from './platform/scheduler';
 
-const BODY_LIMIT = 64 * 1024;
+const onDeletion: DeletionStep[] = [{ before: forgetSeller, after: removeDiscardedPhotos }];
+
+/** All that the server is made of, in the order in which it is prepared. */
+export const MODULES: Module[] = Object.values({
+  platform: { pages: [pageAssets], tasks: [embeddedUpkeep, forgetOldActions] },
+
+  accounts: { api: [accountRoutes(onDeletion), blockRoutes] },
+  policies: { pages: [policyPages], prepare: [contactNotes] },
+  notices: { api: [noticeRoutes([catchUpExpiry, announceNewMatches])], tasks: [forgetOldNotices] },
+  signIn: {
+    pages: [oauthEndpoints, entryPages, resetPages, deletionPage(onDeletion)],
+    tasks: [forgetExpiredAccess],
+    prepare: [inviteFirstModerator],
+  },
+
+  photos: { api: [photoUploadRoute], pages: [photoFiles], tasks: [sweepPhotos] },
+  search: { api: [listingRoutes], tasks: [forgetUnusedSpellings], prepare: [rebuildListingsIfStale] },
+  ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds], head: adLinkPreview },
+  saved: { api: [savedAdRoutes, savedSearchRoutes] },
+
+  feed: { api: [feedRoutes], tasks: PULL_TASKS, prepare: [pullSoon] },
+  guide: {
+    api: [
+      cityRoutes,
+      homeRoutes,
+      newsRoutes,
+      eventRoutes,
+      directoryRoutes,
+      leisureRoutes,
+      photoReportRoutes,
+      emergencyRoutes,
+      weatherRoutes,
+      bannerRoutes,
+      reviewRoutes,
+      commentRoutes,
+      favouriteRoutes,
+    ],
+    head: emergencyNumbersHead,
+  },
+  jobs: { api: [vacancyRoutes, resumeRoutes], tasks: [expireVacancies], prepare: [reindexJobs] },
+  tickets: { api: [ticketRoutes, cinemaCallback], pages: [ticketReturnPage], prepare: [prepareTickets] },
+
+  moderation: { api: [reportRoutes, adDecisionRoutes] },
+  backOffice: { pages: [officePages, feedPage] },
+  samples: {
+    pages: [samplePictureRoutes, pretendCinema],
+    tasks: [refreshSampleCity],
+    prepare: [seedSampleJobs, seedSampleAds, settleSampleCity, sampleCityNotes],
+  },
+} satisfies Record<string, Module>);
 
 function mount(app: App, context: Context, part: 'api' | 'pages') {
-  for (const module of AREAS.flatMap((area) => area[part] ?? []))
-    app.register(async (scope: App) => module(scope, context));
-}
-
-/** A client that sends its JSON header on every call may still send no body. */
-function acceptEmptyJson(app: App) {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
-  );
+  for (const routes of MODULES.flatMap((module) => module[part] ?? []))
+    app.register(async (scope: App) => routes(scope, context));
 }
 
 /** Builds the application without listening. */
 export async function buildApp(context: Context, scheduler: Scheduler): Promise<App> {
-  const { settings, db } = context;
-  const app: App = Fastify({
-    loggerInstance: context.log,
-    logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: BODY_LIMIT,
-    trustProxy: settings.TRUST_PROXY ?? false,
-    frameworkErrors: sendProblem,
-    routerOptions: { maxParamLength: 600 },
-  }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(zodValidator);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(sendProblem);
-  acceptEmptyJson(app);
-
-  if (!settings.isDemo) await limitFloods(app);
-  await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await describeApi(app);
-  if (settings.isDemo) demoControls(app, context, scheduler);
-
-  app.get('/health', async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
-  });
+  const app = await createApp(context);
+  if (context.settings.isDemo) demoControls(app, context, scheduler);
   app.register(
     async (api: App) => {
       protectApi(api);
       guardApi(api, context);
-      api.get('/city', { schema: { response: { 200: citySchema } } }, () => settings.city);
       mount(api, context, 'api');
     },
     { prefix: API_PREFIX },
@@ -68,7 +137,7 @@ export async function buildApp(context: Context, scheduler: Scheduler): Promise<
   app.register(async (pages: App) => {
     await protectPages(pages, context);
     mount(pages, context, 'pages');
-    await serveWebApp(pages, context, AREAS);
+    await serveWebApp(pages, context, MODULES);
   });
   return app;
 }

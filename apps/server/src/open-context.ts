@@ -1,14 +1,14 @@
-import { MIGRATIONS } from './areas/all';
 import { createClock } from './platform/clock';
 import type { Context } from './platform/context';
 import { migrate } from './platform/database/migrate';
 import { openDatabase } from './platform/database/open';
 import { createLogger } from './platform/http/logger';
-import { openPhotoStore } from './platform/photo-store/photo-store';
+import { openPhotoStore } from './platform/photo-store/open';
 import { OperatorError } from './platform/problem';
 import { createSearchLanguage } from './platform/search-language';
 import type { Settings } from './platform/settings';
 import { storeValueOnce } from './platform/stored-values';
+import { MIGRATIONS } from './schema/migrations/all';
 
 /** Opens the database and the photo store, for the server or for a single command. */
 export async function openContext(settings: Settings, localUrl: string) {

@@ -1,10 +1,8 @@
-import { buildApp } from './app';
-import { AREAS } from './areas/all';
+import { buildApp, MODULES } from './app';
 import { adoptDatabase, openContext } from './open-context';
-import { forgetOldActions } from './platform/allowance';
-import { embeddedUpkeep } from './platform/database/upkeep';
 import { openListener } from './platform/http/listener';
-import { createScheduler } from './platform/jobs';
+import { inTurn } from './platform/locks';
+import { createScheduler } from './platform/scheduler';
 import type { Settings } from './platform/settings';
 
 export async function startServer(settings: Settings) {
@@ -19,13 +17,14 @@ export async function startServer(settings: Settings) {
     const { context, database } = await openContext(settings, listener.url);
     closers.unshift(database.close);
     const notes: string[] = [];
-    await database.exclusively(async () => {
+    await inTurn(context, 'start', async () => {
       await adoptDatabase(context);
-      for (const area of AREAS) notes.push(...((await area.prepare?.(context)) ?? []));
+      for (const prepare of MODULES.flatMap((module) => module.prepare ?? []))
+        notes.push(...((await prepare(context)) ?? []));
     });
 
-    const jobs = [embeddedUpkeep, forgetOldActions, ...AREAS.flatMap((area) => area.jobs ?? [])];
-    const scheduler = createScheduler(context, jobs);
+    const tasks = MODULES.flatMap((module) => module.tasks ?? []);
+    const scheduler = createScheduler(context, tasks);
     const app = await buildApp(context, scheduler);
     await app.ready();
     closers.unshift(scheduler.stop, () => app.close());

@@ -1,13 +1,13 @@
 import { cursorSchema } from '@city-guide/contract/common/paging';
 import { z } from 'zod';
-import { readTrail } from '../modules/moderation/audit';
-import { sendPage } from '../modules/pages/document';
-import type { Module } from '../platform/area';
-import { pageFrom } from '../platform/cursor';
+import { readTrail } from '../modules/members/audit/trail';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { pageFrom } from '../platform/paging';
 import { NothingHere, OfficePage } from './layout';
 import { TrailLines } from './member-parts';
 
-export const auditPage: Module = (app, { db, settings }) => {
+export const auditPage: Routes = (app, { db, settings }) => {
   app.get(
     '/backoffice/audit',
     { schema: { querystring: z.object({ cursor: cursorSchema }) } },

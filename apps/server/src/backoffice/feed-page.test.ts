@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MAX_FEED_BYTES } from '../modules/feed/read-feed';
+import { MAX_FEED_BYTES } from '../modules/guide/feed/read-feed';
 import { CONFIGURED_CITY, placeRecord } from '../test/feed';
 import { newModerator } from '../test/office';
 import { serverForTests } from '../test/server';

@@ -1,12 +1,12 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { importFeedFile } from '../modules/feed/import-feed';
-import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/feed/read-feed';
-import { sendPage } from '../modules/pages/document';
-import { submitForm } from '../modules/pages/forms';
-import type { Module } from '../platform/area';
+import { importFeedFile } from '../modules/guide/feed/import-feed';
+import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/guide/feed/read-feed';
 import { API_PREFIX } from '../platform/http/openapi';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { submitForm } from '../platform/pages/forms';
 import { Problem } from '../platform/problem';
 import { LastImport } from './feed-parts';
 import { finishWith, serveOffice } from './guard';
@@ -16,7 +16,7 @@ const PATH = '/backoffice/feed';
 
 const uploadSchema = z.object({ file: z.instanceof(Buffer).refine((bytes) => bytes.length > 0) });
 
-export const feedPage: Module = async (app, context) => {
+export const feedPage: Routes = async (app, context) => {
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
     limits: { files: 1, fields: 2, fileSize: MAX_FEED_BYTES },

@@ -1,9 +1,9 @@
 import type { SkippedRecord } from '@city-guide/contract/guide/feed';
 import type { Selectable } from 'kysely';
-import type { FeedKind, GuideTables } from '../areas/guide-tables';
-import { PULL_SETTINGS } from '../modules/feed/pull';
-import { formatMoment } from '../modules/pages/facts';
+import { PULL_SETTINGS } from '../modules/guide/feed/pull';
+import { formatMoment } from '../platform/pages/facts';
 import type { Settings } from '../platform/settings';
+import type { FeedKind, GuideTables } from '../schema/guide';
 import { Panel } from './layout';
 
 const TITLES = { provider: 'Provider feed', news: 'News feed' };

@@ -1,12 +1,12 @@
 import type { FastifyReply } from 'fastify';
-import { findByToken } from '../modules/accounts/access';
-import { hashToken } from '../modules/accounts/members';
-import { NarrowPage, sendPage } from '../modules/pages/document';
-import { servePages } from '../modules/pages/scope';
-import { SIGN_IN_PATH } from '../modules/sign-in/auth';
-import { OFFICE_COOKIE, OFFICE_PATH } from '../modules/sign-in/office-session';
-import type { App } from '../platform/area';
+import { findByToken } from '../modules/members/accounts/access';
+import { hashToken } from '../modules/members/accounts/members';
+import { SIGN_IN_PATH } from '../modules/members/sign-in/auth';
+import { OFFICE_COOKIE, OFFICE_PATH } from '../modules/members/sign-in/office-session';
 import type { Context } from '../platform/context';
+import type { App } from '../platform/module';
+import { NarrowPage, sendPage } from '../platform/pages/document';
+import { servePages } from '../platform/pages/scope';
 import { Problem } from '../platform/problem';
 
 const OUTCOME_COOKIE = 'outcome';

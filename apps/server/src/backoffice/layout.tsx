@@ -1,8 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { createContext, type ComponentChildren } from 'preact';
 import { useContext } from 'preact/hooks';
-import { ASSETS_PATH, Brand, HtmlDocument } from '../modules/pages/document';
-import { RefusalNote } from '../modules/pages/forms';
+import { ASSETS_PATH, Brand, HtmlDocument } from '../platform/pages/document';
+import { RefusalNote } from '../platform/pages/forms';
 
 const SECTIONS = {
   Queue: '/backoffice',

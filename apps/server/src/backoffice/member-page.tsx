@@ -2,17 +2,17 @@ import { textField } from '@city-guide/contract/common/fields';
 import { idParamsSchema } from '@city-guide/contract/common/paging';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { readTrail, recordAction } from '../modules/moderation/audit';
+import { readTrail, recordAction } from '../modules/members/audit/trail';
+import type { PostKind } from '../modules/members/posts/post-kind';
+import { issueResetLink } from '../modules/members/sign-in/credentials';
 import { findInOrder, POST_KINDS } from '../modules/moderation/kinds';
-import type { PostKind } from '../modules/moderation/post-kind';
 import { MAX_RESULTS, type MemberRow } from '../modules/moderation/search';
 import { setBan, setModerator } from '../modules/moderation/standing';
-import { sendPage } from '../modules/pages/document';
-import { FactList } from '../modules/pages/facts';
-import { LabelledInput, submitForm } from '../modules/pages/forms';
-import { issueResetLink } from '../modules/sign-in/credentials';
-import type { Module } from '../platform/area';
 import type { Context } from '../platform/context';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { FactList } from '../platform/pages/facts';
+import { LabelledInput, submitForm } from '../platform/pages/forms';
 import { parseOrRefuse, Problem } from '../platform/problem';
 import { finishWith } from './guard';
 import { NothingHere, OfficeForm, OfficePage, Panel } from './layout';
@@ -87,7 +87,7 @@ async function postsBy(context: Context, kind: PostKind, memberId: string) {
   );
 }
 
-export const memberPage: Module = (app, context) => {
+export const memberPage: Routes = (app, context) => {
   const { db, settings } = context;
   const schema = { params: idParamsSchema };
 

@@ -1,10 +1,10 @@
 import type { City } from '@city-guide/contract/common/city';
-import type { TrailEntry } from '../modules/moderation/audit';
+import type { TrailEntry } from '../modules/members/audit/trail';
 import { memberRows, type MemberRow } from '../modules/moderation/search';
-import type { AuditAction } from '../modules/moderation/tables';
-import { formatMoment } from '../modules/pages/facts';
 import type { Context } from '../platform/context';
+import { formatMoment } from '../platform/pages/facts';
 import { notFound } from '../platform/problem';
+import type { AuditAction } from '../schema/moderation';
 import { postAddress } from './post-parts';
 
 const ACTIONS: Record<AuditAction, string> = {

@@ -1,6 +1,6 @@
-import { SIGN_IN_PATH } from '../modules/sign-in/auth';
-import { closeOfficeSession } from '../modules/sign-in/office-session';
-import type { Module } from '../platform/area';
+import { SIGN_IN_PATH } from '../modules/members/sign-in/auth';
+import { closeOfficeSession } from '../modules/members/sign-in/office-session';
+import type { Routes } from '../platform/module';
 import { auditPage } from './audit-page';
 import { serveOffice } from './guard';
 import { memberPage } from './member-page';
@@ -9,7 +9,7 @@ import { queuePage } from './queue-page';
 import { searchPages } from './search-pages';
 import { wordsPage } from './words-page';
 
-export const officePages: Module = async (app, context) => {
+export const officePages: Routes = async (app, context) => {
   await serveOffice(app, context);
   for (const page of [queuePage, postPage, searchPages, memberPage, wordsPage, auditPage])
     await page(app, context);

@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { kindOf } from '../modules/moderation/kinds';
 import { readQueue, type QueueFilter } from '../modules/moderation/queue';
 import { decide, findPost, type Verdict } from '../modules/moderation/verdicts';
-import { sendPage } from '../modules/pages/document';
-import { submitForm } from '../modules/pages/forms';
-import type { Module } from '../platform/area';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { submitForm } from '../platform/pages/forms';
 import { invalid, parseOrRefuse } from '../platform/problem';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
@@ -42,7 +42,7 @@ function readVerdict(body: unknown): Verdict {
   return { action, revision, reason };
 }
 
-export const postPage: Module = (app, context) => {
+export const postPage: Routes = (app, context) => {
   const schema = { params: targetSchema, querystring: filterSchema };
 
   /** Whether the post is in the queue, and the address of the one after it, wrapping round at the end. */

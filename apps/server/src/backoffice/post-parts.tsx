@@ -1,6 +1,6 @@
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import type { ComponentChildren } from 'preact';
-import type { Post, PostContent } from '../modules/moderation/post-kind';
+import type { Post, PostContent } from '../modules/members/posts/post-kind';
 import type { QueueFilter } from '../modules/moderation/queue';
 
 const TONES: Record<string, string> = {

@@ -1,9 +1,9 @@
-import { readTrail } from '../modules/moderation/audit';
+import { readTrail } from '../modules/members/audit/trail';
+import type { Post, PostKind } from '../modules/members/posts/post-kind';
 import { flagsOf, readWordList } from '../modules/moderation/flags';
-import type { Post, PostKind } from '../modules/moderation/post-kind';
 import { readOpenReports } from '../modules/moderation/queue';
-import { FactList, formatMoment } from '../modules/pages/facts';
 import type { Context } from '../platform/context';
+import { FactList, formatMoment } from '../platform/pages/facts';
 import { Panel } from './layout';
 import { findMember, MemberBadges, MemberLink, recordOf, TrailLines } from './member-parts';
 import { ChangeTable, FlagBadges, PhotoGrid, StatusBadge } from './post-parts';

@@ -5,9 +5,9 @@ import { flagsOf, readWordList } from '../modules/moderation/flags';
 import { kindOf } from '../modules/moderation/kinds';
 import { countQueue, readQueue, type QueueFilter } from '../modules/moderation/queue';
 import { decide } from '../modules/moderation/verdicts';
-import { sendPage } from '../modules/pages/document';
-import { submitForm } from '../modules/pages/forms';
-import type { Module } from '../platform/area';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { submitForm } from '../platform/pages/forms';
 import { parseOrRefuse, Problem } from '../platform/problem';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
@@ -26,7 +26,7 @@ const selectionSchema = z.object({
   post: z.preprocess((value) => [value ?? []].flat(), z.array(choiceSchema).max(SHOWN)),
 });
 
-export const queuePage: Module = (app, context) => {
+export const queuePage: Routes = (app, context) => {
   const schema = { querystring: filterSchema };
 
   async function page(request: FastifyRequest, filter: QueueFilter) {

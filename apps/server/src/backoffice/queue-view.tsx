@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { Post, PostKind } from '../modules/members/posts/post-kind';
 import { POST_KINDS } from '../modules/moderation/kinds';
-import type { Post, PostKind } from '../modules/moderation/post-kind';
 import type { countQueue, QueueEntry, QueueFilter } from '../modules/moderation/queue';
 import { NothingHere, OfficeForm } from './layout';
 import { ChangeTable, factLine, filterQuery, FlagBadges, PhotoGrid, postAddress } from './post-parts';

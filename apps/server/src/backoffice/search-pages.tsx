@@ -1,11 +1,11 @@
 import { blankable, textField } from '@city-guide/contract/common/fields';
 import { z } from 'zod';
-import { adKind } from '../modules/moderation/ad-kind';
+import { adKind } from '../modules/board/ads/ad-kind';
 import { findInOrder } from '../modules/moderation/kinds';
 import { MAX_RESULTS, memberRows, searchAds, searchMembers } from '../modules/moderation/search';
-import { sendPage } from '../modules/pages/document';
-import { LabelledInput } from '../modules/pages/forms';
-import type { Module } from '../platform/area';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { LabelledInput } from '../platform/pages/forms';
 import { NothingHere, OfficePage } from './layout';
 import { MemberRows } from './member-parts';
 import { PostRows } from './post-parts';
@@ -24,7 +24,7 @@ const Truncation = ({ found }: { found: unknown[] }) =>
     <p class="quiet">Only the latest are shown. Search more exactly to find others.</p>
   ) : null;
 
-export const searchPages: Module = (app, context) => {
+export const searchPages: Routes = (app, context) => {
   app.get('/backoffice/ads', { schema }, async (request, reply) => {
     const { q } = request.query;
     const ads = q ? await findInOrder(context, adKind, await searchAds(context, q)) : [];

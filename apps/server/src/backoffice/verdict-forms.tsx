@@ -1,7 +1,7 @@
 import type { ReportReason } from '@city-guide/contract/members/report-reasons';
 import type { ComponentChildren } from 'preact';
 import type { readOpenReports } from '../modules/moderation/queue';
-import { LabelledInput } from '../modules/pages/forms';
+import { LabelledInput } from '../platform/pages/forms';
 import { OfficeForm, Panel } from './layout';
 import { MemberLink } from './member-parts';
 

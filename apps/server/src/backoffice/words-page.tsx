@@ -1,11 +1,11 @@
 import { textField } from '@city-guide/contract/common/fields';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { recordAction } from '../modules/moderation/audit';
+import { recordAction } from '../modules/members/audit/trail';
 import { readWordList, WORD_LIST } from '../modules/moderation/flags';
-import { sendPage } from '../modules/pages/document';
-import { LabelledInput, submitForm } from '../modules/pages/forms';
-import type { Module } from '../platform/area';
+import type { Routes } from '../platform/module';
+import { sendPage } from '../platform/pages/document';
+import { LabelledInput, submitForm } from '../platform/pages/forms';
 import { parseOrRefuse } from '../platform/problem';
 import { writeStoredValue } from '../platform/stored-values';
 import { finishWith } from './guard';
@@ -16,7 +16,7 @@ const HINT = 'One word or phrase a line. Whole words match, whatever their case 
 
 const formSchema = z.object({ words: textField({ max: 10_000, multiline: true }) });
 
-export const wordsPage: Module = (app, context) => {
+export const wordsPage: Routes = (app, context) => {
   const page = async (request: FastifyRequest) => (
     <OfficePage request={request} section="Words" title="Word list">
       <p class="quiet">

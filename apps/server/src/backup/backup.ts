@@ -3,12 +3,12 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { pack } from 'tar-stream';
-import { photoKeys } from '../modules/photos/addresses';
-import { holdingPhotos } from '../modules/photos/removal';
+import { photoKeys } from '../modules/board/photos/addresses';
+import { holdingPhotos } from '../modules/board/photos/removal';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database/tables';
 import { writeDurably } from '../platform/durable-files';
 import { OperatorError } from '../platform/problem';
+import type { Db } from '../schema/tables';
 import { MANIFEST_ENTRY, photoEntry, tableEntry, type Manifest } from './archive';
 import { isInUse, storedTables } from './schema';
 

@@ -4,14 +4,14 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { extract } from 'tar-stream';
-import { MIGRATIONS } from '../areas/all';
-import { rebuildListingsIfStale } from '../modules/listings/indexing';
-import { PHOTO_KEY } from '../modules/photos/addresses';
+import { PHOTO_KEY } from '../modules/board/photos/addresses';
+import { rebuildListingsIfStale } from '../modules/board/search/indexing';
 import type { Context } from '../platform/context';
 import { insertJson } from '../platform/database/bulk';
 import { migrate } from '../platform/database/migrate';
-import type { Trx } from '../platform/database/tables';
 import { OperatorError } from '../platform/problem';
+import { MIGRATIONS } from '../schema/migrations/all';
+import type { Trx } from '../schema/tables';
 import { MANIFEST_ENTRY, manifestSchema, parseEntry } from './archive';
 import { foreignKeys, isInUse, storedTables } from './schema';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../platform/database/tables';
+import type { Db } from '../schema/tables';
 
 export type StoredTable = { name: string; columns: string[]; counters: string[] };
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
 import { settleSampleCity } from '../demo/sample-city/load';
-import { importFeedFile } from '../modules/feed/import-feed';
+import { importFeedFile } from '../modules/guide/feed/import-feed';
 import { adoptDatabase } from '../open-context';
 import type { Context } from '../platform/context';
 

@@ -1,14 +1,12 @@
-import { DAY, HOUR, shifted } from './clock';
-import type { Trx } from './database/tables';
-import type { Job } from './jobs';
+import { DAY, HOUR } from '@city-guide/contract/common/durations';
+import type { Trx } from '../schema/tables';
+import { shifted } from './clock';
+import { holdMember } from './locks';
 import { Problem } from './problem';
+import type { TimedTask } from './scheduler';
 
 /** At most `max` actions of one kind by one member in any window, which is a day at the longest. */
 export type Allowance = { kind: string; max: number; windowMs: number; message: string; code?: string };
-
-/** Makes one member's transactions take turns, so that checking a limit and adding to it are one step. */
-export const holdMember = (trx: Trx, memberId: string) =>
-  trx.selectFrom('members').select('id').where('id', '=', memberId).forNoKeyUpdate().execute();
 
 /** Counts one action, or refuses it with 429. */
 export async function spendAllowance(trx: Trx, memberId: string, allowance: Allowance, now: Date) {
@@ -24,7 +22,7 @@ export async function spendAllowance(trx: Trx, memberId: string, allowance: Allo
   await trx.insertInto('memberActions').values({ memberId, kind: allowance.kind, at: now }).execute();
 }
 
-export const forgetOldActions: Job = {
+export const forgetOldActions: TimedTask = {
   name: 'forget-old-actions',
   everyMs: HOUR,
   run: ({ db, clock }) =>

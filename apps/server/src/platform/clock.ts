@@ -1,7 +1,3 @@
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
 /** The time that the product's rules see. Only the demo moves it. */
 export function createClock() {
   let offset = 0;

@@ -1,9 +1,17 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../schema/tables';
 import type { Clock } from './clock';
-import type { Db } from './database/tables';
-import type { PhotoStore } from './photo-store/photo-store';
 import type { SearchLanguage } from './search-language';
 import type { Settings } from './settings';
+
+/** Keys are file names: letters, digits, `-`, `_` and an extension. */
+export type PhotoStore = {
+  /** Resolves once the photo is stored for good. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  get(key: string): Promise<Buffer | undefined>;
+  /** Removing a missing photo is no error. */
+  remove(key: string): Promise<void>;
+};
 
 /** What every module works with. */
 export type Context = {

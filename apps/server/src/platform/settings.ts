@@ -1,8 +1,7 @@
+import { accessSync, constants } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { guideSettings } from '../areas/guide-settings';
-import { membersSettings } from '../areas/members-settings';
 import { citySettingsSchema, SAMPLE_CITY } from './city-settings';
 import { OperatorError } from './problem';
 
@@ -10,15 +9,27 @@ export type Mode = 'start' | 'demo';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
 
-const wholeNumber = (max: number) => {
-  const message = `must be a whole number from 0 to ${max}`;
-  return z.coerce.number(message).int(message).min(0, message).max(max, message);
+const wholeNumber = (min: number, max: number) => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
 };
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true });
 
+const feedAddress = webAddress
+  .refine((url) => !new URL(url).username, 'must not hold a user name; put a key in its query instead')
+  .optional();
+
+const readableFile = z.string().superRefine((path, context) => {
+  try {
+    accessSync(path, constants.R_OK);
+  } catch {
+    context.addIssue({ code: 'custom', message: `cannot read the file ${path}` });
+  }
+});
+
 const environmentSchema = z.object({
-  PORT: wholeNumber(65_535).default(4000),
+  PORT: wholeNumber(0, 65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress
     .refine((url) => new URL(url).pathname === '/', 'must have no path, such as https://guide.example')
@@ -43,9 +54,23 @@ const environmentSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   BACKOFFICE_KEY: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
-  DEMO_ADS: wholeNumber(1_000_000).default(300),
-  ...membersSettings,
-  ...guideSettings,
+  DEMO_ADS: wholeNumber(0, 1_000_000).default(300),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.email('must be an email address').optional(),
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
+  TERMS_FILE: readableFile.optional(),
+  CONTACT_FILE: readableFile.optional(),
+  CINEMA_SECRET: z
+    .string()
+    .regex(
+      /^whsec_(?:[A-Za-z0-9+/]{4}){8,}(?:[A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/,
+      'must be whsec_ and at least 24 random bytes in base64',
+    )
+    .optional(),
+  FEED_URL: feedAddress,
+  NEWS_FEED_URL: feedAddress,
+  FEED_PULL_MINUTES: wholeNumber(1, 1440).default(15),
+  FEED_TIMEOUT_SECONDS: wholeNumber(1, 300).default(30),
 });
 
 function crossFaults(env: Record<string, string | undefined>, mode: Mode): string[] {

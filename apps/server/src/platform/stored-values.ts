@@ -1,4 +1,4 @@
-import type { Db } from './database/tables';
+import type { Db } from '../schema/tables';
 
 export async function readStoredValue(db: Db, name: string): Promise<string | undefined> {
   const row = await db.selectFrom('storedValues').select('value').where('name', '=', name).executeTakeFirst();

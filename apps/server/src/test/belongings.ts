@@ -1,4 +1,4 @@
-import { DAY } from '../platform/clock';
+import { DAY } from '@city-guide/contract/common/durations';
 import { boardOf, truck } from './board';
 import { resume, vacancy } from './jobs';
 import { newModerator } from './office';

@@ -1,5 +1,5 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { DAY } from '../../platform/clock';
 import { writeStoredValue } from '../../platform/stored-values';
 import { newEmployer, resume, vacancy } from '../../test/jobs';
 import { newModerator } from '../../test/office';

@@ -1,14 +1,15 @@
 import { formatAmount } from '@city-guide/contract/board/facts';
 import type { NoticeKind } from '@city-guide/contract/board/notices';
 import type { City } from '@city-guide/contract/common/city';
+import { DAY } from '@city-guide/contract/common/durations';
 import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Updateable } from 'kysely';
-import { DAY, shifted } from '../../platform/clock';
-import type { Trx } from '../../platform/database/tables';
+import { shifted } from '../../platform/clock';
 import { Problem } from '../../platform/problem';
-import type { PostKind } from '../moderation/post-kind';
-import { notify } from '../notices/notify';
-import type { JobTables } from './tables';
+import type { JobTables } from '../../schema/jobs';
+import type { Trx } from '../../schema/tables';
+import { notify } from '../members/notices/notify';
+import type { PostKind } from '../members/posts/post-kind';
 import { lockVacancy, vacancyStatus } from './vacancies';
 
 const LIFETIME_MS = 30 * DAY;

@@ -7,18 +7,17 @@ import {
   resumeSchema,
 } from '@city-guide/contract/members/jobs';
 import { sql, type SqlBool } from 'kysely';
-import type { Module } from '../../platform/area';
-import { pageFrom } from '../../platform/cursor';
-import { newestFirst } from '../../platform/newest-first';
+import type { Routes } from '../../platform/module';
+import { newestFirst, pageFrom } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
-import { memberOf } from '../accounts/access';
-import { deleteOwnPost, hasWelcomeAuthor } from '../accounts/authors';
+import { memberOf } from '../members/accounts/access';
+import { deleteOwnPost, hasWelcomeAuthor } from '../members/posts/authors';
 import { authorName, changeResume, saveResume, withTextDate } from './resumes';
 import { matchesSearch, ownListQuery, requireEmployer } from './shared';
 
 const isListedFor = (viewerId: string) => sql<SqlBool>`(status = 'active' and ${hasWelcomeAuthor(viewerId)})`;
 
-export const resumeRoutes: Module = (api, context) => {
+export const resumeRoutes: Routes = (api, context) => {
   const { db, language, settings } = context;
   const body = resumeInputSchema(settings.city);
   const one = { params: idParamsSchema, response: { 200: resumeSchema } };

@@ -1,11 +1,11 @@
 import type { ResumeInput } from '@city-guide/contract/members/jobs';
 import { sql, type Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { notFound, Problem } from '../../platform/problem';
+import type { JobTables } from '../../schema/jobs';
+import type { Db } from '../../schema/tables';
 import { spendSave, termsFor } from './shared';
-import type { JobTables } from './tables';
 
 const MAX_RESUMES = 5;
 

@@ -1,13 +1,13 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import { cursorSchema } from '@city-guide/contract/common/paging';
 import type { FastifyRequest } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { spendAllowance } from '../../platform/allowance';
-import { DAY } from '../../platform/clock';
-import type { Trx } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { searchWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
-import { memberOf } from '../accounts/access';
+import type { Trx } from '../../schema/tables';
+import { memberOf } from '../members/accounts/access';
 
 const SAVES = {
   kind: 'job-post',

@@ -1,6 +1,6 @@
-import { HOUR } from '../../platform/clock';
+import { HOUR } from '@city-guide/contract/common/durations';
 import type { Context } from '../../platform/context';
-import type { Job } from '../../platform/jobs';
+import type { TimedTask } from '../../platform/scheduler';
 import { storeValueOnce, writeStoredValue } from '../../platform/stored-values';
 import { resumeTerms } from './resumes';
 import { vacancyTerms } from './vacancies';
@@ -8,7 +8,7 @@ import { vacancyTerms } from './vacancies';
 const LANGUAGE = 'jobs-language';
 
 /** Keeps the indexes of listed vacancies small. */
-export const expireVacancies: Job = {
+export const expireVacancies: TimedTask = {
   name: 'expire-vacancies',
   everyMs: HOUR,
   run: ({ db, clock }) =>

@@ -2,11 +2,11 @@ import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Vacancy, VacancyInput } from '@city-guide/contract/members/jobs';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { notFound, Problem } from '../../platform/problem';
+import type { JobTables } from '../../schema/jobs';
+import type { Trx } from '../../schema/tables';
 import { spendSave, termsFor } from './shared';
-import type { JobTables } from './tables';
 
 const MAX_OPEN = 20;
 

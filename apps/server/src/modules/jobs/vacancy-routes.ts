@@ -6,16 +6,15 @@ import {
   vacancySchema,
 } from '@city-guide/contract/members/jobs';
 import { sql, type SqlBool } from 'kysely';
-import type { Module } from '../../platform/area';
-import { pageFrom } from '../../platform/cursor';
-import { newestFirst } from '../../platform/newest-first';
+import type { Routes } from '../../platform/module';
+import { newestFirst, pageFrom } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
-import { memberOf } from '../accounts/access';
-import { deleteOwnPost, hasWelcomeAuthor } from '../accounts/authors';
+import { memberOf } from '../members/accounts/access';
+import { deleteOwnPost, hasWelcomeAuthor } from '../members/posts/authors';
 import { matchesSearch, ownListQuery, requireEmployer } from './shared';
 import { closeVacancy, saveVacancy, toVacancy } from './vacancies';
 
-export const vacancyRoutes: Module = (api, context) => {
+export const vacancyRoutes: Routes = (api, context) => {
   const { db, clock, language, settings } = context;
   const body = vacancyInputSchema(settings.city);
   const one = { params: idParamsSchema, response: { 200: vacancySchema } };

@@ -2,7 +2,7 @@ import { foldedWords } from '@city-guide/contract/common/fold';
 import { findPhoneNumbersInText, type CountryCode } from 'libphonenumber-js/min';
 import type { Context } from '../../platform/context';
 import { readStoredValue } from '../../platform/stored-values';
-import type { Post, PostKind } from './post-kind';
+import type { Post, PostKind } from '../members/posts/post-kind';
 
 export const WORD_LIST = 'watched-words';
 

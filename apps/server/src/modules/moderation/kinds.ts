@@ -1,9 +1,9 @@
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import type { Context } from '../../platform/context';
-import { commentKind, reviewKind } from '../guide-posts/moderation';
+import { adKind } from '../board/ads/ad-kind';
+import { commentKind, reviewKind } from '../guide/posts/post-kinds';
 import { resumeKind, vacancyKind } from '../jobs/post-kinds';
-import { adKind } from './ad-kind';
-import type { PostKind } from './post-kind';
+import type { PostKind } from '../members/posts/post-kind';
 
 const KINDS: Record<ReportTargetType, PostKind> = {
   ad: adKind,

@@ -1,6 +1,6 @@
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import { sql } from 'kysely';
-import type { Db } from '../../platform/database/tables';
+import type { Db } from '../../schema/tables';
 import { POST_KINDS } from './kinds';
 
 export type QueueFilter = ReportTargetType | 'reported' | undefined;

@@ -1,9 +1,9 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import { reportInputSchema } from '@city-guide/contract/members/reports';
 import { spendAllowance } from '../../platform/allowance';
-import type { Module } from '../../platform/area';
-import { DAY } from '../../platform/clock';
+import type { Routes } from '../../platform/module';
 import { notFound, Problem } from '../../platform/problem';
-import { memberOf } from '../accounts/access';
+import { memberOf } from '../members/accounts/access';
 import { kindOf } from './kinds';
 
 const REPORTS = {
@@ -13,7 +13,7 @@ const REPORTS = {
   message: 'You can send 30 reports a day. Try again tomorrow.',
 };
 
-export const reportRoutes: Module = (api, context) => {
+export const reportRoutes: Routes = (api, context) => {
   api.post(
     '/reports',
     { config: { access: 'poster' }, schema: { body: reportInputSchema } },

@@ -1,9 +1,9 @@
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/database/tables';
+import { changePosts } from '../../platform/locks';
 import { notFound, Problem } from '../../platform/problem';
-import { changeBoard } from '../ads/board-lock';
-import { relistSeller } from '../ads/seller-changes';
-import { recordAction } from './audit';
+import type { Trx } from '../../schema/tables';
+import { relistSeller } from '../board/ads/seller-changes';
+import { recordAction } from '../members/audit/trail';
 
 type Act = { memberId: string; moderatorId: string };
 
@@ -16,7 +16,7 @@ const standingOf = (trx: Trx, id: string) =>
 
 /** Bans a member for a reason, or with null lifts the ban. Their posts are kept, and only leave the lists. */
 export function setBan(context: Context, act: Act, reason: string | null) {
-  return changeBoard(context, async (trx, at) => {
+  return changePosts(context, async (trx, at) => {
     const { isModerator, bannedAt } = await standingOf(trx, act.memberId);
     if (reason && isModerator)
       throw new Problem(409, 'is-moderator', 'Remove this member from the moderators first.');
@@ -32,7 +32,7 @@ export function setBan(context: Context, act: Act, reason: string | null) {
 }
 
 export function setModerator(context: Context, act: Act, isModerator: boolean) {
-  return changeBoard(context, async (trx, at) => {
+  return changePosts(context, async (trx, at) => {
     const before = await standingOf(trx, act.memberId);
     if (before.isModerator === isModerator) return;
     if (before.bannedAt) throw new Problem(409, 'banned', "Lift this member's ban first.");

@@ -1,10 +1,10 @@
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/database/tables';
+import { changePosts } from '../../platform/locks';
 import { notFound, Problem } from '../../platform/problem';
-import { changeBoard } from '../ads/board-lock';
-import { removeDiscardedPhotos } from '../photos/removal';
-import { recordAction } from './audit';
-import type { Decision, Post, PostKind } from './post-kind';
+import type { Trx } from '../../schema/tables';
+import { removeDiscardedPhotos } from '../board/photos/removal';
+import { recordAction } from '../members/audit/trail';
+import type { Decision, Post, PostKind } from '../members/posts/post-kind';
 
 export type Verdict =
   | { action: 'approve'; revision: number }
@@ -36,7 +36,7 @@ export async function decide(context: Context, kind: PostKind, verdict: Verdict 
   const answersReports =
     action === 'dismiss' || action === 'take-down' || (action === 'reject' && !post?.isPublic);
 
-  const decided = await changeBoard(context, async (trx, at) => {
+  const decided = await changePosts(context, async (trx, at) => {
     await apply(context, trx, kind, verdict);
     if (!post) throw notFound(kind.label.toLowerCase());
     if (answersReports) {

@@ -2,9 +2,9 @@ import { cinemaCallbackSchema } from '@city-guide/contract/members/tickets';
 import { randomBytes } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
-import type { Module } from '../../platform/area';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
+import type { Routes } from '../../platform/module';
 import { notFound, parseOrRefuse, Problem } from '../../platform/problem';
 import { storeValueOnce } from '../../platform/stored-values';
 
@@ -40,7 +40,7 @@ const signatureSchema = z.object({
   'webhook-signature': z.string(),
 });
 
-export const cinemaCallback: Module = async (api, context) => {
+export const cinemaCallback: Routes = async (api, context) => {
   const { db } = context;
   const signer = await cinemaSigner(context);
   // The signature covers the bytes as they were sent.

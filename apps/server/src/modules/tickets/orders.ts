@@ -1,12 +1,13 @@
+import { HOUR, MINUTE } from '@city-guide/contract/common/durations';
 import type { Ticket } from '@city-guide/contract/members/tickets';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { spendAllowance } from '../../platform/allowance';
-import { HOUR, MINUTE, shifted } from '../../platform/clock';
+import { shifted } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
 import { notFound, Problem } from '../../platform/problem';
-import type { TicketRow } from './migration';
+import type { TicketRow } from '../../schema/tickets';
 
 export const RETURN_PATH = '/tickets/return';
 export const PRETEND_CHECKOUT_PATH = '/sample-cinema/checkout';

@@ -1,14 +1,13 @@
 import { cursorSchema, idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
 import { sessionOfferSchema, ticketOrderSchema, ticketSchema } from '@city-guide/contract/members/tickets';
 import { z } from 'zod';
-import type { Module } from '../../platform/area';
-import { pageFrom } from '../../platform/cursor';
-import { newestFirst } from '../../platform/newest-first';
+import type { Routes } from '../../platform/module';
+import { newestFirst, pageFrom } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
-import { memberOf } from '../accounts/access';
+import { memberOf } from '../members/accounts/access';
 import { findSession, openOrder, toTicket } from './orders';
 
-export const ticketRoutes: Module = (api, context) => {
+export const ticketRoutes: Routes = (api, context) => {
   const { db, clock } = context;
   const config = { access: 'member' } as const;
   const ticketsOf = (userId: string) => db.selectFrom('tickets').selectAll().where('userId', '=', userId);

@@ -1,9 +1,9 @@
+import { DAY, MINUTE } from '@city-guide/contract/common/durations';
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { Webhook } from 'standardwebhooks';
 import { beforeEach, expect, test } from 'vitest';
-import { DAY, MINUTE } from '../../platform/clock';
 import { packagePath } from '../../platform/paths';
 import { visit } from '../../test/browser';
 import { CONFIGURED_CITY } from '../../test/feed';

@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import type { Db } from './tables';
+import type { Db } from '../../schema/tables';
 
 /**
  * Turns a query for many keys into a look-up of one, so that requests that arrive together share a round trip.

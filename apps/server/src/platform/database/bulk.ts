@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from './tables';
+import type { Db } from '../../schema/tables';
 
 /**
  * Inserts any number of rows with one parameter. `json` is an array of objects keyed by the SQL column names.
@@ -12,3 +12,6 @@ export function insertJson(db: Db, table: string, json: string, columns?: string
     select ${names ?? sql`*`} from json_populate_recordset(null::${sql.id(table)}, ${json}::json)
   `.execute(db);
 }
+
+/** The right-hand side of `id = …` for a list, which may be empty. The statement is the same at any length. */
+export const anyOf = (ids: string[]) => sql<string>`any(${ids})`;

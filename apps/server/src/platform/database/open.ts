@@ -1,11 +1,11 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import type { Db, Tables } from '../../schema/tables';
 import { OperatorError } from '../problem';
 import type { Settings } from '../settings';
 import { openEmbedded } from './embedded';
 import { withPreparedStatements } from './prepared';
-import type { Db, Tables } from './tables';
 
 const { builtins } = pg.types;
 
@@ -26,8 +26,6 @@ const serverPool = (connectionString: string): pg.PoolConfig => ({
 
 export type Database = {
   db: Db;
-  /** Runs start-up work in one process at a time. */
-  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 };
 
@@ -61,15 +59,5 @@ export async function openDatabase(settings: Settings, log: FastifyBaseLogger): 
     throw new OperatorError(`${setting}: the database cannot be opened (${error.message || error.code})`);
   });
 
-  const exclusively: Database['exclusively'] = (work) =>
-    DATABASE_URL
-      ? db.transaction().execute(async (trx) => {
-          await sql`set local statement_timeout = 0; select pg_advisory_xact_lock(hashtext('start'))`.execute(
-            trx,
-          );
-          return work();
-        })
-      : work();
-
-  return { db, exclusively, close };
+  return { db, close };
 }

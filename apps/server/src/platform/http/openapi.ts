@@ -1,7 +1,7 @@
 import { problemSchema } from '@city-guide/contract/common/problem';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { App } from '../area';
+import type { App } from '../module';
 
 export const API_PREFIX = '/api/v1';
 

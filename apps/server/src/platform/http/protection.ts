@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import type { App } from '../area';
 import type { Context } from '../context';
+import type { App } from '../module';
 import { Problem } from '../problem';
 
 // A mobile carrier puts many people behind one address, and a list loads 20 thumbnails.

@@ -1,8 +1,8 @@
 import fastifyStatic from '@fastify/static';
 import { readFile } from 'node:fs/promises';
 import { render } from 'preact-render-to-string';
-import type { App, Area } from '../area';
 import type { Context } from '../context';
+import type { App, Module } from '../module';
 import { packagePath } from '../paths';
 import { notFound } from '../problem';
 
@@ -10,7 +10,7 @@ const NOT_SCREENS = /^\/(api|demo|backoffice|photos|_expo|assets)(\/|$)/;
 const HASHED_FILE = /[.-][0-9a-f]{32}/;
 
 /** Serves the app's web build. Every address that is not a file or a route is one of its screens. */
-export async function serveWebApp(app: App, context: Context, areas: Area[]) {
+export async function serveWebApp(app: App, context: Context, modules: Module[]) {
   const root = packagePath('dist', 'web');
   await app.register(fastifyStatic, {
     root,
@@ -30,9 +30,9 @@ export async function serveWebApp(app: App, context: Context, areas: Area[]) {
     if (!['GET', 'HEAD'].includes(request.method) || NOT_SCREENS.test(path)) throw notFound('address');
     const [page, ...extras] = await Promise.all([
       readFile(`${root}/index.html`, 'utf8'),
-      ...areas.map((area) => area.head?.(context, path)),
+      ...modules.map((module) => module.head?.(context, path)),
     ]);
-    // A document's title is its first, so an area's own wins over the city's name.
+    // A document's title is its first, so a module's own wins over the city's name.
     const head = render(
       <>
         {extras}

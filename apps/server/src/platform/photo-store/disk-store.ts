@@ -1,7 +1,7 @@
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { PhotoStore } from '../context';
 import { flushPath, writeDurably } from '../durable-files';
-import type { PhotoStore } from './photo-store';
 
 export function createDiskStore(root: string): PhotoStore {
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);

@@ -1,7 +1,7 @@
 import { AwsClient } from 'aws4fetch';
+import type { PhotoStore } from '../context';
 import { Problem } from '../problem';
 import type { Settings } from '../settings';
-import type { PhotoStore } from './photo-store';
 
 const TIMEOUT_MS = 8000;
 

@@ -1,0 +1,106 @@
+import type { AdContent } from '@city-guide/contract/board/ad-input';
+import { factsOf, formatPrice } from '@city-guide/contract/board/facts';
+import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
+import { PUBLIC_STATUSES, statusAt } from '@city-guide/contract/board/states';
+import { displayPhone } from '@city-guide/contract/common/phone';
+import type { Context } from '../../../platform/context';
+import type { AdEvent, AdRow } from '../../../schema/board';
+import type { Post, PostContent, PostKind } from '../../members/posts/post-kind';
+import { photoView } from '../photos/addresses';
+import { adFlags } from './ad-flags';
+import { approveAd, rejectAd, takeDownAd } from './decisions';
+
+const EVENTS: Record<AdEvent, string> = {
+  submit: 'Submitted',
+  approve: 'Approved',
+  reject: 'Rejected',
+  'take-down': 'Taken down',
+  expire: 'Expired',
+  renew: 'Renewed',
+  sold: 'Marked sold',
+  edit: 'Edited',
+  'approve-edit': 'Edit approved',
+  'reject-edit': 'Edit rejected',
+  delete: 'Deleted',
+};
+
+function describe(
+  { settings: { city } }: Context,
+  { price, priceType }: AdRow,
+  content: AdContent,
+): PostContent {
+  const { category, subcategory } = content;
+  return {
+    title: content.title,
+    text: content.description,
+    photos: content.photoIds.map(photoView),
+    facts: {
+      Price: formatPrice({ ...content, price: price ?? 0, priceType }, city),
+      ...(category &&
+        subcategory && { Category: `${categoryLabel(category)} › ${subcategoryLabel(subcategory)}` }),
+      ...Object.fromEntries(factsOf(content, city.locale).map(({ label, text }) => [label, text])),
+      Phone: displayPhone(content.phone, city.phoneRegion),
+    },
+  };
+}
+
+function toPost(context: Context, ad: AdRow): Post {
+  const status = statusAt(ad, context.clock.now());
+  const edit = ad.edit ? describe(context, ad, ad.edit) : undefined;
+  return {
+    ...describe(context, ad, ad.content),
+    id: ad.id,
+    authorId: ad.ownerId,
+    status,
+    isPublic: PUBLIC_STATUSES.includes(status),
+    waiting: ad.waitingSince ? { revision: ad.revision, edit } : undefined,
+  };
+}
+
+/** Drafts are their owners' alone. */
+export const adKind: PostKind = {
+  type: 'ad',
+  label: 'Ad',
+  plural: 'Ads',
+  all: (db) =>
+    db.selectFrom('ads').select(['id', 'ownerId as authorId', 'createdAt']).where('status', '!=', 'draft'),
+  async find(ids, context) {
+    const ads = await context.db
+      .selectFrom('ads')
+      .selectAll()
+      .where('id', 'in', ids)
+      .where('status', '!=', 'draft')
+      .execute();
+    return ads.map((ad) => toPost(context, ad));
+  },
+  takeDown: takeDownAd,
+  review: {
+    waiting: (db) =>
+      db
+        .selectFrom('ads')
+        .select(['id', 'ownerId as authorId', 'waitingSince as since'])
+        .where('waitingSince', 'is not', null)
+        .$narrowType<{ since: Date }>(),
+    reasons: [
+      'It is in the wrong category.',
+      'The photos do not show what is offered.',
+      'The price or the details are misleading.',
+      'It repeats another ad.',
+      'Links and contact details do not belong in the text.',
+      'This may not be offered here.',
+    ],
+    approve: approveAd,
+    reject: rejectAd,
+  },
+  flags: adFlags,
+  async history(id, { db }) {
+    const moves = await db
+      .selectFrom('adMoves')
+      .select(['at', 'move', 'reason'])
+      .where('adId', '=', id)
+      .orderBy('id', 'desc')
+      .limit(10)
+      .execute();
+    return moves.map(({ at, move, reason }) => ({ at, text: EVENTS[move] + (reason ? `: ${reason}` : '') }));
+  },
+};

@@ -1,0 +1,69 @@
+import type { NoticeKind } from '@city-guide/contract/board/notices';
+import type { Context } from '../../../platform/context';
+import { Problem } from '../../../platform/problem';
+import type { AdEvent, AdRow } from '../../../schema/board';
+import type { Trx } from '../../../schema/tables';
+import { notify } from '../../members/notices/notify';
+import type { Decision } from '../../members/posts/post-kind';
+import { loadAd, moved, NOTHING_WAITING, saveAd, type Change } from './ad-store';
+import { published } from './lifecycle';
+import { takePositions } from './positions';
+
+type Outcome = [event: AdEvent, notice: NoticeKind, ad: AdRow];
+
+/** Runs inside the `changePosts` of moderation's `decide`, which also keeps the audit trail. */
+async function settle(
+  context: Context,
+  trx: Trx,
+  { id, moderatorId, revision }: Decision & { revision?: number },
+  outcomeOf: (change: Change, ad: AdRow) => Outcome | Promise<Outcome>,
+): Promise<AdRow> {
+  const change = { context, trx, now: context.clock.now(), actorId: moderatorId };
+  const before = await loadAd(change, id);
+  if (revision !== undefined && revision !== before.revision) {
+    throw new Problem(
+      409,
+      'stale-revision',
+      'The seller has changed this ad since you opened it. Read it again.',
+    );
+  }
+  const [event, kind, decided] = await outcomeOf(change, before);
+  const ad = await saveAd(change, before, decided, event);
+  const about = { targetType: 'ad', targetId: ad.id, subject: ad.content.title } as const;
+  await notify(change.trx, { ...about, memberId: ad.ownerId, kind, reason: ad.rejectionReason }, change.now);
+  return ad;
+}
+
+/** Approves a pending ad, or the waiting edit of a live one, which keeps its place, its expiry and its price. */
+export const approveAd = (trx: Trx, decision: Decision & { revision: number }, context: Context) =>
+  settle(context, trx, decision, async ({ now }, ad): Promise<Outcome> => {
+    if (ad.edit && ad.editStatus === 'pending') {
+      return ['approve-edit', 'edit-approved', { ...ad, ...NOTHING_WAITING, content: ad.edit }];
+    }
+    const active = { ...moved(ad, 'approve', now), ...NOTHING_WAITING };
+    return ['approve', 'approved', published(active, await takePositions(trx, 1), now)];
+  });
+
+/** Rejects a pending ad, or a waiting edit, which leaves the ad live and the edit there for its owner to fix. */
+export const rejectAd = (
+  trx: Trx,
+  decision: Decision & { revision: number; reason: string },
+  context: Context,
+) =>
+  settle(context, trx, decision, ({ now }, ad) => {
+    const refusal = { waitingSince: null, rejectionReason: decision.reason };
+    return ad.editStatus === 'pending'
+      ? ['reject-edit', 'edit-rejected', { ...ad, ...refusal, editStatus: 'rejected' }]
+      : ['reject', 'rejected', { ...moved(ad, 'reject', now), ...refusal }];
+  });
+
+export const takeDownAd = (
+  trx: Trx,
+  { id, moderatorId, reason }: Decision & { reason: string },
+  context: Context,
+) =>
+  settle(context, trx, { id, moderatorId }, ({ now }, ad) => [
+    'take-down',
+    'taken-down',
+    { ...moved(ad, 'take-down', now), ...NOTHING_WAITING, rejectionReason: reason },
+  ]);

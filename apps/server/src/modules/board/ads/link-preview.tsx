@@ -1,0 +1,26 @@
+import { formatPrice, keyFactsOf } from '@city-guide/contract/board/facts';
+import type { Context } from '../../../platform/context';
+import { findAd } from './reading';
+import { publicView } from './views';
+
+/** The title and picture that a messenger shows for a shared ad. */
+export async function adLinkPreview(context: Context, path: string) {
+  const id = /^\/ads\/([\w-]+)$/.exec(path)?.[1];
+  const found = id && (await findAd(context.db, id));
+  if (!found) return null;
+  const { city } = context.settings;
+  const ad = publicView(context, found.ad, found.seller);
+  const summary = [formatPrice(ad, city), keyFactsOf(ad, city.locale)].filter(Boolean).join(' · ');
+  return (
+    <>
+      <title>{ad.title}</title>
+      <meta property="og:type" content="website" />
+      <meta property="og:site_name" content={city.name} />
+      <meta property="og:url" content={context.publicUrl + path} />
+      <meta property="og:title" content={ad.title} />
+      <meta property="og:description" content={summary} />
+      {ad.photoUrls[0] && <meta property="og:image" content={context.publicUrl + ad.photoUrls[0]} />}
+      <meta name="twitter:card" content="summary_large_image" />
+    </>
+  );
+}

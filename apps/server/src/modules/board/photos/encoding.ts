@@ -1,0 +1,50 @@
+import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { Problem } from '../../../platform/problem';
+
+const THUMBNAIL_EDGE = 400;
+const SIGNATURES = [Buffer.from([0xff, 0xd8, 0xff]), Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')];
+
+// Each picture is seen once, so the cache would only hold memory.
+sharp.cache(false);
+
+function refusalOf(error: Error): Problem {
+  return error.message.includes('pixel limit')
+    ? new Problem(413, 'photo-too-large', `A photo can have up to ${PHOTO_LIMITS.pixels / 1e6} megapixels.`)
+    : new Problem(422, 'photo-damaged', 'This picture is damaged or incomplete. Choose another.');
+}
+
+async function reencode(upload: Buffer): Promise<{ full: Buffer; thumb: Buffer }> {
+  if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
+    throw new Problem(415, 'photo-type', 'A photo must be a JPEG or a PNG.');
+  }
+  const { data, info } = await sharp(upload, {
+    autoOrient: true,
+    failOn: 'error',
+    limitInputPixels: PHOTO_LIMITS.pixels,
+  })
+    .resize(PHOTO_LIMITS.longEdge, PHOTO_LIMITS.longEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true })
+    .catch((error: Error) => Promise.reject(refusalOf(error)));
+
+  const pixels = () =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const [full, thumb] = await Promise.all([
+    pixels().jpeg({ quality: 82 }).toBuffer(),
+    pixels()
+      .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 76 })
+      .toBuffer(),
+  ]);
+  return { full, thumb };
+}
+
+// Two at a time bounds the memory for pixels, and leaves Node threads for files and compression.
+const inTurn = pLimit(2);
+
+/** Decodes an upload in full, and makes an upright JPEG and its thumbnail from the pixels alone. */
+export const reencodePhoto = (upload: Buffer) => inTurn(reencode, upload);

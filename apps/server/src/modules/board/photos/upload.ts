@@ -1,0 +1,32 @@
+import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
+import { DAY } from '@city-guide/contract/common/durations';
+import { createHash } from 'node:crypto';
+import { spendAllowance } from '../../../platform/allowance';
+import type { Context } from '../../../platform/context';
+import { newId } from '../../../platform/ids';
+import { photoKeys } from './addresses';
+
+const UPLOADS = {
+  kind: 'photo-upload',
+  max: PHOTO_LIMITS.uploadsPerDay,
+  windowMs: DAY,
+  message: `You can upload ${PHOTO_LIMITS.uploadsPerDay} photos in 24 hours. Try again later.`,
+};
+
+/** The row goes in before the files, so that whatever a crash leaves behind is found and swept. */
+export async function storePhoto(
+  { db, clock, photos }: Context,
+  memberId: string,
+  files: { full: Buffer; thumb: Buffer },
+) {
+  const id = newId();
+  const digest = createHash('sha256').update(files.full).digest('base64url');
+  await db.transaction().execute(async (trx) => {
+    const createdAt = clock.now();
+    await spendAllowance(trx, memberId, UPLOADS, createdAt);
+    await trx.insertInto('photos').values({ id, memberId, digest, wasAttached: false, createdAt }).execute();
+  });
+  const keys = photoKeys(id);
+  await Promise.all([photos.put(keys.full, files.full), photos.put(keys.thumb, files.thumb)]);
+  return id;
+}

@@ -1,0 +1,155 @@
+import { providerFeedSchema } from '@city-guide/contract/guide/feed';
+import { beforeEach, expect, test } from 'vitest';
+import { CONFIGURED_CITY, exampleFeed, placeRecord, pushBytes, pushFeed } from '../../../test/feed';
+import { serverForTests } from '../../../test/server';
+import { SECTION_TABLES } from './sections';
+
+const server = serverForTests({ env: CONFIGURED_CITY });
+const placeIds = async () => (await server.all('/organisations')).map((place) => place.id);
+const everyRow = () =>
+  Promise.all(
+    Object.values(SECTION_TABLES).map((table) =>
+      server.db.selectFrom(table).selectAll().orderBy('id').execute(),
+    ),
+  );
+
+beforeEach(async () => {
+  await server.setClock('2027-03-05T15:00:00Z');
+  await pushFeed(server, exampleFeed());
+});
+
+test('the documented example follows the schema and loads whole', async () => {
+  expect(providerFeedSchema.safeParse(exampleFeed()).error).toBeUndefined();
+  expect(await pushFeed(server, exampleFeed())).toEqual({ imported: 15, skipped: [], skippedCount: 0 });
+  expect((await server.get('/feed/schema.json')).properties.sessions.items.required).toEqual([
+    'id',
+    'eventId',
+    'startsAt',
+  ]);
+});
+
+test('repeating an import changes nothing', async () => {
+  const before = await everyRow();
+  await server.setClock('2027-03-05T18:00:00Z');
+  await pushFeed(server, exampleFeed());
+  expect(await everyRow()).toEqual(before);
+});
+
+test('a section that is present is replaced, an absent one stays, and news accumulates', async () => {
+  await pushFeed(server, {
+    sessions: exampleFeed().sessions.slice(1),
+    promotions: [],
+    news: [{ id: 7, title: 'Another' }],
+  });
+  expect((await server.get('/events/metropolis')).sessions.map(({ id }) => id)).toEqual(['metropolis-12']);
+  expect(await server.all('/promotions')).toEqual([]);
+  expect(await placeIds()).toEqual(['corner-cafe', 'regal']);
+  expect((await server.all('/news')).map(({ id }) => id)).toEqual(['7', '1042']);
+});
+
+test('a bad record is reported with its place and cause, and keeps its data while the others load', async () => {
+  const report = await pushFeed(server, {
+    organisations: [placeRecord('regal', { lat: 153 }), placeRecord('new'), placeRecord('new'), null],
+    sessions: [
+      { id: 'a', eventId: 'nothing', startsAt: '2027-03-05T10:00:00' },
+      { id: 'b', eventId: 'metropolis', startsAt: '05/03/2027' },
+      { id: 'c', eventId: 'metropolis', startsAt: '2027-03-05T10:00:00', endsAt: '2027-03-04T10:00:00' },
+    ],
+    organizations: [],
+    adSlots: {},
+  });
+  expect(report.imported).toBe(1);
+  expect(report.skipped.map(({ path, id, reason }) => `${path} ${id} ${reason}`)).toEqual([
+    expect.stringMatching(/^organizations null No such section/),
+    'adSlots null A section is a list of records',
+    expect.stringMatching(/^organisations\[0\] regal lat: .*90/),
+    'organisations[2] new organisations[1] has the same id',
+    expect.stringMatching(/^organisations\[3\] null .*expected object/),
+    'sessions[0] a eventId: There is no "nothing" among the events',
+    expect.stringMatching(/^sessions\[1\] b startsAt: Give a time/),
+    'sessions[2] c endsAt: The end is before the start',
+  ]);
+  expect(await placeIds()).toEqual(['new', 'regal']);
+  expect((await server.get('/organisations/regal')).name).toBe('Regal Cinema');
+  expect((await server.get('/events/metropolis')).sessions).toHaveLength(2);
+});
+
+test.each([
+  ['no bytes', '', 400],
+  ['cut short', '{"version":1,"organisations":[', 400],
+  ['an error page', '<html>502\0</html>', 400],
+  ['another version', '{"version":2,"organisations":[]}', 400],
+  ['no records', '{"version":1,"organisations":[],"events":[]}', 200],
+])('a feed with %s leaves the content as it was', async (_name, body, status) => {
+  const before = await everyRow();
+  expect((await pushBytes(server, '/backoffice/feed', body, 'application/json')).status).toBe(status);
+  expect(await everyRow()).toEqual(before);
+});
+
+test('characters that the database cannot store cost nothing', async () => {
+  const odd = 'a\0b\ud800\'"\\';
+  const report = await pushFeed(server, {
+    organisations: [placeRecord('odd', { name: odd })],
+    news: [
+      {
+        id: 'odd',
+        title: odd,
+        body: `<p>${odd}&#0;&#xD800;</p>`,
+        imageUrls: [odd],
+        publishedAt: '2020-01-01T00:00:00Z',
+      },
+    ],
+    [odd]: [],
+  });
+  expect(report).toMatchObject({ imported: 2, skippedCount: 1 });
+  expect((await server.get('/organisations/odd')).name).toBe('ab\'"\\');
+});
+
+test("a time without an offset is the city's", async () => {
+  const { sessions } = await server.get('/events/metropolis');
+  expect(sessions.map(({ startsAt }) => startsAt)).toEqual([
+    '2027-03-06T00:30:00.000Z',
+    '2027-03-12T19:30:00.000Z',
+  ]);
+});
+
+test('reads times and numbers as SQL and PHP exports write them, but no decimal comma', async () => {
+  const session = (id, startsAt, price) => ({ id, eventId: 'metropolis', startsAt, price });
+  const { skipped } = await pushFeed(server, {
+    sessions: [
+      session(1, '2027-03-06 19:30', '9.50'),
+      session(2, '2027-03-07T19:30:00+0100', ''),
+      session(3, '2027-03-08T19:30Z', '9,50'),
+    ],
+  });
+  expect(skipped).toMatchObject([{ id: '3', reason: expect.stringMatching(/^price: [^;]+$/) }]);
+  expect((await server.get('/events/metropolis')).sessions).toMatchObject([
+    { startsAt: '2027-03-07T00:30:00.000Z', price: 9.5 },
+    { startsAt: '2027-03-07T18:30:00.000Z', price: null },
+  ]);
+});
+
+test('two imports at once leave the content of one of them', async () => {
+  const places = (prefix) => Array.from({ length: 450 }, (_, n) => placeRecord(`${prefix}${n}`));
+  await Promise.all(['a', 'b'].map((prefix) => pushFeed(server, { organisations: places(prefix) })));
+  const ids = await placeIds();
+  expect(new Set(ids).size).toBe(450);
+  expect(new Set(ids.map((id) => id[0])).size).toBe(1);
+});
+
+test("no import removes members' reviews", async () => {
+  const { token } = await server.member();
+  const body = { targetType: 'organisation', targetId: 'regal', rating: 5, text: 'A fine old cinema.' };
+  await server.ok('PUT', '/reviews', { token, body });
+  await pushFeed(server, { organisations: [placeRecord('other')] });
+  expect(await server.all('/me/reviews', token)).toMatchObject([{ rating: 5, targetName: null }]);
+  expect((await server.get('/events/metropolis')).venue).toBeNull();
+  await pushFeed(server, exampleFeed());
+  expect(await server.get('/organisations/regal')).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+});
+
+test('only a moderator may push', async () => {
+  const { token } = await server.member();
+  expect((await server.call('POST', '/backoffice/feed', { body: exampleFeed() })).status).toBe(401);
+  expect((await server.call('POST', '/backoffice/feed/news', { token, body: {} })).status).toBe(403);
+});

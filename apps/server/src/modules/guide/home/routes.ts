@@ -1,0 +1,23 @@
+import { frontPageSchema } from '@city-guide/contract/guide/home';
+import type { Routes } from '../../../platform/module';
+import { todayIn } from '../../../platform/today';
+import { listAdSlots } from '../banners/routes';
+import { eventsOn } from '../events/programme';
+import { latestStories } from '../news/stories';
+import { currentForecast } from '../weather/routes';
+
+const STORY_COUNT = 5;
+const EVENT_COUNT = 10;
+
+export const homeRoutes: Routes = (app, context) => {
+  app.get('/home', { schema: { response: { 200: frontPageSchema } } }, async () => {
+    const date = todayIn(context);
+    const [forecast, news, events, adSlots] = await Promise.all([
+      currentForecast(context),
+      latestStories(context.db, STORY_COUNT),
+      eventsOn(context, { date, limit: EVENT_COUNT }),
+      listAdSlots(context.db),
+    ]);
+    return { date, forecast, news, events, adSlots };
+  });
+};

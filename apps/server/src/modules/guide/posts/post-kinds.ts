@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { Problem } from '../../../platform/problem';
+import type { PostKind } from '../../members/posts/post-kind';
+import { targetNameColumn } from './posts';
+import { isPublicPost, type PostTable } from './visibility';
+
+/** Comments and reviews go live at once; a moderator can only hide them. */
+function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDown'> {
+  const stars = table === 'reviews' ? sql<number | null>`post.rating` : sql.lit(null);
+  return {
+    all: (db) => db.selectFrom(table).select(['id', 'userId as authorId', 'createdAt']),
+    async find(ids, { db }) {
+      const rows = await db
+        .selectFrom(db.dynamic.table(table).as('post'))
+        .select(['id', 'userId as authorId', 'text', 'status', 'targetType', targetNameColumn])
+        .select([stars.as('stars'), isPublicPost.$castTo<boolean>().as('isPublic')])
+        .where('id', 'in', ids)
+        .execute();
+      return rows.map(({ targetName, targetType, stars, ...post }) => ({
+        ...post,
+        title: targetName ?? 'No longer listed',
+        facts: { About: targetType, ...(stars !== null && { Rating: `${stars} of 5` }) },
+      }));
+    },
+    async takeDown(trx, { id }) {
+      const hidden = await trx
+        .updateTable(table)
+        .set({ status: 'hidden' })
+        .where('id', '=', id)
+        .where('status', '=', 'visible')
+        .returning('id')
+        .executeTakeFirst();
+      if (!hidden) throw new Problem(409, 'illegal-move', 'This is already hidden or deleted.');
+    },
+  };
+}
+
+export const commentKind: PostKind = {
+  type: 'comment',
+  label: 'Comment',
+  plural: 'Comments',
+  ...hidablePosts('comments'),
+};
+export const reviewKind: PostKind = {
+  type: 'review',
+  label: 'Review',
+  plural: 'Reviews',
+  ...hidablePosts('reviews'),
+};

@@ -1,0 +1,30 @@
+import { forecastSchema, type Forecast } from '@city-guide/contract/guide/forecast';
+import { max } from 'date-fns';
+import type { Context } from '../../../platform/context';
+import { prepared } from '../../../platform/database/prepared';
+import type { Routes } from '../../../platform/module';
+import { Problem } from '../../../platform/problem';
+import { todayIn } from '../../../platform/today';
+
+export async function currentForecast(context: Context): Promise<Forecast | null> {
+  const days = await context.db
+    .selectFrom('forecasts')
+    .select(['id as date', 'tempMin', 'tempMax', 'condition', 'hourly', 'changedAt', 'isSample'])
+    .where('id', '>=', todayIn(context))
+    .orderBy('id')
+    .limit(7)
+    .modifyEnd(prepared)
+    .execute();
+  if (days.length === 0) return null;
+  const updatedAt = max(days.map((day) => day.changedAt)).toISOString();
+  return { days, updatedAt, isSample: days.some((day) => day.isSample) };
+}
+
+export const weatherRoutes: Routes = (app, context) => {
+  app.get('/forecast', { schema: { response: { 200: forecastSchema } } }, async () => {
+    const forecast = await currentForecast(context);
+    // A refusal, unlike an empty answer, leaves the app's saved forecast in place.
+    if (!forecast) throw new Problem(404, 'forecast-unavailable', 'Forecast unavailable');
+    return forecast;
+  });
+};

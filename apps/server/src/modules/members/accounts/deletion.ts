@@ -1,0 +1,24 @@
+import type { Context } from '../../../platform/context';
+import { changePosts } from '../../../platform/locks';
+import type { Trx } from '../../../schema/tables';
+import { anonymiseTrail } from '../audit/trail';
+import { revokeAllAccess } from './members';
+
+/** What a module does about a deleted account, beyond what follows by foreign key. */
+export type DeletionStep = {
+  /** Runs in the deletion's transaction, while the member still exists. */
+  before?: (trx: Trx, memberId: string) => Promise<unknown>;
+  /** Runs once the deletion is committed. */
+  after?: (context: Context) => Promise<unknown>;
+};
+
+/** Removes a member and all that is theirs in one transaction. */
+export async function deleteAccount(context: Context, memberId: string, steps: DeletionStep[]) {
+  await changePosts(context, async (trx) => {
+    for (const { before } of steps) await before?.(trx, memberId);
+    await anonymiseTrail(trx, memberId);
+    await revokeAllAccess(trx, memberId);
+    await trx.deleteFrom('members').where('id', '=', memberId).execute();
+  });
+  for (const { after } of steps) await after?.(context);
+}

@@ -1,0 +1,56 @@
+import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
+import type { AliasableExpression } from 'kysely';
+import type { Context } from '../../../platform/context';
+import type { Db, Trx } from '../../../schema/tables';
+
+/** One version of a post, in words for a moderator. */
+export type PostContent = {
+  title: string;
+  text: string;
+  /** Values by their labels, in the order to show them. */
+  facts?: Record<string, string>;
+  photos?: { url: string; thumbUrl: string }[];
+};
+
+export type Post = PostContent & {
+  id: string;
+  authorId: string;
+  status: string;
+  /** Whether other members can open it, and so report it. */
+  isPublic: boolean;
+  /** Set while a decision is due. `edit` is the proposed version of a post that stays live meanwhile. */
+  waiting?: { revision: number; edit?: PostContent };
+};
+
+/** `moderatorId` is null for the back-office key. */
+export type Decision = { id: string; moderatorId: string | null };
+
+/** A kind that is published only after review. A stale `revision` is refused with a 409 problem. */
+type Review = {
+  /** All that wait for a decision, and since when. */
+  waiting: (db: Db) => AliasableExpression<{ id: string; authorId: string; since: Date }>;
+  reasons: string[];
+  approve: (trx: Trx, decision: Decision & { revision: number }, context: Context) => Promise<unknown>;
+  reject: (
+    trx: Trx,
+    decision: Decision & { revision: number; reason: string },
+    context: Context,
+  ) => Promise<unknown>;
+};
+
+/** What moderation needs to know about one kind of members' content. Each is listed in `kinds.ts`. */
+export type PostKind = {
+  type: ReportTargetType;
+  label: string;
+  plural: string;
+  /** Every post that a moderator may see, as a query to narrow further. */
+  all: (db: Db) => AliasableExpression<{ id: string; authorId: string; createdAt: Date }>;
+  /** `ids` is never empty. Missing posts are left out. */
+  find: (ids: string[], context: Context) => Promise<Post[]>;
+  takeDown: (trx: Trx, decision: Decision & { reason: string }, context: Context) => Promise<unknown>;
+  review?: Review;
+  /** Hints of this kind's own, beside those that every text gets. */
+  flags?: (id: string, context: Context) => Promise<string[]>;
+  /** The post's own past, newest first. */
+  history?: (id: string, context: Context) => Promise<{ at: Date; text: string }[]>;
+};

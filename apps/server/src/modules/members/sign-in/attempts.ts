@@ -1,0 +1,68 @@
+import { HOUR, MINUTE } from '@city-guide/contract/common/durations';
+import { normalizeIP } from '@fastify/rate-limit';
+import { sql } from 'kysely';
+import { shifted } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import { Problem } from '../../../platform/problem';
+import { hashToken } from '../accounts/members';
+
+type Limit = { by: ('email' | 'address')[]; max: number; windowMs: number };
+
+/** Narrowest first: a guesser who is stopped early does not use up the account's wider limit. */
+const LIMITS = {
+  password: [
+    { by: ['email', 'address'], max: 10, windowMs: 15 * MINUTE },
+    { by: ['address'], max: 100, windowMs: 15 * MINUTE },
+    { by: ['email'], max: 50, windowMs: HOUR },
+  ],
+  signUp: [{ by: ['address'], max: 20, windowMs: HOUR }],
+  reset: [
+    { by: ['address'], max: 20, windowMs: HOUR },
+    { by: ['email'], max: 3, windowMs: HOUR },
+  ],
+} satisfies Record<string, Limit[]>;
+
+export type Attempt = { action: keyof typeof LIMITS; email: string; ip: string };
+
+function limitsOn({ settings }: Context, { action, email, ip }: Attempt) {
+  const who = { email, address: normalizeIP(ip) };
+  const limits: Limit[] = LIMITS[action];
+  return limits
+    .filter(({ by }) => by.includes('email') || !settings.isDemo)
+    .map((limit) => ({ ...limit, key: hashToken([action, ...limit.by.map((part) => who[part])].join(' ')) }));
+}
+
+/** Counts an attempt before it is made, so that a burst across several processes cannot outrun the limit. */
+export async function countAttempt(context: Context, attempt: Attempt) {
+  const now = context.clock.now();
+  for (const { key, max, windowMs } of limitsOn(context, attempt)) {
+    const { count, endsAt } = await context.db
+      .insertInto('attempts')
+      .values({ key, count: 1, endsAt: shifted(now, windowMs) })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          count: sql`case when attempts.ends_at > ${now} then attempts.count + 1 else 1 end`,
+          endsAt: sql`case when attempts.ends_at > ${now} then attempts.ends_at else excluded.ends_at end`,
+        }),
+      )
+      .returning(['count', 'endsAt'])
+      .executeTakeFirstOrThrow();
+    if (count <= max) continue;
+    const wait = new Intl.RelativeTimeFormat('en').format(
+      Math.ceil((endsAt.getTime() - now.getTime()) / MINUTE),
+      'minute',
+    );
+    throw new Problem(429, 'rate-limit', `Too many attempts. Try again ${wait}.`);
+  }
+}
+
+/** A right password was no guess. */
+export async function refundAttempt(context: Context, attempt: Attempt) {
+  for (const { key } of limitsOn(context, attempt)) {
+    await context.db
+      .updateTable('attempts')
+      .set({ count: sql`count - 1` })
+      .where('key', '=', key)
+      .execute();
+  }
+}

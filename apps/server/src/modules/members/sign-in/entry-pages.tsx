@@ -1,0 +1,79 @@
+import { appReturnAddress } from '@city-guide/contract/members/sign-in';
+import type { FastifyRequest } from 'fastify';
+import type { VNode } from 'preact';
+import type { z } from 'zod';
+import type { Routes } from '../../../platform/module';
+import { NarrowPage, sendPage } from '../../../platform/pages/document';
+import { submitForm } from '../../../platform/pages/forms';
+import { servePages } from '../../../platform/pages/scope';
+import { parseOrRefuse } from '../../../platform/problem';
+import { BAD_LINK_PATH, SIGN_IN_PATH, webOrigins } from './auth';
+import { checkPassword, register, type Identity } from './credentials';
+import { signInSchema, signUpSchema } from './fields';
+import { acceptInvitation, checkInvitation, SIGN_UP_PATH } from './first-moderator';
+import { authorizationSchema, authorize, parameters } from './oauth';
+import { OFFICE_PATH, openOfficeSession } from './office-session';
+import { SignInPage, SignUpPage, type Visit } from './views';
+
+/** With OAuth parameters the visitor came from the app. Without them they are bound for the back office. */
+export const purposeSchema = authorizationSchema.extend(parameters('invitation').shape);
+type Purpose = z.output<typeof purposeSchema>;
+
+function leadFor({ client_id, invitation }: Purpose) {
+  if (client_id) return 'Post ads, write reviews and keep your tickets in one place.';
+  return invitation ? 'This account becomes the first moderator.' : 'The back office is for moderators.';
+}
+
+export const entryPages: Routes = async (app, context) => {
+  const site = context.settings.city.name;
+  const schema = { querystring: purposeSchema };
+  await servePages(app, context, {
+    formTargets: [new URL(appReturnAddress).protocol, ...webOrigins(context.publicUrl)],
+  });
+
+  function serveEntry(
+    path: string,
+    Page: (visit: Visit) => VNode,
+    identify: (request: FastifyRequest) => Promise<Identity>,
+  ) {
+    async function pageFor(purpose: Purpose) {
+      if (purpose.invitation) await checkInvitation(context, purpose.invitation);
+      return <Page site={site} query={String(new URLSearchParams(purpose))} lead={leadFor(purpose)} />;
+    }
+
+    app.get(path, { schema }, async (request, reply) => sendPage(reply, await pageFor(request.query)));
+
+    app.post(path, { schema }, async (request, reply) => {
+      const { invitation, ...authorization } = request.query;
+      const page = await pageFor(request.query);
+      return submitForm(
+        request,
+        reply,
+        () => page,
+        async () => {
+          const { memberId, cookie } = await identify(request);
+          if (authorization.client_id) return authorize(context, reply, authorization, cookie);
+          if (invitation) await acceptInvitation(context, invitation, memberId);
+          await openOfficeSession(context, reply, memberId);
+          return reply.redirect(OFFICE_PATH, 303);
+        },
+      );
+    });
+  }
+
+  serveEntry(SIGN_IN_PATH, SignInPage, ({ body, ip }) =>
+    checkPassword(context, parseOrRefuse(signInSchema, body), ip),
+  );
+  serveEntry(SIGN_UP_PATH, SignUpPage, ({ body, ip }) =>
+    register(context, parseOrRefuse(signUpSchema, body), ip),
+  );
+
+  app.get(BAD_LINK_PATH, (_request, reply) => {
+    const lead = `Close this window and start again from the app. In a browser, open the app at ${context.publicUrl}.`;
+    return sendPage(
+      reply,
+      <NarrowPage site={site} title="This sign-in link is not valid" lead={lead} />,
+      400,
+    );
+  });
+};

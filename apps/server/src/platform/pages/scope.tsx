@@ -1,0 +1,65 @@
+import cookie from '@fastify/cookie';
+import formbody from '@fastify/formbody';
+import type { FastifyError } from 'fastify';
+import type { Context } from '../context';
+import { toProblem } from '../http/errors';
+import type { App } from '../module';
+import { Problem } from '../problem';
+import { NarrowPage, sendPage } from './document';
+
+const POLICY =
+  "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; img-src 'self'; base-uri 'none'; frame-ancestors 'none'";
+
+type PageOptions = {
+  /** The places outside this site that a form may redirect to. */
+  formTargets?: string[];
+  /** Where an error page leads. */
+  home?: string;
+};
+
+/**
+ * Makes a scope serve HTML pages: form bodies, cookies, a strict content security policy, errors as pages, and
+ * no posts from other sites.
+ */
+export async function servePages(
+  app: App,
+  { settings }: Context,
+  { formTargets = [], home }: PageOptions = {},
+) {
+  await app.register(formbody);
+  await app.register(cookie);
+  const policy = `${POLICY}; form-action ${["'self'", ...formTargets].join(' ')}`;
+
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('content-security-policy', policy).header('cache-control', 'no-store');
+    if (request.method !== 'POST') return;
+    // Browsers send Sec-Fetch-Site only to https and loopback addresses.
+    const { 'sec-fetch-site': site, origin, host } = request.headers;
+    const isOurs = site ? site === 'same-origin' : !origin || origin.replace(/^https?:\/\//, '') === host;
+    if (!isOurs)
+      throw new Problem(403, 'cross-site', 'This form was sent from another site, so nothing was done.');
+  });
+
+  app.setErrorHandler((failure: FastifyError, request, reply) => {
+    const { status, message, errors } = toProblem(failure);
+    if (status >= 500)
+      request.log.error({ err: failure }, `${request.method} ${request.routeOptions.url} failed`);
+    const page = (
+      <NarrowPage
+        site={settings.city.name}
+        title={status === 404 ? 'Not found' : 'That did not work'}
+        lead={message}
+      >
+        {errors?.map((fault) => (
+          <p key={fault.path} class="fault">{`${fault.path}: ${fault.message}`}</p>
+        ))}
+        {home && (
+          <a class="button plain" href={home}>
+            Go back
+          </a>
+        )}
+      </NarrowPage>
+    );
+    return sendPage(reply, page, status);
+  });
+}

@@ -1,0 +1,30 @@
+import accounts from './0010-accounts';
+import platform from './0020-platform';
+import ads from './0030-ads';
+import listings from './0031-listings';
+import saved from './0032-saved';
+import notices from './0033-notices';
+import signIn from './0110-sign-in';
+import moderation from './0120-moderation';
+import jobs from './0130-jobs';
+import tickets from './0140-tickets';
+import adFlags from './0290-ad-flags';
+import guideContent from './0300-guide-content';
+import guidePosts from './0310-guide-posts';
+
+/** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
+export const MIGRATIONS: Record<string, string> = {
+  '0010-accounts': accounts,
+  '0020-platform': platform,
+  '0030-ads': ads,
+  '0031-listings': listings,
+  '0032-saved': saved,
+  '0033-notices': notices,
+  '0110-sign-in': signIn,
+  '0120-moderation': moderation,
+  '0130-jobs': jobs,
+  '0140-tickets': tickets,
+  '0290-ad-flags': adFlags,
+  '0300-guide-content': guideContent,
+  '0310-guide-posts': guidePosts,
+};

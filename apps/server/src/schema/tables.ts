@@ -1,0 +1,17 @@
+import type { Kysely, Transaction } from 'kysely';
+import type { BoardTables } from './board';
+import type { GuideTables } from './guide';
+import type { MembersTables } from './members';
+
+type PlatformTables = {
+  storedValues: { name: string; value: string };
+  jobRuns: { name: string; startedAt: Date };
+  memberActions: { memberId: string; kind: string; at: Date };
+};
+
+/** Names are camel case here and snake case in SQL. */
+export type Tables = PlatformTables & BoardTables & MembersTables & GuideTables;
+
+/** Inside a transaction use its own handle: the embedded database has a single connection. */
+export type Db = Kysely<Tables>;
+export type Trx = Transaction<Tables>;

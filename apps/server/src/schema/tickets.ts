@@ -1,0 +1,9 @@
+import type { Ticket } from '@city-guide/contract/members/tickets';
+
+export type TicketRow = Omit<Ticket, 'startsAt' | 'createdAt' | 'isAwaited'> & {
+  startsAt: Date;
+  createdAt: Date;
+  /** When the checkout was last opened. */
+  openedAt: Date;
+  isPretend: boolean;
+};
