@@ -10,8 +10,8 @@ import { Provider } from 'react-redux';
 import { useCityRefresh } from '@/hooks/useCity';
 import { store } from '@/lib/store';
 import { DirectoryView } from '@/pages/directory';
-import { ProgrammeView } from '@/pages/events';
-import { FrontPageView } from '@/pages/home';
+import { ProgrammeView } from '@/pages/programme';
+import { FrontPageView } from '@/pages/front-page';
 import { StoryView } from '@/pages/story';
 
 import './live-server';

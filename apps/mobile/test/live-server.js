@@ -1,6 +1,6 @@
 /* global afterAll, beforeEach */
 // For tests that call the demo server.
-import { backend } from '@/lib/backend';
+import { backend } from '@/lib/api/backend';
 import { store } from '@/lib/store';
 
 // Its answers arrive when they will, outside any act().

@@ -2,7 +2,7 @@
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { join } from 'node:path';
 
-import { backend } from '@/lib/backend';
+import { backend } from '@/lib/api/backend';
 import { store } from '@/lib/store';
 
 import './live-server';

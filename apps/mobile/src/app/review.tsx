@@ -1,1 +1,1 @@
-export { ReviewFormView as default } from '@/pages/review';
+export { ReviewFormView as default } from '@/pages/review-form';

@@ -7,9 +7,9 @@ import {
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showServerErrors } from '@/lib/form-errors';
+import { showServerErrors } from '@/lib/forms/form-errors';
+import { useBlockMemberMutation, useSendReportMutation } from '@/lib/member/reports.service';
 import { showToast } from '@/lib/toast';
-import { useBlockMemberMutation, useSendReportMutation } from '@/lib/trust-endpoints';
 
 import { ActionButton } from './ActionButton';
 import { FormChoice, FormError, FormText } from './FormFields';

@@ -1,7 +1,7 @@
 import type { City } from '@city-guide/contract/common/city';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { backend } from '@/lib/backend';
+import { backend } from '@/lib/api/backend';
 import { createFormat } from '@/lib/city-format';
 import { useAppSelector } from '@/lib/store';
 import { defineKept, useKept } from '@/lib/store/kept-value';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { groupDigits, ungroupEdit } from '@/lib/grouped-digits';
+import { groupDigits, ungroupEdit } from '@/lib/forms/grouped-digits';
 
 import { useFormat } from './useCity';
 

@@ -1,1 +1,1 @@
-export { ProgrammeView as default } from '@/pages/events';
+export { ProgrammeView as default } from '@/pages/programme';

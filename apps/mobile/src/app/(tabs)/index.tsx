@@ -1,1 +1,1 @@
-export { FrontPageView as default } from '@/pages/home';
+export { FrontPageView as default } from '@/pages/front-page';

@@ -1,1 +1,1 @@
-export { CityEventView as default } from '@/pages/event';
+export { CityEventView as default } from '@/pages/city-event';

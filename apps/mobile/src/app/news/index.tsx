@@ -1,1 +1,1 @@
-export { NewsListView as default } from '@/pages/news';
+export { NewsListView as default } from '@/pages/news-list';

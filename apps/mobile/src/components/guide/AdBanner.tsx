@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAdSlotsQuery } from '@/lib/guide/guide.service';
 import { openInBrowser } from '@/lib/guide/links';
-import { useAdSlotsQuery } from '@/lib/guide/shared-endpoints';
 import { space } from '@/theme';
 
 import { AppText } from '../AppText';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePlaceCategoriesQuery } from '@/lib/guide/shared-endpoints';
+import { usePlaceCategoriesQuery } from '@/lib/guide/guide.service';
 
 import { useShownData } from '../Loadable';
 import { Pill, PillRow } from '../Pill';

@@ -1,7 +1,7 @@
 import type { Page } from '@city-guide/contract/common/paging';
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 
-import { backend, pageItems } from '../backend';
+import { backend, pageItems } from '../api/backend';
 
 type TargetType = (CommentTarget | ReviewTarget)['targetType'];
 

@@ -4,7 +4,7 @@ import type { TagTypesFromApi } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 
-import { backend } from '../backend';
+import { backend } from '../api/backend';
 import { sessionEnded, sessionSlice, sessionStarted } from '../session/slice';
 import { readVault, writeVault } from '../session/token-vault';
 import { keptSlice } from './kept';

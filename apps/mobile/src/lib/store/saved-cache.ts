@@ -1,7 +1,7 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, type PersistedState } from 'redux-persist';
 
-import type { backend } from '../backend';
+import type { backend } from '../api/backend';
 import { isOutage } from '../failure';
 
 type Cache = ReturnType<typeof backend.reducer>;

@@ -1,2 +1,1 @@
 export { EmergencyView } from './view/EmergencyView';
-export { useEmergencyRefresh } from './business/useEmergencyNumbers';

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect } from 'react';
 
 import { useShownData } from '@/components/Loadable';
-import { pageItems } from '@/lib/backend';
+import { adsApi } from '@/lib/ads/ads.service';
+import { pageItems } from '@/lib/api/backend';
 import { isOutage } from '@/lib/failure';
 import { useAppSelector, type AppState } from '@/lib/store';
-import { adsApi } from '@/pages/ads';
 
 function findListed(state: AppState, id: string) {
   // The store's type lacks the tags that pages add to the one API.

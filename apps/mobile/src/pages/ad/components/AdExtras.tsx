@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AdListCard } from '@/components/ads/AdListCard';
 import { Heading } from '@/components/AppText';
 import { AdBanner } from '@/components/guide/AdBanner';
-import { AdListCard } from '@/pages/ads';
 
 import { useSimilarAds, type ShownAd } from '../business/useAd';
 import { SellerCard } from './SellerCard';

@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { DialSheet } from '@/components/DialSheet';
 import { Column } from '@/components/Stacks';
+import { usePriceText } from '@/hooks/ads/usePriceText';
 import { useFormat } from '@/hooks/useCity';
-import { usePriceText } from '@/pages/ads';
 
 import type { AdOutline } from '../business/useAd';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { PhotoCarousel } from '@/components/gallery/PhotoCarousel';
 import { Column } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { scopePath } from '@/pages/ads';
+import { scopePath } from '@/lib/ads/search-chips';
 import { space } from '@/theme';
 
 import type { AdOutline } from '../business/useAd';

@@ -8,7 +8,7 @@ import { ReportSheet } from '@/components/ReportSheet';
 import { Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
-import { asMember } from '@/hooks/useMember';
+import { asMember } from '@/lib/member/as-member';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/theme';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { SaveHeart } from '@/components/ads/SaveHeart';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
@@ -9,7 +10,6 @@ import { NotLoaded } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Skeleton } from '@/components/Skeleton';
-import { SaveHeart } from '@/pages/ads';
 
 import { shareAd } from '../business/share-ad';
 import { useAd } from '../business/useAd';

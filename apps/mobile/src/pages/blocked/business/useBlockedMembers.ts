@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/hooks/useMember';
 import { showFailure, showToast } from '@/lib/toast';
 
-import { useBlockedMembersInfiniteQuery, useLiftBlockMutation } from '../services/blocks';
+import { useBlockedMembersInfiniteQuery, useLiftBlockMutation } from '../services/blocked.service';
 
 export function useBlockedMembers() {
   const { t } = useTranslation('account');

@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { asMember } from '@/hooks/useMember';
+import { useTicket, watchTicket } from '@/hooks/tickets/useTicket';
 import { toFailure } from '@/lib/failure';
+import { asMember } from '@/lib/member/as-member';
+import { ticketsApi } from '@/lib/tickets/tickets.service';
 import { showFailure } from '@/lib/toast';
-import { ticketsApi, useTicket, watchTicket } from '@/pages/tickets';
 
 /** The order's id is kept in the address, so that a reload returns to its status. */
 export function useCheckout() {

@@ -8,7 +8,8 @@ import { Card } from '@/components/Card';
 import { Loadable } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { SessionFacts, TicketCard } from '@/pages/tickets';
+import { SessionFacts } from '@/components/tickets/SessionFacts';
+import { TicketCard } from '@/components/tickets/TicketCard';
 
 import { useCheckout } from '../business/useCheckout';
 

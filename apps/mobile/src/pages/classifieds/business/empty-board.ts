@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import type { EmptyStateProps } from '@/components/EmptyState';
-import { asMember } from '@/hooks/useMember';
+import { withScope } from '@/lib/ads/search';
 import { i18n } from '@/lib/i18n';
-import { withScope } from '@/pages/ads';
+import { asMember } from '@/lib/member/as-member';
 
 import type { Board } from './useBoard';
 

@@ -3,15 +3,9 @@ import { useState } from 'react';
 
 import { shownData } from '@/components/Loadable';
 import { useFormat } from '@/hooks/useCity';
-import {
-  adsApi,
-  filterChips,
-  scopeOf,
-  SEARCH_PARAMETERS,
-  searchFromRoute,
-  toQuery,
-  type Search,
-} from '@/pages/ads';
+import { adsApi } from '@/lib/ads/ads.service';
+import { scopeOf, SEARCH_PARAMETERS, searchFromRoute, toQuery, type Search } from '@/lib/ads/search';
+import { filterChips } from '@/lib/ads/search-chips';
 
 const FRESH_FOR_MS = 60_000;
 

@@ -2,8 +2,9 @@ import type { City } from '@city-guide/contract/common/city';
 import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
+import { adsApi } from '@/lib/ads/ads.service';
+import { parseSearch, toQuery, type Search } from '@/lib/ads/search';
 import { useRules } from '@/lib/rules';
-import { adsApi, parseSearch, toQuery, type Search } from '@/pages/ads';
 
 const asQueryObject = (search: Search) =>
   Object.fromEntries(

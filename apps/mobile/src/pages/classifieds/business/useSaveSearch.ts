@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { asMember, useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useMember';
+import { savedApi } from '@/lib/ads/saved.service';
+import { parseSearch, toQuery, type Search } from '@/lib/ads/search';
+import { asMember } from '@/lib/member/as-member';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { showFailure, showToast } from '@/lib/toast';
-import { parseSearch, savedApi, toQuery, type Search } from '@/pages/ads';
 
 const unsorted = (search: Search) => toQuery({ ...search, sort: [] });
 

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { asMember } from '@/hooks/useMember';
-import { useUnreadCount } from '@/pages/notices';
+import { asMember } from '@/lib/member/as-member';
+
+import { useUnreadCount } from '../business/useUnreadCount';
 
 export function BoardShortcuts() {
   const { t } = useTranslation(['saved', 'myAds', 'inbox']);

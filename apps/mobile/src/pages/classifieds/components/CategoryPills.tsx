@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill, PillRow } from '@/components/Pill';
 import { useFormat } from '@/hooks/useCity';
-import { scopeLabel, scopeOf, toQuery, withScope, type Search } from '@/pages/ads';
+import { scopeOf, toQuery, withScope, type Search } from '@/lib/ads/search';
+import { scopeLabel } from '@/lib/ads/search-chips';
 
 type Props = { search: Search; counts?: AdFacets; onChange: (search: Search) => void; wrap?: boolean };
 

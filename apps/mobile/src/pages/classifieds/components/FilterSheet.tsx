@@ -8,7 +8,7 @@ import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFormat } from '@/hooks/useCity';
-import { scopeOf } from '@/pages/ads';
+import { scopeOf } from '@/lib/ads/search';
 
 import { withoutFilters, type Board } from '../business/useBoard';
 import { useFilterDraft } from '../business/useFilterDraft';

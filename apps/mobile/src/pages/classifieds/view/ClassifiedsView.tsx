@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdListCard } from '@/components/ads/AdListCard';
 import { FloatingButton } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
 import { KeepFresh } from '@/components/Loadable';
@@ -9,8 +10,8 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stacks';
 import { useCity } from '@/hooks/useCity';
-import { pageItems } from '@/lib/backend';
-import { AdListCard, scopeLabel } from '@/pages/ads';
+import { scopeLabel } from '@/lib/ads/search-chips';
+import { pageItems } from '@/lib/api/backend';
 
 import { emptyBoard, startPosting } from '../business/empty-board';
 import { useBoard } from '../business/useBoard';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
 
-import { usePlacesInfiniteQuery } from '../services/places';
+import { usePlacesInfiniteQuery } from '../services/directory.service';
 import { usePlaceOrder } from './usePlaceOrder';
 
 export function useDirectory() {

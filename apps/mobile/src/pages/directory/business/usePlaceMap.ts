@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useShownData } from '@/components/Loadable';
 import { areaAround, boundsOf, CLOSEST_HEIGHT, zoomed } from '@/components/map/area';
 
-import { usePlacePinsQuery } from '../services/places';
+import { usePlacePinsQuery } from '../services/directory.service';
 
 const CLUSTER_ZOOM = 4;
 

@@ -2,8 +2,7 @@ import type { GeoPoint } from '@city-guide/contract/guide/distance';
 import { useRef, useState } from 'react';
 
 import { useCity } from '@/hooks/useCity';
-
-import { locate, openLocationSettings } from '../services/locate';
+import { locate, openLocationSettings } from '@/lib/location/locate';
 
 type Order = { by: 'name' | 'refused' | 'locating' | 'here' | 'centre' | 'spot'; origin?: GeoPoint };
 

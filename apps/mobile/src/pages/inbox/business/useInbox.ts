@@ -2,8 +2,8 @@ import type { Notice } from '@city-guide/contract/board/notices';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
-import { savedApi } from '@/pages/ads';
-import { noticesApi } from '@/pages/notices';
+import { savedApi } from '@/lib/ads/saved.service';
+import { noticesApi } from '@/lib/notices/notices.service';
 
 export function useInbox() {
   const notices = noticesApi.useNoticesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });

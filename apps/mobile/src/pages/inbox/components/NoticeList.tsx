@@ -9,8 +9,8 @@ import { IconTile } from '@/components/IconTile';
 import { QueryList } from '@/components/QueryList';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/backend';
-import { describeNotice } from '@/pages/notices';
+import { pageItems } from '@/lib/api/backend';
+import { describeNotice } from '@/lib/notices/describe-notice';
 
 import { useInbox } from '../business/useInbox';
 

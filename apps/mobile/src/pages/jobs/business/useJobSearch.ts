@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMember } from '@/hooks/useMember';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { jobsApi, type JobKind } from '@/pages/job-posts';
+import { jobsApi } from '@/lib/jobs/jobs.service';
+import type { JobKind } from '@/lib/jobs/jobs.types';
 
 export const JOB_KINDS = ['vacancy', 'resume'] as const;
 

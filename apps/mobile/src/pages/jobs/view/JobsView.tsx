@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { JobSummary } from '@/components/jobs/JobSummary';
+import { PostingArea } from '@/components/jobs/PostingArea';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { asMember } from '@/hooks/useMember';
-import { pageItems } from '@/lib/backend';
-import { JobSummary, openJobPost, PostingArea } from '@/pages/job-posts';
+import { pageItems } from '@/lib/api/backend';
+import { openJobPost } from '@/lib/jobs/links';
+import { asMember } from '@/lib/member/as-member';
 
 import { useJobSearch } from '../business/useJobSearch';
 import { JobsToolbar } from '../components/JobsToolbar';

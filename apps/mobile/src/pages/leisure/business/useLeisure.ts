@@ -1,3 +1,3 @@
-import { useLeisureCollectionsInfiniteQuery } from '../services/collections';
+import { useLeisureCollectionsInfiniteQuery } from '../services/leisure.service';
 
 export const useLeisure = () => useLeisureCollectionsInfiniteQuery();

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { asMember, forgetSession, useMember, useSignedIn } from '@/hooks/useMember';
+import { useMember, useSignedIn } from '@/hooks/useMember';
+import { asMember } from '@/lib/member/as-member';
+import { forgetSession } from '@/lib/member/sign-out';
 import { showFailure, showToast } from '@/lib/toast';
 
-import { useChangeMeMutation, useDeleteMeMutation } from '../services/account';
+import { useChangeMeMutation, useDeleteMeMutation } from '../services/more.service';
 
 export function useAccount() {
   const { t } = useTranslation('account');

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '@/hooks/useMember';
-import { countFormDrafts } from '@/lib/form-drafts';
+import { scopePath } from '@/lib/ads/search-chips';
+import { keptDrafts } from '@/lib/drafts/drafts';
+import { saveToAccount } from '@/lib/drafts/send-draft';
+import { countFormDrafts } from '@/lib/forms/form-drafts';
+import { signOut } from '@/lib/member/sign-out';
 import { showToast } from '@/lib/toast';
-import { keptDrafts, saveToAccount, scopePath } from '@/pages/ads';
 
 /** Signing out clears the device. Drafts go to the account first, and what cannot go there is asked about. */
 export function useSignOut() {

@@ -6,7 +6,7 @@ import { AppText, Heading } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stacks';
-import { asMember } from '@/hooks/useMember';
+import { asMember } from '@/lib/member/as-member';
 import { radius, space } from '@/theme';
 
 const TILES = {

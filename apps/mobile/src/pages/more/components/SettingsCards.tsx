@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
-import { asMember } from '@/hooks/useMember';
+import { asMember } from '@/lib/member/as-member';
 import { serverUrl } from '@/lib/server-url';
 import { showFailure } from '@/lib/toast';
 

@@ -2,9 +2,10 @@ import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ownAdsApi } from '@/lib/ads/own-ads.service';
+import { dropDraft, keptDrafts } from '@/lib/drafts/drafts';
 import { toFailure } from '@/lib/failure';
 import { showToast } from '@/lib/toast';
-import { dropDraft, keptDrafts, ownAdsApi } from '@/pages/ads';
 
 /** A draft on the device has a key, an ad on the server has an id, and one thing may have both. */
 type Target = { title: string; id?: string; draftKey?: string };

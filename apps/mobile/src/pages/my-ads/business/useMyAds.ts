@@ -4,10 +4,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useShownData } from '@/components/Loadable';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { pageItems } from '@/lib/backend';
+import { ownAdsApi } from '@/lib/ads/own-ads.service';
+import { pageItems } from '@/lib/api/backend';
+import { keptDrafts, type Draft } from '@/lib/drafts/drafts';
+import { isUnsent } from '@/lib/drafts/send-draft';
 import { isOutage } from '@/lib/failure';
 import { useKept } from '@/lib/store/kept-value';
-import { isUnsent, keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
 
 export const GROUPS = ['current', 'drafts', 'ended'] as const;
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Row } from '@/components/Stacks';
-import { scopePath, type Draft } from '@/pages/ads';
+import { scopePath } from '@/lib/ads/search-chips';
+import type { Draft } from '@/lib/drafts/drafts';
 
 import type { AdActions } from '../business/useAdActions';
 import { OwnCard } from './OwnCard';

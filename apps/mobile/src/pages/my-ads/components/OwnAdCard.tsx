@@ -7,7 +7,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { Callout } from '@/components/Callout';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stacks';
-import { scopePath, usePriceText } from '@/pages/ads';
+import { usePriceText } from '@/hooks/ads/usePriceText';
+import { scopePath } from '@/lib/ads/search-chips';
 
 import type { AdActions } from '../business/useAdActions';
 import { OwnCard } from './OwnCard';

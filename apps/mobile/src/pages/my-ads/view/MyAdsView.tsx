@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { asMember } from '@/hooks/useMember';
+import { asMember } from '@/lib/member/as-member';
 
 import { useAdActions } from '../business/useAdActions';
 import { FRESH_FOR_MS, useMyAds } from '../business/useMyAds';

@@ -1,6 +1,7 @@
 import { useMember, useSignedIn } from '@/hooks/useMember';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { jobsApi, type JobKind } from '@/pages/job-posts';
+import { jobsApi } from '@/lib/jobs/jobs.service';
+import type { JobKind } from '@/lib/jobs/jobs.types';
 
 export function useOwnPosts() {
   const kinds: [JobKind, JobKind] = useMember()?.isEmployer ? ['vacancy', 'resume'] : ['resume', 'vacancy'];

@@ -7,11 +7,13 @@ import { Badge } from '@/components/Badge';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { JobSummary } from '@/components/jobs/JobSummary';
 import { Row } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
 import { useFormat } from '@/hooks/useCity';
+import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
+import { openJobForm, openJobPost } from '@/lib/jobs/links';
 import { showFailure } from '@/lib/toast';
-import { JobSummary, openJobForm, openJobPost, type JobKind, type JobPost } from '@/pages/job-posts';
 
 import { usePostMoves } from '../business/useOwnPosts';
 

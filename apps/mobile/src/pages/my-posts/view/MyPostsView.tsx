@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { PostingArea } from '@/components/jobs/PostingArea';
 import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
-import { pageItems } from '@/lib/backend';
-import { PostingArea } from '@/pages/job-posts';
+import { pageItems } from '@/lib/api/backend';
 
 import { useOwnPosts } from '../business/useOwnPosts';
 import { OwnPostCard } from '../components/OwnPostCard';

@@ -1,5 +1,5 @@
 import { useSignedIn } from '@/hooks/useMember';
-import { useOwnReviewsInfiniteQuery } from '@/pages/discussion';
+import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/reviews.service';
 
 export const useMyReviews = () =>
   useOwnReviewsInfiniteQuery({}, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });

@@ -5,12 +5,13 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { DeletePostButton } from '@/components/discussion/DeletePostButton';
 import { Stars } from '@/components/guide/Stars';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stacks';
+import { openReviewForm } from '@/hooks/discussion/useReviews';
 import { useFormat } from '@/hooks/useCity';
 import { showEvent, showPlace } from '@/lib/guide/links';
-import { DeletePostButton, openReviewForm } from '@/pages/discussion';
 
 const SUBJECTS = {
   organisation: { icon: 'storefront-outline', show: showPlace },

@@ -1,5 +1,5 @@
 import { useSignedIn } from '@/hooks/useMember';
-import { ticketsApi } from '@/pages/tickets';
+import { ticketsApi } from '@/lib/tickets/tickets.service';
 
 export const useOwnTickets = () =>
   ticketsApi.useOwnTicketsInfiniteQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { pageItems } from '@/lib/backend';
-import { TicketCard } from '@/pages/tickets';
+import { TicketCard } from '@/components/tickets/TicketCard';
+import { pageItems } from '@/lib/api/backend';
 
 import { useOwnTickets } from '../business/useOwnTickets';
 

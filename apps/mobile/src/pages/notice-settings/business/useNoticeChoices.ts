@@ -5,7 +5,7 @@ import { useSignedIn } from '@/hooks/useMember';
 import { toFailure } from '@/lib/failure';
 import { pushGateway } from '@/lib/push/local-gateway';
 
-import { useChooseNoticesMutation, useWantedNoticesQuery } from '../services/notice-settings';
+import { useChooseNoticesMutation, useWantedNoticesQuery } from '../services/notice-settings.service';
 
 export function useNoticeChoices() {
   const query = useWantedNoticesQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useOrganisationQuery } from '../services/organisation';
+import { useOrganisationQuery } from '../services/organisation.service';
 
 export const useOrganisation = () => useOrganisationQuery(useLocalSearchParams<{ id: string }>().id);

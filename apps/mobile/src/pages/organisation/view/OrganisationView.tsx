@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { DialSheet } from '@/components/DialSheet';
+import { ReviewSection } from '@/components/discussion/ReviewSection';
 import { AdBanner } from '@/components/guide/AdBanner';
 import { CoverCard } from '@/components/guide/CoverCard';
 import { OpenBadge } from '@/components/guide/OpenBadge';
@@ -12,11 +13,10 @@ import { NotLoaded, useShownData } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Row } from '@/components/Stacks';
-import { ReviewSection } from '@/pages/discussion';
-import { FavouriteHeart } from '@/pages/favourites';
 
 import { useOrganisation } from '../business/useOrganisation';
 import { ContactsCard } from '../components/ContactsCard';
+import { FavouriteHeart } from '../components/FavouriteHeart';
 import { HoursCard } from '../components/HoursCard';
 import { OffersCard } from '../components/OffersCard';
 

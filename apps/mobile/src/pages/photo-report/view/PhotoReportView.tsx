@@ -1,4 +1,5 @@
 import { AppText } from '@/components/AppText';
+import { CommentSection } from '@/components/discussion/CommentSection';
 import { PhotoCarousel } from '@/components/gallery/PhotoCarousel';
 import { AdBanner } from '@/components/guide/AdBanner';
 import { CoverCard } from '@/components/guide/CoverCard';
@@ -7,7 +8,6 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormat } from '@/hooks/useCity';
 import { writeReportFacts } from '@/lib/guide/photo-report-facts';
-import { CommentSection } from '@/pages/discussion';
 
 import { usePhotoReport } from '../business/usePhotoReport';
 

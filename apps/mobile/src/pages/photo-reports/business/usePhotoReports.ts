@@ -1,3 +1,3 @@
-import { usePhotoReportsInfiniteQuery } from '../services/photo-reports';
+import { usePhotoReportsInfiniteQuery } from '../services/photo-reports.service';
 
 export const usePhotoReports = () => usePhotoReportsInfiniteQuery();

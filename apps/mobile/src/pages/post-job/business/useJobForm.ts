@@ -5,11 +5,12 @@ import { useForm, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { readFormDraft, useFormDraft } from '@/lib/form-drafts';
-import { showServerErrors } from '@/lib/form-errors';
+import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
+import { showServerErrors } from '@/lib/forms/form-errors';
+import { jobsApi } from '@/lib/jobs/jobs.service';
+import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
 import { useRules } from '@/lib/rules';
 import { showToast } from '@/lib/toast';
-import { jobsApi, type JobKind, type JobPost } from '@/pages/job-posts';
 
 import { JOB_FIELDS } from './job-fields';
 

@@ -6,9 +6,10 @@ import { NotLoaded } from '@/components/Loadable';
 import { MembersOnly } from '@/components/MembersOnly';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useJobPost } from '@/hooks/jobs/useJobPost';
 import { useCity } from '@/hooks/useCity';
 import { useMember } from '@/hooks/useMember';
-import { useJobPost, type JobKind } from '@/pages/job-posts';
+import type { JobKind } from '@/lib/jobs/jobs.types';
 
 import { JobForm } from '../components/JobForm';
 

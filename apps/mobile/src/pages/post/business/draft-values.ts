@@ -1,8 +1,9 @@
 import type { AttributeValues } from '@city-guide/contract/board/scope';
 import type { OwnAd } from '@city-guide/contract/board/views';
 
+import { hasAmount } from '@/lib/drafts/draft-input';
+import type { DraftValues } from '@/lib/drafts/drafts';
 import { i18n } from '@/lib/i18n';
-import { hasAmount, type DraftValues } from '@/pages/ads';
 
 export const STEPS = ['category', 'details', 'photos', 'price'] as const;
 export type StepName = (typeof STEPS)[number];

@@ -1,7 +1,7 @@
 import type { OwnAd } from '@city-guide/contract/board/views';
 
+import { saveToAccount, sendDraft } from '@/lib/drafts/send-draft';
 import { toFailure, type Failure } from '@/lib/failure';
-import { saveToAccount, sendDraft } from '@/pages/ads';
 
 import type { DraftHandle } from './useDraft';
 import type { Photos } from './usePhotos';

@@ -3,7 +3,7 @@ import type { FieldFault } from '@city-guide/contract/common/problem';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 
-import type { DraftValues } from '@/pages/ads';
+import type { DraftValues } from '@/lib/drafts/drafts';
 
 import { suggestTitle } from './draft-values';
 import { useAdReader } from './useAdReader';

@@ -1,8 +1,9 @@
 import type { City } from '@city-guide/contract/common/city';
 import { TZDate } from '@date-fns/tz';
 
+import { kindOf, toAdInput } from '@/lib/drafts/draft-input';
+import type { DraftValues } from '@/lib/drafts/drafts';
 import { useRules } from '@/lib/rules';
-import { kindOf, toAdInput, type DraftValues } from '@/pages/ads';
 
 /** Reads the form by the same rules as the server. */
 export function useAdReader(city: City) {

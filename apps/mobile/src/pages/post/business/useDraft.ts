@@ -1,5 +1,5 @@
+import { keepDraft, keptDrafts, type Draft } from '@/lib/drafts/drafts';
 import { useKept } from '@/lib/store/kept-value';
-import { keepDraft, keptDrafts, type Draft } from '@/pages/ads';
 
 /** The form's draft. It is kept on the device from the first change on. */
 export function useDraft(start: Draft) {

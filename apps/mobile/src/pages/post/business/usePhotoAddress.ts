@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { photoShelf, type DraftPhoto } from '@/pages/ads';
+import type { DraftPhoto } from '@/lib/drafts/drafts';
+import { photoShelf } from '@/lib/drafts/photo-shelf';
 
 /** A photo's thumbnail, or its copy on the device until it has been uploaded. */
 export function usePhotoAddress({ key, uploaded }: DraftPhoto, isShelved: boolean) {

@@ -3,11 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { updateDraft, type DraftPhoto } from '@/lib/drafts/drafts';
+import { photoShelf } from '@/lib/drafts/photo-shelf';
 import { toFailure } from '@/lib/failure';
-import { photoShelf, updateDraft, type DraftPhoto } from '@/pages/ads';
 
-import { pickPhotos, shrinkPhoto, type PhotoSource } from '../services/photo-picker';
-import { useUploadPhotoMutation } from '../services/photo-upload';
+import { pickPhotos, shrinkPhoto, type PhotoSource } from '../services/photo-picker.service';
+import { useUploadPhotoMutation } from '../services/post.service';
 import type { DraftHandle } from './useDraft';
 
 export type Transfer = { progress: number; failure?: string };

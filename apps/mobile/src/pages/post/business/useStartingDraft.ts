@@ -5,9 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { adsApi } from '@/lib/ads/ads.service';
+import { ownAdsApi } from '@/lib/ads/own-ads.service';
+import { dropDraft, keptDrafts, type Draft } from '@/lib/drafts/drafts';
 import { isOutage } from '@/lib/failure';
 import { useRules } from '@/lib/rules';
-import { adsApi, dropDraft, keptDrafts, ownAdsApi, type Draft } from '@/pages/ads';
 
 import { blankValues, valuesOf } from './draft-values';
 

@@ -5,10 +5,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
+import { dropDraft, updateDraft, type Draft } from '@/lib/drafts/drafts';
+import { isUnsent, saveToAccount } from '@/lib/drafts/send-draft';
 import { goBack } from '@/lib/navigation';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { showToast } from '@/lib/toast';
-import { dropDraft, isUnsent, saveToAccount, updateDraft, type Draft } from '@/pages/ads';
 
 import { stepOf, STEPS, type StepName } from './draft-values';
 import { submitDraft } from './submit-draft';

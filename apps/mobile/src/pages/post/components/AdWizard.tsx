@@ -11,7 +11,10 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Column, Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
-import { isUnsent, kindOf, scopePath, type Draft } from '@/pages/ads';
+import { scopePath } from '@/lib/ads/search-chips';
+import { kindOf } from '@/lib/drafts/draft-input';
+import type { Draft } from '@/lib/drafts/drafts';
+import { isUnsent } from '@/lib/drafts/send-draft';
 
 import { STEPS } from '../business/draft-values';
 import { useWizardSteps } from '../business/useWizardSteps';

@@ -4,7 +4,7 @@ import { attributePath } from '@city-guide/contract/board/scope';
 import type { Control } from 'react-hook-form';
 
 import { FormChoice, FormText } from '@/components/FormFields';
-import type { DraftValues } from '@/pages/ads';
+import type { DraftValues } from '@/lib/drafts/drafts';
 
 import { MakeInput } from './MakeInput';
 

@@ -11,8 +11,9 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Pill, PillRow } from '@/components/Pill';
 import { Column, Row } from '@/components/Stacks';
+import { scopePath } from '@/lib/ads/search-chips';
+import { keptDrafts, type Draft } from '@/lib/drafts/drafts';
 import { useKept } from '@/lib/store/kept-value';
-import { keptDrafts, scopePath, type Draft } from '@/pages/ads';
 
 import type { Wizard } from '../business/useWizardSteps';
 

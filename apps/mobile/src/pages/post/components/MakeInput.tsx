@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { FormText } from '@/components/FormFields';
 import { Pill, PillRow } from '@/components/Pill';
 import { Column } from '@/components/Stacks';
-import type { DraftValues } from '@/pages/ads';
+import type { DraftValues } from '@/lib/drafts/drafts';
 import { TOUCH_TARGET } from '@/theme';
 
 type Props = { control: Control<DraftValues>; label: string; subcategory: Subcategory };

@@ -9,7 +9,7 @@ import { Meter } from '@/components/Meter';
 import { Picture } from '@/components/Picture';
 import { Row } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
-import type { DraftPhoto } from '@/pages/ads';
+import type { DraftPhoto } from '@/lib/drafts/drafts';
 import { palette, radius, space } from '@/theme';
 
 import { usePhotoAddress } from '../business/usePhotoAddress';

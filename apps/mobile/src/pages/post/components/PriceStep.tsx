@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AdSummary } from '@/components/ads/AdListCard';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { FormChoice, FormText } from '@/components/FormFields';
 import { useFormat } from '@/hooks/useCity';
-import { AdSummary, hasAmount } from '@/pages/ads';
+import { hasAmount } from '@/lib/drafts/draft-input';
 
 import { useAdReader } from '../business/useAdReader';
 import type { Wizard } from '../business/useWizardSteps';

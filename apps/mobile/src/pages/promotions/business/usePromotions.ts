@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { usePromotionsInfiniteQuery } from '../services/promotions';
+import { usePromotionsInfiniteQuery } from '../services/promotions.service';
 
 export function usePromotions() {
   const [category, setCategory] = useState<string>();

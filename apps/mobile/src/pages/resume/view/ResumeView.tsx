@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { JobDetail } from '@/components/jobs/JobDetail';
 import { MembersOnly } from '@/components/MembersOnly';
 import { Screen } from '@/components/Screen';
-import { JobDetail } from '@/pages/job-posts';
 
 export function ResumeView() {
   const { t } = useTranslation('jobs');

@@ -2,8 +2,8 @@ import type { SavedSearch } from '@city-guide/contract/board/views';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { savedApi } from '@/lib/ads/saved.service';
 import { showFailure, showToast } from '@/lib/toast';
-import { savedApi } from '@/pages/ads';
 
 /** An ad whose heart is tapped off stays until the next visit, so that a slip can be undone. */
 export const useSavedAds = () =>

@@ -2,6 +2,7 @@ import type { SavedSearch } from '@city-guide/contract/board/views';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AdListCard } from '@/components/ads/AdListCard';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -9,8 +10,9 @@ import { ListRow } from '@/components/ListRow';
 import { QueryList } from '@/components/QueryList';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/backend';
-import { AdListCard, describeSearch, parseSearch } from '@/pages/ads';
+import { parseSearch } from '@/lib/ads/search';
+import { describeSearch } from '@/lib/ads/search-chips';
+import { pageItems } from '@/lib/api/backend';
 
 import { useSavedAds, useSavedSearches } from '../business/useSavedThings';
 

@@ -4,8 +4,8 @@ import { MembersOnly } from '@/components/MembersOnly';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { FavouritePlaces } from '@/pages/favourites';
 
+import { FavouritePlaces } from '../components/FavouritePlaces';
 import { SavedAds, SavedSearches } from '../components/SavedLists';
 
 const TABS = ['ads', 'searches', 'places'] as const;

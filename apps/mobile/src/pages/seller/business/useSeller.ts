@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { useShownData } from '@/components/Loadable';
-import { adsApi } from '@/pages/ads';
+import { adsApi } from '@/lib/ads/ads.service';
 
 export function useSeller() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AdListCard } from '@/components/ads/AdListCard';
 import { AppText, Heading } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
@@ -7,8 +8,7 @@ import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/backend';
-import { AdListCard } from '@/pages/ads';
+import { pageItems } from '@/lib/api/backend';
 
 import { useSeller } from '../business/useSeller';
 

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 
+import { useEmergencyRefresh } from '@/hooks/guide/useEmergencyRefresh';
+import { useTicketWatch } from '@/hooks/tickets/useTicket';
 import { useCityRefresh } from '@/hooks/useCity';
-import { useSignedIn } from '@/hooks/useMember';
 import { useFreshness } from '@/hooks/useFreshness';
-import { sessionApi } from '@/lib/session/endpoints';
-import { useEmergencyRefresh } from '@/pages/emergency';
-import { useDraftPhotoSweep } from '@/pages/ads';
-import { useNoticeDelivery } from '@/pages/notices';
-import { useTicketWatch } from '@/pages/tickets';
+import { useSignedIn } from '@/hooks/useMember';
+import { useDraftPhotoSweep } from '@/lib/drafts/drafts';
+import { sessionApi } from '@/lib/member/member.service';
 
 import { preloadScreens } from '../business/preload-screens';
+import { useNoticeDelivery } from '../business/useNoticeDelivery';
 
 /** What the app keeps up to date on every screen. It draws nothing. */
 export function BackgroundWork() {

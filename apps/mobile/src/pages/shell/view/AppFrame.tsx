@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { KeyboardProvider } from '@/components/keyboard';
-import { useAppReady } from '@/hooks/useAppReady';
 import { store } from '@/lib/store';
 import { COLUMN_WIDTH, palette } from '@/theme';
 
+import { useAppReady } from '../business/useAppReady';
 import { BackgroundWork } from '../components/BackgroundWork';
 import { keepCovered } from '../components/covered-screens';
 import { ToastHost } from '../components/ToastHost';

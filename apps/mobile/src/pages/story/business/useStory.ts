@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useStoryQuery } from '../services/story';
+import { useStoryQuery } from '../services/story.service';
 
 export const useStory = () => useStoryQuery(useLocalSearchParams<{ id: string }>().id);

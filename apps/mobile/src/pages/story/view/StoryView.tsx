@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Heading } from '@/components/AppText';
+import { CommentSection } from '@/components/discussion/CommentSection';
 import { AdBanner } from '@/components/guide/AdBanner';
 import { IconButton } from '@/components/IconButton';
 import { NotLoaded, useShownData } from '@/components/Loadable';
@@ -11,7 +12,6 @@ import { Segments } from '@/components/Segments';
 import { Column } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 import { openInBrowser } from '@/lib/guide/links';
-import { CommentSection } from '@/pages/discussion';
 
 import { storyDocument } from '../business/story-document';
 import { useStory } from '../business/useStory';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { JobDetail } from '@/components/jobs/JobDetail';
 import { Screen } from '@/components/Screen';
-import { JobDetail } from '@/pages/job-posts';
 
 export function VacancyView() {
   const { t } = useTranslation('jobs');

@@ -1,7 +1,7 @@
 import { useShownData } from '@/components/Loadable';
-import { useOutlook } from '@/hooks/useOutlook';
+import { useOutlook } from '@/hooks/guide/useOutlook';
 
-import { useForecastQuery } from '../services/forecast';
+import { useForecastQuery } from '../services/weather.service';
 
 export function useWeather() {
   const query = useForecastQuery(undefined, { refetchOnMountOrArgChange: true });

@@ -1,0 +1,89 @@
+import { keyFactsOf } from '@city-guide/contract/board/facts';
+import type { WithAttributes } from '@city-guide/contract/board/scope';
+import type { AdCard, OwnAd } from '@city-guide/contract/board/views';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { usePriceText } from '@/hooks/ads/usePriceText';
+import { useFormat } from '@/hooks/useCity';
+import { space, TOUCH_TARGET } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Picture } from '../Picture';
+import { Column, Row } from '../Stacks';
+import { SaveHeart } from './SaveHeart';
+
+type Summary = WithAttributes &
+  Pick<OwnAd, 'status' | 'title' | 'price' | 'priceType' | 'previousPrice' | 'thumbUrl'> & {
+    publishedAt: string | number;
+  };
+
+/** The inside of a list card, which the form's preview shows too. */
+export function AdSummary({ ad }: { ad: Summary }) {
+  const { t } = useTranslation('ad');
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const price = usePriceText(ad);
+  const facts = keyFactsOf(ad, format.locale);
+  const ended = ad.status !== 'active';
+  const drop = ad.previousPrice && ad.price ? format.money(ad.previousPrice - ad.price) : undefined;
+
+  return (
+    <Row gap="md" style={look.summary}>
+      <Picture url={ad.thumbUrl} style={[look.photo, ended && look.ended]} />
+      <Column grow style={look.texts}>
+        <Row wrap style={look.priceLine}>
+          <AppText variant="price" style={look.price}>
+            {price}
+          </AppText>
+          {ended ? (
+            <Badge tone="dark" label={t(`statuses.${ad.status}`)} />
+          ) : (
+            drop && (
+              <Badge tone="success" icon="arrow-down" label={drop} spoken={t('dropped', { amount: drop })} />
+            )
+          )}
+        </Row>
+        <AppText variant="strong" numberOfLines={Math.round(2 * fontScale)}>
+          {ad.title}
+        </AppText>
+        {facts !== '' && (
+          <AppText variant="caption" ink="muted">
+            {facts}
+          </AppText>
+        )}
+        <AppText variant="caption" ink="muted">
+          {format.recent(ad.publishedAt)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function AdListCard({ ad, onOpen }: { ad: AdCard; onOpen?: () => void }) {
+  function open() {
+    onOpen?.();
+    router.push(`/ads/${ad.id}`);
+  }
+  return (
+    <View testID="ad-card">
+      <Card inset onPress={open}>
+        <AdSummary ad={ad} />
+      </Card>
+      <SaveHeart bare ad={ad} style={look.heart} />
+    </View>
+  );
+}
+
+const look = StyleSheet.create({
+  summary: { alignItems: 'stretch' },
+  photo: { width: '36%', maxWidth: 168, minHeight: 104 },
+  ended: { opacity: 0.5 },
+  texts: { gap: 2, paddingVertical: space.xs, paddingRight: space.xs },
+  priceLine: { rowGap: 0, columnGap: 6, paddingRight: TOUCH_TARGET - space.md },
+  price: { flexShrink: 1 },
+  heart: { position: 'absolute', top: 2, right: 2 },
+});

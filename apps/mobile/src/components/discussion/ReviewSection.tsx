@@ -1,0 +1,42 @@
+import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
+import type { Rating } from '@city-guide/contract/guide/reviews';
+import { useTranslation } from 'react-i18next';
+
+import { openReviewForm, useReviews } from '@/hooks/discussion/useReviews';
+
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Stars, writeRating } from '../guide/Stars';
+import { Column, Row } from '../Stacks';
+import { Thread } from './Thread';
+
+type Props = { target: ReviewTarget; name: string; rating: Rating };
+
+export function ReviewSection({ target, name, rating: { ratingAvg, ratingCount } }: Props) {
+  const { t } = useTranslation('discussion');
+  const { query, hasOwn } = useReviews(target);
+  return (
+    <Card title={t('review.title')}>
+      {ratingCount > 0 && (
+        <Row gap="md">
+          <AppText variant="display">{writeRating(ratingAvg)}</AppText>
+          <Column>
+            <Stars value={ratingAvg} />
+            <AppText variant="meta" ink="muted">
+              {t('reviewCount', { count: ratingCount })}
+            </AppText>
+          </Column>
+        </Row>
+      )}
+      <ActionButton
+        small
+        kind="secondary"
+        icon="create-outline"
+        label={t(hasOwn ? 'review.edit' : 'review.write')}
+        onPress={() => openReviewForm(target, name)}
+      />
+      <Thread query={query} emptyText={t('review.none')} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Page } from '@city-guide/contract/common/paging';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryResult } from '@/hooks/useFreshness';
+import { pageItems } from '@/lib/api/backend';
+import type { ThreadPost } from '@/lib/discussion/thread-post';
+
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { Loadable } from '../Loadable';
+import { Skeleton } from '../Skeleton';
+import { Column } from '../Stacks';
+import { PostEntry } from './PostEntry';
+
+/** Members write at any time, so a thread goes stale sooner than the provider's content. */
+const MAX_AGE_MS = 60_000;
+
+type Props = {
+  query: QueryResult<{ pages: Page<ThreadPost>[] }> & { hasNextPage: boolean; fetchNextPage: () => unknown };
+  emptyText: string;
+};
+
+export function Thread({ query, emptyText }: Props) {
+  const { t } = useTranslation('discussion');
+  return (
+    <Loadable query={query} maxAgeMs={MAX_AGE_MS} skeleton={<Skeleton rows={1} />}>
+      {(data) =>
+        pageItems(data).length === 0 ? (
+          <AppText ink="muted">{emptyText}</AppText>
+        ) : (
+          <>
+            <Column role="list" gap="md">
+              {pageItems(data).map((post) => (
+                <PostEntry key={post.id} post={post} />
+              ))}
+            </Column>
+            {query.hasNextPage && (
+              <ActionButton
+                small
+                kind="secondary"
+                label={t('showMore')}
+                busy={query.isFetching}
+                onPress={() => query.fetchNextPage()}
+              />
+            )}
+          </>
+        )
+      }
+    </Loadable>
+  );
+}

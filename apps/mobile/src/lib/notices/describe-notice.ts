@@ -1,0 +1,31 @@
+import type { Notice } from '@city-guide/contract/board/notices';
+
+import { parseSearch } from '../ads/search';
+import { describeSearch } from '../ads/search-chips';
+import type { CityFormat } from '../city-format';
+import { i18n } from '../i18n';
+import type { PushMessage } from '../push/gateway';
+
+type Subject = Pick<Notice, 'kind' | 'targetType' | 'targetId' | 'subject'> & Partial<Pick<Notice, 'count'>>;
+
+const t = i18n.getFixedT(null, 'inbox');
+
+function pathOf({ kind, targetType, targetId }: Subject) {
+  if (targetType === 'vacancy') return '/my-posts';
+  if (kind === 'approved' || kind === 'edit-approved') return `/ads/${targetId}`;
+  return kind === 'expired' ? '/my-ads?tab=ended' : '/my-ads';
+}
+
+/** A notice in words, for the inbox and for a notification alike. */
+export function describeNotice(notice: Subject, format: CityFormat): PushMessage {
+  const { kind, subject } = notice;
+  const id = `${kind}-${notice.targetId}`;
+  if (kind !== 'new-matches') return { id, title: t(`kinds.${kind}`), body: subject, path: pathOf(notice) };
+  const { name, filters } = describeSearch(parseSearch(subject), format);
+  return {
+    id,
+    title: t('matches', { count: notice.count ?? 1 }),
+    body: filters ? `${name} · ${filters}` : name,
+    path: `/classifieds?${subject}`,
+  };
+}

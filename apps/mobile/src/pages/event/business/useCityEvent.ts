@@ -1,5 +1,0 @@
-import { useLocalSearchParams } from 'expo-router';
-
-import { useCityEventQuery } from '../services/city-event';
-
-export const useCityEvent = () => useCityEventQuery(useLocalSearchParams<{ id: string }>().id);

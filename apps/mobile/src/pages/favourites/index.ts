@@ -1,2 +1,0 @@
-export { FavouriteHeart } from './components/FavouriteHeart';
-export { FavouritePlaces } from './view/FavouritePlaces';

@@ -1,8 +1,0 @@
-import { useCity } from '@/hooks/useCity';
-import { useCityClock } from '@/hooks/useCityClock';
-
-import { useFrontPageQuery } from '../services/front-page';
-
-export function useFrontPage() {
-  return { query: useFrontPageQuery(), city: useCity(), today: useCityClock().today };
-}

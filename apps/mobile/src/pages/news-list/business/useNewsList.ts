@@ -1,0 +1,3 @@
+import { useStoriesInfiniteQuery } from '../services/news-list.service';
+
+export const useNewsList = () => useStoriesInfiniteQuery();

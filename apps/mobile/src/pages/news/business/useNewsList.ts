@@ -1,3 +1,0 @@
-import { useStoriesInfiniteQuery } from '../services/stories';
-
-export const useNewsList = () => useStoriesInfiniteQuery();
