@@ -4,6 +4,7 @@ import { readTrail } from '../modules/members/audit/trail';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { pageFrom } from '../platform/paging';
+import { say } from '../platform/texts';
 import { NothingHere, OfficePage } from './layout';
 import { TrailLines } from './member-parts';
 
@@ -19,17 +20,17 @@ export const auditPage: Routes = (app, { db, settings }) => {
       );
       return sendPage(
         reply,
-        <OfficePage request={request} section="Audit" title="Audit trail">
+        <OfficePage request={request} section="audit" title={say('office:audit.title')}>
           {items.length > 0 ? (
             <div class="card">
               <TrailLines entries={items} city={settings.city} />
             </div>
           ) : (
-            <NothingHere>All that moderators do is recorded here.</NothingHere>
+            <NothingHere>{say('office:audit.empty')}</NothingHere>
           )}
           {nextCursor && (
             <a class="button plain" href={`?cursor=${nextCursor}`}>
-              Older
+              {say('office:audit.older')}
             </a>
           )}
         </OfficePage>,

@@ -7,7 +7,9 @@ import { API_PREFIX } from '../platform/http/openapi';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';
+import { richText } from '../platform/pages/rich-text';
 import { Problem } from '../platform/problem';
+import { say } from '../platform/texts';
 import { LastImport } from './feed-parts';
 import { finishWith, serveOffice } from './guard';
 import { OfficeForm, OfficePage } from './layout';
@@ -26,18 +28,19 @@ export const feedPage: Routes = async (app, context) => {
   async function page(request: FastifyRequest) {
     const imports = await context.db.selectFrom('feedImports').selectAll().execute();
     return (
-      <OfficePage request={request} section="Feed">
+      <OfficePage request={request} section="feed">
         <OfficeForm class="card stack" enctype="multipart/form-data">
           <div class="field">
-            <label for="file">Feed file</label>
+            <label for="file">{say('office:feed.file')}</label>
             <input id="file" name="file" type="file" required aria-describedby="file-remark" />
             <p id="file-remark" class="quiet small">
-              The provider’s JSON (<a href={`${API_PREFIX}/feed/schema.json`}>schema</a>), or news as RSS,
-              Atom or JSON Feed, up to {MAX_FEED_MEGABYTES} MB. Each section in the file replaces that
-              section; news is added.
+              {richText('office:feed.hint', {
+                link: (words) => <a href={`${API_PREFIX}/feed/schema.json`}>{words}</a>,
+                megabytes: MAX_FEED_MEGABYTES,
+              })}
             </p>
           </div>
-          <button class="button">Import</button>
+          <button class="button">{say('office:feed.action')}</button>
         </OfficeForm>
         {(['provider', 'news'] as const).map((kind) => (
           <LastImport
@@ -53,9 +56,9 @@ export const feedPage: Routes = async (app, context) => {
 
   async function importUpload(body: unknown) {
     const { data } = uploadSchema.safeParse(body);
-    if (!data) throw new Problem(400, 'validation', 'Choose a file that is not empty.');
+    if (!data) throw new Problem(400, 'validation', say('office:feed.emptyFile'));
     const { imported, skippedCount } = await importFeedFile(context, data.file, 'upload');
-    return `Records imported: ${imported}. Skipped: ${skippedCount}.`;
+    return say('office:feed.done', { imported, skipped: skippedCount });
   }
 
   app.get(PATH, async (request, reply) => sendPage(reply, await page(request)));

@@ -1,18 +1,11 @@
-import type { SkippedRecord } from '@city-guide/contract/guide/feed';
+import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import type { Selectable } from 'kysely';
 import { PULL_SETTINGS } from '../modules/guide/feed/pull';
 import { formatMoment } from '../platform/pages/facts';
 import type { Settings } from '../platform/settings';
+import { say } from '../platform/texts';
 import type { FeedKind, GuideTables } from '../schema/guide';
 import { Panel } from './layout';
-
-const TITLES = { provider: 'Provider feed', news: 'News feed' };
-const SOURCES = {
-  push: 'pushed to the API',
-  upload: 'uploaded here',
-  pull: 'pulled from the provider',
-  command: 'imported on the command line',
-};
 
 function SkippedRecords({ records, total }: { records: SkippedRecord[]; total: number }) {
   return (
@@ -20,8 +13,8 @@ function SkippedRecords({ records, total }: { records: SkippedRecord[]; total: n
       <table class="changes">
         <thead>
           <tr>
-            <th scope="col">Skipped record</th>
-            <th scope="col">Cause</th>
+            <th scope="col">{say('office:feed.skippedRecord')}</th>
+            <th scope="col">{say('office:feed.cause')}</th>
           </tr>
         </thead>
         <tbody>
@@ -36,7 +29,9 @@ function SkippedRecords({ records, total }: { records: SkippedRecord[]; total: n
           ))}
         </tbody>
       </table>
-      {total > records.length && <p class="quiet">{total - records.length} more are not listed.</p>}
+      {total > records.length && (
+        <p class="quiet">{say('office:feed.unlisted', { count: total - records.length })}</p>
+      )}
     </>
   );
 }
@@ -47,20 +42,20 @@ export function LastImport({ kind, last, settings }: Props) {
   const setting = PULL_SETTINGS[kind];
   const url = settings[setting];
   return (
-    <Panel title={TITLES[kind]}>
+    <Panel title={say(`office:feed.kind.${kind}`)}>
       <p class="quiet">
         {url
-          ? `Pulled from ${new URL(url).host} every ${settings.FEED_PULL_MINUTES} min.`
-          : `Not pulled on a timer. Set ${setting} for that.`}
+          ? say('office:feed.pulled', { host: new URL(url).host, minutes: settings.FEED_PULL_MINUTES })
+          : say('office:feed.notPulled', { setting })}
       </p>
       <p>
         {last
-          ? `Last import: ${formatMoment(last.finishedAt, settings.city)}, ${SOURCES[last.source]}.`
-          : 'Nothing has been imported yet.'}
+          ? say(`office:feed.last.${last.source}`, { time: formatMoment(last.finishedAt, settings.city) })
+          : say('office:feed.never')}
       </p>
       {last && (
         <p class={last.failure ? 'note danger' : undefined}>
-          {last.failure ?? `${last.imported} imported, ${last.skippedCount} skipped.`}
+          {last.failure ?? say('office:feed.counts', { imported: last.imported, skipped: last.skippedCount })}
         </p>
       )}
       {last && last.skippedCount > 0 && <SkippedRecords records={last.skipped} total={last.skippedCount} />}

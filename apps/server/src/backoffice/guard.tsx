@@ -8,6 +8,7 @@ import type { App } from '../platform/module';
 import { NarrowPage, sendPage } from '../platform/pages/document';
 import { servePages } from '../platform/pages/scope';
 import { Problem } from '../platform/problem';
+import { say } from '../platform/texts';
 
 const OUTCOME_COOKIE = 'outcome';
 
@@ -41,11 +42,11 @@ export async function serveOffice(app: App, context: Context) {
       const page = (
         <NarrowPage
           site={site}
-          title="For moderators only"
-          lead={`${member.displayName} is not a moderator.`}
+          title={say('office:guard.title')}
+          lead={say('office:guard.lead', { name: member.displayName })}
         >
           <a class="button" href={SIGN_IN_PATH}>
-            Use another account
+            {say('office:guard.switchAccount')}
           </a>
         </NarrowPage>
       );
@@ -57,7 +58,7 @@ export async function serveOffice(app: App, context: Context) {
 
   app.addHook('preValidation', async ({ method, body, office }) => {
     if (method === 'POST' && hashToken(String(Object(body).csrf)) !== hashToken(office.csrf)) {
-      throw new Problem(403, 'csrf', 'This form is from an earlier sign-in. Reload its page and try again.');
+      throw new Problem(403, 'csrf', say('office:guard.staleForm'));
     }
   });
 }

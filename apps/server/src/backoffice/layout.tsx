@@ -3,15 +3,13 @@ import { createContext, type ComponentChildren } from 'preact';
 import { useContext } from 'preact/hooks';
 import { ASSETS_PATH, Brand, HtmlDocument } from '../platform/pages/document';
 import { RefusalNote } from '../platform/pages/forms';
+import { say } from '../platform/texts';
 
-const SECTIONS = {
-  Queue: '/backoffice',
-  Ads: '/backoffice/ads',
-  Members: '/backoffice/members',
-  Words: '/backoffice/words',
-  Audit: '/backoffice/audit',
-  Feed: '/backoffice/feed',
-};
+const SECTIONS = ['queue', 'ads', 'members', 'words', 'audit', 'feed'] as const;
+type Section = (typeof SECTIONS)[number];
+
+const sectionName = (section: Section): string => say(`office:section.${section}`);
+const sectionAddress = (section: Section) => (section === 'queue' ? '/backoffice' : `/backoffice/${section}`);
 
 const CsrfContext = createContext('');
 
@@ -35,13 +33,18 @@ export function OfficeForm({ children, ...attributes }: OfficeFormProps) {
 
 type OfficePageProps = {
   request: FastifyRequest;
-  section: keyof typeof SECTIONS;
+  section: Section;
   /** The section's name, if left out. */
   title?: string;
   children: ComponentChildren;
 };
 
-export function OfficePage({ request: { office }, section, title = section, children }: OfficePageProps) {
+export function OfficePage({
+  request: { office },
+  section,
+  title = sectionName(section),
+  children,
+}: OfficePageProps) {
   const head = (
     <>
       <link rel="stylesheet" href={`${ASSETS_PATH}/backoffice.css`} />
@@ -49,20 +52,24 @@ export function OfficePage({ request: { office }, section, title = section, chil
     </>
   );
   return (
-    <HtmlDocument title={`${title} · Back office`} head={head}>
+    <HtmlDocument title={say('office:title', { title })} head={head}>
       <CsrfContext.Provider value={office.csrf}>
         <div class="office stack roomy">
           <header class="stack">
             <div class="row spread">
               <Brand name={office.site} />
               <OfficeForm action="/backoffice/sign-out">
-                <button class="button plain">Sign out</button>
+                <button class="button plain">{say('office:signOut')}</button>
               </OfficeForm>
             </div>
-            <nav class="pills sections" aria-label="Sections">
-              {Object.entries(SECTIONS).map(([name, href]) => (
-                <a key={name} href={href} aria-current={name === section ? 'page' : undefined}>
-                  {name}
+            <nav class="pills sections" aria-label={say('office:sections')}>
+              {SECTIONS.map((name) => (
+                <a
+                  key={name}
+                  href={sectionAddress(name)}
+                  aria-current={name === section ? 'page' : undefined}
+                >
+                  {sectionName(name)}
                 </a>
               ))}
             </nav>

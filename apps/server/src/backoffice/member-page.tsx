@@ -14,9 +14,10 @@ import { sendPage } from '../platform/pages/document';
 import { FactList } from '../platform/pages/facts';
 import { LabelledInput, submitForm } from '../platform/pages/forms';
 import { parseOrRefuse, Problem } from '../platform/problem';
+import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { NothingHere, OfficeForm, OfficePage, Panel } from './layout';
-import { actionText, findMember, memberAddress, MemberBadges, recordOf, TrailLines } from './member-parts';
+import { findMember, memberAddress, MemberBadges, recordOf, TrailLines } from './member-parts';
 import { PostRows } from './post-parts';
 
 const PATH = '/backoffice/members/:id';
@@ -41,23 +42,24 @@ const ActionForm = ({
 );
 
 function StandingForms({ member }: { member: MemberRow }) {
-  if (member.isModerator) return <ActionForm action="remove-moderator">Remove as a moderator</ActionForm>;
-  if (member.bannedAt) return <ActionForm action="unban">Lift the ban</ActionForm>;
+  if (member.isModerator)
+    return <ActionForm action="remove-moderator">{say('office:member.removeModerator')}</ActionForm>;
+  if (member.bannedAt) return <ActionForm action="unban">{say('office:member.unban')}</ActionForm>;
   return (
     <>
       <OfficeForm class="stack">
         <LabelledInput
           name="reason"
-          label="Reason for a ban"
-          hint="The member reads this. Their posts leave every list."
+          label={say('office:member.banReason')}
+          hint={say('office:member.banHint')}
           rows={2}
           required
         />
         <button class="button danger" name="action" value="ban">
-          Ban this member
+          {say('office:member.ban')}
         </button>
       </OfficeForm>
-      <ActionForm action="add-moderator">Make a moderator</ActionForm>
+      <ActionForm action="add-moderator">{say('office:member.addModerator')}</ActionForm>
     </>
   );
 }
@@ -74,7 +76,7 @@ async function postsBy(context: Context, kind: PostKind, memberId: string) {
   if (rows.length === 0) return [];
   return (
     <section key={kind.type} class="stack">
-      <h2>{kind.plural}</h2>
+      <h2>{say(`moderation:kinds.${kind.type}`)}</h2>
       <PostRows
         type={kind.type}
         posts={await findInOrder(
@@ -95,31 +97,33 @@ export const memberPage: Routes = (app, context) => {
     const posts = (await Promise.all(POST_KINDS.map((kind) => postsBy(context, kind, member.id)))).flat();
     const trail = await readTrail(db, { memberId: member.id });
     return (
-      <OfficePage request={request} section="Members" title={member.displayName}>
+      <OfficePage request={request} section="members" title={member.displayName}>
         <p class="row quiet">
           {member.email} <MemberBadges member={member} />
         </p>
         {member.banReason && <p class="note danger prose">{member.banReason}</p>}
         {resetLink && (
-          <Panel title="Password link">
+          <Panel title={say('office:member.linkTitle')}>
             <LabelledInput
               name="link"
-              label="Send this to the member"
-              hint="It works once, within an hour, and is not shown again."
+              label={say('office:member.linkLabel')}
+              hint={say('office:member.linkHint')}
               value={resetLink}
             />
           </Panel>
         )}
         <div class="columns">
           <div class="stack">
-            {posts.length > 0 ? posts : <NothingHere>This member has posted nothing.</NothingHere>}
+            {posts.length > 0 ? posts : <NothingHere>{say('office:member.noPosts')}</NothingHere>}
           </div>
           <div class="stack">
-            <Panel title="Account">
+            <Panel title={say('office:member.account')}>
               <StandingForms member={member} />
-              {!settings.SMTP_URL && <ActionForm action="reset-link">Issue a password link</ActionForm>}
+              {!settings.SMTP_URL && (
+                <ActionForm action="reset-link">{say('office:member.issueLink')}</ActionForm>
+              )}
             </Panel>
-            <Panel title="Record">
+            <Panel title={say('office:member.record')}>
               <FactList facts={await recordOf(context, member)} />
               <TrailLines entries={trail} city={settings.city} />
             </Panel>
@@ -144,15 +148,18 @@ export const memberPage: Routes = (app, context) => {
         const form = parseOrRefuse(formSchema, request.body);
         const { action } = form;
         if (action === 'reset-link') {
-          if (settings.SMTP_URL)
-            throw new Problem(409, 'by-mail', 'Members get their password links by email.');
+          if (settings.SMTP_URL) throw new Problem(409, 'by-mail', say('office:member.linksByMail'));
           await recordAction(db, { ...act, action, at: context.clock.now() });
           return sendPage(reply, await page(request, member, await issueResetLink(context, member.id)));
         }
         if (action === 'ban' || action === 'unban')
           await setBan(context, act, action === 'ban' ? form.reason : null);
         else await setModerator(context, act, action === 'add-moderator');
-        return finishWith(reply, `${actionText(action)} ${member.displayName}.`, memberAddress(member.id));
+        return finishWith(
+          reply,
+          say(`office:done.${action}`, { name: member.displayName }),
+          memberAddress(member.id),
+        );
       },
     );
   });

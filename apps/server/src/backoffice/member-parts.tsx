@@ -3,24 +3,11 @@ import type { TrailEntry } from '../modules/members/audit/trail';
 import { memberRows, type MemberRow } from '../modules/moderation/search';
 import type { Context } from '../platform/context';
 import { formatMoment } from '../platform/pages/facts';
+import { richText } from '../platform/pages/rich-text';
 import { notFound } from '../platform/problem';
+import { say } from '../platform/texts';
 import type { AuditAction } from '../schema/moderation';
 import { postAddress } from './post-parts';
-
-const ACTIONS: Record<AuditAction, string> = {
-  approve: 'Approved',
-  reject: 'Rejected',
-  'take-down': 'Took down',
-  dismiss: 'Dismissed the reports on',
-  ban: 'Banned',
-  unban: 'Lifted the ban on',
-  'add-moderator': 'Made a moderator of',
-  'remove-moderator': 'Removed as a moderator',
-  'reset-link': 'Issued a password link for',
-  'word-list': 'Changed the word list',
-};
-
-export const actionText = (action: AuditAction) => ACTIONS[action];
 
 export const memberAddress = (id: string) => `/backoffice/members/${encodeURIComponent(id)}`;
 
@@ -39,21 +26,24 @@ export async function recordOf({ db, settings: { city } }: Context, { id, create
     .execute();
   const count = (action: AuditAction) => String(counts.find((row) => row.action === action)?.count ?? 0);
   return {
-    Joined: createdAt.toLocaleDateString(city.locale, { timeZone: city.timeZone, dateStyle: 'medium' }),
-    Approved: count('approve'),
-    Rejected: count('reject'),
-    'Taken down': count('take-down'),
+    [say('office:member.joined')]: createdAt.toLocaleDateString(city.locale, {
+      timeZone: city.timeZone,
+      dateStyle: 'medium',
+    }),
+    [say('office:member.approved')]: count('approve'),
+    [say('office:member.rejected')]: count('reject'),
+    [say('office:member.takenDown')]: count('take-down'),
   };
 }
 
 export const MemberLink = ({ id, name }: { id: string | null; name: string | null }) =>
-  id ? <a href={memberAddress(id)}>{name}</a> : <>a deleted account</>;
+  id ? <a href={memberAddress(id)}>{name}</a> : <>{say('office:audit.deletedMember')}</>;
 
 export const MemberBadges = ({ member }: { member: MemberRow }) => (
   <>
-    {member.isModerator && <span class="badge success">Moderator</span>}
-    {member.isEmployer && <span class="badge">Employer</span>}
-    {member.bannedAt && <span class="badge danger">Banned</span>}
+    {member.isModerator && <span class="badge success">{say('office:member.moderator')}</span>}
+    {member.isEmployer && <span class="badge">{say('office:member.employer')}</span>}
+    {member.bannedAt && <span class="badge danger">{say('office:member.banned')}</span>}
   </>
 );
 
@@ -75,16 +65,18 @@ export function MemberRows({ members }: { members: MemberRow[] }) {
   );
 }
 
-function TrailSubject({ action, targetType: type, targetId: id, subject, memberId, memberName }: TrailEntry) {
-  if (action === 'word-list') return null;
-  const member = <MemberLink id={memberId} name={memberName} />;
-  if (!type) return member;
-  return (
-    <>
-      {id ? <a href={postAddress({ type, id })}>{subject}</a> : 'a post'} by {member}
-    </>
-  );
-}
+const trailSentence = ({
+  action,
+  targetType: type,
+  targetId: id,
+  subject,
+  memberId,
+  memberName,
+}: TrailEntry) =>
+  richText(`office:audit.entry.${action}`, {
+    post: type && id ? <a href={postAddress({ type, id })}>{subject}</a> : say('office:audit.deletedPost'),
+    member: <MemberLink id={memberId} name={memberName} />,
+  });
 
 export function TrailLines({ entries, city }: { entries: TrailEntry[]; city: City }) {
   if (entries.length === 0) return null;
@@ -92,13 +84,10 @@ export function TrailLines({ entries, city }: { entries: TrailEntry[]; city: Cit
     <ul class="lines">
       {entries.map((entry) => (
         <li key={entry.id}>
-          <p>
-            {ACTIONS[entry.action]} <TrailSubject {...entry} />
-          </p>
+          <p>{trailSentence(entry)}</p>
           {entry.detail && <p class="prose small">{entry.detail}</p>}
           <p class="quiet small">
-            {entry.moderatorName ?? 'The back-office key, or a deleted account'} ·{' '}
-            {formatMoment(entry.at, city)}
+            {entry.moderatorName ?? say('office:audit.unknownModerator')} · {formatMoment(entry.at, city)}
           </p>
         </li>
       ))}

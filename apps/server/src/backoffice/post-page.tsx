@@ -10,9 +10,9 @@ import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';
 import { invalid, parseOrRefuse } from '../platform/problem';
+import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
-import { actionText } from './member-parts';
 import { filterQuery, postAddress } from './post-parts';
 import { postView } from './post-view';
 import { filterSchema } from './queue-page';
@@ -38,7 +38,7 @@ function readVerdict(body: unknown): Verdict {
   if (action === 'approve' || action === 'dismiss') return { action, revision };
   const path = action === 'reject' ? 'note' : 'takeDownNote';
   const reason = [form.preset, form[path]].filter(Boolean).join(' ');
-  if (!reason) throw invalid([{ path, message: 'Write the reason here, or press one below' }]);
+  if (!reason) throw invalid([{ path, message: say('office:verdict.noReason') }]);
   return { action, revision, reason };
 }
 
@@ -58,7 +58,7 @@ export const postPage: Routes = (app, context) => {
     const post = await findPost(context, kind, target.id);
     const { next } = await placeOf(target, filter);
     return (
-      <OfficePage request={request} section="Queue" title={(post.waiting?.edit ?? post).title}>
+      <OfficePage request={request} section="queue" title={(post.waiting?.edit ?? post).title}>
         {await postView(context, kind, post, next)}
       </OfficePage>
     );
@@ -84,7 +84,7 @@ export const postPage: Routes = (app, context) => {
         const post = await decide(context, kindOf(target.type), { ...verdict, id: target.id, moderatorId });
         return finishWith(
           reply,
-          `${actionText(verdict.action)} “${post.title}”.`,
+          say(`office:done.${verdict.action}`, { title: post.title }),
           isQueued ? next : postAddress(target),
         );
       },

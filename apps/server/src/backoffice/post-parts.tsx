@@ -2,6 +2,7 @@ import type { ReportTargetType } from '@city-guide/contract/members/report-reaso
 import type { ComponentChildren } from 'preact';
 import type { Post, PostContent } from '../modules/members/posts/post-kind';
 import type { QueueFilter } from '../modules/moderation/queue';
+import { say } from '../platform/texts';
 
 const TONES: Record<string, string> = {
   active: 'success',
@@ -15,8 +16,13 @@ export const filterQuery = (filter: QueueFilter) => (filter ? `?show=${filter}` 
 export const postAddress = ({ type, id }: { type: ReportTargetType; id: string }, filter?: QueueFilter) =>
   `/backoffice/posts/${type}/${encodeURIComponent(id)}${filterQuery(filter)}`;
 
-export const StatusBadge = ({ status }: { status: string }) => (
-  <span class={`badge ${TONES[status] ?? ''}`}>{status.charAt(0).toUpperCase() + status.slice(1)}</span>
+const statusName = (status: Post['status']) =>
+  say(
+    status === 'pending' || status === 'visible' ? `office:post.status.${status}` : `posts:status.${status}`,
+  );
+
+export const StatusBadge = ({ status }: Pick<Post, 'status'>) => (
+  <span class={`badge ${TONES[status] ?? ''}`}>{statusName(status)}</span>
 );
 
 export const FlagBadges = ({ flags }: { flags: string[] }) => (
@@ -35,7 +41,11 @@ export function PhotoGrid({ photos = [], isLarge }: Pick<PostContent, 'photos'> 
     <div class={isLarge ? 'photos large' : 'photos'}>
       {photos.map(({ url, thumbUrl }, index) => (
         <a key={url} href={url} target="_blank">
-          <img src={isLarge ? url : thumbUrl} alt={`Photo ${index + 1} of ${photos.length}`} loading="lazy" />
+          <img
+            src={isLarge ? url : thumbUrl}
+            alt={say('office:post.photo', { position: index + 1, total: photos.length })}
+            loading="lazy"
+          />
         </a>
       ))}
     </div>
@@ -67,8 +77,8 @@ export function PostRows({ type, posts }: { type: ReportTargetType; posts: Post[
 }
 
 const wordsOf = ({ title, text, facts }: PostContent): Record<string, string> => ({
-  Title: title,
-  Text: text,
+  [say('office:changes.title')]: title,
+  [say('office:changes.text')]: text,
   ...facts,
 });
 
@@ -98,9 +108,9 @@ export function ChangeTable({ before, after }: { before: PostContent; after: Pos
     <table class="changes">
       <thead>
         <tr>
-          <th scope="col">Field</th>
-          <th scope="col">Before</th>
-          <th scope="col">After</th>
+          <th scope="col">{say('office:changes.field')}</th>
+          <th scope="col">{say('office:changes.before')}</th>
+          <th scope="col">{say('office:changes.after')}</th>
         </tr>
       </thead>
       <tbody>
@@ -108,13 +118,13 @@ export function ChangeTable({ before, after }: { before: PostContent; after: Pos
           <ChangeRow
             key={label}
             label={label}
-            before={was[label] || '(none)'}
-            after={<ins>{is[label] || '(none)'}</ins>}
+            before={was[label] || say('office:changes.none')}
+            after={<ins>{is[label] || say('office:changes.none')}</ins>}
           />
         ))}
         {JSON.stringify(before.photos) !== JSON.stringify(after.photos) && (
           <ChangeRow
-            label="Photos"
+            label={say('office:changes.photos')}
             before={<PhotoGrid photos={before.photos} />}
             after={<PhotoGrid photos={after.photos} />}
           />

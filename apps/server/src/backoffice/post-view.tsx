@@ -4,6 +4,7 @@ import { flagsOf, readWordList } from '../modules/moderation/flags';
 import { readOpenReports } from '../modules/moderation/queue';
 import type { Context } from '../platform/context';
 import { FactList, formatMoment } from '../platform/pages/facts';
+import { say } from '../platform/texts';
 import { Panel } from './layout';
 import { findMember, MemberBadges, MemberLink, recordOf, TrailLines } from './member-parts';
 import { ChangeTable, FlagBadges, PhotoGrid, StatusBadge } from './post-parts';
@@ -13,7 +14,7 @@ async function authorPanel(context: Context, memberId: string) {
   const author = await findMember(context, memberId);
   const trail = await readTrail(context.db, { memberId });
   return (
-    <Panel title="Author">
+    <Panel title={say('office:post.author')}>
       <p class="row">
         <MemberLink id={author.id} name={author.displayName} />
         <MemberBadges member={author} />
@@ -35,25 +36,25 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
     <>
       <div class="row spread">
         <p class="row">
-          <span class="badge">{kind.label}</span>
+          <span class="badge">{say(`moderation:kind.${kind.type}`)}</span>
           <StatusBadge status={post.status} />
           <FlagBadges flags={await flagsOf(context, kind, post, await readWordList(context))} />
         </p>
         {next && (
           <a class="button plain" href={next} aria-keyshortcuts="S">
-            Skip <KeyHint>S</KeyHint>
+            {say('office:post.skip')} <KeyHint>S</KeyHint>
           </a>
         )}
       </div>
       <div class="columns">
         <div class="stack">
           {waiting?.edit && (
-            <Panel title="The edit">
+            <Panel title={say('office:post.edit')}>
               <ChangeTable before={post} after={waiting.edit} />
             </Panel>
           )}
           <article class="card stack roomy">
-            {waiting?.edit && <h2>As it will read</h2>}
+            {waiting?.edit && <h2>{say('office:post.preview')}</h2>}
             <PhotoGrid photos={shown.photos} isLarge />
             {shown.facts && <FactList facts={shown.facts} />}
             {shown.text && <p class="prose">{shown.text}</p>}
@@ -71,7 +72,7 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <div class="stack">
           {await authorPanel(context, post.authorId)}
           {history.length > 0 && (
-            <Panel title="History">
+            <Panel title={say('office:post.history')}>
               <ul class="lines">
                 {history.map(({ at, text }, index) => (
                   <li key={index}>

@@ -9,6 +9,7 @@ import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';
 import { parseOrRefuse, Problem } from '../platform/problem';
+import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
 import { filterQuery } from './post-parts';
@@ -38,7 +39,7 @@ export const queuePage: Routes = (app, context) => {
       if (post) items.push({ ...entry, kind, post, flags: await flagsOf(context, kind, post, words) });
     }
     return (
-      <OfficePage request={request} section="Queue">
+      <OfficePage request={request} section="queue">
         <QueueView
           items={items}
           counts={await countQueue(context.db)}
@@ -60,7 +61,7 @@ export const queuePage: Routes = (app, context) => {
       () => page(request, request.query.show),
       async () => {
         const chosen = parseOrRefuse(selectionSchema, request.body).post;
-        if (chosen.length === 0) throw new Problem(400, 'validation', 'Tick the posts to approve first.');
+        if (chosen.length === 0) throw new Problem(400, 'validation', say('office:queue.noneTicked'));
         let skipped = 0;
         for (const [type, id, revision] of chosen) {
           await decide(context, kindOf(type), {
@@ -73,10 +74,12 @@ export const queuePage: Routes = (app, context) => {
             skipped++;
           });
         }
-        const remark = skipped > 0 ? ` Skipped ${skipped} that changed or were decided meanwhile.` : '';
+        const approved = chosen.length - skipped;
         return finishWith(
           reply,
-          `Approved ${chosen.length - skipped}.${remark}`,
+          skipped > 0
+            ? say('office:queue.partlyApproved', { approved, count: skipped })
+            : say('office:queue.approved', { count: approved }),
           `/backoffice${filterQuery(request.query.show)}`,
         );
       },

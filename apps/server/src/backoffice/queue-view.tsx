@@ -1,7 +1,8 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Post, PostKind } from '../modules/members/posts/post-kind';
 import { POST_KINDS } from '../modules/moderation/kinds';
 import type { countQueue, QueueEntry, QueueFilter } from '../modules/moderation/queue';
+import { formatDuration } from '../platform/pages/facts';
+import { say } from '../platform/texts';
 import { NothingHere, OfficeForm } from './layout';
 import { ChangeTable, factLine, filterQuery, FlagBadges, PhotoGrid, postAddress } from './post-parts';
 
@@ -20,6 +21,7 @@ const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each,
 function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewProps, 'filter' | 'now'>) {
   const { kind, post, reports, since, flags } = item;
   const edit = post.waiting?.edit;
+  const kindName = say(`moderation:kind.${kind.type}`);
   return (
     <li class="card entry tall">
       {post.waiting && (
@@ -28,7 +30,7 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
             type="checkbox"
             name="post"
             value={`${kind.type} ${post.id} ${post.waiting.revision}`}
-            aria-label={`Select ${post.title}`}
+            aria-label={say('office:queue.select', { title: post.title })}
           />
         </label>
       )}
@@ -37,12 +39,10 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
           {post.title}
         </a>
         <p class="row small">
-          <span class="badge">{edit ? `${kind.label}, edited` : kind.label}</span>
-          {reports > 0 && (
-            <span class="badge danger">{reports === 1 ? '1 report' : `${reports} reports`}</span>
-          )}
+          <span class="badge">{edit ? say('office:queue.edited', { kind: kindName }) : kindName}</span>
+          {reports > 0 && <span class="badge danger">{say('office:queue.reports', { count: reports })}</span>}
           <FlagBadges flags={flags} />
-          <span class="quiet">Waiting {formatDistanceStrict(since, now)}</span>
+          <span class="quiet">{say('office:queue.waiting', { duration: formatDuration(since, now) })}</span>
         </p>
         {edit ? (
           <ChangeTable before={post} after={edit} />
@@ -60,10 +60,14 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
 
 export function QueueView({ items, counts, filter, now }: QueueViewProps) {
   const tabs: { label: string; show: QueueFilter; count: number }[] = [
-    { label: 'All', show: undefined, count: sum(counts.map(({ count }) => count)) },
-    { label: 'Reported', show: 'reported', count: sum(counts.map(({ reported }) => reported)) },
-    ...POST_KINDS.map(({ plural, type }) => ({
-      label: plural,
+    { label: say('office:queue.all'), show: undefined, count: sum(counts.map(({ count }) => count)) },
+    {
+      label: say('office:queue.reported'),
+      show: 'reported',
+      count: sum(counts.map(({ reported }) => reported)),
+    },
+    ...POST_KINDS.map(({ type }) => ({
+      label: say(`moderation:kinds.${type}`),
       show: type,
       count: counts.find((row) => row.type === type)?.count ?? 0,
     })),
@@ -73,7 +77,7 @@ export function QueueView({ items, counts, filter, now }: QueueViewProps) {
 
   return (
     <>
-      <nav class="pills" aria-label="Kinds of post">
+      <nav class="pills" aria-label={say('office:queue.kinds')}>
         {tabs.map(({ label, show, count }) => (
           <a
             key={label}
@@ -88,11 +92,12 @@ export function QueueView({ items, counts, filter, now }: QueueViewProps) {
         <OfficeForm action={`/backoffice/approve${filterQuery(filter)}`} class="stack">
           <div class="row spread">
             <p class="quiet">
-              Longest wait:{' '}
-              {formatDistanceStrict(Math.min(...counts.map(({ oldest }) => oldest.getTime())), now)}
+              {say('office:queue.longestWait', {
+                duration: formatDuration(Math.min(...counts.map(({ oldest }) => oldest.getTime())), now),
+              })}
             </p>
             <a class="button" href={postAddress(first, filter)} aria-keyshortcuts="R">
-              Review one by one <kbd aria-hidden>R</kbd>
+              {say('office:queue.review')} <kbd aria-hidden>R</kbd>
             </a>
           </div>
           <ul class="entries">
@@ -100,18 +105,18 @@ export function QueueView({ items, counts, filter, now }: QueueViewProps) {
               <QueueRow key={item.id} item={item} filter={filter} now={now} />
             ))}
           </ul>
-          {behind > 0 && <p class="quiet">{behind} more behind these.</p>}
+          {behind > 0 && <p class="quiet">{say('office:queue.behind', { count: behind })}</p>}
           {items.some(({ post }) => post.waiting) && (
             <div class="card dock row spread">
               <label class="check">
-                <input type="checkbox" data-select-all /> Select all
+                <input type="checkbox" data-select-all /> {say('office:queue.selectAll')}
               </label>
-              <button class="button plain">Approve selected</button>
+              <button class="button plain">{say('office:queue.approveSelected')}</button>
             </div>
           )}
         </OfficeForm>
       ) : (
-        <NothingHere>Nothing is waiting. New posts and reports appear here.</NothingHere>
+        <NothingHere>{say('office:queue.empty')}</NothingHere>
       )}
     </>
   );

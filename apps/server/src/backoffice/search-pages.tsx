@@ -6,6 +6,7 @@ import { MAX_RESULTS, memberRows, searchAds, searchMembers } from '../modules/mo
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { LabelledInput } from '../platform/pages/forms';
+import { say } from '../platform/texts';
 import { NothingHere, OfficePage } from './layout';
 import { MemberRows } from './member-parts';
 import { PostRows } from './post-parts';
@@ -15,14 +16,12 @@ const schema = { querystring: z.object({ q: blankable(textField({ max: 200 })) }
 const SearchForm = ({ label, value }: { label: string; value?: string }) => (
   <form class="search" role="search">
     <LabelledInput name="q" type="search" label={label} value={value} />
-    <button class="button">Search</button>
+    <button class="button">{say('office:search.action')}</button>
   </form>
 );
 
 const Truncation = ({ found }: { found: unknown[] }) =>
-  found.length >= MAX_RESULTS ? (
-    <p class="quiet">Only the latest are shown. Search more exactly to find others.</p>
-  ) : null;
+  found.length >= MAX_RESULTS ? <p class="quiet">{say('office:search.truncated')}</p> : null;
 
 export const searchPages: Routes = (app, context) => {
   app.get('/backoffice/ads', { schema }, async (request, reply) => {
@@ -30,14 +29,12 @@ export const searchPages: Routes = (app, context) => {
     const ads = q ? await findInOrder(context, adKind, await searchAds(context, q)) : [];
     return sendPage(
       reply,
-      <OfficePage request={request} section="Ads">
-        <SearchForm label="Words, or the ad's link" value={q} />
+      <OfficePage request={request} section="ads">
+        <SearchForm label={say('office:search.adLabel')} value={q} />
         {ads.length > 0 ? (
           <PostRows type="ad" posts={ads} />
         ) : (
-          <NothingHere>
-            {q ? 'No ad matches. Try fewer words.' : 'Find an ad to read it or take it down.'}
-          </NothingHere>
+          <NothingHere>{q ? say('office:search.noAds') : say('office:search.adHint')}</NothingHere>
         )}
         <Truncation found={ads} />
       </OfficePage>,
@@ -48,14 +45,14 @@ export const searchPages: Routes = (app, context) => {
     const { q } = request.query;
     const members = memberRows(context);
     const groups = q
-      ? { Found: await searchMembers(context, q) }
+      ? { [say('office:search.found')]: await searchMembers(context, q) }
       : {
-          Moderators: await members
+          [say('office:search.moderators')]: await members
             .where('isModerator', '=', true)
             .orderBy('displayName')
             .limit(200)
             .execute(),
-          Banned: await members
+          [say('office:search.banned')]: await members
             .where('bannedAt', 'is not', null)
             .orderBy('bannedAt', 'desc')
             .limit(MAX_RESULTS)
@@ -63,13 +60,17 @@ export const searchPages: Routes = (app, context) => {
         };
     return sendPage(
       reply,
-      <OfficePage request={request} section="Members">
-        <SearchForm label="Name or email" value={q} />
-        <p class="quiet">Open a member to ban them, or to add or remove them as a moderator.</p>
+      <OfficePage request={request} section="members">
+        <SearchForm label={say('office:search.memberLabel')} value={q} />
+        <p class="quiet">{say('office:search.memberHint')}</p>
         {Object.entries(groups).map(([title, found]) => (
           <section key={title} class="stack">
             <h2>{title}</h2>
-            {found.length > 0 ? <MemberRows members={found} /> : <NothingHere>No one.</NothingHere>}
+            {found.length > 0 ? (
+              <MemberRows members={found} />
+            ) : (
+              <NothingHere>{say('office:search.noMembers')}</NothingHere>
+            )}
             <Truncation found={found} />
           </section>
         ))}

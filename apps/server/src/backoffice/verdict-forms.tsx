@@ -1,45 +1,36 @@
 import type { ReportReason } from '@city-guide/contract/members/report-reasons';
 import type { ComponentChildren } from 'preact';
+import type { PresetReason } from '../modules/members/posts/post-kind';
 import type { readOpenReports } from '../modules/moderation/queue';
 import { LabelledInput } from '../platform/pages/forms';
+import { say } from '../platform/texts';
 import { OfficeForm, Panel } from './layout';
 import { MemberLink } from './member-parts';
 
-const REPORT_REASONS: Record<ReportReason, string> = {
-  scam: 'Scam',
-  prohibited: 'Prohibited',
-  offensive: 'Offensive',
-  spam: 'Spam',
-  misleading: 'Misleading',
-  other: 'Something else',
-};
+const reportReasonName = (reason: ReportReason) =>
+  say(reason === 'spam' ? 'office:verdict.spam' : `posts:reportReason.${reason}`);
 
-const TAKE_DOWN_REASONS = [
-  'It looks like a scam.',
-  'This is not allowed here.',
-  'It is abusive or offensive.',
-  'It is spam.',
-  'It is misleading.',
-];
+const TAKE_DOWN_REASONS: PresetReason[] = ['scam', 'notAllowed', 'abusive', 'spam', 'misleading'];
 
 export const KeyHint = ({ children }: { children: ComponentChildren }) => <kbd aria-hidden>{children}</kbd>;
 
-type ReasonsProps = { legend: string; reasons: string[]; noteName: string; hasKeys: boolean };
+type ReasonsProps = { legend: string; reasons: PresetReason[]; noteName: string; hasKeys: boolean };
 
 /** One press gives a preset reason, with the note after it. */
 function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
+  const sentences = reasons.map((reason) => say(`moderation:reason.${reason}`));
   return (
     <>
       <LabelledInput
         name={noteName}
-        label="Note to the author"
-        hint="Optional. It is added to the reason that you press below."
+        label={say('office:verdict.note')}
+        hint={say('office:verdict.noteHint')}
         rows={2}
       />
       <fieldset>
         <legend>{legend}</legend>
         <div class="choices">
-          {reasons.map((reason, index) => (
+          {sentences.map((reason, index) => (
             <button
               key={reason}
               class="button plain"
@@ -56,23 +47,23 @@ function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
   );
 }
 
-export function ReviewPanel({ revision, reasons }: { revision: number; reasons: string[] }) {
+export function ReviewPanel({ revision, reasons }: { revision: number; reasons: PresetReason[] }) {
   return (
-    <Panel title="Decision">
+    <Panel title={say('office:verdict.title')}>
       <OfficeForm class="approval">
         <input type="hidden" name="revision" value={revision} />
         <a class="button plain" href="#reject">
-          Reject…
+          {say('office:verdict.reject')}
         </a>
         <button class="button" name="action" value="approve" aria-keyshortcuts="A">
-          Approve <KeyHint>A</KeyHint>
+          {say('office:verdict.approve')} <KeyHint>A</KeyHint>
         </button>
       </OfficeForm>
       <OfficeForm id="reject" class="stack">
         <input type="hidden" name="action" value="reject" />
         <input type="hidden" name="revision" value={revision} />
-        <Reasons legend="Or reject, because" reasons={reasons} noteName="note" hasKeys />
-        <button class="button danger">Reject with the note alone</button>
+        <Reasons legend={say('office:verdict.rejectBecause')} reasons={reasons} noteName="note" hasKeys />
+        <button class="button danger">{say('office:verdict.rejectWithNote')}</button>
       </OfficeForm>
     </Panel>
   );
@@ -80,11 +71,16 @@ export function ReviewPanel({ revision, reasons }: { revision: number; reasons: 
 
 export function TakeDownPanel({ hasKeys }: { hasKeys: boolean }) {
   return (
-    <Panel title="Take down">
+    <Panel title={say('office:verdict.takeDown')}>
       <OfficeForm class="stack">
         <input type="hidden" name="action" value="take-down" />
-        <Reasons legend="Because" reasons={TAKE_DOWN_REASONS} noteName="takeDownNote" hasKeys={hasKeys} />
-        <button class="button danger">Take down with the note alone</button>
+        <Reasons
+          legend={say('office:verdict.takeDownBecause')}
+          reasons={TAKE_DOWN_REASONS}
+          noteName="takeDownNote"
+          hasKeys={hasKeys}
+        />
+        <button class="button danger">{say('office:verdict.takeDownWithNote')}</button>
       </OfficeForm>
     </Panel>
   );
@@ -92,11 +88,11 @@ export function TakeDownPanel({ hasKeys }: { hasKeys: boolean }) {
 
 export function ReportsPanel({ reports }: { reports: Awaited<ReturnType<typeof readOpenReports>> }) {
   return (
-    <Panel title="Reports">
+    <Panel title={say('office:verdict.reports')}>
       <ul class="lines">
         {reports.map(({ reporterId, displayName, reason, note }) => (
           <li key={reporterId}>
-            <span class="badge danger">{REPORT_REASONS[reason]}</span>{' '}
+            <span class="badge danger">{reportReasonName(reason)}</span>{' '}
             <MemberLink id={reporterId} name={displayName} />
             {note && <p class="prose">{note}</p>}
           </li>
@@ -104,7 +100,7 @@ export function ReportsPanel({ reports }: { reports: Awaited<ReturnType<typeof r
       </ul>
       <OfficeForm class="stack">
         <button class="button plain" name="action" value="dismiss" aria-keyshortcuts="D">
-          Dismiss the reports <KeyHint>D</KeyHint>
+          {say('office:verdict.dismiss')} <KeyHint>D</KeyHint>
         </button>
       </OfficeForm>
     </Panel>

@@ -8,29 +8,27 @@ import { sendPage } from '../platform/pages/document';
 import { LabelledInput, submitForm } from '../platform/pages/forms';
 import { parseOrRefuse } from '../platform/problem';
 import { writeStoredValue } from '../platform/stored-values';
+import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { OfficeForm, OfficePage } from './layout';
 
 const PATH = '/backoffice/words';
-const HINT = 'One word or phrase a line. Whole words match, whatever their case and accents.';
 
 const formSchema = z.object({ words: textField({ max: 10_000, multiline: true }) });
 
 export const wordsPage: Routes = (app, context) => {
   const page = async (request: FastifyRequest) => (
-    <OfficePage request={request} section="Words" title="Word list">
-      <p class="quiet">
-        A post that holds one of these gets a flag in the queue. It is not refused or hidden.
-      </p>
+    <OfficePage request={request} section="words" title={say('office:words.title')}>
+      <p class="quiet">{say('office:words.lead')}</p>
       <OfficeForm class="card stack">
         <LabelledInput
           name="words"
-          label="Words and phrases"
-          hint={HINT}
+          label={say('office:words.label')}
+          hint={say('office:words.hint')}
           rows={12}
           value={(await readWordList(context)).join('\n')}
         />
-        <button class="button">Save the list</button>
+        <button class="button">{say('office:words.save')}</button>
       </OfficeForm>
     </OfficePage>
   );
@@ -52,10 +50,10 @@ export const wordsPage: Routes = (app, context) => {
             at: context.clock.now(),
             action: 'word-list',
             moderatorId,
-            detail: `Entries now: ${words.length}`,
+            detail: say('office:audit.wordCount', { count: words.length }),
           });
         });
-        return finishWith(reply, 'Saved the word list.', PATH);
+        return finishWith(reply, say('office:words.saved'), PATH);
       },
     ),
   );

@@ -1,4 +1,4 @@
-import type { SkippedRecord } from '@city-guide/contract/guide/feed';
+import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import type { ForecastDay } from '@city-guide/contract/guide/forecast';
 import type {
   BannerPlacement,

@@ -1,24 +1,25 @@
 import { z } from 'zod';
 import { blankable, MAX_PRICE, textField } from '../common/fields';
+import { say } from '../texts/translator';
 import { BANNER_PLACEMENTS, EVENT_CATEGORIES, SKY_CONDITIONS } from './kinds';
 
 export const MAX_SECTION_RECORDS = 100_000;
 const MAX_STORY_HTML = 500_000;
 
 export const feedIdSchema = z
-  .union([z.string(), z.int()], 'Give an id, as text or a whole number')
+  .union([z.string(), z.int()], { error: () => say('feed:record.id') })
   .transform(String)
   .pipe(textField({ min: 1, max: 100 }));
 
 const name = textField({ min: 1, max: 300 });
 const prose = blankable(textField({ max: 10_000, multiline: true })).transform((text) => text ?? '');
 const webAddress = z
-  .url({ protocol: /^https?$/, normalize: true, error: 'Give a full http or https address' })
+  .url({ protocol: /^https?$/, normalize: true, error: () => say('feed:record.address') })
   .max(2000);
-const date = z.iso.date('Give a date such as 2027-01-31');
+const date = z.iso.date({ error: () => say('feed:record.date') });
 const isoMoment = z.iso
-  .datetime({ offset: true, local: true, error: 'Give a time such as 2027-01-31T19:30:00+01:00' })
-  .regex(/^(19|2\d)/, 'Give a year from 1900 to 2999')
+  .datetime({ offset: true, local: true, error: () => say('feed:record.moment') })
+  .regex(/^(19|2\d)/, { error: () => say('feed:record.year') })
   .describe("ISO 8601. Without an offset it is the city's time.");
 // Exports from SQL and PHP write a space for the T, an offset without its colon, and numbers as text.
 const moment = z.preprocess(
@@ -38,9 +39,15 @@ const decimal = (schema: z.ZodNumber) =>
     (value) => (typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value),
     schema,
   );
-const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time such as 09:00');
-const closingTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time such as 18:00');
-const phone = textField({ min: 1, max: 60 }).refine((text) => /\d/.test(text), 'Give a number to dial');
+const clockTime = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: () => say('feed:record.clockTime') });
+const closingTime = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: () => say('feed:record.closingTime') });
+const phone = textField({ min: 1, max: 60 }).refine((text) => /\d/.test(text), {
+  error: () => say('feed:record.phone'),
+});
 const celsius = decimal(z.number().min(-90).max(60));
 const condition = textField({ min: 1, max: 60 }).describe(`${SKY_CONDITIONS.join(', ')}, or any text`);
 
@@ -66,9 +73,12 @@ export const feedRecordSchemas = {
     imageUrl: blankable(webAddress),
     hours: listOf(
       z.object({
-        weekday: decimal(z.int().min(0).max(6, 'Give a weekday from 0 (Sunday) to 6')).describe(
-          '0 is Sunday',
-        ),
+        weekday: decimal(
+          z
+            .int()
+            .min(0)
+            .max(6, { error: () => say('feed:record.weekday') }),
+        ).describe('0 is Sunday'),
         open: clockTime,
         close: closingTime,
       }),
@@ -102,7 +112,7 @@ export const feedRecordSchemas = {
     })
     .refine(({ validFrom, validTo }) => validFrom <= validTo, {
       path: ['validTo'],
-      error: 'The last day is before the first',
+      error: () => say('feed:record.reversedDays'),
     }),
   leisureCollections: z.object({ id: feedIdSchema, title: name, organisationIds: listOf(feedIdSchema, 50) }),
   emergencyNumbers: z.object({
@@ -128,7 +138,7 @@ export const feedRecordSchemas = {
     })
     .refine(({ tempMin, tempMax }) => tempMin <= tempMax, {
       path: ['tempMax'],
-      error: 'The highest temperature is below the lowest',
+      error: () => say('feed:record.reversedTemperatures'),
     }),
   adSlots: z.object({
     id: feedIdSchema,
@@ -174,14 +184,3 @@ export const providerFeedSchema = z
   .meta({ title: 'City Guide provider feed, version 1' });
 
 export const providerFeedJsonSchema = () => z.toJSONSchema(providerFeedSchema, { io: 'input' });
-
-const skippedRecordSchema = z.object({ path: z.string(), id: z.string().nullable(), reason: z.string() });
-export type SkippedRecord = z.infer<typeof skippedRecordSchema>;
-
-export const importReportSchema = z.object({
-  imported: z.number(),
-  /** The first thousand; `skippedCount` counts them all. */
-  skipped: z.array(skippedRecordSchema),
-  skippedCount: z.number(),
-});
-export type ImportReport = z.infer<typeof importReportSchema>;

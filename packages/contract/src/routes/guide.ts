@@ -16,9 +16,9 @@ import {
 } from '../guide/directory';
 import { emergencyNumberSchema } from '../guide/emergency';
 import { cityEventSchema, eventListingSchema, eventsQuerySchema } from '../guide/events';
-import { importReportSchema } from '../guide/feed';
 import { forecastSchema } from '../guide/forecast';
 import { frontPageSchema } from '../guide/home';
+import { importReportSchema } from '../guide/import-report';
 import { newsQuerySchema, storySchema, storySummarySchema } from '../guide/news';
 import { photoReportSchema, photoReportSummarySchema } from '../guide/photo-reports';
 import {

@@ -6,6 +6,7 @@ import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Updateable } from 'kysely';
 import { shifted } from '../../platform/clock';
 import { Problem } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Trx } from '../../schema/tables';
 import { notify } from '../members/notices/notify';
@@ -56,8 +57,6 @@ async function settleVacancy(
 
 export const vacancyKind: PostKind = {
   type: 'vacancy',
-  label: 'Vacancy',
-  plural: 'Vacancies',
   all: (db) => db.selectFrom('vacancies').select(['id', 'userId as authorId', 'createdAt']),
   async find(ids, { db, clock, settings: { city } }) {
     const rows = await db.selectFrom('vacancies').selectAll().where('id', 'in', ids).execute();
@@ -67,9 +66,15 @@ export const vacancyKind: PostKind = {
       title: row.title,
       text: row.description,
       facts: {
-        Employer: row.employerName,
-        ...amounts({ 'Salary from': row.salaryFrom, 'Salary to': row.salaryTo }, city),
-        Phone: displayPhone(row.phone, city.phoneRegion),
+        [say('moderation:fact.employer')]: row.employerName,
+        ...amounts(
+          {
+            [say('moderation:fact.salaryFrom')]: row.salaryFrom,
+            [say('moderation:fact.salaryTo')]: row.salaryTo,
+          },
+          city,
+        ),
+        [say('moderation:fact.phone')]: displayPhone(row.phone, city.phoneRegion),
       },
       status: vacancyStatus(row, clock.now()),
       isPublic: vacancyStatus(row, clock.now()) === 'active',
@@ -86,13 +91,7 @@ export const vacancyKind: PostKind = {
         .selectFrom('vacancies')
         .select(['id', 'userId as authorId', 'updatedAt as since'])
         .where('status', '=', 'pending'),
-    reasons: [
-      'It does not describe a real job.',
-      'The employer or the pay is unclear.',
-      'It asks applicants for money.',
-      'It discriminates between applicants.',
-      'It repeats another vacancy.',
-    ],
+    reasons: ['noRealJob', 'unclearJob', 'asksForMoney', 'discriminates', 'repeatedVacancy'],
     async approve(trx, decision, { clock }) {
       const now = clock.now();
       const { expiresAt } = await lockWaiting(trx, decision);
@@ -116,8 +115,6 @@ export const vacancyKind: PostKind = {
 
 export const resumeKind: PostKind = {
   type: 'resume',
-  label: 'Résumé',
-  plural: 'Résumés',
   all: (db) => db.selectFrom('resumes').select(['id', 'userId as authorId', 'createdAt']),
   async find(ids, { db, settings: { city } }) {
     const rows = await db.selectFrom('resumes').selectAll().where('id', 'in', ids).execute();
@@ -127,8 +124,8 @@ export const resumeKind: PostKind = {
       title: row.position,
       text: row.experience,
       facts: {
-        ...amounts({ 'Salary wanted': row.salaryWanted }, city),
-        Phone: displayPhone(row.phone, city.phoneRegion),
+        ...amounts({ [say('moderation:fact.salaryWanted')]: row.salaryWanted }, city),
+        [say('moderation:fact.phone')]: displayPhone(row.phone, city.phoneRegion),
       },
       status: row.status,
       isPublic: row.status === 'active',

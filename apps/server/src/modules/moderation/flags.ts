@@ -2,6 +2,7 @@ import { foldedWords } from '@city-guide/contract/common/fold';
 import { findPhoneNumbersInText, type CountryCode } from 'libphonenumber-js/min';
 import type { Context } from '../../platform/context';
 import { readStoredValue } from '../../platform/stored-values';
+import { say } from '../../platform/texts';
 import type { Post, PostKind } from '../members/posts/post-kind';
 
 export const WORD_LIST = 'watched-words';
@@ -19,10 +20,10 @@ export function textFlags(text: string, watchedWords: string[], phoneRegion: str
   const words = spaced(text);
   const watched = watchedWords.filter((entry) => spaced(entry).trim() && words.includes(spaced(entry)));
   return [
-    ...watched.map((entry) => `Listed word: ${entry}`),
-    ...(LINK.test(text) ? ['Link or email in the text'] : []),
+    ...watched.map((entry) => say('moderation:flag.word', { word: entry })),
+    ...(LINK.test(text) ? [say('moderation:flag.link')] : []),
     ...(findPhoneNumbersInText(text.replace(YEARS, ''), phoneRegion as CountryCode).length > 0
-      ? ['Phone number in the text']
+      ? [say('moderation:flag.phone')]
       : []),
   ];
 }

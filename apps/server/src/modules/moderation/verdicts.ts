@@ -14,7 +14,7 @@ export type Verdict =
 
 export async function findPost(context: Context, kind: PostKind, id: string): Promise<Post> {
   const [post] = await kind.find([id], context);
-  if (!post) throw notFound(kind.label.toLowerCase());
+  if (!post) throw notFound(kind.type);
   return post;
 }
 
@@ -38,7 +38,7 @@ export async function decide(context: Context, kind: PostKind, verdict: Verdict 
 
   const decided = await changePosts(context, async (trx, at) => {
     await apply(context, trx, kind, verdict);
-    if (!post) throw notFound(kind.label.toLowerCase());
+    if (!post) throw notFound(kind.type);
     if (answersReports) {
       await trx
         .updateTable('reports')

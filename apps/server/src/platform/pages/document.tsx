@@ -1,3 +1,4 @@
+import { translator } from '@city-guide/contract/texts/translator';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
@@ -14,7 +15,7 @@ type DocumentProps = { title: string; head?: ComponentChildren; children: Compon
 
 export function HtmlDocument({ title, head, children }: DocumentProps) {
   return (
-    <html lang="en">
+    <html lang={translator.resolvedLanguage}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { toProblem } from '../http/errors';
 import type { App } from '../module';
 import { Problem } from '../problem';
+import { say } from '../texts';
 import { NarrowPage, sendPage } from './document';
 
 const POLICY =
@@ -36,8 +37,7 @@ export async function servePages(
     // Browsers send Sec-Fetch-Site only to https and loopback addresses.
     const { 'sec-fetch-site': site, origin, host } = request.headers;
     const isOurs = site ? site === 'same-origin' : !origin || origin.replace(/^https?:\/\//, '') === host;
-    if (!isOurs)
-      throw new Problem(403, 'cross-site', 'This form was sent from another site, so nothing was done.');
+    if (!isOurs) throw new Problem(403, 'cross-site', say('pages:error.crossSite'));
   });
 
   app.setErrorHandler((failure: FastifyError, request, reply) => {
@@ -47,7 +47,7 @@ export async function servePages(
     const page = (
       <NarrowPage
         site={settings.city.name}
-        title={status === 404 ? 'Not found' : 'That did not work'}
+        title={status === 404 ? say('pages:error.notFound') : say('pages:error.failed')}
         lead={message}
       >
         {errors?.map((fault) => (
@@ -55,7 +55,7 @@ export async function servePages(
         ))}
         {home && (
           <a class="button plain" href={home}>
-            Go back
+            {say('pages:error.back')}
           </a>
         )}
       </NarrowPage>

@@ -1,5 +1,6 @@
 import { catalogue } from './shared/catalogue';
 import { faults } from './shared/faults';
+import { posts } from './shared/posts';
 
-/** What the contract's rules say, in the app and on the server. */
-export const sharedTexts = { catalogue, faults };
+/** What both the app and the server say. */
+export const sharedTexts = { catalogue, faults, posts };

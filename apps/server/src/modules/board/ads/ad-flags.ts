@@ -3,6 +3,7 @@ import { formatAmount } from '@city-guide/contract/board/facts';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../platform/context';
+import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
 import type { Db } from '../../../schema/tables';
 
@@ -15,7 +16,7 @@ const textKey = (content: string) =>
   `md5(lower(case when length(${content}->>'description') >= 60 then '' else ${content}->>'title' end || (${content}->>'description')))`;
 
 async function copyFlags(db: Db, ad: AdRow, content: AdContent) {
-  async function flag(what: string, isCopy: RawBuilder<boolean>) {
+  async function flag(what: 'text' | 'photo', isCopy: RawBuilder<boolean>) {
     const copies = await db
       .selectFrom('ads')
       .select('ownerId')
@@ -25,7 +26,8 @@ async function copyFlags(db: Db, ad: AdRow, content: AdContent) {
       .limit(20)
       .execute();
     if (copies.length === 0) return [];
-    return `Same ${what} as another ad ${copies.every(({ ownerId }) => ownerId === ad.ownerId) ? 'of this seller' : 'of another seller'}`;
+    const isOwn = copies.every(({ ownerId }) => ownerId === ad.ownerId);
+    return say(`moderation:flag.${isOwn ? 'ownCopy' : 'othersCopy'}.${what}`);
   }
   const sameText = sql<boolean>`${sql.raw(textKey('content'))} =
     (select ${sql.raw(textKey('own'))} from (select ${JSON.stringify(content)}::text::jsonb as own) as proposed)`;
@@ -62,7 +64,9 @@ async function priceFlags({ db, settings }: Context, { id, price }: AdRow, conte
   if (!median || similar.length < FEWEST_TO_COMPARE || (price > median / FAR && price < median * FAR))
     return [];
   return [
-    `Price far ${price < median ? 'below' : 'above'} similar ads, which ask about ${formatAmount(median, settings.city)}`,
+    say(price < median ? 'moderation:flag.lowPrice' : 'moderation:flag.highPrice', {
+      amount: formatAmount(median, settings.city),
+    }),
   ];
 }
 

@@ -4,25 +4,12 @@ import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labe
 import { PUBLIC_STATUSES, statusAt } from '@city-guide/contract/board/states';
 import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Context } from '../../../platform/context';
-import type { AdEvent, AdRow } from '../../../schema/board';
+import { say } from '../../../platform/texts';
+import type { AdRow } from '../../../schema/board';
 import type { Post, PostContent, PostKind } from '../../members/posts/post-kind';
 import { photoView } from '../photos/addresses';
 import { adFlags } from './ad-flags';
 import { approveAd, rejectAd, takeDownAd } from './decisions';
-
-const EVENTS: Record<AdEvent, string> = {
-  submit: 'Submitted',
-  approve: 'Approved',
-  reject: 'Rejected',
-  'take-down': 'Taken down',
-  expire: 'Expired',
-  renew: 'Renewed',
-  sold: 'Marked sold',
-  edit: 'Edited',
-  'approve-edit': 'Edit approved',
-  'reject-edit': 'Edit rejected',
-  delete: 'Deleted',
-};
 
 function describe(
   { settings: { city } }: Context,
@@ -35,11 +22,13 @@ function describe(
     text: content.description,
     photos: content.photoIds.map(photoView),
     facts: {
-      Price: formatPrice({ ...content, price: price ?? 0, priceType }, city),
+      [say('moderation:fact.price')]: formatPrice({ ...content, price: price ?? 0, priceType }, city),
       ...(category &&
-        subcategory && { Category: `${categoryLabel(category)} › ${subcategoryLabel(subcategory)}` }),
+        subcategory && {
+          [say('moderation:fact.category')]: `${categoryLabel(category)} › ${subcategoryLabel(subcategory)}`,
+        }),
       ...Object.fromEntries(factsOf(content, city.locale).map(({ label, text }) => [label, text])),
-      Phone: displayPhone(content.phone, city.phoneRegion),
+      [say('moderation:fact.phone')]: displayPhone(content.phone, city.phoneRegion),
     },
   };
 }
@@ -60,8 +49,6 @@ function toPost(context: Context, ad: AdRow): Post {
 /** Drafts are their owners' alone. */
 export const adKind: PostKind = {
   type: 'ad',
-  label: 'Ad',
-  plural: 'Ads',
   all: (db) =>
     db.selectFrom('ads').select(['id', 'ownerId as authorId', 'createdAt']).where('status', '!=', 'draft'),
   async find(ids, context) {
@@ -82,12 +69,12 @@ export const adKind: PostKind = {
         .where('waitingSince', 'is not', null)
         .$narrowType<{ since: Date }>(),
     reasons: [
-      'It is in the wrong category.',
-      'The photos do not show what is offered.',
-      'The price or the details are misleading.',
-      'It repeats another ad.',
-      'Links and contact details do not belong in the text.',
-      'This may not be offered here.',
+      'wrongCategory',
+      'wrongPhotos',
+      'misleadingOffer',
+      'repeatedAd',
+      'contactInText',
+      'prohibitedOffer',
     ],
     approve: approveAd,
     reject: rejectAd,
@@ -101,6 +88,9 @@ export const adKind: PostKind = {
       .orderBy('id', 'desc')
       .limit(10)
       .execute();
-    return moves.map(({ at, move, reason }) => ({ at, text: EVENTS[move] + (reason ? `: ${reason}` : '') }));
+    return moves.map(({ at, move, reason }) => {
+      const event = say(`moderation:event.${move}`);
+      return { at, text: reason ? say('moderation:eventWithReason', { event, reason }) : event };
+    });
   },
 };

@@ -1,7 +1,9 @@
-import { FEED_SECTIONS, type ImportReport, type SkippedRecord } from '@city-guide/contract/guide/feed';
+import { FEED_SECTIONS } from '@city-guide/contract/guide/feed';
+import type { ImportReport, SkippedRecord } from '@city-guide/contract/guide/import-report';
 import type { Context } from '../../../platform/context';
 import { toProblem } from '../../../platform/http/errors';
 import { inTurn } from '../../../platform/locks';
+import { say } from '../../../platform/texts';
 import type { FeedKind, FeedSource } from '../../../schema/guide';
 import { importSection } from './import-section';
 import { kindOfFeed, readFeed, type FeedDocument, type FeedFile } from './read-feed';
@@ -15,9 +17,9 @@ function sectionFaults(document: FeedDocument): SkippedRecord[] {
   const malformed = FEED_SECTIONS.filter((key) => document[key] != null && !Array.isArray(document[key]));
   return [
     ...unknown.map((key) =>
-      fault(key.slice(0, 100), `No such section. They are ${FEED_SECTIONS.join(', ')}`),
+      fault(key.slice(0, 100), say('feed:section.unknown', { sections: FEED_SECTIONS.join(', ') })),
     ),
-    ...malformed.map((key) => fault(key, 'A section is a list of records')),
+    ...malformed.map((key) => fault(key, say('feed:section.notList'))),
   ];
 }
 

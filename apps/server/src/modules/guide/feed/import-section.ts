@@ -6,13 +6,14 @@ import {
   MAX_SECTION_RECORDS,
   type FeedRecord,
   type FeedSection,
-  type SkippedRecord,
 } from '@city-guide/contract/guide/feed';
+import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import { TZDate } from '@date-fns/tz';
 import { parseISO } from 'date-fns';
 import { z } from 'zod';
 import { shifted } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
+import { say } from '../../../platform/texts';
 import {
   inBatches,
   removeRowsExcept,
@@ -50,7 +51,8 @@ async function surroundingsOf({ db, settings, language }: Context, section: Feed
     language,
     rankOf: storyRanker(),
     existing(field: string, id: string) {
-      if (!knownIds?.has(id)) throw new RecordFault(`${field}: There is no "${id}" among the ${refersTo}`);
+      if (!knownIds?.has(id))
+        throw new RecordFault(say('feed:record.unknownId', { field, id, section: String(refersTo) }));
       return id;
     },
   };
@@ -70,7 +72,7 @@ export async function importSection(context: Context, section: FeedSection, valu
   const table = SECTION_TABLES[section];
   const { maxRecords = MAX_SECTION_RECORDS } = SECTION_RULES[section];
   if (values.length > maxRecords) {
-    const reason = `This section holds ${values.length} records; the limit is ${maxRecords}`;
+    const reason = say('feed:section.tooLong', { count: values.length, max: maxRecords });
     return { imported: 0, skipped: [{ path: section, id: null, reason }] };
   }
 
@@ -89,7 +91,8 @@ export async function importSection(context: Context, section: FeedSection, valu
     for (const { value, position, id } of batch) {
       try {
         const first = firstPositions.get(id);
-        if (id && first !== position) throw new RecordFault(`${section}[${first}] has the same id`);
+        if (id && first !== position)
+          throw new RecordFault(say('feed:record.repeatedId', { record: `${section}[${first}]` }));
         rows.push({ row: rowOf(section, value, { ...surroundings, position }), position });
       } catch (fault) {
         if (!(fault instanceof RecordFault)) throw fault;

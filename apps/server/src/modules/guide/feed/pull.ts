@@ -3,6 +3,7 @@ import type { Context } from '../../../platform/context';
 import { Problem } from '../../../platform/problem';
 import type { TimedTask } from '../../../platform/scheduler';
 import type { Settings } from '../../../platform/settings';
+import { say } from '../../../platform/texts';
 import type { FeedKind } from '../../../schema/guide';
 import { importFeed } from './import-feed';
 import { feedTooLarge, MAX_FEED_BYTES, type FeedFile } from './read-feed';
@@ -27,14 +28,14 @@ async function download(url: string, { FEED_TIMEOUT_SECONDS }: Settings): Promis
   const signal = AbortSignal.timeout(FEED_TIMEOUT_SECONDS * 1000);
   try {
     const response = await fetch(url, { signal, headers: { 'user-agent': 'CityGuide feed reader' } });
-    if (!response.ok) throw pullFailed(`The provider answered with status ${response.status}.`);
+    if (!response.ok) throw pullFailed(say('feed:pull.status', { status: response.status }));
     return { bytes: await readWithinLimit(response), contentType: response.headers.get('content-type') };
   } catch (error) {
     if (error instanceof Problem) throw error;
     throw pullFailed(
       signal.aborted
-        ? `The provider did not send the feed within ${FEED_TIMEOUT_SECONDS} s.`
-        : 'The provider could not be reached, or broke off.',
+        ? say('feed:pull.timeout', { seconds: FEED_TIMEOUT_SECONDS })
+        : say('feed:pull.unreachable'),
     );
   }
 }

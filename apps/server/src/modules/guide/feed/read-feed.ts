@@ -1,6 +1,7 @@
 import { decodeBuffer } from 'encoding-sniffer';
 import { z } from 'zod';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { FeedKind } from '../../../schema/guide';
 import { storiesOfNewsFeed } from './news-feed';
 
@@ -12,7 +13,8 @@ export type FeedDocument = Record<string, unknown>;
 
 const envelopeSchema = z.looseObject({ version: z.literal([1, '1']) });
 
-export const feedTooLarge = () => new Problem(413, 'too-large', `The feed is over ${MAX_FEED_MEGABYTES} MB.`);
+export const feedTooLarge = () =>
+  new Problem(413, 'too-large', say('feed:file.tooLarge', { megabytes: MAX_FEED_MEGABYTES }));
 
 const unreadable = (message: string) => new Problem(400, 'unreadable-feed', message);
 // A parser quotes the input, which may hold characters that cannot be stored.
@@ -30,20 +32,20 @@ export function kindOfFeed(file: FeedFile): FeedKind {
   return /^\s*\{/.test(text) && !/"version"\s*:\s*"http/.test(text) ? 'provider' : 'news';
 }
 
-function parseAs<Parsed>(format: string, parse: (text: string) => Parsed, file: FeedFile): Parsed {
+function parseAs<Parsed>(kind: FeedKind, parse: (text: string) => Parsed, file: FeedFile): Parsed {
   try {
     return parse(textOf(file));
   } catch (error) {
-    throw unreadable(`The feed cannot be read as ${format}: ${causeOf(error)}`);
+    throw unreadable(say(`feed:file.unreadable.${kind}`, { cause: causeOf(error) }));
   }
 }
 
 /** A feed's sections, their records still unchecked. Refuses a feed that cannot be read as a whole. */
 export function readFeed(kind: FeedKind, file: FeedFile): FeedDocument {
   if (file.bytes.length > MAX_FEED_BYTES) throw feedTooLarge();
-  if (file.bytes.length === 0) throw unreadable('The feed has no content.');
-  if (kind === 'news') return { news: parseAs('RSS, Atom or JSON Feed', storiesOfNewsFeed, file) };
-  const { data } = envelopeSchema.safeParse(parseAs<unknown>('JSON', JSON.parse, file));
-  if (!data) throw unreadable('A provider feed is a JSON object with "version": 1.');
+  if (file.bytes.length === 0) throw unreadable(say('feed:file.empty'));
+  if (kind === 'news') return { news: parseAs(kind, storiesOfNewsFeed, file) };
+  const { data } = envelopeSchema.safeParse(parseAs<unknown>(kind, JSON.parse, file));
+  if (!data) throw unreadable(say('feed:file.noVersion'));
   return data;
 }

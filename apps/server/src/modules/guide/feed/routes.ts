@@ -1,4 +1,5 @@
-import { importReportSchema, providerFeedJsonSchema } from '@city-guide/contract/guide/feed';
+import { providerFeedJsonSchema } from '@city-guide/contract/guide/feed';
+import { importReportSchema } from '@city-guide/contract/guide/import-report';
 import type { Routes } from '../../../platform/module';
 import { importFeed } from './import-feed';
 import { MAX_FEED_BYTES } from './read-feed';

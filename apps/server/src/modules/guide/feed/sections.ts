@@ -1,6 +1,7 @@
 import { foldText } from '@city-guide/contract/common/fold';
 import type { FeedRecord, FeedSection } from '@city-guide/contract/guide/feed';
 import { termsVector, type SearchLanguage } from '../../../platform/search-language';
+import { say } from '../../../platform/texts';
 import type { ContentRows, ContentTable } from '../../../schema/guide';
 import { onUnitSphere } from '../directory/sphere';
 import { cleanStoryHtml, resolveAddress } from './story-html';
@@ -76,7 +77,8 @@ export const SECTION_RULES: { [Section in FeedSection]: SectionRule<Section> } =
     toRow: ({ id, eventId, price = null, ticketUrl = null, ...times }, { existing, instantOf }) => {
       const startsAt = instantOf(times.startsAt);
       const endsAt = times.endsAt ? instantOf(times.endsAt) : null;
-      if (endsAt && endsAt < startsAt) throw new RecordFault('endsAt: The end is before the start');
+      if (endsAt && endsAt < startsAt)
+        throw new RecordFault(say('feed:record.reversedTimes', { field: 'endsAt' }));
       return { id, eventId: existing('eventId', eventId), startsAt, endsAt, price, ticketUrl };
     },
   },

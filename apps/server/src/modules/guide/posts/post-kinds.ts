@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { PostKind } from '../../members/posts/post-kind';
 import { targetNameColumn } from './posts';
 import { isPublicPost, type PostTable } from './visibility';
@@ -18,8 +19,13 @@ function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDo
         .execute();
       return rows.map(({ targetName, targetType, stars, ...post }) => ({
         ...post,
-        title: targetName ?? 'No longer listed',
-        facts: { About: targetType, ...(stars !== null && { Rating: `${stars} of 5` }) },
+        title: targetName ?? say('moderation:unlistedTarget'),
+        facts: {
+          [say('moderation:fact.about')]: say(`moderation:target.${targetType}`),
+          ...(stars !== null && {
+            [say('moderation:fact.rating')]: say('moderation:stars', { count: stars }),
+          }),
+        },
       }));
     },
     async takeDown(trx, { id }) {
@@ -37,13 +43,9 @@ function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDo
 
 export const commentKind: PostKind = {
   type: 'comment',
-  label: 'Comment',
-  plural: 'Comments',
   ...hidablePosts('comments'),
 };
 export const reviewKind: PostKind = {
   type: 'review',
-  label: 'Review',
-  plural: 'Reviews',
   ...hidablePosts('reviews'),
 };

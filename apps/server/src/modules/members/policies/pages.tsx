@@ -2,14 +2,13 @@ import { readFile } from 'node:fs/promises';
 import type { Context } from '../../../platform/context';
 import type { Routes } from '../../../platform/module';
 import { NarrowPage, sendPage } from '../../../platform/pages/document';
+import { richText } from '../../../platform/pages/rich-text';
 import { servePages } from '../../../platform/pages/scope';
-import { packagePath } from '../../../platform/paths';
+import { say } from '../../../platform/texts';
 
 /** Plain text: blank lines part paragraphs, and a line that starts with `#` is a heading. */
-async function readParagraphs(file: string) {
-  const blocks = (await readFile(file, 'utf8'))
-    .split(/^(#.*)$|\n\s*\n/m)
-    .flatMap((block) => block?.trim() || []);
+function paragraphsOf(text: string) {
+  const blocks = text.split(/^(#.*)$|\n\s*\n/m).flatMap((block) => block?.trim() || []);
   return blocks.map((block) =>
     block.startsWith('#') ? (
       <h2 key={block}>{block.replace(/^#+\s*/, '')}</h2>
@@ -35,13 +34,13 @@ export const policyPages: Routes = async (app, context) => {
   app.get('/terms', async (_request, reply) =>
     sendPage(
       reply,
-      <NarrowPage site={city.name} title="Terms and privacy">
+      <NarrowPage site={city.name} title={say('pages:terms.title')}>
         <div class="card stack">
-          {await readParagraphs(TERMS_FILE ?? packagePath('apps/server/assets/terms.txt'))}
+          {paragraphsOf(TERMS_FILE ? await readFile(TERMS_FILE, 'utf8') : say('pages:terms.text'))}
         </div>
         <nav class="links">
-          <a href="/contact">Contact</a>
-          <a href="/account/delete">Delete account</a>
+          <a href="/contact">{say('pages:contact.title')}</a>
+          <a href="/account/delete">{say('pages:terms.deleteAccount')}</a>
         </nav>
       </NarrowPage>,
     ),
@@ -50,18 +49,18 @@ export const policyPages: Routes = async (app, context) => {
   app.get('/contact', async (_request, reply) =>
     sendPage(
       reply,
-      <NarrowPage site={city.name} title="Contact">
+      <NarrowPage site={city.name} title={say('pages:contact.title')}>
         <div class="card stack">
-          {CONTACT_FILE && (await readParagraphs(CONTACT_FILE))}
+          {CONTACT_FILE && paragraphsOf(await readFile(CONTACT_FILE, 'utf8'))}
           {CONTACT_EMAIL && (
             <p>
-              Write to <a href={`mailto:${CONTACT_EMAIL}`}>{CONTACT_EMAIL}</a>.
+              {richText('pages:contact.write', {
+                email: <a href={`mailto:${CONTACT_EMAIL}`}>{CONTACT_EMAIL}</a>,
+              })}
             </p>
           )}
-          {!CONTACT_FILE && !CONTACT_EMAIL && (
-            <p>The operator of this guide has not published a contact yet.</p>
-          )}
-          <p class="quiet">To tell the moderators about a post, use Report on the post itself.</p>
+          {!CONTACT_FILE && !CONTACT_EMAIL && <p>{say('pages:contact.none')}</p>}
+          <p class="quiet">{say('pages:contact.reportHint')}</p>
         </div>
       </NarrowPage>,
     ),

@@ -1,4 +1,6 @@
+import type { AdStatus } from '@city-guide/contract/board/states';
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
+import type { moderation } from '@city-guide/contract/texts/en/server/moderation';
 import type { AliasableExpression } from 'kysely';
 import type { Context } from '../../../platform/context';
 import type { Db, Trx } from '../../../schema/tables';
@@ -15,7 +17,7 @@ export type PostContent = {
 export type Post = PostContent & {
   id: string;
   authorId: string;
-  status: string;
+  status: AdStatus | 'closed' | 'visible' | 'hidden';
   /** Whether other members can open it, and so report it. */
   isPublic: boolean;
   /** Set while a decision is due. `edit` is the proposed version of a post that stays live meanwhile. */
@@ -25,11 +27,14 @@ export type Post = PostContent & {
 /** `moderatorId` is null for the back-office key. */
 export type Decision = { id: string; moderatorId: string | null };
 
+/** Names a sentence that a moderator can give as the reason with one press. */
+export type PresetReason = keyof typeof moderation.reason;
+
 /** A kind that is published only after review. A stale `revision` is refused with a 409 problem. */
 type Review = {
   /** All that wait for a decision, and since when. */
   waiting: (db: Db) => AliasableExpression<{ id: string; authorId: string; since: Date }>;
-  reasons: string[];
+  reasons: PresetReason[];
   approve: (trx: Trx, decision: Decision & { revision: number }, context: Context) => Promise<unknown>;
   reject: (
     trx: Trx,
@@ -41,8 +46,6 @@ type Review = {
 /** What moderation needs to know about one kind of members' content. Each is listed in `kinds.ts`. */
 export type PostKind = {
   type: ReportTargetType;
-  label: string;
-  plural: string;
   /** Every post that a moderator may see, as a query to narrow further. */
   all: (db: Db) => AliasableExpression<{ id: string; authorId: string; createdAt: Date }>;
   /** `ids` is never empty. Missing posts are left out. */

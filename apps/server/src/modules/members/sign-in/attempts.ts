@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { shifted } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { hashToken } from '../accounts/members';
 
 type Limit = { by: ('email' | 'address')[]; max: number; windowMs: number };
@@ -48,11 +49,8 @@ export async function countAttempt(context: Context, attempt: Attempt) {
       .returning(['count', 'endsAt'])
       .executeTakeFirstOrThrow();
     if (count <= max) continue;
-    const wait = new Intl.RelativeTimeFormat('en').format(
-      Math.ceil((endsAt.getTime() - now.getTime()) / MINUTE),
-      'minute',
-    );
-    throw new Problem(429, 'rate-limit', `Too many attempts. Try again ${wait}.`);
+    const minutes = Math.ceil((endsAt.getTime() - now.getTime()) / MINUTE);
+    throw new Problem(429, 'rate-limit', say('signIn:refusal.tooManyAttempts', { count: minutes }));
   }
 }
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { shifted } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import { invalid, Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { newSecret } from '../accounts/members';
 import { countAttempt, refundAttempt } from './attempts';
 import { authOf } from './auth';
@@ -42,7 +43,7 @@ export async function checkPassword(
   const { api } = await authOf(context);
   const result = await api
     .signInEmail({ body: { email, password }, returnHeaders: true })
-    .catch(refuseOn(401, new Problem(400, 'credentials', 'The email or the password is wrong.')));
+    .catch(refuseOn(401, new Problem(400, 'credentials', say('signIn:refusal.credentials'))));
   await refundAttempt(context, attempt);
   return identityOf(result);
 }
@@ -54,7 +55,7 @@ export async function register(
 ) {
   await countAttempt(context, { action: 'signUp', email, ip });
   const { api } = await authOf(context);
-  const taken = invalid([{ path: 'email', message: 'This email already has an account. Sign in instead' }]);
+  const taken = invalid([{ path: 'email', message: say('signIn:fault.emailTaken') }]);
   return identityOf(
     await api
       .signUpEmail({ body: { name, email, password }, returnHeaders: true })
@@ -78,10 +79,5 @@ export async function setNewPassword(context: Context, token: string, newPasswor
   const { api } = await authOf(context);
   await api
     .resetPassword({ body: { token, newPassword } })
-    .catch(
-      refuseOn(
-        400,
-        new Problem(400, 'used-link', 'This link has expired or was already used. Ask for a new one.'),
-      ),
-    );
+    .catch(refuseOn(400, new Problem(400, 'used-link', say('signIn:refusal.usedLink'))));
 }

@@ -3,14 +3,13 @@ import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm, TickBox } from '../../../platform/pages/forms';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { deleteAccount, type DeletionStep } from '../accounts/deletion';
 import { checkPassword } from './credentials';
 import { deletionSchema } from './fields';
 import { AccountForm, CurrentPasswordInput, EmailInput, FORGOT_PATH } from './views';
 
 const PATH = '/account/delete';
-const LEAD =
-  'This removes your ads, photos, résumés, vacancies, reviews, comments, favourites and tickets at once.';
 
 /** Deletion for someone who no longer has the app, as the app stores require. */
 export const deletionPage =
@@ -20,14 +19,14 @@ export const deletionPage =
     await servePages(app, context);
 
     const page = () => (
-      <NarrowPage site={site} title="Delete your account" lead={LEAD}>
-        <AccountForm action="Delete my account" isDangerous>
+      <NarrowPage site={site} title={say('signIn:deletion.title')} lead={say('signIn:deletion.lead')}>
+        <AccountForm action={say('signIn:deletion.action')} isDangerous>
           <EmailInput />
           <CurrentPasswordInput />
-          <TickBox name="sure">I understand that this cannot be undone</TickBox>
+          <TickBox name="sure">{say('signIn:deletion.sure')}</TickBox>
         </AccountForm>
         <nav class="links">
-          <a href={FORGOT_PATH}>Forgot your password?</a>
+          <a href={FORGOT_PATH}>{say('signIn:forgot.title')}</a>
         </nav>
       </NarrowPage>
     );
@@ -46,8 +45,8 @@ export const deletionPage =
           reply,
           <NarrowPage
             site={site}
-            title="Your account is deleted"
-            lead="All that you posted is gone with it."
+            title={say('signIn:deletion.doneTitle')}
+            lead={say('signIn:deletion.doneLead')}
           />,
         );
       }),

@@ -7,6 +7,7 @@ import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm } from '../../../platform/pages/forms';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { BAD_LINK_PATH, SIGN_IN_PATH, webOrigins } from './auth';
 import { checkPassword, register, type Identity } from './credentials';
 import { signInSchema, signUpSchema } from './fields';
@@ -20,8 +21,8 @@ export const purposeSchema = authorizationSchema.extend(parameters('invitation')
 type Purpose = z.output<typeof purposeSchema>;
 
 function leadFor({ client_id, invitation }: Purpose) {
-  if (client_id) return 'Post ads, write reviews and keep your tickets in one place.';
-  return invitation ? 'This account becomes the first moderator.' : 'The back office is for moderators.';
+  if (client_id) return say('signIn:lead.app');
+  return invitation ? say('signIn:lead.invitation') : say('signIn:lead.office');
 }
 
 export const entryPages: Routes = async (app, context) => {
@@ -69,11 +70,7 @@ export const entryPages: Routes = async (app, context) => {
   );
 
   app.get(BAD_LINK_PATH, (_request, reply) => {
-    const lead = `Close this window and start again from the app. In a browser, open the app at ${context.publicUrl}.`;
-    return sendPage(
-      reply,
-      <NarrowPage site={site} title="This sign-in link is not valid" lead={lead} />,
-      400,
-    );
+    const lead = say('signIn:badLink.lead', { address: context.publicUrl });
+    return sendPage(reply, <NarrowPage site={site} title={say('signIn:badLink.title')} lead={lead} />, 400);
   });
 };

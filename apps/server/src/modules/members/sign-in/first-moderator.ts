@@ -1,6 +1,7 @@
 import type { Context } from '../../../platform/context';
 import { Problem } from '../../../platform/problem';
 import { readStoredValue, storeValueOnce } from '../../../platform/stored-values';
+import { say } from '../../../platform/texts';
 import { hashToken, newSecret } from '../accounts/members';
 import { recordAction } from '../audit/trail';
 
@@ -8,7 +9,7 @@ export const SIGN_UP_PATH = '/account/sign-up';
 
 const INVITATION = 'first-moderator';
 
-const spent = () => new Problem(410, 'used-link', 'This link was already used. Ask a moderator to add you.');
+const spent = () => new Problem(410, 'used-link', say('signIn:refusal.usedInvitation'));
 
 /** Lines for the operator: the link that makes a moderator, as long as there is none. */
 export async function inviteFirstModerator({ db, publicUrl }: Context): Promise<string[]> {
@@ -44,7 +45,7 @@ export async function acceptInvitation({ db, clock }: Context, invitation: strin
       action: 'add-moderator',
       moderatorId: memberId,
       memberId,
-      detail: 'By the one-time link',
+      detail: say('office:audit.byInvitation'),
     });
   });
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../../../platform/context';
+import { say } from '../../../platform/texts';
 import { issueResetLink } from './credentials';
 
 /** Mails a reset link if the address has an account, and otherwise does nothing. */
@@ -17,11 +18,7 @@ export async function mailResetLink(context: Context, smtpUrl: string, email: st
       address: MAIL_FROM ?? CONTACT_EMAIL ?? `no-reply@${new URL(context.publicUrl).hostname}`,
     },
     to: email,
-    subject: 'Choose a new password',
-    text: [
-      `Open this link within an hour to choose a new password for your ${city.name} account:`,
-      await issueResetLink(context, member.id),
-      'If you did not ask for it, ignore this message. Your password stays as it is.',
-    ].join('\n\n'),
+    subject: say('mail:reset.subject'),
+    text: say('mail:reset.body', { site: city.name, link: await issueResetLink(context, member.id) }),
   });
 }

@@ -1,8 +1,10 @@
 import type { Routes } from '../../../platform/module';
 import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm } from '../../../platform/pages/forms';
+import { richText } from '../../../platform/pages/rich-text';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { countAttempt } from './attempts';
 import { RESET_PATH, setNewPassword } from './credentials';
 import { purposeSchema } from './entry-pages';
@@ -11,8 +13,6 @@ import { parameters } from './oauth';
 import { mailResetLink } from './reset-mail';
 import { AccountForm, EmailInput, FORGOT_PATH, NewPasswordInput, SignInLink } from './views';
 
-const FORGOT_TITLE = 'Forgot your password?';
-
 export const resetPages: Routes = async (app, context) => {
   const { city, SMTP_URL } = context.settings;
   await servePages(app, context);
@@ -20,20 +20,19 @@ export const resetPages: Routes = async (app, context) => {
   const forgotPage = (query: URLSearchParams) => (
     <NarrowPage
       site={city.name}
-      title={FORGOT_TITLE}
-      lead={SMTP_URL && 'We will email you a link to choose a new one.'}
+      title={say('signIn:forgot.title')}
+      lead={SMTP_URL && say('signIn:forgot.lead')}
     >
       {SMTP_URL ? (
-        <AccountForm action="Send the link">
+        <AccountForm action={say('signIn:forgot.action')}>
           <EmailInput />
         </AccountForm>
       ) : (
         <p class="card">
-          This guide sends no email. <a href="/contact">Contact a moderator</a>, who can give you a link to
-          choose a new password.
+          {richText('signIn:forgot.noMail', { link: (words) => <a href="/contact">{words}</a> })}
         </p>
       )}
-      <SignInLink query={String(query)}>Back to sign-in</SignInLink>
+      <SignInLink query={String(query)}>{say('signIn:forgot.back')}</SignInLink>
     </NarrowPage>
   );
   const forgot = { schema: { querystring: purposeSchema } };
@@ -60,10 +59,10 @@ export const resetPages: Routes = async (app, context) => {
             reply,
             <NarrowPage
               site={city.name}
-              title="Check your email"
-              lead={`If ${email} has an account, a link is on its way. It works for an hour.`}
+              title={say('signIn:forgot.sentTitle')}
+              lead={say('signIn:forgot.sentLead', { email })}
             >
-              <SignInLink query={String(query)}>Back to sign-in</SignInLink>
+              <SignInLink query={String(query)}>{say('signIn:forgot.back')}</SignInLink>
             </NarrowPage>,
           );
         },
@@ -72,9 +71,9 @@ export const resetPages: Routes = async (app, context) => {
   }
 
   const resetPage = () => (
-    <NarrowPage site={city.name} title="Choose a new password" lead="This signs you out on every device.">
-      <AccountForm action="Save password">
-        <NewPasswordInput label="New password" />
+    <NarrowPage site={city.name} title={say('signIn:reset.title')} lead={say('signIn:reset.lead')}>
+      <AccountForm action={say('signIn:reset.action')}>
+        <NewPasswordInput label={say('signIn:reset.password')} />
       </AccountForm>
     </NarrowPage>
   );
@@ -92,8 +91,8 @@ export const resetPages: Routes = async (app, context) => {
         reply,
         <NarrowPage
           site={city.name}
-          title="Password changed"
-          lead="Go back to the app and sign in with it."
+          title={say('signIn:reset.doneTitle')}
+          lead={say('signIn:reset.doneLead')}
         />,
       );
     }),

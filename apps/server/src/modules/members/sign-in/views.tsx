@@ -1,6 +1,8 @@
 import type { ComponentChildren } from 'preact';
 import { NarrowPage } from '../../../platform/pages/document';
 import { LabelledInput, RefusalNote, TickBox } from '../../../platform/pages/forms';
+import { richText } from '../../../platform/pages/rich-text';
+import { say } from '../../../platform/texts';
 import { SIGN_IN_PATH } from './auth';
 import { MIN_PASSWORD_LENGTH } from './fields';
 import { SIGN_UP_PATH } from './first-moderator';
@@ -30,18 +32,24 @@ export function AccountForm({
 }
 
 export const EmailInput = () => (
-  <LabelledInput name="email" label="Email" type="email" autocomplete="username" required />
+  <LabelledInput name="email" label={say('signIn:email')} type="email" autocomplete="username" required />
 );
 
 export const CurrentPasswordInput = () => (
-  <LabelledInput name="password" label="Password" type="password" autocomplete="current-password" required />
+  <LabelledInput
+    name="password"
+    label={say('signIn:password')}
+    type="password"
+    autocomplete="current-password"
+    required
+  />
 );
 
 export const NewPasswordInput = ({ label }: { label: string }) => (
   <LabelledInput
     name="password"
     label={label}
-    hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+    hint={say('signIn:passwordHint', { count: MIN_PASSWORD_LENGTH })}
     type="password"
     autocomplete="new-password"
     required
@@ -56,19 +64,19 @@ export const SignInLink = ({ query, children }: { query: string; children: strin
 
 export function SignInPage({ site, query, lead }: Visit) {
   return (
-    <NarrowPage site={site} title="Sign in" lead={lead}>
-      <AccountForm action="Sign in">
+    <NarrowPage site={site} title={say('signIn:title')} lead={lead}>
+      <AccountForm action={say('signIn:action')}>
         <EmailInput />
         <CurrentPasswordInput />
       </AccountForm>
       <nav class="stack">
         {query && (
           <a class="button plain" href={`${SIGN_UP_PATH}?${query}`}>
-            Create an account
+            {say('signIn:signUp.title')}
           </a>
         )}
         <p class="links">
-          <a href={`${FORGOT_PATH}?${query}`}>Forgot your password?</a>
+          <a href={`${FORGOT_PATH}?${query}`}>{say('signIn:forgot.title')}</a>
         </p>
       </nav>
     </NarrowPage>
@@ -77,25 +85,28 @@ export function SignInPage({ site, query, lead }: Visit) {
 
 export function SignUpPage({ site, query, lead }: Visit) {
   return (
-    <NarrowPage site={site} title="Create an account" lead={lead}>
-      <AccountForm action="Create account">
+    <NarrowPage site={site} title={say('signIn:signUp.title')} lead={lead}>
+      <AccountForm action={say('signIn:signUp.action')}>
         <LabelledInput
           name="name"
-          label="Name"
-          hint="Shown beside what you post"
+          label={say('signIn:signUp.name')}
+          hint={say('signIn:signUp.nameHint')}
           autocomplete="name"
           required
         />
         <EmailInput />
-        <NewPasswordInput label="Password" />
+        <NewPasswordInput label={say('signIn:password')} />
         <TickBox name="terms">
-          I accept the{' '}
-          <a href="/terms" target="_blank">
-            terms and privacy notice
-          </a>
+          {richText('signIn:signUp.terms', {
+            link: (words) => (
+              <a href="/terms" target="_blank">
+                {words}
+              </a>
+            ),
+          })}
         </TickBox>
       </AccountForm>
-      <SignInLink query={query}>I already have an account</SignInLink>
+      <SignInLink query={query}>{say('signIn:signUp.haveAccount')}</SignInLink>
     </NarrowPage>
   );
 }

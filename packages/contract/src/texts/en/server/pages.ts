@@ -1,4 +1,15 @@
-# What you may post
+/** The public pages outside the app. `terms.text` has the format of `TERMS_FILE`, which replaces it. */
+export const pages = {
+  error: {
+    notFound: 'Not found',
+    failed: 'That did not work',
+    back: 'Go back',
+    crossSite: 'This form was sent from another site, so nothing was done.',
+  },
+  terms: {
+    title: 'Terms and privacy',
+    deleteAccount: 'Delete account',
+    text: `# What you may post
 Post only what is true, lawful and yours to offer. Scams, stolen or prohibited goods, harassment, hate, sexual content and spam are not tolerated.
 
 # Moderation
@@ -13,4 +24,16 @@ The guide keeps your name, email address, posts, photos, saved things and ticket
 Your email address is used to sign you in, and only moderators see it. Your location is used to sort places by distance, and is not stored.
 
 # Deleting your account
-You can delete your account in the app, under More, or on this site. That removes all of the above at once.
+You can delete your account in the app, under More, or on this site. That removes all of the above at once.`,
+  },
+  contact: {
+    title: 'Contact',
+    none: 'The operator of this guide has not published a contact yet.',
+    reportHint: 'To tell the moderators about a post, use Report on the post itself.',
+    write: 'Write to {{email}}.',
+  },
+  ticketReturn: {
+    title: 'Back to the app',
+    lead: 'Close this window. The app shows your order as soon as the cinema confirms it.',
+  },
+} as const;

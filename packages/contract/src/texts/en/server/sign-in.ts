@@ -1,0 +1,67 @@
+/** The pages for signing in, resetting a password and deleting an account. */
+export const signIn = {
+  title: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  action: 'Sign in',
+  passwordHint: 'At least {{count}} characters',
+  signUp: {
+    title: 'Create an account',
+    action: 'Create account',
+    name: 'Name',
+    nameHint: 'Shown beside what you post',
+    haveAccount: 'I already have an account',
+    terms: 'I accept the <link>terms and privacy notice</link>',
+  },
+  forgot: {
+    title: 'Forgot your password?',
+    lead: 'We will email you a link to choose a new one.',
+    action: 'Send the link',
+    back: 'Back to sign-in',
+    sentTitle: 'Check your email',
+    sentLead: 'If {{email}} has an account, a link is on its way. It works for an hour.',
+    noMail:
+      'This guide sends no email. <link>Contact a moderator</link>, who can give you a link to choose a new password.',
+  },
+  lead: {
+    app: 'Post ads, write reviews and keep your tickets in one place.',
+    invitation: 'This account becomes the first moderator.',
+    office: 'The back office is for moderators.',
+  },
+  badLink: {
+    title: 'This sign-in link is not valid',
+    lead: 'Close this window and start again from the app. In a browser, open the app at {{address}}.',
+  },
+  reset: {
+    title: 'Choose a new password',
+    lead: 'This signs you out on every device.',
+    password: 'New password',
+    action: 'Save password',
+    doneTitle: 'Password changed',
+    doneLead: 'Go back to the app and sign in with it.',
+  },
+  deletion: {
+    title: 'Delete your account',
+    lead: 'This removes your ads, photos, résumés, vacancies, reviews, comments, favourites and tickets at once.',
+    action: 'Delete my account',
+    sure: 'I understand that this cannot be undone',
+    doneTitle: 'Your account is deleted',
+    doneLead: 'All that you posted is gone with it.',
+  },
+  fault: {
+    email: 'Enter an email address, such as name@example.com',
+    noPassword: 'Enter your password',
+    longPassword: 'A password has at most {{count}} characters',
+    shortPassword: 'Use at least {{count}} characters',
+    terms: 'Accept the terms to make an account',
+    unconfirmed: 'Tick the box to confirm',
+    emailTaken: 'This email already has an account. Sign in instead',
+  },
+  refusal: {
+    credentials: 'The email or the password is wrong.',
+    usedLink: 'This link has expired or was already used. Ask for a new one.',
+    usedInvitation: 'This link was already used. Ask a moderator to add you.',
+    tooManyAttempts_one: 'Too many attempts. Try again in {{count}} minute.',
+    tooManyAttempts_other: 'Too many attempts. Try again in {{count}} minutes.',
+  },
+} as const;
