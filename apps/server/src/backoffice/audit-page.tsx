@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { readTrail } from '../modules/members/audit/trail';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
-import { pageFrom } from '../platform/paging';
 import { say } from '../platform/texts';
 import { NothingHere, OfficePage } from './layout';
 import { TrailLines } from './member-parts';
@@ -13,11 +12,7 @@ export const auditPage: Routes = (app, { db, settings }) => {
     '/backoffice/audit',
     { schema: { querystring: z.object({ cursor: cursorSchema }) } },
     async (request, reply) => {
-      const { items, nextCursor } = pageFrom(
-        await readTrail(db, request.query),
-        (entry) => entry,
-        ({ at, id }) => [at, id],
-      );
+      const { items, nextCursor } = await readTrail(db, request.query);
       return sendPage(
         reply,
         <OfficePage request={request} section="audit" title={say('office:audit.title')}>

@@ -1,9 +1,9 @@
+import { API_PREFIX } from '@city-guide/contract/routes/route';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { importFeedFile } from '../modules/guide/feed/import-feed';
 import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/guide/feed/read-feed';
-import { API_PREFIX } from '../platform/http/openapi';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';

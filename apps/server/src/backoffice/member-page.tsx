@@ -95,7 +95,7 @@ export const memberPage: Routes = (app, context) => {
 
   async function page(request: FastifyRequest, member: MemberRow, resetLink?: string) {
     const posts = (await Promise.all(POST_KINDS.map((kind) => postsBy(context, kind, member.id)))).flat();
-    const trail = await readTrail(db, { memberId: member.id });
+    const { items: trail } = await readTrail(db, { memberId: member.id });
     return (
       <OfficePage request={request} section="members" title={member.displayName}>
         <p class="row quiet">

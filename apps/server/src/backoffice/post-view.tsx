@@ -12,7 +12,7 @@ import { KeyHint, ReportsPanel, ReviewPanel, TakeDownPanel } from './verdict-for
 
 async function authorPanel(context: Context, memberId: string) {
   const author = await findMember(context, memberId);
-  const trail = await readTrail(context.db, { memberId });
+  const { items: trail } = await readTrail(context.db, { memberId });
   return (
     <Panel title={say('office:post.author')}>
       <p class="row">

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { extract } from 'tar-stream';
 import { PHOTO_KEY } from '../modules/board/photos/addresses';
-import { rebuildListingsIfStale } from '../modules/board/search/indexing';
+import { rebuildListingsIfStale } from '../modules/board/search/index';
 import type { Context } from '../platform/context';
 import { insertJson } from '../platform/database/bulk';
 import { migrate } from '../platform/database/migrate';

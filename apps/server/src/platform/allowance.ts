@@ -2,11 +2,12 @@ import { DAY, HOUR } from '@city-guide/contract/common/durations';
 import type { Trx } from '../schema/tables';
 import { shifted } from './clock';
 import { holdMember } from './locks';
-import { Problem } from './problem';
+import { Problem, type CountedRefusal } from './problem';
 import type { TimedTask } from './scheduler';
+import { say } from './texts';
 
 /** At most `max` actions of one kind by one member in any window, which is a day at the longest. */
-export type Allowance = { kind: string; max: number; windowMs: number; message: string; code?: string };
+export type Allowance = { kind: CountedRefusal<'allowance'>; max: number; windowMs: number; code?: string };
 
 /** Counts one action, or refuses it with 429. */
 export async function spendAllowance(trx: Trx, memberId: string, allowance: Allowance, now: Date) {
@@ -18,7 +19,12 @@ export async function spendAllowance(trx: Trx, memberId: string, allowance: Allo
     .where('kind', '=', allowance.kind)
     .where('at', '>', shifted(now, -allowance.windowMs))
     .executeTakeFirstOrThrow();
-  if (spent >= allowance.max) throw new Problem(429, allowance.code ?? 'rate-limit', allowance.message);
+  if (spent >= allowance.max)
+    throw new Problem(
+      429,
+      allowance.code ?? 'rate-limit',
+      say(`refusals:allowance.${allowance.kind}`, { count: allowance.max }),
+    );
   await trx.insertInto('memberActions').values({ memberId, kind: allowance.kind, at: now }).execute();
 }
 

@@ -1,4 +1,5 @@
 import { fieldFaultsOf, type FieldFault } from '@city-guide/contract/common/problem';
+import type { refusals } from '@city-guide/contract/texts/en/server/refusals';
 import type { z } from 'zod';
 import { say } from './texts';
 
@@ -16,7 +17,19 @@ export class Problem extends Error {
   }
 }
 
-export const notFound = (what: string) => new Problem(404, 'not-found', `This ${what} is not available.`);
+type Counted<Key> = Key extends `${infer Name}_other` ? Name : never;
+
+/** The names of a group of refusals that each have a singular and a plural. */
+export type CountedRefusal<Group extends 'limit' | 'allowance'> = Counted<keyof (typeof refusals)[Group]>;
+
+export const notFound = (thing: keyof typeof refusals.notFound) =>
+  new Problem(404, 'not-found', say(`refusals:notFound.${thing}`));
+
+/** A member has as many of these as one may keep. */
+export const atLimit = (thing: CountedRefusal<'limit'>, count: number) =>
+  new Problem(409, `${thing}-limit`, say(`refusals:limit.${thing}`, { count }));
+
+export const illegalMove = (message: string) => new Problem(409, 'illegal-move', message);
 
 export const invalid = (errors: FieldFault[]) =>
   new Problem(400, 'validation', say('refusals:validation'), errors);

@@ -26,6 +26,12 @@ export const searchWords = (text: string) =>
     word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word,
   );
 
+/** The words to look for. A query of punctuation alone gets one that nothing has, and so finds nothing. */
+export function queryWords(query: string): string[] {
+  const words = searchWords(query);
+  return words.length > 0 ? words : ['?'];
+}
+
 function stemmerNamed(name: string): (word: string) => string {
   // Without rules for a language, dropping final vowels still joins most plurals in Polish, Czech and their kin.
   if (name === 'final-vowels') return (word) => word.replace(/(?<=\p{L}{3})[aeiouyаеиоуыя]{1,2}$/u, '');

@@ -1,11 +1,10 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
-import type { NoticeKind, NoticeSettings, Notice } from '@city-guide/contract/board/notices';
 import type { AdMove, AdStatus, PriceType } from '@city-guide/contract/board/states';
 import type { Generated } from 'kysely';
 
 export type AdRow = {
   id: string;
-  ownerId: string;
+  memberId: string;
   /** As last recorded. Read it through `statusAt`, which allows for an expiry that no job has seen yet. */
   status: AdStatus;
   revision: number;
@@ -38,7 +37,7 @@ export type BoardTables = {
   adMoves: {
     id: Generated<number>;
     adId: string;
-    ownerId: string | null;
+    memberId: string | null;
     /** Null for the clock, for the back-office key and for a deleted account. */
     actorId: string | null;
     at: Date;
@@ -72,17 +71,4 @@ export type BoardTables = {
     notifiedPosition: number;
     createdAt: Date;
   };
-  notices: {
-    id: Generated<number>;
-    memberId: string;
-    kind: NoticeKind;
-    targetType: Notice['targetType'];
-    targetId: string;
-    subject: string;
-    reason: string | null;
-    count: number | null;
-    isRead: Generated<boolean>;
-    createdAt: Date;
-  };
-  noticeSettings: { memberId: string } & NoticeSettings;
 };

@@ -1,5 +1,5 @@
-import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import type { ForecastDay } from '@city-guide/contract/guide/forecast';
+import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import type {
   BannerPlacement,
   CommentTarget,
@@ -70,7 +70,7 @@ export type ContentRows = {
 export type ContentTable = keyof ContentRows;
 
 type Imported = { id: string; digest: string; isSample: boolean; addedAt: Date; changedAt: Date };
-type Post = { id: string; userId: string; text: string; status: GuidePost['status']; createdAt: Date };
+type Post = { id: string; memberId: string; text: string; status: GuidePost['status']; createdAt: Date };
 
 export type FeedKind = 'provider' | 'news';
 export type FeedSource = 'push' | 'upload' | 'pull' | 'command';
@@ -88,5 +88,5 @@ export type GuideTables = { [Table in ContentTable]: ContentRows[Table] & Import
   };
   reviews: Post & ReviewTarget & { rating: number; updatedAt: Date };
   comments: Post & CommentTarget;
-  favourites: { userId: string; organisationId: string; createdAt: Date };
+  favourites: { memberId: string; organisationId: string; createdAt: Date };
 };

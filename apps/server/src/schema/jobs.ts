@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 type JobPost = {
   id: string;
-  userId: string;
+  memberId: string;
   phone: string;
   terms: string;
   rejectionReason: string | null;

@@ -1,6 +1,7 @@
 import type { Ticket } from '@city-guide/contract/members/tickets';
 
-export type TicketRow = Omit<Ticket, 'startsAt' | 'createdAt' | 'isAwaited'> & {
+export type TicketRow = Omit<Ticket, 'startsAt' | 'createdAt' | 'isAwaited' | 'userId'> & {
+  memberId: string;
   startsAt: Date;
   createdAt: Date;
   /** When the checkout was last opened. */

@@ -2,7 +2,7 @@ import { MINUTE } from '@city-guide/contract/common/durations';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { relist } from '../modules/board/search/indexing';
+import { relist } from '../modules/board/search/index';
 import { changePosts } from '../platform/locks';
 import { boardOf, truck } from '../test/board';
 import { startTestServer, storageForTest } from '../test/server';

@@ -92,11 +92,11 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
 
   return z
     .object({
-      category: needed(z.enum(CATEGORIES, say('faults:category'))),
+      category: needed(z.enum(CATEGORIES, { error: () => say('faults:category') })),
       subcategory: needed(
         z.enum(
           siblings.map((kind) => kind.subcategory),
-          say('faults:subcategory'),
+          { error: () => say('faults:subcategory') },
         ),
       ),
       title: needed(textField({ min: isDraft ? 0 : BOARD_LIMITS.titleMin, max: BOARD_LIMITS.titleMax })),
@@ -106,8 +106,8 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
       phone: needed(phoneField(city.phoneRegion)),
       photoIds: z
         .array(z.string().max(64))
-        .max(PHOTO_LIMITS.perAd, say('faults:tooManyPhotos', { max: PHOTO_LIMITS.perAd }))
-        .refine((ids) => new Set(ids).size === ids.length, say('faults:repeatedPhoto'))
+        .max(PHOTO_LIMITS.perAd, { error: () => say('faults:tooManyPhotos', { max: PHOTO_LIMITS.perAd }) })
+        .refine((ids) => new Set(ids).size === ids.length, { error: () => say('faults:repeatedPhoto') })
         .default([]),
       vehicle: group(true),
       attributes: group(undefined),

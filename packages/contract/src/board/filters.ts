@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
 import { foldedWords } from '../common/fold';
-import { cursorSchema } from '../common/paging';
+import { pageQuerySchema } from '../common/paging';
 import { currencyUnit } from '../common/whole-number';
 import { say } from '../texts/translator';
 import { attributeText, choiceField, numberUnitOf } from './attribute-fields';
@@ -55,7 +55,7 @@ function attributeParameters(attribute: Attribute): [string, z.ZodType][] {
   const max = BOARD_LIMITS.valuesPerFilter;
   const values = z
     .array(attribute.type === 'choice' ? choiceField(optionsOf(name, ATTRIBUTES)) : text)
-    .max(max, say('faults:tooManyValues', { max }));
+    .max(max, { error: () => say('faults:tooManyValues', { max }) });
   return [
     [name, z.preprocess((given) => [given].flat().filter((value) => !isBlank(value)), values).optional()],
   ];
@@ -93,10 +93,9 @@ function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refu
 /** The query of `GET /ads` and `GET /ads/facets`, which the filter sheet also checks its draft with. */
 export function adFiltersSchema(city: City) {
   const price = blankable(wholeNumberField({ max: MAX_PRICE, unit: currencyUnit(city) }));
-  const tooManyWords = say('faults:tooManyWords', { max: BOARD_LIMITS.queryWords });
   const words = textField({ max: BOARD_LIMITS.queryMax }).refine(
     (text) => foldedWords(text).length <= BOARD_LIMITS.queryWords,
-    tooManyWords,
+    { error: () => say('faults:tooManyWords', { max: BOARD_LIMITS.queryWords }) },
   );
   return z
     .strictObject({
@@ -109,7 +108,7 @@ export function adFiltersSchema(city: City) {
       priceMax: price,
       ...Object.fromEntries(ATTRIBUTES.flatMap(attributeParameters)),
       sort: blankable(choiceField(AD_SORTS)),
-      cursor: cursorSchema,
+      ...pageQuerySchema.shape,
     })
     .transform((query, context): AdFilters => {
       const refuse: Refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });

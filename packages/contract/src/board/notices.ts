@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { momentSchema, pageOf } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageOf } from '../common/paging';
 
 /** The notices that a member can turn off. One that is off is neither raised nor put in the inbox. */
 export const noticeSettingsSchema = z.strictObject({
@@ -8,7 +9,7 @@ export const noticeSettingsSchema = z.strictObject({
   savedSearches: z.boolean(),
 });
 
-export type NoticeSettings = z.infer<typeof noticeSettingsSchema>;
+export type NoticeSettings = z.input<typeof noticeSettingsSchema>;
 
 export const NOTICE_SETTING_OF = {
   approved: 'moderation',
@@ -40,5 +41,5 @@ const noticeSchema = z.object({
 
 export const noticePageSchema = pageOf(noticeSchema).extend({ unread: z.number() });
 
-export type Notice = z.infer<typeof noticeSchema>;
-export type NoticePage = z.infer<typeof noticePageSchema>;
+export type Notice = z.input<typeof noticeSchema>;
+export type NoticePage = z.input<typeof noticePageSchema>;

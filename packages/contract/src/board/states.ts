@@ -1,4 +1,5 @@
 import { DAY } from '../common/durations';
+import { startsFrom, statusAt, type Moves } from '../common/moves';
 import { BOARD_LIMITS } from './limits';
 
 export const AD_STATUSES = ['draft', 'pending', 'active', 'rejected', 'expired', 'sold'] as const;
@@ -7,7 +8,6 @@ export type AdStatus = (typeof AD_STATUSES)[number];
 export const PRICE_TYPES = ['fixed', 'negotiable', 'free', 'on-request'] as const;
 export type PriceType = (typeof PRICE_TYPES)[number];
 
-/** Every legal move between states. */
 export const AD_MOVES = {
   submit: { from: ['draft', 'rejected', 'expired'], to: 'pending' },
   approve: { from: ['pending'], to: 'active' },
@@ -16,7 +16,7 @@ export const AD_MOVES = {
   expire: { from: ['active'], to: 'expired' },
   renew: { from: ['active', 'expired'], to: 'active' },
   sold: { from: ['active', 'expired'], to: 'sold' },
-} as const satisfies Record<string, { from: readonly AdStatus[]; to: AdStatus }>;
+} as const satisfies Moves<AdStatus>;
 
 export type AdMove = keyof typeof AD_MOVES;
 
@@ -38,10 +38,6 @@ export const takesPlace = (status: AdStatus) => status === 'active' || status ==
 
 type Timed = { status: AdStatus; expiresAt: Date | null };
 
-/** An active ad is expired from its last moment on, whether or not that has been recorded yet. */
-export const statusAt = ({ status, expiresAt }: Timed, now: Date): AdStatus =>
-  status === 'active' && expiresAt && expiresAt <= now ? 'expired' : status;
-
 /** Whole days, rounded up, for an active ad; null for any other. */
 export const daysLeftAt = (ad: Timed, now: Date) =>
   ad.expiresAt && statusAt(ad, now) === 'active'
@@ -49,9 +45,8 @@ export const daysLeftAt = (ad: Timed, now: Date) =>
     : null;
 
 export function canMove(ad: Timed, move: AdMove, now: Date): boolean {
-  const from: readonly AdStatus[] = AD_MOVES[move].from;
   const isTooEarly = move === 'renew' && (daysLeftAt(ad, now) ?? 0) > BOARD_LIMITS.renewalDays;
-  return from.includes(statusAt(ad, now)) && !isTooEarly;
+  return startsFrom(AD_MOVES[move], statusAt(ad, now)) && !isTooEarly;
 }
 
 export const ownerActionsAt = (ad: Timed, now: Date): OwnerAction[] =>

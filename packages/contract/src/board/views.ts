@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { momentSchema, pageOf } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageOf } from '../common/paging';
 import { CATEGORIES } from './catalogue';
 import { AD_STATUSES, OWNER_ACTIONS, PRICE_TYPES } from './states';
 
@@ -96,12 +97,12 @@ export const savedSearchSchema = z.object({
   createdAt: momentSchema,
 });
 
-export type AdPhoto = z.infer<typeof photoSchema>;
-export type AdCard = z.infer<typeof adCardSchema>;
-export type AdPage = z.infer<typeof adPageSchema>;
-export type AdFacets = z.infer<typeof adFacetsSchema>;
-export type Seller = z.infer<typeof sellerSchema>;
-export type PublicAd = z.infer<typeof publicAdSchema>;
-export type OwnAd = z.infer<typeof ownAdSchema>;
-export type OwnAdsSummary = z.infer<typeof ownAdsSummarySchema>;
-export type SavedSearch = z.infer<typeof savedSearchSchema>;
+export type AdPhoto = z.input<typeof photoSchema>;
+export type AdCard = z.input<typeof adCardSchema>;
+export type AdPage = z.input<typeof adPageSchema>;
+export type AdFacets = z.input<typeof adFacetsSchema>;
+export type Seller = z.input<typeof sellerSchema>;
+export type PublicAd = z.input<typeof publicAdSchema>;
+export type OwnAd = z.input<typeof ownAdSchema>;
+export type OwnAdsSummary = z.input<typeof ownAdsSummarySchema>;
+export type SavedSearch = z.input<typeof savedSearchSchema>;

@@ -10,4 +10,4 @@ export const citySchema = z.object({
   phoneRegion: z.string(),
 });
 
-export type City = z.infer<typeof citySchema>;
+export type City = z.input<typeof citySchema>;

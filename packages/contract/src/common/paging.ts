@@ -12,7 +12,4 @@ export const pageOf = <Item extends z.ZodType>(item: Item) =>
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-/** An ISO time in UTC. */
-export const momentSchema = z.iso.datetime();
-
 export const idParamsSchema = z.object({ id: z.string().max(200) });

@@ -15,8 +15,8 @@ export const problemSchema = z.object({
   instance: z.string().optional(),
 });
 
-export type FieldFault = z.infer<typeof fieldFaultSchema>;
-export type ProblemBody = z.infer<typeof problemSchema>;
+export type FieldFault = z.input<typeof fieldFaultSchema>;
+export type ProblemBody = z.input<typeof problemSchema>;
 
 /** One entry for each faulty field, with an unknown key reported as a field of its own. */
 export function fieldFaultsOf(error: z.ZodError): FieldFault[] {

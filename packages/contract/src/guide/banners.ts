@@ -8,4 +8,4 @@ export const adSlotSchema = z.object({
   imageUrl: z.string(),
   targetUrl: z.string(),
 });
-export type AdSlot = z.infer<typeof adSlotSchema>;
+export type AdSlot = z.input<typeof adSlotSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
-import { cursorSchema } from '../common/paging';
+import { pageQuerySchema } from '../common/paging';
 import { COMMENT_TARGETS } from './kinds';
 import { guidePostSchema, targetIdSchema } from './posts';
 
@@ -11,7 +11,7 @@ export const commentInputSchema = commentTargetSchema.extend({
 });
 export type CommentInput = z.infer<typeof commentInputSchema>;
 
-export const commentsQuerySchema = commentTargetSchema.extend({ cursor: cursorSchema });
+export const commentsQuerySchema = commentTargetSchema.extend(pageQuerySchema.shape);
 
 export const commentSchema = guidePostSchema.extend({ targetType: z.enum(COMMENT_TARGETS) });
-export type MemberComment = z.infer<typeof commentSchema>;
+export type MemberComment = z.input<typeof commentSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { blankable, textField } from '../common/fields';
-import { cursorSchema } from '../common/paging';
+import { pageQuerySchema } from '../common/paging';
 import { say } from '../texts/translator';
 import { ratingSchema } from './reviews';
 
@@ -10,7 +10,7 @@ const placeFilterSchema = z.strictObject({ q: blankable(textField({ max: 100 }))
 export type PlaceFilter = z.infer<typeof placeFilterSchema>;
 
 export const organisationsQuerySchema = placeFilterSchema
-  .extend({ lat: blankable(degrees(90)), lon: blankable(degrees(180)), cursor: cursorSchema })
+  .extend({ lat: blankable(degrees(90)), lon: blankable(degrees(180)), ...pageQuerySchema.shape })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
     path: ['lon'],
     error: () => say('faults:halfPosition'),
@@ -33,14 +33,14 @@ export const placePinSchema = z.object({
   id: z.string().nullable(),
   name: z.string().nullable(),
 });
-export type PlacePin = z.infer<typeof placePinSchema>;
+export type PlacePin = z.input<typeof placePinSchema>;
 
 export const placeCategorySchema = z.object({
   id: z.string(),
   name: z.string(),
   parentId: z.string().nullable(),
 });
-export type DirectoryCategory = z.infer<typeof placeCategorySchema>;
+export type DirectoryCategory = z.input<typeof placeCategorySchema>;
 
 export const organisationSummarySchema = ratingSchema.extend({
   id: z.string(),
@@ -54,9 +54,9 @@ export const organisationSummarySchema = ratingSchema.extend({
   imageUrl: z.string().nullable(),
   hours: z.array(z.object({ weekday: z.number(), open: z.string(), close: z.string() })),
 });
-export type OrganisationSummary = z.infer<typeof organisationSummarySchema>;
+export type OrganisationSummary = z.input<typeof organisationSummarySchema>;
 
-export const promotionsQuerySchema = z.strictObject({ category, cursor: cursorSchema });
+export const promotionsQuerySchema = pageQuerySchema.extend({ category });
 
 export const promotionSchema = z.object({
   id: z.string(),
@@ -68,13 +68,13 @@ export const promotionSchema = z.object({
   validFrom: z.iso.date(),
   validTo: z.iso.date(),
 });
-export type Promotion = z.infer<typeof promotionSchema>;
+export type Promotion = z.input<typeof promotionSchema>;
 
 export const organisationSchema = organisationSummarySchema.extend({
   categoryNames: z.array(z.string()),
   promotions: z.array(promotionSchema),
 });
-export type Organisation = z.infer<typeof organisationSchema>;
+export type Organisation = z.input<typeof organisationSchema>;
 
 export const leisureCollectionSchema = z.object({
   id: z.string(),
@@ -84,4 +84,4 @@ export const leisureCollectionSchema = z.object({
     organisationSummarySchema.pick({ id: true, name: true, address: true, imageUrl: true }),
   ),
 });
-export type LeisureCollection = z.infer<typeof leisureCollectionSchema>;
+export type LeisureCollection = z.input<typeof leisureCollectionSchema>;

@@ -7,4 +7,4 @@ export const emergencyNumberSchema = z.object({
   note: z.string(),
   order: z.number(),
 });
-export type EmergencyNumber = z.infer<typeof emergencyNumberSchema>;
+export type EmergencyNumber = z.input<typeof emergencyNumberSchema>;

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { cursorSchema, momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageQuerySchema } from '../common/paging';
 import { say } from '../texts/translator';
 import { EVENT_CATEGORIES } from './kinds';
 import { ratingSchema } from './reviews';
 
-export const eventsQuerySchema = z.strictObject({
+export const eventsQuerySchema = pageQuerySchema.extend({
   date: z.iso
     .date()
     .regex(/^2/, { error: () => say('faults:farDate') })
     .optional(),
   category: z.enum(EVENT_CATEGORIES).optional(),
-  cursor: cursorSchema,
 });
 export type EventsQuery = z.infer<typeof eventsQuerySchema>;
 
@@ -22,7 +22,7 @@ const eventSessionSchema = z.object({
   price: z.number().nullable(),
   ticketUrl: z.string().nullable(),
 });
-export type EventSession = z.infer<typeof eventSessionSchema>;
+export type EventSession = z.input<typeof eventSessionSchema>;
 
 /** An event with its sessions on one day. `venue` is null once the directory no longer lists it. */
 export const eventListingSchema = ratingSchema.extend({
@@ -34,11 +34,11 @@ export const eventListingSchema = ratingSchema.extend({
   venue: z.object({ id: z.string(), name: z.string(), address: z.string() }).nullable(),
   sessions: z.array(eventSessionSchema),
 });
-export type EventListing = z.infer<typeof eventListingSchema>;
+export type EventListing = z.input<typeof eventListingSchema>;
 
 /** An event with its sessions from today on. */
 export const cityEventSchema = eventListingSchema.extend({
   description: z.string(),
   commentCount: z.number(),
 });
-export type CityEvent = z.infer<typeof cityEventSchema>;
+export type CityEvent = z.input<typeof cityEventSchema>;

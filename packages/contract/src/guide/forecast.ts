@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
 
 const forecastDaySchema = z.object({
   date: z.iso.date(),
@@ -8,7 +8,7 @@ const forecastDaySchema = z.object({
   condition: z.string(),
   hourly: z.array(z.object({ time: z.string(), temp: z.number(), condition: z.string() })),
 });
-export type ForecastDay = z.infer<typeof forecastDaySchema>;
+export type ForecastDay = z.input<typeof forecastDaySchema>;
 
 /** Up to seven days from today. `updatedAt` is when the provider last changed any of them. */
 export const forecastSchema = z.object({
@@ -16,4 +16,4 @@ export const forecastSchema = z.object({
   isSample: z.boolean(),
   days: z.array(forecastDaySchema),
 });
-export type Forecast = z.infer<typeof forecastSchema>;
+export type Forecast = z.input<typeof forecastSchema>;

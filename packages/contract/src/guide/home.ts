@@ -12,4 +12,4 @@ export const frontPageSchema = z.object({
   events: z.array(eventListingSchema),
   adSlots: z.array(adSlotSchema),
 });
-export type FrontPage = z.infer<typeof frontPageSchema>;
+export type FrontPage = z.input<typeof frontPageSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const skippedRecordSchema = z.object({ path: z.string(), id: z.string().nullable(), reason: z.string() });
-export type SkippedRecord = z.infer<typeof skippedRecordSchema>;
+export type SkippedRecord = z.input<typeof skippedRecordSchema>;
 
 export const importReportSchema = z.object({
   imported: z.number(),
@@ -9,4 +9,4 @@ export const importReportSchema = z.object({
   skipped: z.array(skippedRecordSchema),
   skippedCount: z.number(),
 });
-export type ImportReport = z.infer<typeof importReportSchema>;
+export type ImportReport = z.input<typeof importReportSchema>;

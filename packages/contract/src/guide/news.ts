@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { cursorSchema, momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageQuerySchema } from '../common/paging';
 
-export const newsQuerySchema = z.strictObject({
+export const newsQuerySchema = pageQuerySchema.extend({
   page: z.coerce.number().int().min(1).max(100_000).default(1),
-  cursor: cursorSchema,
 });
 
 export const storySummarySchema = z.object({
@@ -13,7 +13,7 @@ export const storySummarySchema = z.object({
   publishedAt: momentSchema,
   commentCount: z.number(),
 });
-export type StorySummary = z.infer<typeof storySummarySchema>;
+export type StorySummary = z.input<typeof storySummarySchema>;
 
 export const storySchema = storySummarySchema.extend({ body: z.string(), url: z.string().nullable() });
-export type NewsStory = z.infer<typeof storySchema>;
+export type NewsStory = z.input<typeof storySchema>;

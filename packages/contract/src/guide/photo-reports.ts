@@ -8,7 +8,7 @@ export const photoReportSummarySchema = z.object({
   photoCount: z.number(),
   commentCount: z.number(),
 });
-export type PhotoReportSummary = z.infer<typeof photoReportSummarySchema>;
+export type PhotoReportSummary = z.input<typeof photoReportSummarySchema>;
 
 export const photoReportSchema = photoReportSummarySchema.extend({ photoUrls: z.array(z.string()) });
-export type PhotoReport = z.infer<typeof photoReportSchema>;
+export type PhotoReport = z.input<typeof photoReportSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
-import { momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
 
 export const targetIdSchema = textField({ min: 1, max: 100 });
 
@@ -14,4 +14,4 @@ export const guidePostSchema = z.object({
   status: z.enum(['visible', 'hidden']),
   createdAt: momentSchema,
 });
-export type GuidePost = z.infer<typeof guidePostSchema>;
+export type GuidePost = z.input<typeof guidePostSchema>;

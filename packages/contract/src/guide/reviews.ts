@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
-import { cursorSchema, momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageQuerySchema } from '../common/paging';
 import { say } from '../texts/translator';
 import { REVIEW_TARGETS } from './kinds';
 import { guidePostSchema, targetIdSchema } from './posts';
@@ -16,20 +17,20 @@ export const reviewInputSchema = reviewTargetSchema.extend({
 });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
-export const reviewsQuerySchema = reviewTargetSchema.extend({ cursor: cursorSchema });
+export const reviewsQuerySchema = reviewTargetSchema.extend(pageQuerySchema.shape);
 export const ownReviewsQuerySchema = reviewsQuerySchema.partial();
 
 /** Over the visible reviews of members in good standing. With none, both are 0. */
 export const ratingSchema = z.object({ ratingAvg: z.number(), ratingCount: z.number() });
-export type Rating = z.infer<typeof ratingSchema>;
+export type Rating = z.input<typeof ratingSchema>;
 
 export const reviewSchema = guidePostSchema.extend({
   targetType: z.enum(REVIEW_TARGETS),
   rating: z.number(),
   updatedAt: momentSchema,
 });
-export type MemberReview = z.infer<typeof reviewSchema>;
+export type MemberReview = z.input<typeof reviewSchema>;
 
 /** `targetName` is null once the guide no longer lists the place or event. */
 export const ownReviewSchema = reviewSchema.extend({ targetName: z.string().nullable() });
-export type OwnReview = z.infer<typeof ownReviewSchema>;
+export type OwnReview = z.input<typeof ownReviewSchema>;

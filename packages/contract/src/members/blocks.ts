@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { momentSchema } from '../common/moment';
 
 export const blockedMemberSchema = z.object({
   id: z.string(),
   displayName: z.string(),
-  blockedAt: z.iso.datetime(),
+  blockedAt: momentSchema,
 });
-export type BlockedMember = z.infer<typeof blockedMemberSchema>;
+export type BlockedMember = z.input<typeof blockedMemberSchema>;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, textField } from '../common/fields';
-import { cursorSchema, momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
+import { pageQuerySchema } from '../common/paging';
 import { phoneField } from '../common/phone';
 import { say } from '../texts/translator';
+import { RESUME_STATUSES, VACANCY_STATUSES } from './job-states';
 import { salaryField } from './salary';
 
 const lineField = textField({ min: 2, max: 80 });
@@ -40,13 +42,11 @@ export const resumeInputSchema = (city: City) =>
   });
 export type ResumeInput = z.output<ReturnType<typeof resumeInputSchema>>;
 
-const searchShape = { q: blankable(textField({ max: 100 })), cursor: cursorSchema };
+const searchSchema = pageQuerySchema.extend({ q: blankable(textField({ max: 100 })) });
 
 /** A post that names no salary matches no salary filter. */
-export const vacancyQuerySchema = (city: City) =>
-  z.strictObject({ ...searchShape, salaryMin: salaryField(city) });
-export const resumeQuerySchema = (city: City) =>
-  z.strictObject({ ...searchShape, salaryMax: salaryField(city) });
+export const vacancyQuerySchema = (city: City) => searchSchema.extend({ salaryMin: salaryField(city) });
+export const resumeQuerySchema = (city: City) => searchSchema.extend({ salaryMax: salaryField(city) });
 
 export const vacancyCardSchema = z.object({
   id: z.string(),
@@ -57,18 +57,18 @@ export const vacancyCardSchema = z.object({
   salaryTo: z.number().nullable(),
   publishedAt: momentSchema.nullable(),
 });
-export type VacancyCard = z.infer<typeof vacancyCardSchema>;
+export type VacancyCard = z.input<typeof vacancyCardSchema>;
 
 export const vacancySchema = vacancyCardSchema.extend({
   description: z.string(),
   phone: z.string(),
   phoneText: z.string(),
-  status: z.enum(['pending', 'active', 'closed', 'expired']),
+  status: z.enum(VACANCY_STATUSES),
   expiresAt: momentSchema.nullable(),
   /** Why a moderator closed it. */
   rejectionReason: z.string().nullable(),
 });
-export type Vacancy = z.infer<typeof vacancySchema>;
+export type Vacancy = z.input<typeof vacancySchema>;
 
 export const resumeCardSchema = z.object({
   id: z.string(),
@@ -78,14 +78,14 @@ export const resumeCardSchema = z.object({
   salaryWanted: z.number().nullable(),
   updatedAt: momentSchema,
 });
-export type ResumeCard = z.infer<typeof resumeCardSchema>;
+export type ResumeCard = z.input<typeof resumeCardSchema>;
 
 export const resumeSchema = resumeCardSchema.extend({
   experience: z.string(),
   phone: z.string(),
   phoneText: z.string(),
-  status: z.enum(['active', 'hidden']),
+  status: z.enum(RESUME_STATUSES),
   /** Why a moderator hid it. Its owner can then only delete it. */
   rejectionReason: z.string().nullable(),
 });
-export type Resume = z.infer<typeof resumeSchema>;
+export type Resume = z.input<typeof resumeSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { momentSchema } from '../common/moment';
 
 export const meSchema = z.object({
   id: z.string(),
@@ -10,9 +11,9 @@ export const meSchema = z.object({
   isModerator: z.boolean(),
   /** Set while the member is banned: they can read and delete, but not post. */
   banReason: z.string().nullable(),
-  createdAt: z.iso.datetime(),
+  createdAt: momentSchema,
 });
-export type Me = z.infer<typeof meSchema>;
+export type Me = z.input<typeof meSchema>;
 
 export const meChangesSchema = z.strictObject({ isEmployer: z.boolean() });
 export type MeChanges = z.infer<typeof meChangesSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { blankable, textField } from '../common/fields';
-import { momentSchema } from '../common/paging';
+import { momentSchema } from '../common/moment';
 
 const sessionSummarySchema = z.object({
   sessionId: z.string(),
@@ -11,10 +11,10 @@ const sessionSummarySchema = z.object({
   startsAt: momentSchema,
   price: z.number().nullable(),
 });
-export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+export type SessionSummary = z.input<typeof sessionSummarySchema>;
 
 export const sessionOfferSchema = sessionSummarySchema.extend({ isOnSale: z.boolean() });
-export type SessionOffer = z.infer<typeof sessionOfferSchema>;
+export type SessionOffer = z.input<typeof sessionOfferSchema>;
 
 export const ticketOrderSchema = z.strictObject({ sessionId: textField({ min: 1, max: 200 }) });
 
@@ -29,7 +29,7 @@ export const ticketSchema = sessionSummarySchema.extend({
   /** True for the first ten minutes of a pending order, during which the app keeps asking. */
   isAwaited: z.boolean(),
 });
-export type Ticket = z.infer<typeof ticketSchema>;
+export type Ticket = z.input<typeof ticketSchema>;
 
 export const cinemaCallbackSchema = z.object({
   type: z.enum(['order.paid', 'order.failed']),

@@ -1,52 +1,57 @@
+import { startsFrom } from '@city-guide/contract/common/moves';
+import { jobStateOf, RESUME_MOVES } from '@city-guide/contract/members/job-states';
 import type { ResumeInput } from '@city-guide/contract/members/jobs';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
-import { notFound, Problem } from '../../platform/problem';
+import { atLimit, illegalMove, notFound, Problem } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
-import type { Db } from '../../schema/tables';
+import type { Db, Trx } from '../../schema/tables';
+import { authorNameColumn } from '../members/posts/authors';
 import { spendSave, termsFor } from './shared';
 
 const MAX_RESUMES = 5;
 
-export const authorName = sql<string>`(select display_name from members where id = user_id)`.as('authorName');
-
-export const withTextDate = <Row extends { updatedAt: Date }>(row: Row) => ({
-  ...row,
-  updatedAt: row.updatedAt.toISOString(),
-});
-
 export const resumeTerms = ({ language }: Context, post: Pick<ResumeInput, 'position' | 'experience'>) =>
   termsFor(language, post.position, post.experience);
 
-/** Changes one's own résumé, unless a moderator has taken it down. */
-export async function changeResume(
-  db: Db,
-  userId: string,
-  id: string,
-  changes: Updateable<JobTables['resumes']>,
-) {
-  const changed = await db
+/** With `memberId`, another member's résumé counts as missing. */
+const lockResume = (trx: Trx, id: string, memberId?: string) =>
+  trx
+    .selectFrom('resumes')
+    .select(['status', 'rejectionReason'])
+    .where((eb) => eb.and({ id, memberId }))
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => notFound('resume'));
+
+const updateResume = (trx: Trx, id: string, changes: Updateable<JobTables['resumes']>) =>
+  trx
     .updateTable('resumes')
     .set(changes)
-    .where((eb) => eb.and({ id, userId }))
-    .where('rejectionReason', 'is', null)
+    .where('id', '=', id)
     .returningAll()
-    .returning(authorName)
-    .executeTakeFirst();
-  if (changed) return changed;
-  const isOwn = await db
-    .selectFrom('resumes')
-    .select('id')
-    .where((eb) => eb.and({ id, userId }))
-    .executeTakeFirst();
-  throw isOwn
-    ? new Problem(409, 'taken-down', 'A moderator took this résumé down. You can only delete it.')
-    : notFound('résumé');
+    .returning(authorNameColumn)
+    .executeTakeFirstOrThrow();
+
+const takenDown = () => new Problem(409, 'taken-down', say('refusals:job.resumeTakenDown'));
+
+export function moveOwnResume(db: Db, memberId: string, id: string, move: 'show' | 'hide') {
+  return db.transaction().execute(async (trx) => {
+    if (!startsFrom(RESUME_MOVES[move], jobStateOf(await lockResume(trx, id, memberId)))) throw takenDown();
+    return updateResume(trx, id, { status: RESUME_MOVES[move].to });
+  });
+}
+
+export async function takeDownResume(trx: Trx, { id, reason }: { id: string; reason: string }) {
+  const move = RESUME_MOVES['take-down'];
+  if (!startsFrom(move, jobStateOf(await lockResume(trx, id))))
+    throw illegalMove(say('refusals:job.resumeAlreadyDown'));
+  await updateResume(trx, id, { status: move.to, rejectionReason: reason });
 }
 
 /** Posts a résumé, or with `id` changes one. */
-export function saveResume(context: Context, userId: string, input: ResumeInput, id?: string) {
+export function saveResume(context: Context, memberId: string, input: ResumeInput, id?: string) {
   const now = context.clock.now();
   const fields = {
     ...input,
@@ -56,16 +61,18 @@ export function saveResume(context: Context, userId: string, input: ResumeInput,
   };
 
   return context.db.transaction().execute(async (trx) => {
-    await spendSave(trx, userId, now);
-    if (id !== undefined) return changeResume(trx, userId, id, fields);
-    const own = await trx.selectFrom('resumes').select('id').where('userId', '=', userId).execute();
-    if (own.length >= MAX_RESUMES)
-      throw new Problem(409, 'resume-limit', `You have ${MAX_RESUMES} résumés. Delete one first.`);
+    await spendSave(trx, memberId, now);
+    if (id !== undefined) {
+      if (jobStateOf(await lockResume(trx, id, memberId)) === 'refused') throw takenDown();
+      return updateResume(trx, id, fields);
+    }
+    const own = await trx.selectFrom('resumes').select('id').where('memberId', '=', memberId).execute();
+    if (own.length >= MAX_RESUMES) throw atLimit('resume', MAX_RESUMES);
     return trx
       .insertInto('resumes')
-      .values({ ...fields, id: newId(), userId, status: 'active', createdAt: now })
+      .values({ ...fields, id: newId(), memberId, status: 'active', createdAt: now })
       .returningAll()
-      .returning(authorName)
+      .returning(authorNameColumn)
       .executeTakeFirstOrThrow();
   });
 }

@@ -1,35 +1,36 @@
+import type { City } from '@city-guide/contract/common/city';
 import { DAY } from '@city-guide/contract/common/durations';
-import { cursorSchema } from '@city-guide/contract/common/paging';
+import { displayPhone } from '@city-guide/contract/common/phone';
 import type { FastifyRequest } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
-import { spendAllowance } from '../../platform/allowance';
+import { spendAllowance, type Allowance } from '../../platform/allowance';
 import { Problem } from '../../platform/problem';
-import { searchWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
+import { queryWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
+import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
 import { memberOf } from '../members/accounts/access';
+import { withUserId } from '../members/posts/authors';
 
-const SAVES = {
-  kind: 'job-post',
-  max: 60,
-  windowMs: DAY,
-  message: 'You can save 60 vacancies and résumés a day. Try again tomorrow.',
-};
+const SAVES: Allowance = { kind: 'job-post', max: 60, windowMs: DAY };
 
 /** Also locks the member's row, so that a count of their posts holds until the transaction ends. */
 export const spendSave = (trx: Trx, memberId: string, now: Date) => spendAllowance(trx, memberId, SAVES, now);
 
-export const ownListQuery = z.strictObject({ cursor: cursorSchema });
-
 export async function requireEmployer(request: FastifyRequest) {
-  if (!memberOf(request).isEmployer)
-    throw new Problem(403, 'not-employer', 'This is for employers. Turn on "I am an employer" under More.');
+  if (!memberOf(request).isEmployer) throw new Problem(403, 'not-employer', say('refusals:job.notEmployer'));
 }
 
 export const termsFor = (language: SearchLanguage, heading: string, text: string) =>
   termsVector([...language.termsOf(`${heading} ${text}`), ...language.joinedTermsOf(heading)]);
 
-export function matchesSearch(language: SearchLanguage, query = '') {
-  const words = searchWords(query);
-  return words.length > 0 ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(words))}` : sql.lit(true);
-}
+export const matchesSearch = (language: SearchLanguage, query: string | undefined) =>
+  query ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(queryWords(query)))}` : sql.lit(true);
+
+/** A whole vacancy or résumé, as the API gives it. */
+export const jobPostView = <Row extends { memberId: string; phone: string }>(
+  row: Row,
+  { phoneRegion }: City,
+) => ({
+  ...withUserId(row),
+  phoneText: displayPhone(row.phone, phoneRegion),
+});

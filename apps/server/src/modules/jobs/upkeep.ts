@@ -1,4 +1,5 @@
 import { HOUR } from '@city-guide/contract/common/durations';
+import { VACANCY_MOVES } from '@city-guide/contract/members/job-states';
 import type { Context } from '../../platform/context';
 import type { TimedTask } from '../../platform/scheduler';
 import { storeValueOnce, writeStoredValue } from '../../platform/stored-values';
@@ -14,8 +15,8 @@ export const expireVacancies: TimedTask = {
   run: ({ db, clock }) =>
     db
       .updateTable('vacancies')
-      .set({ status: 'expired' })
-      .where('status', '=', 'active')
+      .set({ status: VACANCY_MOVES.expire.to })
+      .where('status', 'in', VACANCY_MOVES.expire.from)
       .where('expiresAt', '<=', clock.now())
       .execute(),
 };

@@ -1,83 +1,85 @@
-import { displayPhone } from '@city-guide/contract/common/phone';
-import type { Vacancy, VacancyInput } from '@city-guide/contract/members/jobs';
+import { startsFrom, statusAt } from '@city-guide/contract/common/moves';
+import { jobStateOf, VACANCY_MOVES } from '@city-guide/contract/members/job-states';
+import type { VacancyInput } from '@city-guide/contract/members/jobs';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
-import { notFound, Problem } from '../../platform/problem';
+import { atLimit, illegalMove, notFound } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Trx } from '../../schema/tables';
 import { spendSave, termsFor } from './shared';
 
 const MAX_OPEN = 20;
 
-type Row = Selectable<JobTables['vacancies']>;
+export type VacancyRow = Selectable<JobTables['vacancies']>;
 
-/** Expiry holds on every read, whether or not it has been recorded. */
-export const vacancyStatus = ({ status, expiresAt }: Row, now: Date) =>
-  status === 'active' && expiresAt && expiresAt <= now ? 'expired' : status;
+const stateAt = (row: VacancyRow, now: Date) => jobStateOf({ ...row, status: statusAt(row, now) });
 
-const isOpen = (row: Row, now: Date) => ['pending', 'active'].includes(vacancyStatus(row, now));
+const isOpen = (row: VacancyRow, now: Date) => startsFrom(VACANCY_MOVES.close, stateAt(row, now));
 
-export const toVacancy = (row: Row, { clock, settings }: Context): Vacancy => ({
-  ...row,
-  phoneText: displayPhone(row.phone, settings.city.phoneRegion),
-  status: vacancyStatus(row, clock.now()),
-  publishedAt: row.publishedAt?.toISOString() ?? null,
-  expiresAt: row.expiresAt?.toISOString() ?? null,
-});
+/** The status that a move leads to, or 409 where the table has no such move. */
+export function vacancyStatusAfter(
+  row: VacancyRow,
+  move: 'approve' | 'reject' | 'take-down' | 'close',
+  now: Date,
+) {
+  if (!startsFrom(VACANCY_MOVES[move], stateAt(row, now)))
+    throw illegalMove(say(`refusals:vacancyMove.${move}`));
+  return VACANCY_MOVES[move].to;
+}
 
 export const vacancyTerms = (
   { language }: Context,
-  post: Pick<Row, 'title' | 'employerName' | 'description'>,
+  post: Pick<VacancyRow, 'title' | 'employerName' | 'description'>,
 ) => termsFor(language, `${post.title} ${post.employerName}`, post.description);
 
-/** With `ownerId`, another member's vacancy counts as missing. */
-export async function lockVacancy(trx: Trx, id: string, ownerId?: string): Promise<Row> {
+/** With `memberId`, another member's vacancy counts as missing. */
+export async function lockVacancy(trx: Trx, id: string, memberId?: string): Promise<VacancyRow> {
   const row = await trx
     .selectFrom('vacancies')
     .selectAll()
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirst();
-  if (!row || (ownerId && row.userId !== ownerId)) throw notFound('vacancy');
+  if (!row || (memberId && row.memberId !== memberId)) throw notFound('vacancy');
   return row;
 }
 
-async function requireFreePlace(trx: Trx, userId: string, now: Date) {
+async function requireFreePlace(trx: Trx, memberId: string, now: Date) {
   const open = await trx
     .selectFrom('vacancies')
     .select('id')
-    .where('userId', '=', userId)
+    .where('memberId', '=', memberId)
     .where((eb) => eb('status', '=', 'pending').or(eb('status', '=', 'active').and('expiresAt', '>', now)))
     .execute();
-  if (open.length >= MAX_OPEN)
-    throw new Problem(409, 'vacancy-limit', `You have ${MAX_OPEN} open vacancies. Close one first.`);
+  if (open.length >= MAX_OPEN) throw atLimit('vacancy', MAX_OPEN);
 }
 
 /** Posts a vacancy, or with `id` changes one. Any change goes to review; a live one keeps its dates. */
 export function saveVacancy(
   context: Context,
-  userId: string,
+  memberId: string,
   input: VacancyInput,
   id?: string,
-): Promise<Row> {
+): Promise<VacancyRow> {
   const now = context.clock.now();
   const content = { ...input, salaryFrom: input.salaryFrom ?? null, salaryTo: input.salaryTo ?? null };
   const fields = {
     ...content,
     terms: vacancyTerms(context, input),
-    status: 'pending',
+    status: VACANCY_MOVES.submit.to,
     rejectionReason: null,
     updatedAt: now,
   } as const;
 
   return context.db.transaction().execute(async (trx) => {
-    await spendSave(trx, userId, now);
-    const before = id === undefined ? undefined : await lockVacancy(trx, id, userId);
+    await spendSave(trx, memberId, now);
+    const before = id === undefined ? undefined : await lockVacancy(trx, id, memberId);
     const wasOpen = before && isOpen(before, now);
-    if (wasOpen && Object.entries(content).every(([key, value]) => before[key as keyof Row] === value))
+    if (wasOpen && Object.entries(content).every(([key, value]) => before[key as keyof VacancyRow] === value))
       return before;
-    if (!wasOpen) await requireFreePlace(trx, userId, now);
+    if (!wasOpen) await requireFreePlace(trx, memberId, now);
 
     const write = before
       ? trx
@@ -91,19 +93,18 @@ export function saveVacancy(
           .returningAll()
       : trx
           .insertInto('vacancies')
-          .values({ ...fields, id: newId(), userId, createdAt: now })
+          .values({ ...fields, id: newId(), memberId, createdAt: now })
           .returningAll();
     return write.executeTakeFirstOrThrow();
   });
 }
 
-export function closeVacancy({ db, clock }: Context, userId: string, id: string): Promise<Row> {
+export function closeVacancy({ db, clock }: Context, memberId: string, id: string): Promise<VacancyRow> {
   return db.transaction().execute(async (trx) => {
-    if (!isOpen(await lockVacancy(trx, id, userId), clock.now()))
-      throw new Problem(409, 'illegal-move', 'This vacancy is no longer open.');
+    const status = vacancyStatusAfter(await lockVacancy(trx, id, memberId), 'close', clock.now());
     return trx
       .updateTable('vacancies')
-      .set({ status: 'closed' })
+      .set({ status })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();

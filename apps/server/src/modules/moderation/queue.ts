@@ -1,6 +1,7 @@
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import { sql } from 'kysely';
 import type { Db } from '../../schema/tables';
+import { hasUnbannedAuthor } from '../members/posts/authors';
 import { POST_KINDS } from './kinds';
 
 export type QueueFilter = ReportTargetType | 'reported' | undefined;
@@ -19,7 +20,7 @@ function queue(db: Db) {
   return db.selectFrom(
     sql<QueueEntry>`(
       select type, id, min(since) as since, sum(reports)::int as reports from (${sql.join(parts, sql` union all `)}) as part
-      where author_id not in (select id from members where banned_at is not null)
+      where ${hasUnbannedAuthor('authorId')}
       group by type, id
     )`.as('queue'),
   );

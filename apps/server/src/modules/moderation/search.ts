@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../platform/context';
-import { searchWords, termsQuery } from '../../platform/search-language';
+import { listedAdIds } from '../board/search/index';
 
 export const MAX_RESULTS = 30;
 
@@ -11,8 +11,8 @@ const contains = (column: string, text: string) =>
   sql<SqlBool>`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
 
 /** By id or address, by title among ads that moved lately, and by any word among those on the board. */
-export async function searchAds({ db, language }: Context, text: string): Promise<string[]> {
-  const words = searchWords(text);
+export async function searchAds(context: Context, text: string): Promise<string[]> {
+  const { db } = context;
   const recent = db
     .selectFrom('adMoves')
     .select(['id', 'adId', 'title'])
@@ -26,16 +26,8 @@ export async function searchAds({ db, language }: Context, text: string): Promis
     .orderBy(({ fn }) => fn.max('id'), 'desc')
     .limit(MAX_RESULTS)
     .execute();
-  const listed = await db
-    .selectFrom('listings')
-    .select('adId')
-    .where(
-      words.length > 0 ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(words))}` : sql.lit(false),
-    )
-    .orderBy('position', 'desc')
-    .limit(MAX_RESULTS)
-    .execute();
-  return [...new Set([text.replace(/.*\//, ''), ...[...moved, ...listed].map(({ adId }) => adId)])];
+  const listed = await listedAdIds(context, text, MAX_RESULTS);
+  return [...new Set([text.replace(/.*\//, ''), ...moved.map(({ adId }) => adId), ...listed])];
 }
 
 export const memberRows = ({ db }: Context) =>

@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context';
 import { changePosts } from '../../platform/locks';
 import { notFound, Problem } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
 import { relistSeller } from '../board/ads/seller-changes';
 import { recordAction } from '../members/audit/trail';
@@ -19,7 +20,7 @@ export function setBan(context: Context, act: Act, reason: string | null) {
   return changePosts(context, async (trx, at) => {
     const { isModerator, bannedAt } = await standingOf(trx, act.memberId);
     if (reason && isModerator)
-      throw new Problem(409, 'is-moderator', 'Remove this member from the moderators first.');
+      throw new Problem(409, 'is-moderator', say('refusals:moderation.bansModerator'));
     if (!reason && !bannedAt) return;
     await trx
       .updateTable('members')
@@ -35,7 +36,7 @@ export function setModerator(context: Context, act: Act, isModerator: boolean) {
   return changePosts(context, async (trx, at) => {
     const before = await standingOf(trx, act.memberId);
     if (before.isModerator === isModerator) return;
-    if (before.bannedAt) throw new Problem(409, 'banned', "Lift this member's ban first.");
+    if (before.bannedAt) throw new Problem(409, 'banned', say('refusals:moderation.promotesBanned'));
     await trx.updateTable('members').set({ isModerator }).where('id', '=', act.memberId).execute();
     await recordAction(trx, { ...act, at, action: isModerator ? 'add-moderator' : 'remove-moderator' });
   });

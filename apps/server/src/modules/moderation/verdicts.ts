@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context';
 import { changePosts } from '../../platform/locks';
-import { notFound, Problem } from '../../platform/problem';
+import { illegalMove, notFound } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
 import { removeDiscardedPhotos } from '../board/photos/removal';
 import { recordAction } from '../members/audit/trail';
@@ -21,7 +22,7 @@ export async function findPost(context: Context, kind: PostKind, id: string): Pr
 function apply(context: Context, trx: Trx, { review, takeDown }: PostKind, verdict: Verdict & Decision) {
   if (verdict.action === 'dismiss') return;
   if (verdict.action === 'take-down') return takeDown(trx, verdict, context);
-  if (!review) throw new Problem(409, 'illegal-move', 'This post is not waiting for a decision.');
+  if (!review) throw illegalMove(say('refusals:moderation.notWaiting'));
   return verdict.action === 'approve'
     ? review.approve(trx, verdict, context)
     : review.reject(trx, verdict, context);

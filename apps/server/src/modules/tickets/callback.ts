@@ -1,12 +1,16 @@
-import { cinemaCallbackSchema } from '@city-guide/contract/members/tickets';
+import type { Moves } from '@city-guide/contract/common/moves';
+import { cinemaCallbackSchema, type Ticket } from '@city-guide/contract/members/tickets';
+import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
+import { route } from '../../platform/http/route';
 import { newId } from '../../platform/ids';
 import type { Routes } from '../../platform/module';
 import { notFound, parseOrRefuse, Problem } from '../../platform/problem';
 import { storeValueOnce } from '../../platform/stored-values';
+import { say } from '../../platform/texts';
 
 export const CALLBACK_PATH = '/cinema/callback';
 
@@ -14,7 +18,7 @@ export const CALLBACK_PATH = '/cinema/callback';
 const MOVES = {
   'order.paid': { from: ['pending', 'failed'], to: 'paid' },
   'order.failed': { from: ['pending'], to: 'failed' },
-} as const;
+} as const satisfies Moves<Ticket['status']>;
 
 /** Without `CINEMA_SECRET` the secret is one that only the pretend cinema knows. */
 export async function cinemaSigner({ db, settings }: Context) {
@@ -49,22 +53,18 @@ export const cinemaCallback: Routes = async (api, context) => {
     done(null, body),
   );
 
-  function verified(body: Buffer, headers: unknown): unknown {
+  function verified({ body, headers }: FastifyRequest): unknown {
     try {
-      return signer.verify(body, signatureSchema.parse(headers));
+      return signer.verify(Buffer.isBuffer(body) ? body : '', signatureSchema.parse(headers));
     } catch (error) {
-      if (error instanceof SyntaxError) throw new Problem(400, 'bad-request', 'The body is not JSON.');
-      throw new Problem(
-        403,
-        'bad-signature',
-        'The signature is missing or wrong, or its timestamp is over five minutes off.',
-      );
+      if (error instanceof SyntaxError)
+        throw new Problem(400, 'bad-request', say('refusals:request.notJson'));
+      throw new Problem(403, 'bad-signature', say('refusals:ticket.badSignature'));
     }
   }
 
-  const schema = { description: 'For the cinema: an order was paid or failed. Signed as Standard Webhooks.' };
-  api.post<{ Body: Buffer }>(CALLBACK_PATH, { schema }, async (request, reply) => {
-    const { type, data } = parseOrRefuse(cinemaCallbackSchema, verified(request.body, request.headers));
+  route(api, `POST ${CALLBACK_PATH}`, async (request) => {
+    const { type, data } = parseOrRefuse(cinemaCallbackSchema, verified(request));
     const ticket = await db
       .selectFrom('tickets')
       .select('id')
@@ -78,6 +78,5 @@ export const cinemaCallback: Routes = async (api, context) => {
       .where('id', '=', ticket.id)
       .where('status', 'in', from)
       .execute();
-    return reply.code(204).send();
   });
 };

@@ -1,29 +1,23 @@
 import { HOUR, MINUTE } from '@city-guide/contract/common/durations';
-import type { Ticket } from '@city-guide/contract/members/tickets';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import { spendAllowance } from '../../platform/allowance';
+import { spendAllowance, type Allowance } from '../../platform/allowance';
 import { shifted } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
 import { notFound, Problem } from '../../platform/problem';
+import { say } from '../../platform/texts';
 import type { TicketRow } from '../../schema/tickets';
+import { withUserId } from '../members/posts/authors';
 
 export const RETURN_PATH = '/tickets/return';
 export const PRETEND_CHECKOUT_PATH = '/sample-cinema/checkout';
 
 const AWAITED_MS = 10 * MINUTE;
-const ORDERS = {
-  kind: 'ticket',
-  max: 30,
-  windowMs: HOUR,
-  message: 'You can start 30 checkouts an hour. Try again later.',
-};
+const ORDERS: Allowance = { kind: 'ticket', max: 30, windowMs: HOUR };
 
-export const toTicket = (row: TicketRow, now: Date): Ticket => ({
-  ...row,
-  startsAt: row.startsAt.toISOString(),
-  createdAt: row.createdAt.toISOString(),
+export const toTicket = (row: TicketRow, now: Date) => ({
+  ...withUserId(row),
   isAwaited: row.status === 'pending' && now < shifted(row.openedAt, AWAITED_MS),
 });
 
@@ -49,9 +43,9 @@ export async function findSession({ db, clock }: Context, sessionId: string) {
 }
 
 /** Opens an order. While one for this session is pending it is reopened, so a second tap orders nothing twice. */
-export async function openOrder(context: Context, userId: string, sessionId: string): Promise<TicketRow> {
+export async function openOrder(context: Context, memberId: string, sessionId: string): Promise<TicketRow> {
   const { ticketUrl, ...summary } = await findSession(context, sessionId);
-  if (!ticketUrl) throw new Problem(409, 'not-on-sale', 'Tickets for this session are not on sale.');
+  if (!ticketUrl) throw new Problem(409, 'not-on-sale', say('refusals:ticket.notOnSale'));
   const now = context.clock.now();
   const orderRef = randomBytes(8).toString('hex').toUpperCase();
   const checkout = new URL(ticketUrl);
@@ -61,13 +55,13 @@ export async function openOrder(context: Context, userId: string, sessionId: str
   const isPretend = context.settings.city.isSample && checkout.pathname === PRETEND_CHECKOUT_PATH;
 
   return context.db.transaction().execute(async (trx) => {
-    await spendAllowance(trx, userId, ORDERS, now);
+    await spendAllowance(trx, memberId, ORDERS, now);
     return trx
       .insertInto('tickets')
       .values({
         ...summary,
         id: newId(),
-        userId,
+        memberId,
         orderRef,
         status: 'pending',
         checkoutUrl: checkout.href,
@@ -77,7 +71,7 @@ export async function openOrder(context: Context, userId: string, sessionId: str
       })
       .onConflict((conflict) =>
         conflict
-          .columns(['userId', 'sessionId'])
+          .columns(['memberId', 'sessionId'])
           .where((eb) => eb('status', '=', sql.lit('pending')))
           .doUpdateSet({ ...summary, openedAt: now }),
       )

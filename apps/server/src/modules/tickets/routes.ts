@@ -1,59 +1,33 @@
-import { cursorSchema, idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
-import { sessionOfferSchema, ticketOrderSchema, ticketSchema } from '@city-guide/contract/members/tickets';
-import { z } from 'zod';
+import type { FastifyRequest } from 'fastify';
+import { route } from '../../platform/http/route';
 import type { Routes } from '../../platform/module';
-import { newestFirst, pageFrom } from '../../platform/paging';
+import { mapPage, pageByTime } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
+import type { TicketRow } from '../../schema/tickets';
 import { memberOf } from '../members/accounts/access';
 import { findSession, openOrder, toTicket } from './orders';
 
 export const ticketRoutes: Routes = (api, context) => {
   const { db, clock } = context;
-  const config = { access: 'member' } as const;
-  const ticketsOf = (userId: string) => db.selectFrom('tickets').selectAll().where('userId', '=', userId);
+  const ticketsOf = (request: FastifyRequest) =>
+    db.selectFrom('tickets').selectAll().where('memberId', '=', memberOf(request).id);
+  const shown = (row: TicketRow) => toTicket(row, clock.now());
 
-  api.get(
-    '/sessions/:id',
-    { schema: { params: idParamsSchema, response: { 200: sessionOfferSchema } } },
-    async (request) => {
-      const session = await findSession(context, request.params.id);
-      return { ...session, startsAt: session.startsAt.toISOString(), isOnSale: session.ticketUrl !== null };
-    },
-  );
-
-  api.post(
-    '/tickets',
-    { config, schema: { body: ticketOrderSchema, response: { 201: ticketSchema } } },
-    async (request, reply) =>
-      reply
-        .code(201)
-        .send(toTicket(await openOrder(context, memberOf(request).id, request.body.sessionId), clock.now())),
-  );
-
-  api.get(
-    '/tickets/:id',
-    { config, schema: { params: idParamsSchema, response: { 200: ticketSchema } } },
-    async (request) => {
-      const row = await ticketsOf(memberOf(request).id)
-        .where('id', '=', request.params.id)
-        .executeTakeFirst();
-      if (!row) throw notFound('ticket');
-      return toTicket(row, clock.now());
-    },
-  );
-
-  const list = {
-    querystring: z.strictObject({ cursor: cursorSchema }),
-    response: { 200: pageOf(ticketSchema) },
-  };
-  api.get('/me/tickets', { config, schema: list }, async (request) => {
-    const rows = await ticketsOf(memberOf(request).id)
-      .$call(newestFirst('createdAt', 'id', request.query.cursor))
-      .execute();
-    return pageFrom(
-      rows,
-      (row) => toTicket(row, clock.now()),
-      (row) => [row.createdAt, row.id],
-    );
+  route(api, 'GET /sessions/:id', async ({ params }) => {
+    const session = await findSession(context, params.id);
+    return { ...session, isOnSale: session.ticketUrl !== null };
   });
+
+  route(api, 'POST /tickets', { access: 'member' }, async (request) =>
+    shown(await openOrder(context, memberOf(request).id, request.body.sessionId)),
+  );
+
+  route(api, 'GET /tickets/:id', { access: 'member' }, async (request) => {
+    const ticket = ticketsOf(request).where('id', '=', request.params.id);
+    return shown(await ticket.executeTakeFirstOrThrow(() => notFound('ticket')));
+  });
+
+  route(api, 'GET /me/tickets', { access: 'member' }, async (request) =>
+    mapPage(await pageByTime(ticketsOf(request), request.query.cursor), shown),
+  );
 };

@@ -1,15 +1,27 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import etag from '@fastify/etag';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { constants } from 'node:zlib';
+import type { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../module';
 import { sendProblem, zodValidator } from './errors';
 import { describeApi } from './openapi';
 import { limitFloods } from './protection';
+import { serializerOf } from './serializer';
 
 const BODY_LIMIT = 64 * 1024;
+
+// At the lightest levels a page of a list is packed in less time than handing it to a thread takes.
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  globalDecompression: false,
+  syncThreshold: 64 * 1024,
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 1 },
+};
 
 /** A client that sends its JSON header on every call may still send no body. */
 function acceptEmptyJson(app: App) {
@@ -31,13 +43,14 @@ export async function createApp(context: Context): Promise<App> {
     routerOptions: { maxParamLength: 600 },
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(zodValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerOf(schema));
+  app.decorate('city', settings.city);
   app.setErrorHandler(sendProblem);
   acceptEmptyJson(app);
 
   if (!settings.isDemo) await limitFloods(app);
   await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION);
   await describeApi(app);
 
   app.get('/health', async () => {

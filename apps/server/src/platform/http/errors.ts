@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastif
 import { STATUS_CODES } from 'node:http';
 import type { z } from 'zod';
 import { invalid, Problem } from '../problem';
+import { say } from '../texts';
 
 type Failure = Error & { code?: string; statusCode?: number };
 
@@ -24,14 +25,11 @@ export function toProblem(failure: Failure): Problem {
   const is = (pattern: RegExp) => pattern.test(failure.code ?? '') || pattern.test(failure.message);
   const { statusCode = 500 } = failure;
   if (statusCode < 500) return new Problem(statusCode, CODES[statusCode] ?? 'bad-request', failure.message);
-  if (is(UNSTORABLE_TEXT)) return new Problem(400, 'bad-request', 'The request holds a null character.');
-  if (failure.code === FOREIGN_KEY_VIOLATION)
-    return new Problem(409, 'gone', 'This was deleted a moment ago.');
-  if (is(DISK_FULL))
-    return new Problem(507, 'storage-full', 'The server is out of storage. Try again later.');
-  if (is(UNREACHABLE))
-    return new Problem(503, 'unavailable', 'The database is not available. Try again shortly.');
-  return new Problem(500, 'internal', 'Something went wrong on the server. Try again.');
+  if (is(UNSTORABLE_TEXT)) return new Problem(400, 'bad-request', say('refusals:request.nullCharacter'));
+  if (failure.code === FOREIGN_KEY_VIOLATION) return new Problem(409, 'gone', say('refusals:request.gone'));
+  if (is(DISK_FULL)) return new Problem(507, 'storage-full', say('refusals:server.storageFull'));
+  if (is(UNREACHABLE)) return new Problem(503, 'unavailable', say('refusals:server.noDatabase'));
+  return new Problem(500, 'internal', say('refusals:server.internal'));
 }
 
 export function problemBody({ status, code, message, errors, instance }: Problem): ProblemBody {

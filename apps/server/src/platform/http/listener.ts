@@ -3,13 +3,14 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { OperatorError, Problem } from '../problem';
 import type { Settings } from '../settings';
+import { say } from '../texts';
 import { problemBody } from './errors';
 
 const DRAIN_MS = 20_000;
 
 const notReady: RequestListener = (_request, response) => {
   response.writeHead(503, { 'content-type': 'application/problem+json', 'retry-after': '1' });
-  response.end(JSON.stringify(problemBody(new Problem(503, 'starting', 'The server is starting.'))));
+  response.end(JSON.stringify(problemBody(new Problem(503, 'starting', say('refusals:server.starting')))));
 };
 
 /** Takes the port before anything slow happens, and answers 503 until `serve` is called. */

@@ -1,9 +1,8 @@
 import { problemSchema } from '@city-guide/contract/common/problem';
+import { API_PREFIX } from '@city-guide/contract/routes/route';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { App } from '../module';
-
-export const API_PREFIX = '/api/v1';
 
 /** Publishes the API's description, made from the routes' zod schemas. */
 export async function describeApi(app: App) {

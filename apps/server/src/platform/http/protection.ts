@@ -1,8 +1,10 @@
+import { SECOND } from '@city-guide/contract/common/durations';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { Context } from '../context';
 import type { App } from '../module';
 import { Problem } from '../problem';
+import { say } from '../texts';
 
 // A mobile carrier puts many people behind one address, and a list loads 20 thumbnails.
 const REQUESTS_PER_MINUTE = 3000;
@@ -46,8 +48,8 @@ export async function limitFloods(app: App) {
     global: false,
     max: REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
-    errorResponseBuilder: (_request, { after }) =>
-      new Problem(429, 'rate-limit', `Too many requests. Try again in ${after}.`),
+    errorResponseBuilder: (_request, { ttl }) =>
+      new Problem(429, 'rate-limit', say('refusals:request.flood', { count: Math.ceil(ttl / SECOND) })),
   });
   app.addHook('onRequest', app.rateLimit());
 }

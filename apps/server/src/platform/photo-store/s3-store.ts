@@ -2,6 +2,7 @@ import { AwsClient } from 'aws4fetch';
 import type { PhotoStore } from '../context';
 import { Problem } from '../problem';
 import type { Settings } from '../settings';
+import { say } from '../texts';
 
 const TIMEOUT_MS = 8000;
 
@@ -27,7 +28,7 @@ export function createS3Store(bucketUrl: string, settings: Settings): PhotoStore
       if (reply.status === 404 && method !== 'PUT') return undefined;
       throw new Error(`The photo store answered ${reply.status} to ${method}`);
     } catch (cause) {
-      const message = 'The photo store is not available. Try again shortly.';
+      const message = say('refusals:server.noPhotoStore');
       throw Object.assign(new Problem(503, 'photo-store-unavailable', message), { cause });
     }
   }

@@ -11,6 +11,7 @@ import tickets from './0140-tickets';
 import adFlags from './0290-ad-flags';
 import guideContent from './0300-guide-content';
 import guidePosts from './0310-guide-posts';
+import memberId from './0400-member-id';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0290-ad-flags': adFlags,
   '0300-guide-content': guideContent,
   '0310-guide-posts': guidePosts,
+  '0400-member-id': memberId,
 };

@@ -1,13 +1,12 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { formatAmount } from '@city-guide/contract/board/facts';
-import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
 import type { Db } from '../../../schema/tables';
+import { similarPrices } from '../search/index';
 
-const SAMPLE_SIZE = 300;
 const FEWEST_TO_COMPARE = 5;
 const FAR = 3;
 
@@ -19,14 +18,14 @@ async function copyFlags(db: Db, ad: AdRow, content: AdContent) {
   async function flag(what: 'text' | 'photo', isCopy: RawBuilder<boolean>) {
     const copies = await db
       .selectFrom('ads')
-      .select('ownerId')
+      .select('memberId')
       .where('id', '!=', ad.id)
       .where('status', '!=', 'draft')
       .where(isCopy)
       .limit(20)
       .execute();
     if (copies.length === 0) return [];
-    const isOwn = copies.every(({ ownerId }) => ownerId === ad.ownerId);
+    const isOwn = copies.every(({ memberId }) => memberId === ad.memberId);
     return say(`moderation:flag.${isOwn ? 'ownCopy' : 'othersCopy'}.${what}`);
   }
   const sameText = sql<boolean>`${sql.raw(textKey('content'))} =
@@ -40,27 +39,12 @@ async function copyFlags(db: Db, ad: AdRow, content: AdContent) {
   ].flat();
 }
 
-/** Compares with the median of recent ads of the same subcategory and deal, and for a vehicle of about its year. */
-async function priceFlags({ db, settings }: Context, { id, price }: AdRow, content: AdContent) {
+/** Compares with the median of similar ads. */
+async function priceFlags(context: Context, { id, price }: AdRow, content: AdContent) {
   if (!price) return [];
-  const { deal } = content.attributes;
-  const year = Number(content.vehicle?.year);
-  const recent = db
-    .selectFrom('listings')
-    .select(['adId', 'price', 'year', sql.ref('tags').as('tags')])
-    .where('kind', '=', `${content.category}/${content.subcategory}`)
-    .orderBy('position', 'desc')
-    .limit(SAMPLE_SIZE);
-  const similar = await db
-    .selectFrom(recent.as('recent'))
-    .select('price')
-    .where('adId', '!=', id)
-    .where((eb) => eb.between('price', 1, MAX_PRICE))
-    .$if(deal !== undefined, (query) => query.where(sql<boolean>`${`deal:${deal}`} = any(tags)`))
-    .$if(year > 0, (query) => query.where((eb) => eb.between('year', year - 3, year + 3)))
-    .orderBy('price')
-    .execute();
-  const median = similar[Math.floor(similar.length / 2)]?.price;
+  const { settings } = context;
+  const similar = await similarPrices(context, id, content);
+  const median = similar[Math.floor(similar.length / 2)];
   if (!median || similar.length < FEWEST_TO_COMPARE || (price > median / FAR && price < median * FAR))
     return [];
   return [

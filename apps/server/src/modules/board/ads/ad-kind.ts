@@ -1,7 +1,8 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { factsOf, formatPrice } from '@city-guide/contract/board/facts';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
-import { PUBLIC_STATUSES, statusAt } from '@city-guide/contract/board/states';
+import { PUBLIC_STATUSES } from '@city-guide/contract/board/states';
+import { statusAt } from '@city-guide/contract/common/moves';
 import { displayPhone } from '@city-guide/contract/common/phone';
 import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
@@ -39,7 +40,7 @@ function toPost(context: Context, ad: AdRow): Post {
   return {
     ...describe(context, ad, ad.content),
     id: ad.id,
-    authorId: ad.ownerId,
+    authorId: ad.memberId,
     status,
     isPublic: PUBLIC_STATUSES.includes(status),
     waiting: ad.waitingSince ? { revision: ad.revision, edit } : undefined,
@@ -50,7 +51,7 @@ function toPost(context: Context, ad: AdRow): Post {
 export const adKind: PostKind = {
   type: 'ad',
   all: (db) =>
-    db.selectFrom('ads').select(['id', 'ownerId as authorId', 'createdAt']).where('status', '!=', 'draft'),
+    db.selectFrom('ads').select(['id', 'memberId as authorId', 'createdAt']).where('status', '!=', 'draft'),
   async find(ids, context) {
     const ads = await context.db
       .selectFrom('ads')
@@ -65,7 +66,7 @@ export const adKind: PostKind = {
     waiting: (db) =>
       db
         .selectFrom('ads')
-        .select(['id', 'ownerId as authorId', 'waitingSince as since'])
+        .select(['id', 'memberId as authorId', 'waitingSince as since'])
         .where('waitingSince', 'is not', null)
         .$narrowType<{ since: Date }>(),
     reasons: [

@@ -1,39 +1,29 @@
-import { AD_MOVES, canMove, statusAt, type AdMove } from '@city-guide/contract/board/states';
+import { AD_MOVES, canMove, type AdMove } from '@city-guide/contract/board/states';
+import { statusAt } from '@city-guide/contract/common/moves';
 import type { Context } from '../../../platform/context';
-import { notFound, Problem } from '../../../platform/problem';
+import { illegalMove, notFound } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { AdEvent, AdRow } from '../../../schema/board';
 import type { Trx } from '../../../schema/tables';
 import { linkPhotos } from '../photos/attachment';
-import { relist } from '../search/indexing';
+import { relist } from '../search/index';
 import { expireDue } from './expiry';
 
 /** One write to the board: where it happens, when, and who does it. */
 export type Change = { context: Context; trx: Trx; now: Date; actorId: string | null };
 
 /** Loads an ad to change it. An expiry that is due is recorded first, so `status` can be trusted. */
-export async function loadAd({ trx, now }: Change, id: string, ownerId?: string): Promise<AdRow> {
+export async function loadAd({ trx, now }: Change, id: string, memberId?: string): Promise<AdRow> {
   const ad = await trx.selectFrom('ads').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!ad || (ownerId !== undefined && ad.ownerId !== ownerId)) throw notFound('ad');
+  if (!ad || (memberId !== undefined && ad.memberId !== memberId)) throw notFound('ad');
   const status = statusAt(ad, now);
-  if (status !== ad.status) await expireDue(trx, now, ad.ownerId);
+  if (status !== ad.status) await expireDue(trx, now, ad.memberId);
   return { ...ad, status };
 }
 
-export const illegalMove = (message: string) => new Problem(409, 'illegal-move', message);
-
-const REFUSALS: Record<AdMove, string> = {
-  submit: 'Only a draft, a rejected ad or an expired one can be submitted.',
-  approve: 'This ad is not waiting for a decision.',
-  reject: 'This ad is not waiting for a decision.',
-  'take-down': 'Only an ad that the public can open can be taken down.',
-  expire: 'Only an active ad can expire.',
-  renew: 'An ad can be renewed in its last 7 days, or once it has expired.',
-  sold: 'Only an active or expired ad can be marked sold.',
-};
-
 /** The ad in the state that the move leads to, or 409 where the table has no such move. */
 export function moved(ad: AdRow, move: AdMove, now: Date): AdRow {
-  if (!canMove(ad, move, now)) throw illegalMove(REFUSALS[move]);
+  if (!canMove(ad, move, now)) throw illegalMove(say(`refusals:adMove.${move}`));
   return { ...ad, status: AD_MOVES[move].to };
 }
 
@@ -53,7 +43,7 @@ export async function recordEvent(change: Change, move: AdEvent, before: AdRow, 
     .insertInto('adMoves')
     .values({
       adId: before.id,
-      ownerId: before.ownerId,
+      memberId: before.memberId,
       actorId: change.actorId,
       at: change.now,
       move,
@@ -71,7 +61,7 @@ export const photoIdsOf = (ad: AdRow) => [...new Set([...ad.content.photoIds, ..
 export async function saveAd(change: Change, before: AdRow, changed: AdRow, event?: AdEvent): Promise<AdRow> {
   const { context, trx, now } = change;
   const ad = { ...changed, updatedAt: now };
-  const { id, ownerId, ...columns } = ad;
+  const { id, memberId, ...columns } = ad;
   await trx.updateTable('ads').set(columns).where('id', '=', id).execute();
   await linkPhotos(trx, id, photoIdsOf(before), photoIdsOf(ad));
   if (before.status === 'active' || ad.status === 'active') await relist(context, trx, [ad]);

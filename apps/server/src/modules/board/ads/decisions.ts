@@ -1,6 +1,7 @@
 import type { NoticeKind } from '@city-guide/contract/board/notices';
 import type { Context } from '../../../platform/context';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { AdEvent, AdRow } from '../../../schema/board';
 import type { Trx } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
@@ -21,16 +22,12 @@ async function settle(
   const change = { context, trx, now: context.clock.now(), actorId: moderatorId };
   const before = await loadAd(change, id);
   if (revision !== undefined && revision !== before.revision) {
-    throw new Problem(
-      409,
-      'stale-revision',
-      'The seller has changed this ad since you opened it. Read it again.',
-    );
+    throw new Problem(409, 'stale-revision', say('refusals:ad.staleRevision'));
   }
   const [event, kind, decided] = await outcomeOf(change, before);
   const ad = await saveAd(change, before, decided, event);
   const about = { targetType: 'ad', targetId: ad.id, subject: ad.content.title } as const;
-  await notify(change.trx, { ...about, memberId: ad.ownerId, kind, reason: ad.rejectionReason }, change.now);
+  await notify(change.trx, { ...about, memberId: ad.memberId, kind, reason: ad.rejectionReason }, change.now);
   return ad;
 }
 

@@ -8,25 +8,25 @@ import { changePosts } from '../../../platform/locks';
 import type { TimedTask } from '../../../platform/scheduler';
 import type { Db, Trx } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
-import { unlist } from '../search/indexing';
+import { unlist } from '../search/index';
 
 // Small enough that the embedded database answers other requests in between.
 const BATCH = 200;
 
 const title = sql<string>`content->>'title'`.as('title');
 
-const activeUntil = (db: Db, time: Date, ownerId?: string) =>
+const activeUntil = (db: Db, time: Date, memberId?: string) =>
   db
     .selectFrom('ads')
     .select('id')
     .where('status', '=', sql.lit('active'))
     .where('expiresAt', '<=', time)
-    .$if(ownerId !== undefined, (query) => query.where('ownerId', '=', ownerId ?? ''))
+    .$if(memberId !== undefined, (query) => query.where('memberId', '=', memberId ?? ''))
     .limit(BATCH);
 
-const noticesOf = (kind: 'expiring' | 'expired', ads: { id: string; ownerId: string; title: string }[]) =>
+const noticesOf = (kind: 'expiring' | 'expired', ads: { id: string; memberId: string; title: string }[]) =>
   ads.map((ad) => ({
-    memberId: ad.ownerId,
+    memberId: ad.memberId,
     kind,
     targetType: 'ad' as const,
     targetId: ad.id,
@@ -34,12 +34,12 @@ const noticesOf = (kind: 'expiring' | 'expired', ads: { id: string; ownerId: str
   }));
 
 /** Records a batch of expiries, of one member or of anyone, and tells the owners. Reads never wait for it. */
-export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<number> {
+export async function expireDue(trx: Trx, now: Date, memberId?: string): Promise<number> {
   const ads = await trx
     .updateTable('ads')
     .set({ status: AD_MOVES.expire.to })
-    .where('id', 'in', activeUntil(trx, now, ownerId))
-    .returning(['id', 'ownerId', 'expiresAt', title])
+    .where('id', 'in', activeUntil(trx, now, memberId))
+    .returning(['id', 'memberId', 'expiresAt', title])
     .execute();
   if (ads.length === 0) return 0;
   await unlist(
@@ -50,7 +50,7 @@ export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<
   const moves = ads.map((ad) => ({
     ...move,
     adId: ad.id,
-    ownerId: ad.ownerId,
+    memberId: ad.memberId,
     at: ad.expiresAt ?? now,
     title: ad.title,
   }));
@@ -61,30 +61,30 @@ export async function expireDue(trx: Trx, now: Date, ownerId?: string): Promise<
 
 const reminderHorizon = (now: Date) => shifted(now, BOARD_LIMITS.reminderDays * DAY);
 
-async function remindDue(trx: Trx, now: Date, ownerId?: string): Promise<number> {
-  const due = activeUntil(trx, reminderHorizon(now), ownerId)
+async function remindDue(trx: Trx, now: Date, memberId?: string): Promise<number> {
+  const due = activeUntil(trx, reminderHorizon(now), memberId)
     .where('isReminded', '=', false)
     .where('expiresAt', '>', now);
   const ads = await trx
     .updateTable('ads')
     .set({ isReminded: true })
     .where('id', 'in', due)
-    .returning(['id', 'ownerId', title])
+    .returning(['id', 'memberId', title])
     .execute();
   await notify(trx, noticesOf('expiring', ads), now);
   return ads.length;
 }
 
 /** Brings one member's expiries and reminders up to date, so that their inbox does not wait for the job. */
-export async function catchUpExpiry(context: Context, ownerId: string) {
+export async function catchUpExpiry(context: Context, memberId: string) {
   const now = context.clock.now();
-  const due = await activeUntil(context.db, reminderHorizon(now), ownerId)
+  const due = await activeUntil(context.db, reminderHorizon(now), memberId)
     .where((eb) => eb('isReminded', '=', false).or('expiresAt', '<=', now))
     .executeTakeFirst();
   if (!due) return;
   await changePosts(
     context,
-    async (trx) => (await expireDue(trx, now, ownerId)) + (await remindDue(trx, now, ownerId)),
+    async (trx) => (await expireDue(trx, now, memberId)) + (await remindDue(trx, now, memberId)),
   );
 }
 

@@ -20,7 +20,7 @@ export const published = (ad: AdRow, position: number, now: Date): AdRow => ({
 
 export async function renewAd(change: Change, ad: AdRow): Promise<AdRow> {
   const active = moved(ad, 'renew', change.now);
-  if (!takesPlace(ad.status)) await requireFreePlace(change, ad.ownerId);
+  if (!takesPlace(ad.status)) await requireFreePlace(change, ad.memberId);
   return saveAd(change, ad, published(active, await takePositions(change.trx, 1), change.now), 'renew');
 }
 

@@ -1,7 +1,7 @@
 import { formatPrice, keyFactsOf } from '@city-guide/contract/board/facts';
 import type { Context } from '../../../platform/context';
+import { publicView } from '../views/ad-views';
 import { findAd } from './reading';
-import { publicView } from './views';
 
 /** The title and picture that a messenger shows for a shared ad. */
 export async function adLinkPreview(context: Context, path: string) {

@@ -3,8 +3,8 @@ import { OWN_AD_GROUPS, type AdStatus } from '@city-guide/contract/board/states'
 import type { OwnAdsSummary } from '@city-guide/contract/board/views';
 import { DAY } from '@city-guide/contract/common/durations';
 import { sql } from 'kysely';
-import { spendAllowance } from '../../../platform/allowance';
-import { Problem } from '../../../platform/problem';
+import { spendAllowance, type Allowance } from '../../../platform/allowance';
+import { atLimit } from '../../../platform/problem';
 import type { Db } from '../../../schema/tables';
 import type { Change } from './ad-store';
 
@@ -14,13 +14,13 @@ export const statusInSql = (now: Date) =>
 
 export async function countOwnAds(
   db: Db,
-  ownerId: string,
+  memberId: string,
   now: Date,
 ): Promise<Omit<OwnAdsSummary, 'lastPhone'>> {
   const rows = await db
     .selectFrom('ads')
     .select((eb) => [statusInSql(now).as('state'), eb.fn.countAll<number>().as('ads')])
-    .where('ownerId', '=', ownerId)
+    .where('memberId', '=', memberId)
     .groupBy('state')
     .execute();
   const count = (...statuses: readonly AdStatus[]) =>
@@ -33,30 +33,22 @@ export async function countOwnAds(
   };
 }
 
-export async function requireFreePlace({ trx, now }: Change, ownerId: string) {
-  const { used, max } = (await countOwnAds(trx, ownerId, now)).places;
-  if (used < max) return;
-  const message = `You have reached the limit of ${max} ads that are active or in review. Mark one sold or delete one first.`;
-  throw new Problem(409, 'ad-limit', message);
+export async function requireFreePlace({ trx, now }: Change, memberId: string) {
+  const { used, max } = (await countOwnAds(trx, memberId, now)).places;
+  if (used >= max) throw atLimit('ad', max);
 }
 
-export async function requireFreeDraft({ trx, now }: Change, ownerId: string) {
-  const { counts } = await countOwnAds(trx, ownerId, now);
-  if (counts.drafts < BOARD_LIMITS.drafts) return;
-  throw new Problem(
-    409,
-    'draft-limit',
-    `You have reached the limit of ${BOARD_LIMITS.drafts} drafts. Delete one first.`,
-  );
+export async function requireFreeDraft({ trx, now }: Change, memberId: string) {
+  const { counts } = await countOwnAds(trx, memberId, now);
+  if (counts.drafts >= BOARD_LIMITS.drafts) throw atLimit('draft', BOARD_LIMITS.drafts);
 }
 
-const SUBMISSIONS = {
+const SUBMISSIONS: Allowance = {
   kind: 'ad-submission',
   max: BOARD_LIMITS.submissionsPerDay,
   windowMs: DAY,
   code: 'submission-limit',
-  message: `You can send ${BOARD_LIMITS.submissionsPerDay} ads for review in 24 hours. Try again later.`,
 };
 
-export const countSubmission = ({ trx, now }: Change, ownerId: string) =>
-  spendAllowance(trx, ownerId, SUBMISSIONS, now);
+export const countSubmission = ({ trx, now }: Change, memberId: string) =>
+  spendAllowance(trx, memberId, SUBMISSIONS, now);

@@ -1,20 +1,21 @@
 import type { AdContent, AdPrice } from '@city-guide/contract/board/ad-input';
+import { API_PREFIX } from '@city-guide/contract/routes/route';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { API_PREFIX } from '../../../platform/http/openapi';
 import { newId } from '../../../platform/ids';
-import { Problem } from '../../../platform/problem';
+import { illegalMove, Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
 import { linkPhotos, requireOwnPhotos } from '../photos/attachment';
-import { illegalMove, moved, NOTHING_WAITING, recordEvent, saveAd, type Change } from './ad-store';
+import { moved, NOTHING_WAITING, recordEvent, saveAd, type Change } from './ad-store';
 import { countSubmission, requireFreeDraft, requireFreePlace } from './places';
 import { readAdInput, type AdSubmission } from './read-input';
 
-export function newDraft(ownerId: string, { content, price, priceType }: AdSubmission, now: Date): AdRow {
+export function newDraft(memberId: string, { content, price, priceType }: AdSubmission, now: Date): AdRow {
   return {
     ...NOTHING_WAITING,
     id: newId(),
-    ownerId,
+    memberId,
     status: 'draft',
     revision: 1,
     content,
@@ -36,35 +37,35 @@ export function newDraft(ownerId: string, { content, price, priceType }: AdSubmi
 /** Sends a complete ad for review, if the member has a place for it and a submission left. */
 async function intoReview(change: Change, ad: AdRow): Promise<AdRow> {
   const pending = { ...moved(ad, 'submit', change.now), ...NOTHING_WAITING, waitingSince: change.now };
-  await requireFreePlace(change, ad.ownerId);
-  await countSubmission(change, ad.ownerId);
+  await requireFreePlace(change, ad.memberId);
+  await countSubmission(change, ad.memberId);
   return pending;
 }
 
 /** The ad that an earlier try with this key made, if there is one. */
-async function findEarlierTry({ trx }: Change, ownerId: string, key: string, digest: string) {
+async function findEarlierTry({ trx }: Change, memberId: string, key: string, digest: string) {
   const ad = await trx
     .selectFrom('ads')
     .selectAll()
-    .where('ownerId', '=', ownerId)
+    .where('memberId', '=', memberId)
     .where('idempotencyKey', '=', key)
     .executeTakeFirst();
   if (!ad || ad.requestDigest === digest) return ad;
-  const problem = new Problem(422, 'idempotency-conflict', 'This key has already posted a different ad.');
+  const problem = new Problem(422, 'idempotency-conflict', say('refusals:ad.keyInUse'));
   throw Object.assign(problem, { instance: `${API_PREFIX}/ads/${ad.id}` });
 }
 
-export async function postAd(change: Change, ownerId: string, input: AdSubmission, idempotencyKey?: string) {
+export async function postAd(change: Change, memberId: string, input: AdSubmission, idempotencyKey?: string) {
   const requestDigest = createHash('sha256').update(JSON.stringify(input)).digest('base64url');
-  const earlier = idempotencyKey && (await findEarlierTry(change, ownerId, idempotencyKey, requestDigest));
+  const earlier = idempotencyKey && (await findEarlierTry(change, memberId, idempotencyKey, requestDigest));
   if (earlier) return earlier;
 
-  await requireOwnPhotos(change.trx, ownerId, input.content.photoIds);
+  await requireOwnPhotos(change.trx, memberId, input.content.photoIds);
   const draft = {
-    ...newDraft(ownerId, input, change.now),
+    ...newDraft(memberId, input, change.now),
     ...(idempotencyKey && { idempotencyKey, requestDigest }),
   };
-  if (input.isDraft) await requireFreeDraft(change, ownerId);
+  if (input.isDraft) await requireFreeDraft(change, memberId);
   const ad = input.isDraft ? draft : await intoReview(change, draft);
   await change.trx.insertInto('ads').values(ad).execute();
   await linkPhotos(change.trx, ad.id, [], ad.content.photoIds);
@@ -86,16 +87,16 @@ function repriced(ad: AdRow, { price, priceType }: AdPrice): AdRow {
 /** The approved content stays live, and the change waits beside it. Going back to that content withdraws it. */
 async function withLiveEdit(change: Change, ad: AdRow, content: AdContent): Promise<AdRow> {
   if (isDeepStrictEqual(content, ad.content)) return { ...ad, ...NOTHING_WAITING };
-  if (ad.editStatus !== 'pending') await countSubmission(change, ad.ownerId);
+  if (ad.editStatus !== 'pending') await countSubmission(change, ad.memberId);
   const waitingSince = ad.waitingSince ?? change.now;
   return { ...ad, edit: content, editStatus: 'pending', rejectionReason: null, waitingSince };
 }
 
 /** Saves the owner's form. Unless it is kept as a draft, an ad that is off the board goes back for review. */
 export async function editAd(change: Change, before: AdRow, input: AdSubmission): Promise<AdRow> {
-  if (before.status === 'sold') throw illegalMove('A sold ad cannot be edited.');
-  if (input.isDraft && before.status !== 'draft') throw illegalMove('Only a draft can be saved as a draft.');
-  await requireOwnPhotos(change.trx, before.ownerId, input.content.photoIds);
+  if (before.status === 'sold') throw illegalMove(say('refusals:ad.editsSold'));
+  if (input.isDraft && before.status !== 'draft') throw illegalMove(say('refusals:ad.notDraft'));
+  await requireOwnPhotos(change.trx, before.memberId, input.content.photoIds);
 
   const priced = repriced(before, input);
   const isLive = before.status === 'active';

@@ -1,13 +1,13 @@
 import type { Context } from '../../../platform/context';
 import type { Trx } from '../../../schema/tables';
-import { relist } from '../search/indexing';
+import { relist } from '../search/index';
 
 /** Takes a member's ads off the board after a ban, or puts them back after it is lifted. Call it in `changePosts`. */
 export async function relistSeller(context: Context, trx: Trx, memberId: string) {
   const ads = await trx
     .selectFrom('ads')
     .selectAll()
-    .where('ownerId', '=', memberId)
+    .where('memberId', '=', memberId)
     .where('status', '=', 'active')
     .execute();
   await relist(context, trx, ads);
@@ -21,6 +21,6 @@ export async function forgetSeller(trx: Trx, memberId: string) {
   await trx
     .updateTable('adMoves')
     .set({ title: null, reason: null })
-    .where('ownerId', '=', memberId)
+    .where('memberId', '=', memberId)
     .execute();
 }

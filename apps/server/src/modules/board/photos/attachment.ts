@@ -1,4 +1,5 @@
 import { invalid } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { Trx } from '../../../schema/tables';
 
 /** Only the uploader can attach a photo. Someone else's is refused in the same words as a swept one. */
@@ -13,7 +14,7 @@ export async function requireOwnPhotos(trx: Trx, memberId: string, photoIds: str
   const faults = photoIds.flatMap((id, index) =>
     own.some((photo) => photo.id === id)
       ? []
-      : { path: `photoIds.${index}`, message: 'This photo is no longer on the server. Upload it again' },
+      : { path: `photoIds.${index}`, message: say('refusals:photo.swept') },
   );
   if (faults.length > 0) throw invalid(faults);
 }

@@ -2,6 +2,7 @@ import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 
 const THUMBNAIL_EDGE = 400;
 const SIGNATURES = [Buffer.from([0xff, 0xd8, 0xff]), Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')];
@@ -11,13 +12,17 @@ sharp.cache(false);
 
 function refusalOf(error: Error): Problem {
   return error.message.includes('pixel limit')
-    ? new Problem(413, 'photo-too-large', `A photo can have up to ${PHOTO_LIMITS.pixels / 1e6} megapixels.`)
-    : new Problem(422, 'photo-damaged', 'This picture is damaged or incomplete. Choose another.');
+    ? new Problem(
+        413,
+        'photo-too-large',
+        say('refusals:photo.pixels', { megapixels: PHOTO_LIMITS.pixels / 1e6 }),
+      )
+    : new Problem(422, 'photo-damaged', say('refusals:photo.damaged'));
 }
 
 async function reencode(upload: Buffer): Promise<{ full: Buffer; thumb: Buffer }> {
   if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
-    throw new Problem(415, 'photo-type', 'A photo must be a JPEG or a PNG.');
+    throw new Problem(415, 'photo-type', say('refusals:photo.type'));
   }
   const { data, info } = await sharp(upload, {
     autoOrient: true,

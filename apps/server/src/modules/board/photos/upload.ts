@@ -1,17 +1,12 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { DAY } from '@city-guide/contract/common/durations';
 import { createHash } from 'node:crypto';
-import { spendAllowance } from '../../../platform/allowance';
+import { spendAllowance, type Allowance } from '../../../platform/allowance';
 import type { Context } from '../../../platform/context';
 import { newId } from '../../../platform/ids';
 import { photoKeys } from './addresses';
 
-const UPLOADS = {
-  kind: 'photo-upload',
-  max: PHOTO_LIMITS.uploadsPerDay,
-  windowMs: DAY,
-  message: `You can upload ${PHOTO_LIMITS.uploadsPerDay} photos in 24 hours. Try again later.`,
-};
+const UPLOADS: Allowance = { kind: 'photo-upload', max: PHOTO_LIMITS.uploadsPerDay, windowMs: DAY };
 
 /** The row goes in before the files, so that whatever a crash leaves behind is found and swept. */
 export async function storePhoto(

@@ -1,16 +1,14 @@
 import { filtersToQuery } from '@city-guide/contract/board/filters';
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
-import type { SavedSearch } from '@city-guide/contract/board/views';
 import { parse } from 'node:querystring';
 import type { Context } from '../../../platform/context';
 import { newId } from '../../../platform/ids';
 import { holdMember } from '../../../platform/locks';
-import { parseOrRefuse, Problem } from '../../../platform/problem';
+import { atLimit, parseOrRefuse } from '../../../platform/problem';
 import type { Tables } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
 import { lastPosition } from '../ads/positions';
-import { countNewListings } from '../search/list';
-import { filtersSchemaOf } from '../search/selection';
+import { countNewListings, filtersSchemaOf } from '../search/index';
 
 type Row = Tables['savedSearches'];
 
@@ -20,12 +18,7 @@ async function countMatches(context: Context, search: Row, after: number, upTo: 
   return filters && after < upTo ? countNewListings(context, filters, search.memberId, after, upTo) : 0;
 }
 
-const searchView = ({ id, query, createdAt }: Row, newCount: number): SavedSearch => ({
-  id,
-  query,
-  newCount,
-  createdAt: createdAt.toISOString(),
-});
+const searchView = (row: Row, newCount: number) => ({ ...row, newCount });
 
 const searchesOf = ({ db }: Pick<Context, 'db'>, memberId: string) =>
   db
@@ -35,7 +28,7 @@ const searchesOf = ({ db }: Pick<Context, 'db'>, memberId: string) =>
     .orderBy('createdAt', 'desc')
     .execute();
 
-export async function listSearches(context: Context, memberId: string): Promise<SavedSearch[]> {
+export async function listSearches(context: Context, memberId: string) {
   const [searches, last] = await Promise.all([searchesOf(context, memberId), lastPosition(context.db)]);
   return Promise.all(
     searches.map(async (row) => searchView(row, await countMatches(context, row, row.seenPosition, last))),
@@ -43,17 +36,15 @@ export async function listSearches(context: Context, memberId: string): Promise<
 }
 
 /** Saving a search that the member already has gives that one. */
-export function saveSearch(context: Context, memberId: string, typed: string): Promise<SavedSearch> {
+export function saveSearch(context: Context, memberId: string, typed: string) {
   const query = filtersToQuery(parseOrRefuse(filtersSchemaOf(context), parse(typed.replace(/^\?/, ''))));
   return context.db.transaction().execute(async (trx) => {
     await holdMember(trx, memberId);
     const searches = await searchesOf({ db: trx }, memberId);
     const same = searches.find((search) => search.query === query);
     if (same) return searchView(same, 0);
-    if (searches.length >= BOARD_LIMITS.savedSearches) {
-      const message = `You can save up to ${BOARD_LIMITS.savedSearches} searches. Remove one first.`;
-      throw new Problem(409, 'saved-search-limit', message);
-    }
+    if (searches.length >= BOARD_LIMITS.savedSearches)
+      throw atLimit('saved-search', BOARD_LIMITS.savedSearches);
     const position = await lastPosition(trx);
     const row = {
       id: newId(),

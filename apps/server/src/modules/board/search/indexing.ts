@@ -44,11 +44,11 @@ export async function addListings({ language }: Context, trx: Trx, ads: AdRow[])
   const banned = await trx
     .selectFrom('members')
     .select('id')
-    .where('id', '=', sql<string>`any(${active.map((ad) => ad.ownerId)})`)
+    .where('id', '=', sql<string>`any(${active.map((ad) => ad.memberId)})`)
     .where('bannedAt', 'is not', null)
     .execute();
   const listings = active
-    .filter((ad) => !banned.some(({ id }) => id === ad.ownerId))
+    .filter((ad) => !banned.some(({ id }) => id === ad.memberId))
     .map((ad) => listingOf(ad, language));
   if (listings.length === 0) return;
   await insertJson(

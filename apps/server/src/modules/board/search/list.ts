@@ -6,7 +6,7 @@ import type { Context } from '../../../platform/context';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../platform/paging';
 import { termsQuery } from '../../../platform/search-language';
 import type { Db } from '../../../schema/tables';
-import { HEADLINE } from './listing-row';
+import { HEADLINE, storedCard } from './listing-row';
 import { findPage, type After, type PageRequest, type PageRow } from './page-query';
 import {
   allOf,
@@ -56,7 +56,7 @@ function readAfter(cursor: string | undefined, sort: AdSort): After | undefined 
   return place && [place[1], place[2]];
 }
 
-/** A page of the board, with each card as the JSON that was stored when the ad was listed. */
+/** A page of the board, with each card as it was stored when the ad was listed. */
 export async function listCards(context: Context, filters: AdFilters, viewerId: string | undefined) {
   const { db, clock } = context;
   const sort = usefulSorts(filters).includes(filters.sort) ? filters.sort : 'newest';
@@ -76,11 +76,7 @@ export async function listCards(context: Context, filters: AdFilters, viewerId: 
     (rows) => rows.length === 0,
   );
   return {
-    ...pageFrom(
-      result,
-      (row) => row.card,
-      (row) => [sort, row.key, row.position],
-    ),
+    ...pageFrom(result, storedCard, (row) => [sort, row.key, row.position]),
     correctedQuery,
   };
 }

@@ -7,10 +7,11 @@ import {
   parameterOf,
   type Scope,
 } from '@city-guide/contract/board/scope';
+import { adCardSchema } from '@city-guide/contract/board/views';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { termsVector, type SearchLanguage } from '../../../platform/search-language';
 import type { AdRow } from '../../../schema/board';
-import { cardView } from '../ads/views';
+import { cardView, type CardView } from '../views/ad-views';
 import { bandsOf, NO_PRICE } from './price-bands';
 
 /** Raise it when a listing's row or card changes shape: the next start then rebuilds them all. */
@@ -77,7 +78,7 @@ export function listingOf(ad: AdRow, language: SearchLanguage) {
     kind: kindOf(ad.content),
     make: makeTag,
     category: ad.content.category,
-    seller_id: ad.ownerId,
+    seller_id: ad.memberId,
     ad_id: ad.id,
     tags,
     numbers: otherNumbers,
@@ -85,3 +86,5 @@ export function listingOf(ad: AdRow, language: SearchLanguage) {
   };
   return { row, card: { position: ad.position, card: JSON.stringify(cardView(ad, 'active')) }, spellings };
 }
+
+export const storedCard = (row: { card: string }): CardView => adCardSchema.parse(JSON.parse(row.card));

@@ -1,8 +1,8 @@
-import type { AdCard } from '@city-guide/contract/board/views';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import type { AdRow } from '../../../schema/board';
-import { kindOf } from './listing-row';
+import type { CardView } from '../views/ad-views';
+import { kindOf, storedCard } from './listing-row';
 import { chosenTags, visibleFrom } from './selection';
 
 const SHOWN = 8;
@@ -13,7 +13,7 @@ export async function similarCards(
   { db, clock }: Context,
   ad: AdRow,
   viewerId: string | undefined,
-): Promise<AdCard[]> {
+): Promise<CardView[]> {
   const { subcategory, vehicle, attributes } = ad.content;
   if (!subcategory) return [];
   const price = ad.price ?? 0;
@@ -33,5 +33,5 @@ export async function similarCards(
     order by tags && ${alike}::text[] desc, abs(price - ${price}), position desc
     limit ${sql.lit(SHOWN)}
   `.execute(db);
-  return rows.map((row) => JSON.parse(row.card));
+  return rows.map(storedCard);
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { batched } from '../../../platform/database/batched';
 import { prepared, unseen } from '../../../platform/database/prepared';
-import { JOINED, searchWords, type WordMatch } from '../../../platform/search-language';
+import { JOINED, queryWords, searchWords, type WordMatch } from '../../../platform/search-language';
 
 /** A query's words, with what the table of words says of them. */
 export type TextQuery = {
@@ -22,9 +22,6 @@ const MAX_COMPLETIONS = 40;
 
 /** "CAT" is a way to write Caterpillar, but a cat is no Caterpillar. */
 const ORDINARY_WORDS = ['cat', 'mb'];
-
-/** Stands for a query of punctuation alone, which finds nothing. */
-const NO_SUCH_WORD = '?';
 
 const SYNONYMS = new Map<string, string[]>();
 for (const [make, aliases] of Object.entries(MAKE_ALIASES)) {
@@ -62,8 +59,7 @@ const countWords = batched(async (db, lookUps: readonly { terms: string[]; prefi
 });
 
 export async function readTextQuery({ db, language }: Context, typed: string): Promise<TextQuery> {
-  const words = searchWords(typed);
-  if (words.length === 0) words.push(NO_SUCH_WORD);
+  const words = queryWords(typed);
   const wanted = language.matchesOf(words).map((match) => ({
     ...match,
     terms: [...match.terms, ...(SYNONYMS.get(match.word) ?? []).flatMap(language.formsOf)],

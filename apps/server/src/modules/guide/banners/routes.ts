@@ -1,5 +1,4 @@
-import { pageOf } from '@city-guide/contract/common/paging';
-import { adSlotSchema } from '@city-guide/contract/guide/banners';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import { wholeList } from '../../../platform/paging';
 import type { Db } from '../../../schema/tables';
@@ -11,8 +10,6 @@ export const listAdSlots = (db: Db) =>
     .orderBy('id')
     .execute();
 
-export const bannerRoutes: Routes = (app, { db }) => {
-  app.get('/ad-slots', { schema: { response: { 200: pageOf(adSlotSchema) } } }, async () =>
-    wholeList(await listAdSlots(db)),
-  );
+export const bannerRoutes: Routes = (api, { db }) => {
+  route(api, 'GET /ad-slots', async () => wholeList(await listAdSlots(db)));
 };

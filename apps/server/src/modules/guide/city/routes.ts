@@ -1,6 +1,6 @@
-import { citySchema } from '@city-guide/contract/common/city';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 
 export const cityRoutes: Routes = (api, { settings }) => {
-  api.get('/city', { schema: { response: { 200: citySchema } } }, () => settings.city);
+  route(api, 'GET /city', () => settings.city);
 };

@@ -1,5 +1,6 @@
 import type { DirectoryCategory } from '@city-guide/contract/guide/directory';
 import { invalid } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { Db } from '../../../schema/tables';
 
 /** The tree in the provider's order. A category whose parent is missing stands at the top. */
@@ -22,5 +23,5 @@ export function withDescendants(categories: DirectoryCategory[], rootIds: string
 
 export function branchOf(categories: DirectoryCategory[], id: string): string[] {
   if (categories.some((category) => category.id === id)) return withDescendants(categories, [id]);
-  throw invalid([{ path: 'category', message: 'The directory has no such category' }]);
+  throw invalid([{ path: 'category', message: say('refusals:guide.noCategory') }]);
 }

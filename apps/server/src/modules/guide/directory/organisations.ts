@@ -3,7 +3,7 @@ import { radiansOf, type GeoPoint } from '@city-guide/contract/guide/distance';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { anyOf } from '../../../platform/database/bulk';
-import { offsetOf, PAGE_FETCH, pageAt } from '../../../platform/paging';
+import { pageByOffset } from '../../../platform/paging';
 import type { Db } from '../../../schema/tables';
 import { ratingColumns } from '../posts/visibility';
 import { placeCondition } from './place-filter';
@@ -36,22 +36,22 @@ export async function listOrganisations(
   { lat, lon, cursor, ...filter }: OrganisationsQuery,
 ) {
   const { db } = context;
-  const offset = offsetOf(cursor);
   const origin = lat === undefined || lon === undefined ? undefined : { lat, lon };
   const order = origin ? sql`${remoteness(origin)}, id` : sql`sort_name, id`;
-  const page = db
+  const ranked = db
     .selectFrom('organisations')
     .select('id')
     .where(await placeCondition(context, filter))
-    .orderBy(order)
-    .limit(PAGE_FETCH)
-    .offset(offset);
-  const summariesOf = (ids: typeof page) =>
+    .orderBy(order);
+  const summariesOf = (ids: typeof ranked) =>
     selectSummaries(db).where('id', 'in', ids).orderBy(order).execute();
-  // Where the circle fills the page, nothing outside it can be nearer, and the rest of the city need not be ranked.
   const isUnfiltered = !filter.q && !filter.category;
-  const nearby = origin && isUnfiltered ? await summariesOf(page.where(isNearby(origin))) : [];
-  return pageAt(offset, nearby.length === PAGE_FETCH ? nearby : await summariesOf(page));
+  return pageByOffset(cursor, async (limit, offset) => {
+    const page = ranked.limit(limit).offset(offset);
+    // Where the circle fills the page, nothing outside it can be nearer, and the rest of the city need not be ranked.
+    const nearby = origin && isUnfiltered ? await summariesOf(page.where(isNearby(origin))) : [];
+    return nearby.length === limit ? nearby : summariesOf(page);
+  });
 }
 
 export async function listPins(

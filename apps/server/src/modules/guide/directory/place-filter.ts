@@ -1,7 +1,7 @@
 import type { PlaceFilter } from '@city-guide/contract/guide/directory';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../platform/context';
-import { searchWords, termsQuery, type WordMatch } from '../../../platform/search-language';
+import { queryWords, termsQuery, type WordMatch } from '../../../platform/search-language';
 import { branchOf, listCategories, withDescendants } from './categories';
 
 const MAX_WORDS = 8;
@@ -12,8 +12,8 @@ const isMetBy = ({ terms, prefix }: WordMatch, term: string) =>
   terms.includes(term) || (prefix !== undefined && term.startsWith(prefix));
 
 /** The condition on `organisations`: in the category, and each word in its name, address or a category's name. */
-export async function placeCondition({ db, language }: Context, { q = '', category }: PlaceFilter) {
-  const matches = language.matchesOf(searchWords(q).slice(0, MAX_WORDS));
+export async function placeCondition({ db, language }: Context, { q, category }: PlaceFilter) {
+  const matches = q ? language.matchesOf(queryWords(q).slice(0, MAX_WORDS)) : [];
   if (!category && matches.length === 0) return sql.lit(true);
   const categories = await listCategories(db);
   const conditions = matches.map((match) => {

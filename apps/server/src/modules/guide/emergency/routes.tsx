@@ -1,6 +1,5 @@
-import { pageOf } from '@city-guide/contract/common/paging';
-import { emergencyNumberSchema } from '@city-guide/contract/guide/emergency';
 import type { Context } from '../../../platform/context';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import { wholeList } from '../../../platform/paging';
 import type { Db } from '../../../schema/tables';
@@ -13,10 +12,8 @@ const listNumbers = (db: Db) =>
     .orderBy('id')
     .execute();
 
-export const emergencyRoutes: Routes = (app, { db }) => {
-  app.get('/emergency-numbers', { schema: { response: { 200: pageOf(emergencyNumberSchema) } } }, async () =>
-    wholeList(await listNumbers(db)),
-  );
+export const emergencyRoutes: Routes = (api, { db }) => {
+  route(api, 'GET /emergency-numbers', async () => wholeList(await listNumbers(db)));
 };
 
 /** One web build serves any city, so the numbers travel in its page instead of in its bundle. */

@@ -36,8 +36,8 @@ const selectListings = (db: Db) =>
       ).as('venue'),
     );
 
-async function sessionsOf(db: Db, eventIds: string[], span: Span) {
-  const rows = await db
+function sessionsOf(db: Db, eventIds: string[], span: Span) {
+  return db
     .selectFrom('eventSessions')
     .select(['id', 'eventId', 'startsAt', 'endsAt', 'price', 'ticketUrl'])
     .where('eventId', '=', anyOf(eventIds))
@@ -47,11 +47,6 @@ async function sessionsOf(db: Db, eventIds: string[], span: Span) {
     .limit(MAX_SESSIONS)
     .modifyEnd(prepared)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    startsAt: row.startsAt.toISOString(),
-    endsAt: row.endsAt?.toISOString() ?? null,
-  }));
 }
 
 /** The events that have a session on a date, venue by venue, each with that day's sessions. */

@@ -1,23 +1,12 @@
-import { idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
-import { cityEventSchema, eventListingSchema, eventsQuerySchema } from '@city-guide/contract/guide/events';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
-import { offsetOf, PAGE_FETCH, pageAt } from '../../../platform/paging';
+import { pageByOffset } from '../../../platform/paging';
 import { todayIn } from '../../../platform/today';
 import { eventsOn, findEvent } from './programme';
 
-export const eventRoutes: Routes = (app, context) => {
-  app.get(
-    '/events',
-    { schema: { querystring: eventsQuerySchema, response: { 200: pageOf(eventListingSchema) } } },
-    async ({ query: { date = todayIn(context), category, cursor } }) => {
-      const offset = offsetOf(cursor);
-      return pageAt(offset, await eventsOn(context, { date, category, limit: PAGE_FETCH, offset }));
-    },
+export const eventRoutes: Routes = (api, context) => {
+  route(api, 'GET /events', ({ query: { date = todayIn(context), category, cursor } }) =>
+    pageByOffset(cursor, (limit, offset) => eventsOn(context, { date, category, limit, offset })),
   );
-
-  app.get(
-    '/events/:id',
-    { schema: { params: idParamsSchema, response: { 200: cityEventSchema } } },
-    ({ params }) => findEvent(context, params.id, todayIn(context)),
-  );
+  route(api, 'GET /events/:id', ({ params }) => findEvent(context, params.id, todayIn(context)));
 };

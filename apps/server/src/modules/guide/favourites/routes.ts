@@ -1,8 +1,8 @@
-import { idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
-import { organisationSummarySchema } from '@city-guide/contract/guide/directory';
+import { route } from '../../../platform/http/route';
+import { holdMember } from '../../../platform/locks';
 import type { Routes } from '../../../platform/module';
 import { wholeList } from '../../../platform/paging';
-import { Problem } from '../../../platform/problem';
+import { atLimit } from '../../../platform/problem';
 import { memberOf } from '../../members/accounts/access';
 import { selectSummaries } from '../directory/organisations';
 import { requireTarget } from '../posts/posts';
@@ -10,38 +10,26 @@ import { requireTarget } from '../posts/posts';
 /** Few enough for the app to hold the whole list, which also tells it which hearts to fill. */
 const MAX_FAVOURITES = 200;
 
-export const favouriteRoutes: Routes = (app, { db, clock }) => {
-  const config = { access: 'member' } as const;
-  const onePlace = { config, schema: { params: idParamsSchema } };
+export const favouriteRoutes: Routes = (api, { db, clock }) => {
+  route(api, 'GET /me/favourites', { access: 'member' }, async (request) => {
+    const items = await selectSummaries(db)
+      .innerJoin('favourites', 'favourites.organisationId', 'organisations.id')
+      .where('favourites.memberId', '=', memberOf(request).id)
+      .orderBy('favourites.createdAt', 'desc')
+      .limit(MAX_FAVOURITES)
+      .execute();
+    return wholeList(items);
+  });
 
-  app.get(
-    '/me/favourites',
-    { config, schema: { response: { 200: pageOf(organisationSummarySchema) } } },
-    async (request) => {
-      const items = await selectSummaries(db)
-        .innerJoin('favourites', 'favourites.organisationId', 'organisations.id')
-        .where('favourites.userId', '=', memberOf(request).id)
-        .orderBy('favourites.createdAt', 'desc')
-        .limit(MAX_FAVOURITES)
-        .execute();
-      return wholeList(items);
-    },
-  );
-
-  app.put('/me/favourites/:id', onePlace, async (request, reply) => {
+  route(api, 'PUT /me/favourites/:id', { access: 'member' }, async (request) => {
     const favourite = {
-      userId: memberOf(request).id,
+      memberId: memberOf(request).id,
       organisationId: request.params.id,
       createdAt: clock.now(),
     };
     await requireTarget(db, { targetType: 'organisation', targetId: favourite.organisationId });
     await db.transaction().execute(async (trx) => {
-      await trx
-        .selectFrom('members')
-        .select('id')
-        .where('id', '=', favourite.userId)
-        .forNoKeyUpdate()
-        .execute();
+      await holdMember(trx, favourite.memberId);
       await trx
         .insertInto('favourites')
         .values(favourite)
@@ -51,25 +39,17 @@ export const favouriteRoutes: Routes = (app, { db, clock }) => {
         .selectFrom('favourites')
         .innerJoin('organisations', 'organisations.id', 'favourites.organisationId')
         .select((eb) => eb.fn.countAll<number>().as('kept'))
-        .where('userId', '=', favourite.userId)
+        .where('memberId', '=', favourite.memberId)
         .executeTakeFirstOrThrow();
-      if (kept > MAX_FAVOURITES) {
-        throw new Problem(
-          409,
-          'favourite-limit',
-          `You can keep ${MAX_FAVOURITES} favourite places. Remove one first.`,
-        );
-      }
+      if (kept > MAX_FAVOURITES) throw atLimit('favourite', MAX_FAVOURITES);
     });
-    return reply.code(204).send();
   });
 
-  app.delete('/me/favourites/:id', onePlace, async (request, reply) => {
+  route(api, 'DELETE /me/favourites/:id', { access: 'member' }, async (request) => {
     await db
       .deleteFrom('favourites')
-      .where('userId', '=', memberOf(request).id)
+      .where('memberId', '=', memberOf(request).id)
       .where('organisationId', '=', request.params.id)
       .execute();
-    return reply.code(204).send();
   });
 };

@@ -1,4 +1,4 @@
-import { frontPageSchema } from '@city-guide/contract/guide/home';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import { todayIn } from '../../../platform/today';
 import { listAdSlots } from '../banners/routes';
@@ -9,8 +9,8 @@ import { currentForecast } from '../weather/routes';
 const STORY_COUNT = 5;
 const EVENT_COUNT = 10;
 
-export const homeRoutes: Routes = (app, context) => {
-  app.get('/home', { schema: { response: { 200: frontPageSchema } } }, async () => {
+export const homeRoutes: Routes = (api, context) => {
+  route(api, 'GET /home', async () => {
     const date = todayIn(context);
     const [forecast, news, events, adSlots] = await Promise.all([
       currentForecast(context),

@@ -1,34 +1,32 @@
-import { pageOf } from '@city-guide/contract/common/paging';
-import { leisureCollectionSchema } from '@city-guide/contract/guide/directory';
 import { anyOf } from '../../../platform/database/bulk';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
-import { cursorQuerySchema, offsetOf, PAGE_FETCH, pageAt } from '../../../platform/paging';
+import { pageByOffset } from '../../../platform/paging';
+import type { Db } from '../../../schema/tables';
 
-export const leisureRoutes: Routes = (app, { db }) => {
-  app.get(
-    '/leisure-collections',
-    { schema: { querystring: cursorQuerySchema, response: { 200: pageOf(leisureCollectionSchema) } } },
-    async ({ query }) => {
-      const offset = offsetOf(query.cursor);
-      const collections = await db
-        .selectFrom('leisureCollections')
-        .select(['id', 'title', 'organisationIds'])
-        .orderBy('position')
-        .orderBy('id')
-        .limit(PAGE_FETCH)
-        .offset(offset)
-        .execute();
-      const places = await db
-        .selectFrom('organisations')
-        .select(['id', 'name', 'address', 'imageUrl'])
-        .where('id', '=', anyOf(collections.flatMap((collection) => collection.organisationIds)))
-        .execute();
-      const placesById = new Map(places.map((place) => [place.id, place]));
-      const withPlaces = collections.map((collection) => ({
-        ...collection,
-        organisations: [...new Set(collection.organisationIds)].flatMap((id) => placesById.get(id) ?? []),
-      }));
-      return pageAt(offset, withPlaces);
-    },
+async function listCollections(db: Db, limit: number, offset: number) {
+  const collections = await db
+    .selectFrom('leisureCollections')
+    .select(['id', 'title', 'organisationIds'])
+    .orderBy('position')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  const places = await db
+    .selectFrom('organisations')
+    .select(['id', 'name', 'address', 'imageUrl'])
+    .where('id', '=', anyOf(collections.flatMap((collection) => collection.organisationIds)))
+    .execute();
+  const placesById = new Map(places.map((place) => [place.id, place]));
+  return collections.map((collection) => ({
+    ...collection,
+    organisations: [...new Set(collection.organisationIds)].flatMap((id) => placesById.get(id) ?? []),
+  }));
+}
+
+export const leisureRoutes: Routes = (api, { db }) => {
+  route(api, 'GET /leisure-collections', ({ query }) =>
+    pageByOffset(query.cursor, (limit, offset) => listCollections(db, limit, offset)),
   );
 };

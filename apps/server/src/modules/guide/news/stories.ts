@@ -11,7 +11,7 @@ const selectSummaries = (db: Db) =>
 /** An undated story carries the time of its first import. */
 const withDate = <Row extends { publishedAt: Date | null; addedAt: Date }>(row: Row) => ({
   ...row,
-  publishedAt: (row.publishedAt ?? row.addedAt).toISOString(),
+  publishedAt: row.publishedAt ?? row.addedAt,
 });
 
 export async function latestStories(db: Db, limit: number, offset = 0) {

@@ -1,14 +1,13 @@
-import { idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
-import { photoReportSchema, photoReportSummarySchema } from '@city-guide/contract/guide/photo-reports';
 import { sql } from 'kysely';
+import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
-import { cursorQuerySchema, offsetOf, PAGE_FETCH, pageAt } from '../../../platform/paging';
+import { pageByOffset } from '../../../platform/paging';
 import { notFound } from '../../../platform/problem';
 import { commentCountColumn } from '../posts/visibility';
 
 const LATEST_FIRST = sql`event_date desc nulls last, id`;
 
-export const photoReportRoutes: Routes = (app, { db }) => {
+export const photoReportRoutes: Routes = (api, { db }) => {
   const summaries = db
     .selectFrom('photoReports')
     .select(['id', 'title', 'eventDate', commentCountColumn('report', 'photoReports.id')])
@@ -17,28 +16,22 @@ export const photoReportRoutes: Routes = (app, { db }) => {
       sql<number>`cardinality(photo_urls)`.as('photoCount'),
     ]);
 
-  app.get(
-    '/photo-reports',
-    { schema: { querystring: cursorQuerySchema, response: { 200: pageOf(photoReportSummarySchema) } } },
-    async ({ query }) => {
-      const offset = offsetOf(query.cursor);
+  route(api, 'GET /photo-reports', ({ query }) =>
+    pageByOffset(query.cursor, (limit, offset) => {
       const page = db
         .selectFrom('photoReports')
         .select('id')
         .orderBy(LATEST_FIRST)
-        .limit(PAGE_FETCH)
+        .limit(limit)
         .offset(offset);
-      return pageAt(offset, await summaries.where('id', 'in', page).orderBy(LATEST_FIRST).execute());
-    },
+      return summaries.where('id', 'in', page).orderBy(LATEST_FIRST).execute();
+    }),
   );
 
-  app.get(
-    '/photo-reports/:id',
-    { schema: { params: idParamsSchema, response: { 200: photoReportSchema } } },
-    async ({ params }) => {
-      const report = await summaries.select('photoUrls').where('id', '=', params.id).executeTakeFirst();
-      if (!report) throw notFound('photo report');
-      return report;
-    },
+  route(api, 'GET /photo-reports/:id', ({ params }) =>
+    summaries
+      .select('photoUrls')
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(() => notFound('photoReport')),
   );
 };

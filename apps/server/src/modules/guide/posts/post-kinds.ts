@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { Problem } from '../../../platform/problem';
+import { illegalMove } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
 import type { PostKind } from '../../members/posts/post-kind';
 import { targetNameColumn } from './posts';
@@ -9,11 +9,11 @@ import { isPublicPost, type PostTable } from './visibility';
 function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDown'> {
   const stars = table === 'reviews' ? sql<number | null>`post.rating` : sql.lit(null);
   return {
-    all: (db) => db.selectFrom(table).select(['id', 'userId as authorId', 'createdAt']),
+    all: (db) => db.selectFrom(table).select(['id', 'memberId as authorId', 'createdAt']),
     async find(ids, { db }) {
       const rows = await db
         .selectFrom(db.dynamic.table(table).as('post'))
-        .select(['id', 'userId as authorId', 'text', 'status', 'targetType', targetNameColumn])
+        .select(['id', 'memberId as authorId', 'text', 'status', 'targetType', targetNameColumn])
         .select([stars.as('stars'), isPublicPost.$castTo<boolean>().as('isPublic')])
         .where('id', 'in', ids)
         .execute();
@@ -36,7 +36,7 @@ function hidablePosts(table: PostTable): Pick<PostKind, 'all' | 'find' | 'takeDo
         .where('status', '=', 'visible')
         .returning('id')
         .executeTakeFirst();
-      if (!hidden) throw new Problem(409, 'illegal-move', 'This is already hidden or deleted.');
+      if (!hidden) throw illegalMove(say('refusals:moderation.alreadyHidden'));
     },
   };
 }

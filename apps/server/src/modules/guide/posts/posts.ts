@@ -1,18 +1,16 @@
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 import { sql, type SqlBool } from 'kysely';
-import { newestFirst, pageFrom } from '../../../platform/paging';
 import { notFound } from '../../../platform/problem';
 import type { Db } from '../../../schema/tables';
 import { hasWelcomeAuthor } from '../../members/posts/authors';
 
 type Target = ReviewTarget | CommentTarget;
-type Dated = { id: string; createdAt: Date };
 
 const TARGETS = {
   organisation: { table: 'organisations', noun: 'place' },
   event: { table: 'events', noun: 'event' },
   news: { table: 'stories', noun: 'story' },
-  report: { table: 'photoReports', noun: 'photo report' },
+  report: { table: 'photoReports', noun: 'photoReport' },
 } as const;
 
 export async function requireTarget(db: Db, { targetType, targetId }: Target) {
@@ -28,17 +26,8 @@ export const targetNameColumn = sql<string | null>`case post.target_type
   when 'news' then (select title from stories where id = post.target_id)
   else (select title from photo_reports where id = post.target_id) end`.as('targetName');
 
-export const authorNameColumn = sql<string>`(select display_name from members where id = post.user_id)`.as(
-  'authorName',
-);
-
 /** The posts on a target that a viewer sees: the public ones, less those of members whom they blocked. */
 export function isShownOn({ targetType, targetId }: Target, viewerId: string | undefined) {
   return sql<SqlBool>`post.target_type = ${targetType} and post.target_id = ${targetId}
     and post.status = 'visible' and ${hasWelcomeAuthor(viewerId)}`;
 }
-
-export const newestPosts = (cursor: string | undefined) => newestFirst('post.createdAt', 'post.id', cursor);
-
-export const pageOfPosts = <Row extends Dated, Item>(rows: Row[], toItem: (row: Row) => Item) =>
-  pageFrom(rows, toItem, (row) => [row.createdAt, row.id]);

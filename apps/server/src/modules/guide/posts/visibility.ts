@@ -5,7 +5,7 @@ import { hasUnbannedAuthor } from '../../members/posts/authors';
 export type PostTable = 'reviews' | 'comments';
 
 /** What everyone may see of a table aliased `post`. */
-export const isPublicPost = sql<SqlBool>`post.status = 'visible' and ${hasUnbannedAuthor}`;
+export const isPublicPost = sql<SqlBool>`post.status = 'visible' and ${hasUnbannedAuthor()}`;
 
 function publicPostsOn(table: PostTable, targetType: string, idColumn: string) {
   return sql`${sql.table(table)} as post

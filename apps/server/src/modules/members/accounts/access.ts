@@ -3,6 +3,7 @@ import type { Context } from '../../../platform/context';
 import { prepared } from '../../../platform/database/prepared';
 import type { App } from '../../../platform/module';
 import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import type { Db } from '../../../schema/tables';
 import { hashToken } from './members';
 
@@ -25,17 +26,13 @@ declare module 'fastify' {
     /** Null for a guest, and for the back-office key. */
     member: Member | null;
   }
-  interface FastifyContextConfig {
-    /** Left out, guests are welcome. A `poster` is a member who is not banned. */
-    access?: 'member' | 'poster' | 'moderator';
-  }
 }
 
 export const bearerOf = (request: FastifyRequest) =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 export function memberOf(request: FastifyRequest): Member {
-  if (!request.member) throw new Problem(401, 'sign-in', 'Sign in to do this.');
+  if (!request.member) throw new Problem(401, 'sign-in', say('refusals:member.signIn'));
   return request.member;
 }
 
@@ -51,8 +48,8 @@ export function guardApi(api: App, { db, settings }: Context) {
     if (!access) return;
     const member = memberOf(request);
     if (access !== 'member' && member.bannedAt)
-      throw new Problem(403, 'banned', 'Your account is banned from posting.');
+      throw new Problem(403, 'banned', say('refusals:member.banned'));
     if (access === 'moderator' && !member.isModerator)
-      throw new Problem(403, 'forbidden', 'Only moderators can do this.');
+      throw new Problem(403, 'forbidden', say('refusals:member.notModerator'));
   });
 }

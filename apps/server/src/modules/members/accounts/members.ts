@@ -34,7 +34,7 @@ export async function revokeToken(db: Db, token: string) {
 /** Ends every token, unused code and reset link of a member. */
 export async function revokeAllAccess(db: Db, memberId: string) {
   await db.deleteFrom('accessTokens').where('memberId', '=', memberId).execute();
-  await db.deleteFrom('signInSessions').where('userId', '=', memberId).execute();
+  await db.deleteFrom('signInSessions').where('memberId', '=', memberId).execute();
   await db
     .deleteFrom('oneTimeCodes')
     .where((eb) => eb(eb.fn('strpos', ['value', eb.val(memberId)]), '>', 0))

@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
 import { newId } from '../../../platform/ids';
-import { newestFirst } from '../../../platform/paging';
+import { pageByTime } from '../../../platform/paging';
 import type { Db, Tables } from '../../../schema/tables';
 
 export async function recordAction(db: Db, entry: Omit<Insertable<Tables['auditTrail']>, 'id'>) {
@@ -17,12 +17,11 @@ export function readTrail(db: Db, { memberId, cursor }: { memberId?: string; cur
     .leftJoin('members as moderator', 'moderator.id', 'moderatorId')
     .leftJoin('members as member', 'member.id', 'memberId')
     .selectAll('auditTrail')
-    .select(['moderator.displayName as moderatorName', 'member.displayName as memberName'])
-    .$call(newestFirst('at', 'auditTrail.id', cursor));
-  return (memberId ? trail.where('memberId', '=', memberId) : trail).execute();
+    .select(['moderator.displayName as moderatorName', 'member.displayName as memberName']);
+  return pageByTime(memberId ? trail.where('memberId', '=', memberId) : trail, cursor, 'at', 'auditTrail.id');
 }
 
-export type TrailEntry = Awaited<ReturnType<typeof readTrail>>[number];
+export type TrailEntry = Awaited<ReturnType<typeof readTrail>>['items'][number];
 
 /** Before a member is deleted: the records stay, without the words that could identify them. */
 export async function anonymiseTrail(db: Db, memberId: string) {

@@ -1,77 +1,60 @@
-import { cursorSchema, idParamsSchema, pageOf } from '@city-guide/contract/common/paging';
-import { blockedMemberSchema } from '@city-guide/contract/members/blocks';
-import { z } from 'zod';
+import type { Context } from '../../../platform/context';
+import { route } from '../../../platform/http/route';
+import { holdMember } from '../../../platform/locks';
 import type { Routes } from '../../../platform/module';
-import { newestFirst, pageFrom } from '../../../platform/paging';
-import { notFound, Problem } from '../../../platform/problem';
+import { pageByTime } from '../../../platform/paging';
+import { atLimit, notFound, Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
 import { memberOf } from '../accounts/access';
 
 const MAX_BLOCKS = 500;
 
-export const blockRoutes: Routes = (api, { db, clock }) => {
-  const config = { access: 'member' } as const;
-  const schema = { params: idParamsSchema };
-  const listSchema = {
-    querystring: z.strictObject({ cursor: cursorSchema }),
-    response: { 200: pageOf(blockedMemberSchema) },
-  };
+async function block({ db, clock }: Context, memberId: string, blockedId: string) {
+  if (blockedId === memberId) throw new Problem(400, 'own-account', say('refusals:member.blocksSelf'));
+  await db.transaction().execute(async (trx) => {
+    await holdMember(trx, memberId);
+    await trx
+      .selectFrom('members')
+      .select('id')
+      .where('id', '=', blockedId)
+      .forKeyShare()
+      .executeTakeFirstOrThrow(() => notFound('member'));
+    const others = await trx
+      .selectFrom('blocks')
+      .select('blockedId')
+      .where('memberId', '=', memberId)
+      .where('blockedId', '!=', blockedId)
+      .execute();
+    if (others.length >= MAX_BLOCKS) throw atLimit('block', MAX_BLOCKS);
+    await trx
+      .insertInto('blocks')
+      .values({ memberId, blockedId, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+}
 
-  api.get('/me/blocks', { config, schema: listSchema }, async (request) => {
-    const rows = await db
+export const blockRoutes: Routes = (api, context) => {
+  const { db } = context;
+
+  route(api, 'GET /me/blocks', { access: 'member' }, (request) => {
+    const blocked = db
       .selectFrom('blocks')
       .innerJoin('members', 'members.id', 'blockedId')
-      .select(['id', 'displayName', 'blocks.createdAt'])
-      .where('memberId', '=', memberOf(request).id)
-      .$call(newestFirst('blocks.createdAt', 'id', request.query.cursor))
-      .execute();
-    return pageFrom(
-      rows,
-      (row) => ({ ...row, blockedAt: row.createdAt.toISOString() }),
-      (row) => [row.createdAt, row.id],
-    );
+      .select(['id', 'displayName', 'blocks.createdAt as blockedAt'])
+      .where('memberId', '=', memberOf(request).id);
+    return pageByTime(blocked, request.query.cursor, 'blocks.createdAt');
   });
 
-  api.put('/me/blocks/:id', { config, schema }, async (request, reply) => {
-    const memberId = memberOf(request).id;
-    const blockedId = request.params.id;
-    if (blockedId === memberId) throw new Problem(400, 'own-account', 'You cannot block yourself.');
-    await db.transaction().execute(async (trx) => {
-      await trx.selectFrom('members').select('id').where('id', '=', memberId).forNoKeyUpdate().execute();
-      const other = await trx
-        .selectFrom('members')
-        .select('id')
-        .where('id', '=', blockedId)
-        .forKeyShare()
-        .executeTakeFirst();
-      if (!other) throw notFound('member');
-      const others = await trx
-        .selectFrom('blocks')
-        .select('blockedId')
-        .where('memberId', '=', memberId)
-        .where('blockedId', '!=', blockedId)
-        .execute();
-      if (others.length >= MAX_BLOCKS) {
-        throw new Problem(
-          409,
-          'block-limit',
-          `You can block up to ${MAX_BLOCKS} members. Unblock one first.`,
-        );
-      }
-      await trx
-        .insertInto('blocks')
-        .values({ memberId, blockedId, createdAt: clock.now() })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    });
-    return reply.code(204).send();
-  });
+  route(api, 'PUT /me/blocks/:id', { access: 'member' }, (request) =>
+    block(context, memberOf(request).id, request.params.id),
+  );
 
-  api.delete('/me/blocks/:id', { config, schema }, async (request, reply) => {
-    await db
+  route(api, 'DELETE /me/blocks/:id', { access: 'member' }, (request) =>
+    db
       .deleteFrom('blocks')
       .where('memberId', '=', memberOf(request).id)
       .where('blockedId', '=', request.params.id)
-      .execute();
-    return reply.code(204).send();
-  });
+      .execute(),
+  );
 };

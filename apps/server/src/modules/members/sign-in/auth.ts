@@ -43,9 +43,14 @@ async function createAuth({ db, publicUrl, log }: Context) {
       ipAddress: { disableIpTracking: true },
     },
     user: { modelName: 'members', fields: { name: 'displayName', image: 'avatarUrl' } },
-    account: { modelName: 'credentials' },
+    account: { modelName: 'credentials', fields: { userId: 'memberId' } },
     // A session never reaches a browser. It only has to outlive the code that it earned.
-    session: { modelName: 'signInSessions', expiresIn: 2 * CODE_LIFETIME_S, disableSessionRefresh: true },
+    session: {
+      modelName: 'signInSessions',
+      fields: { userId: 'memberId' },
+      expiresIn: 2 * CODE_LIFETIME_S,
+      disableSessionRefresh: true,
+    },
     verification: { modelName: 'oneTimeCodes', storeIdentifier: 'hashed' },
     emailAndPassword: {
       enabled: true,

@@ -1,18 +1,17 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
-import { daysLeftAt, ownerActionsAt, statusAt } from '@city-guide/contract/board/states';
-import type { AdCard, OwnAd, PublicAd, Seller } from '@city-guide/contract/board/views';
+import { daysLeftAt, ownerActionsAt, type AdStatus } from '@city-guide/contract/board/states';
+import { adCardSchema, ownAdSchema, publicAdSchema } from '@city-guide/contract/board/views';
+import { statusAt } from '@city-guide/contract/common/moves';
 import { displayPhone } from '@city-guide/contract/common/phone';
+import type { z } from 'zod';
 import type { Context } from '../../../platform/context';
 import type { AdRow } from '../../../schema/board';
 import { photoView } from '../photos/addresses';
 
 export type SellerRow = { id: string; displayName: string; createdAt: Date };
 
-export const sellerView = ({ id, displayName, createdAt }: SellerRow): Seller => ({
-  id,
-  displayName,
-  createdAt: createdAt.toISOString(),
-});
+export type CardView = z.output<typeof adCardSchema>;
+type PublicView = z.output<typeof publicAdSchema>;
 
 function contentView(content: AdContent) {
   const photos = content.photoIds.map(photoView);
@@ -24,10 +23,9 @@ function contentView(content: AdContent) {
   };
 }
 
-function summaryOf(ad: AdRow, status: AdCard['status']) {
+function summaryOf(ad: AdRow, status: AdStatus) {
   const { category, subcategory, title, vehicle, attributes, thumbUrl } = contentView(ad.content);
-  const { id, ownerId: userId, price, priceType, previousPrice } = ad;
-  const dates = { createdAt: ad.createdAt.toISOString(), publishedAt: ad.publishedAt?.toISOString() ?? null };
+  const { id, memberId: userId, price, priceType, previousPrice, createdAt, publishedAt } = ad;
   return {
     id,
     userId,
@@ -41,29 +39,30 @@ function summaryOf(ad: AdRow, status: AdCard['status']) {
     vehicle,
     attributes,
     thumbUrl,
-    ...dates,
+    createdAt,
+    publishedAt,
   };
 }
 
 /** For an ad that has been published, and therefore has a category, a price and dates. */
-export const cardView = (ad: AdRow, status: AdCard['status']) => summaryOf(ad, status) as AdCard;
+export const cardView = (ad: AdRow, status: AdStatus) => summaryOf(ad, status) as CardView;
 
 function detailOf({ clock, settings }: Context, ad: AdRow, seller: SellerRow) {
   return {
     ...summaryOf(ad, statusAt(ad, clock.now())),
     ...contentView(ad.content),
     phoneText: displayPhone(ad.content.phone, settings.city.phoneRegion),
-    expiresAt: ad.expiresAt?.toISOString() ?? null,
-    seller: sellerView(seller),
+    expiresAt: ad.expiresAt,
+    seller,
   };
 }
 
-export function publicView(context: Context, ad: AdRow, seller: SellerRow): PublicAd {
+export function publicView(context: Context, ad: AdRow, seller: SellerRow): PublicView {
   const { phone, phoneText, ...detail } = detailOf(context, ad, seller);
-  return { ...detail, ...(detail.status === 'active' && { phone, phoneText }) } as PublicAd;
+  return { ...detail, ...(detail.status === 'active' && { phone, phoneText }) } as PublicView;
 }
 
-export function ownView(context: Context, ad: AdRow, seller: SellerRow): OwnAd {
+export function ownView(context: Context, ad: AdRow, seller: SellerRow): z.output<typeof ownAdSchema> {
   const now = context.clock.now();
   return {
     ...detailOf(context, ad, seller),
