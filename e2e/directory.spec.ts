@@ -114,3 +114,22 @@ test('a favourite place is listed beside saved ads until its heart is cleared', 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('No favourite places yet')).toBeVisible();
 });
+
+test('a heart fills before the server answers, and empties again when the save fails', async ({
+  page,
+  member,
+  client,
+}) => {
+  const listed = page.waitForResponse('**/me/favourites');
+  await page.goto('/organisations/sample-lido');
+  await (await listed).finished();
+  let save;
+  await page.route('**/me/favourites/*', (route) => void (save = route));
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await expect(page.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
+
+  await expect.poll(() => save !== undefined).toBe(true);
+  await save.abort();
+  await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
+  expect((await client.as(member, 'GET', '/me/favourites')).items).toEqual([]);
+});

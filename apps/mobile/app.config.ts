@@ -1,3 +1,7 @@
+// Expo compiles only this file. This lets it import TypeScript.
+import 'tsx/cjs';
+
+import { permissions } from '@city-guide/contract/texts/en/app/permissions';
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
@@ -75,15 +79,15 @@ const app: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose photos for your ads.',
-        cameraPermission: 'Take photos for your ads.',
+        photosPermission: permissions.photos,
+        cameraPermission: permissions.camera,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Show the places nearest to you.',
+        locationWhenInUsePermission: permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -7,11 +7,11 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
-import { useCityRefresh } from '@/hooks/useCity';
 import { store } from '@/lib/store';
 import { DirectoryView } from '@/pages/directory';
 import { ProgrammeView } from '@/pages/programme';
 import { FrontPageView } from '@/pages/front-page';
+import { useCityRefresh } from '@/pages/shell/business/useCityRefresh';
 import { StoryView } from '@/pages/story';
 
 import './live-server';

@@ -8,7 +8,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showServerErrors } from '@/lib/forms/form-errors';
-import { useBlockMemberMutation, useSendReportMutation } from '@/lib/member/reports.service';
+import type { Reporting } from '@/lib/member/member.types';
 import { showToast } from '@/lib/toast';
 
 import { ActionButton } from './ActionButton';
@@ -20,6 +20,7 @@ type Props = {
   targetType: ReportTargetType;
   targetId: string;
   authorId: string;
+  reporting: Reporting;
   onClose: () => void;
   onBlocked?: () => void;
 };
@@ -27,18 +28,16 @@ type Props = {
 type Values = { reason: ReportReason | ''; note: string; block: boolean };
 
 /** Reports a post, blocks its author, or both. Mount it to open it. */
-export function ReportSheet({ targetType, targetId, authorId, onClose, onBlocked }: Props) {
+export function ReportSheet({ targetType, targetId, authorId, reporting, onClose, onBlocked }: Props) {
   const { t } = useTranslation();
-  const [sendReport] = useSendReportMutation();
-  const [blockMember] = useBlockMemberMutation();
   const form = useForm<Values>({ defaultValues: { reason: '', note: '', block: false } });
   const { control, formState } = form;
   const [chosen, blocking] = useWatch({ control, name: ['reason', 'block'] });
 
   async function send({ reason, note, block }: Values) {
     if (!reason && !block) return form.setError('reason', { message: t('report.chooseReason') });
-    if (reason) await sendReport({ targetType, targetId, reason, note }).unwrap();
-    if (block) await blockMember(authorId).unwrap();
+    if (reason) await reporting.report({ targetType, targetId, reason, note });
+    if (block) await reporting.block(authorId);
     onClose();
     showToast(t(reason ? 'report.sent' : 'report.blocked'));
     if (block) onBlocked?.();

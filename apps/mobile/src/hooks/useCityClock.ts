@@ -1,12 +1,12 @@
+import { MINUTE, SECOND } from '@city-guide/contract/common/durations';
 import { cityDate } from '@city-guide/contract/guide/city-time';
 import { useSyncExternalStore } from 'react';
 
 import { useCity } from './useCity';
 
-const MINUTE_MS = 60_000;
-const CHECK_EVERY_MS = 5000;
+const CHECK_EVERY_MS = 5 * SECOND;
 
-const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;
 
 function onTick(listener: () => void) {
   const timer = setInterval(listener, CHECK_EVERY_MS);

@@ -1,12 +1,13 @@
+import { SECOND } from '@city-guide/contract/common/durations';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
+import { USUAL_MAX_AGE_MS } from '@/lib/api/freshness';
 import { isOutage } from '@/lib/failure';
 import { useAppDispatch, useAppSelector } from '@/lib/store';
 import { outageBegan, outageEnded } from '@/lib/store/outages';
 
-const FIFTEEN_MINUTES_MS = 15 * 60_000;
-const RETRY_EVERY_MS = 10_000;
+const RETRY_EVERY_MS = 10 * SECOND;
 
 /** What the shared components need of a query hook's result. */
 export type QueryResult<Data> = {
@@ -24,7 +25,7 @@ export type QueryResult<Data> = {
  */
 export function useFreshness(
   query: QueryResult<unknown>,
-  { visible, maxAgeMs = FIFTEEN_MINUTES_MS }: { visible: boolean; maxAgeMs?: number },
+  { visible, maxAgeMs = USUAL_MAX_AGE_MS }: { visible: boolean; maxAgeMs?: number },
 ) {
   const dispatch = useAppDispatch();
   const signedInAt = useAppSelector((state) => state.session.startedAt);

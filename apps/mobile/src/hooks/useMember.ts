@@ -1,10 +1,9 @@
-import { sessionApi } from '@/lib/member/member.service';
-import { useAppSelector } from '@/lib/store';
+import { memberApi } from '@/lib/member/member.service';
 
-export const useSignedIn = () => useAppSelector((state) => state.session.token !== null);
+import { useSignedIn } from './useSignedIn';
 
 /** The signed-in member, once known. */
 export function useMember() {
   const signedIn = useSignedIn();
-  return sessionApi.useMeQuery(undefined, { skip: !signedIn }).currentData;
+  return memberApi.useMeQuery(undefined, { skip: !signedIn }).currentData;
 }

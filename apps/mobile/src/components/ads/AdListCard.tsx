@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePriceText } from '@/hooks/ads/usePriceText';
 import { useFormat } from '@/hooks/useCity';
+import type { Hearts } from '@/lib/member/hearts';
 import { space, TOUCH_TARGET } from '@/theme';
 
 import { AppText } from '../AppText';
@@ -63,7 +64,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
   );
 }
 
-export function AdListCard({ ad, onOpen }: { ad: AdCard; onOpen?: () => void }) {
+export function AdListCard({ ad, hearts, onOpen }: { ad: AdCard; hearts: Hearts; onOpen?: () => void }) {
   function open() {
     onOpen?.();
     router.push(`/ads/${ad.id}`);
@@ -73,7 +74,7 @@ export function AdListCard({ ad, onOpen }: { ad: AdCard; onOpen?: () => void }) 
       <Card inset onPress={open}>
         <AdSummary ad={ad} />
       </Card>
-      <SaveHeart bare ad={ad} style={look.heart} />
+      <SaveHeart bare ad={ad} hearts={hearts} style={look.heart} />
     </View>
   );
 }

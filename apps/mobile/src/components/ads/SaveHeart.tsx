@@ -1,22 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useSavedAd } from '@/hooks/ads/useSavedAd';
+import type { Hearts } from '@/lib/member/hearts';
 
-import { IconButton } from '../IconButton';
+import { Heart, type HeartLook } from '../Heart';
 
-type Props = { ad: { id: string; title: string }; bare?: boolean; style?: StyleProp<ViewStyle> };
+type Props = HeartLook & { ad: { id: string; title: string }; hearts: Hearts };
 
-export function SaveHeart({ ad, ...rest }: Props) {
+export function SaveHeart({ ad: { id, title }, ...rest }: Props) {
   const { t } = useTranslation('ad');
-  const { saved, toggle } = useSavedAd(ad.id);
   return (
-    <IconButton
-      icon={saved ? 'heart' : 'heart-outline'}
-      ink={saved ? 'danger' : 'text'}
-      label={t(saved ? 'unsave' : 'save', { title: ad.title })}
-      onPress={toggle}
-      {...rest}
-    />
+    <Heart item={{ id }} addLabel={t('save', { title })} removeLabel={t('unsave', { title })} {...rest} />
   );
 }

@@ -1,19 +1,19 @@
-import type { CommentTarget } from '@city-guide/contract/guide/kinds';
 import { useTranslation } from 'react-i18next';
 
-import { useCommentForm } from '@/hooks/discussion/useComments';
+import type { Comments } from '@/hooks/discussion/discussion.types';
+import { useCommentForm } from '@/hooks/discussion/useCommentForm';
 
 import { ActionButton } from '../ActionButton';
 import { FormError, FormText } from '../FormFields';
 
-export function CommentBox({ target }: { target: CommentTarget }) {
+export function CommentBox({ comments }: { comments: Comments }) {
   const { t } = useTranslation('discussion');
-  const { control, submit, isSending } = useCommentForm(target);
+  const { control, submit } = useCommentForm(comments);
   return (
     <>
       <FormText multiline control={control} name="text" label={t('comment.text')} />
       <FormError control={control} />
-      <ActionButton small label={t('comment.submit')} busy={isSending} onPress={submit} />
+      <ActionButton small label={t('comment.submit')} busy={comments.isAdding} onPress={submit} />
     </>
   );
 }

@@ -1,8 +1,7 @@
-import type { CommentTarget } from '@city-guide/contract/guide/kinds';
 import { useTranslation } from 'react-i18next';
 
-import { useComments } from '@/hooks/discussion/useComments';
-import { useSignedIn } from '@/hooks/useMember';
+import type { Comments } from '@/hooks/discussion/discussion.types';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { askToSignIn } from '@/lib/session/prompt';
 
 import { ActionButton } from '../ActionButton';
@@ -10,17 +9,17 @@ import { Card } from '../Card';
 import { CommentBox } from './CommentBox';
 import { Thread } from './Thread';
 
-export function CommentSection({ target, count }: { target: CommentTarget; count: number }) {
+export function CommentSection({ comments, count }: { comments: Comments; count: number }) {
   const { t } = useTranslation('discussion');
   const isSignedIn = useSignedIn();
   return (
     <Card title={t('comment.title', { count })}>
       {isSignedIn ? (
-        <CommentBox target={target} />
+        <CommentBox comments={comments} />
       ) : (
         <ActionButton small kind="secondary" label={t('comment.signIn')} onPress={() => askToSignIn()} />
       )}
-      <Thread query={useComments(target)} emptyText={t('comment.none')} />
+      <Thread discussion={comments} emptyText={t('comment.none')} />
     </Card>
   );
 }

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePostDeletion } from '@/hooks/discussion/usePostDeletion';
+import type { PostActions } from '@/hooks/discussion/discussion.types';
 import { kindOfPost, type ThreadPost } from '@/lib/discussion/thread-post';
 
 import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 
-export function DeletePostButton({ post }: { post: ThreadPost }) {
+type Props = { post: ThreadPost; onDelete: PostActions['remove'] };
+
+export function DeletePostButton({ post, onDelete }: Props) {
   const { t } = useTranslation(['discussion', 'common']);
   const [isAsking, setAsking] = useState(false);
-  const remove = usePostDeletion(post);
   const label = t(`${kindOfPost(post)}.delete`);
   return (
     <>
@@ -21,7 +22,7 @@ export function DeletePostButton({ post }: { post: ThreadPost }) {
           title={label}
           message={t('irreversible')}
           confirmLabel={t('common:delete')}
-          onConfirm={remove}
+          onConfirm={() => onDelete(post)}
           onClose={() => setAsking(false)}
         />
       )}

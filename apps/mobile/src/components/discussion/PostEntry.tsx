@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { PostActions } from '@/hooks/discussion/discussion.types';
 import { useFormat } from '@/hooks/useCity';
-import { useMember } from '@/hooks/useMember';
 import { kindOfPost, type ThreadPost } from '@/lib/discussion/thread-post';
 import { asMember } from '@/lib/member/as-member';
 import { palette, space } from '@/theme';
@@ -15,11 +15,11 @@ import { ReportSheet } from '../ReportSheet';
 import { Column, Row } from '../Stacks';
 import { DeletePostButton } from './DeletePostButton';
 
-export function PostEntry({ post }: { post: ThreadPost }) {
+export function PostEntry({ post, actions }: { post: ThreadPost; actions: PostActions }) {
   const { t } = useTranslation('discussion');
   const format = useFormat();
   const [isReporting, setReporting] = useState(false);
-  const isOwn = useMember()?.id === post.userId;
+  const isOwn = actions.memberId === post.userId;
   const name = post.authorName;
 
   return (
@@ -35,7 +35,7 @@ export function PostEntry({ post }: { post: ThreadPost }) {
           </Row>
         </Column>
         {isOwn ? (
-          <DeletePostButton post={post} />
+          <DeletePostButton post={post} onDelete={actions.remove} />
         ) : (
           <IconButton
             bare
@@ -52,6 +52,7 @@ export function PostEntry({ post }: { post: ThreadPost }) {
           targetType={kindOfPost(post)}
           targetId={post.id}
           authorId={post.userId}
+          reporting={actions.reporting}
           onClose={() => setReporting(false)}
         />
       )}

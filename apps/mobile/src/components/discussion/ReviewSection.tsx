@@ -1,8 +1,8 @@
-import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
 import type { Rating } from '@city-guide/contract/guide/reviews';
 import { useTranslation } from 'react-i18next';
 
-import { openReviewForm, useReviews } from '@/hooks/discussion/useReviews';
+import type { Reviews } from '@/hooks/discussion/discussion.types';
+import { openReviewForm } from '@/lib/discussion/links';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -11,11 +11,11 @@ import { Stars, writeRating } from '../guide/Stars';
 import { Column, Row } from '../Stacks';
 import { Thread } from './Thread';
 
-type Props = { target: ReviewTarget; name: string; rating: Rating };
+type Props = { reviews: Reviews; name: string; rating: Rating };
 
-export function ReviewSection({ target, name, rating: { ratingAvg, ratingCount } }: Props) {
+export function ReviewSection({ reviews, name, rating: { ratingAvg, ratingCount } }: Props) {
   const { t } = useTranslation('discussion');
-  const { query, hasOwn } = useReviews(target);
+  const { target, hasOwn } = reviews;
   return (
     <Card title={t('review.title')}>
       {ratingCount > 0 && (
@@ -36,7 +36,7 @@ export function ReviewSection({ target, name, rating: { ratingAvg, ratingCount }
         label={t(hasOwn ? 'review.edit' : 'review.write')}
         onPress={() => openReviewForm(target, name)}
       />
-      <Thread query={query} emptyText={t('review.none')} />
+      <Thread discussion={reviews} emptyText={t('review.none')} />
     </Card>
   );
 }

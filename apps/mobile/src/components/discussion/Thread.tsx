@@ -1,9 +1,8 @@
-import type { Page } from '@city-guide/contract/common/paging';
+import { MINUTE } from '@city-guide/contract/common/durations';
 import { useTranslation } from 'react-i18next';
 
-import type { QueryResult } from '@/hooks/useFreshness';
-import { pageItems } from '@/lib/api/backend';
-import type { ThreadPost } from '@/lib/discussion/thread-post';
+import type { Discussion } from '@/hooks/discussion/discussion.types';
+import { pageItems } from '@/lib/api/paging';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -13,14 +12,11 @@ import { Column } from '../Stacks';
 import { PostEntry } from './PostEntry';
 
 /** Members write at any time, so a thread goes stale sooner than the provider's content. */
-const MAX_AGE_MS = 60_000;
+const MAX_AGE_MS = MINUTE;
 
-type Props = {
-  query: QueryResult<{ pages: Page<ThreadPost>[] }> & { hasNextPage: boolean; fetchNextPage: () => unknown };
-  emptyText: string;
-};
+type Props = { discussion: Discussion; emptyText: string };
 
-export function Thread({ query, emptyText }: Props) {
+export function Thread({ discussion: { query, actions }, emptyText }: Props) {
   const { t } = useTranslation('discussion');
   return (
     <Loadable query={query} maxAgeMs={MAX_AGE_MS} skeleton={<Skeleton rows={1} />}>
@@ -31,7 +27,7 @@ export function Thread({ query, emptyText }: Props) {
           <>
             <Column role="list" gap="md">
               {pageItems(data).map((post) => (
-                <PostEntry key={post.id} post={post} />
+                <PostEntry key={post.id} post={post} actions={actions} />
               ))}
             </Column>
             {query.hasNextPage && (

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAdSlotsQuery } from '@/lib/guide/guide.service';
 import { openInBrowser } from '@/lib/guide/links';
 import { space } from '@/theme';
 
@@ -14,11 +13,16 @@ import { Card } from '../Card';
 import { Picture } from '../Picture';
 import { Column, Row } from '../Stacks';
 
-const REFRESH_AFTER_SECONDS = 15 * 60;
 const ROWS_BEFORE_BANNER = 4;
 
 /** One of the placement's slots, drawn by lot. It sits in the flow of the page, so it covers nothing. */
-export function SlotBanner({ slots, placement }: { slots: AdSlot[]; placement: BannerPlacement }) {
+export function AdBanner({
+  slots = [],
+  placement,
+}: {
+  slots: AdSlot[] | undefined;
+  placement: BannerPlacement;
+}) {
   const { t } = useTranslation('guide');
   const [lot] = useState(Math.random);
   const fitting = slots.filter((slot) => slot.placement === placement);
@@ -37,11 +41,6 @@ export function SlotBanner({ slots, placement }: { slots: AdSlot[]; placement: B
   );
 }
 
-export function AdBanner({ placement }: { placement: BannerPlacement }) {
-  const { data } = useAdSlotsQuery(undefined, { refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS });
-  return <SlotBanner slots={data?.items ?? []} placement={placement} />;
-}
-
 /** Marks the one row of a list that the banner follows. */
 export const withBannerRow = <Item extends object>(items: Item[]) =>
   items.map((item, index) => ({
@@ -49,11 +48,13 @@ export const withBannerRow = <Item extends object>(items: Item[]) =>
     hasBanner: index === Math.min(ROWS_BEFORE_BANNER, items.length) - 1,
   }));
 
-export function BannerRow({ hasBanner, children }: { hasBanner: boolean; children: ReactNode }) {
+type RowProps = { slots: AdSlot[] | undefined; hasBanner: boolean; children: ReactNode };
+
+export function BannerRow({ slots, hasBanner, children }: RowProps) {
   return (
     <Column gap="md">
       {children}
-      {hasBanner && <AdBanner placement="list" />}
+      {hasBanner && <AdBanner slots={slots} placement="list" />}
     </Column>
   );
 }

@@ -1,16 +1,17 @@
+import type { DirectoryCategory } from '@city-guide/contract/guide/directory';
 import { useTranslation } from 'react-i18next';
 
-import { usePlaceCategoriesQuery } from '@/lib/guide/guide.service';
-
-import { useShownData } from '../Loadable';
 import { Pill, PillRow } from '../Pill';
 
-type Props = { value: string | undefined; onChange: (category: string | undefined) => void };
+type Props = {
+  categories: DirectoryCategory[];
+  value: string | undefined;
+  onChange: (category: string | undefined) => void;
+};
 
 /** One level of the directory's category tree, with a way back up. */
-export function CategoryTreePills({ value, onChange }: Props) {
+export function CategoryTreePills({ categories, value, onChange }: Props) {
   const { t } = useTranslation('directory');
-  const categories = useShownData(usePlaceCategoriesQuery())?.items ?? [];
   const byId = (id?: string | null) => categories.find((category) => category.id === id);
   const childrenOf = (id?: string) => categories.filter(({ parentId }) => parentId === (id ?? null));
   const branch = value && childrenOf(value).length > 0 ? byId(value) : byId(byId(value)?.parentId);

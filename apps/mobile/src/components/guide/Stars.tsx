@@ -1,40 +1,24 @@
 import type { Rating } from '@city-guide/contract/guide/reviews';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-
-import { palette } from '@/theme';
 
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Row } from '../Stacks';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
-const STAR_PATH = 'M12 2.5l2.9 6.1 6.6.9-4.8 4.6 1.2 6.6-5.9-3.2-5.9 3.2 1.2-6.6-4.8-4.6 6.6-.9z';
-
 export const writeRating = (value: number) => value.toFixed(1);
-
-function StarShape({ size, filled }: { size: number; filled?: boolean }) {
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" style={look.shape}>
-      <Path
-        d={STAR_PATH}
-        fill={filled ? palette.link : 'none'}
-        stroke={palette.link}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
-}
 
 /** `fill` runs from 0 to 1. */
 export function Star({ fill, size }: { fill: number; size: number }) {
   return (
     <View aria-hidden>
-      <StarShape size={size} />
+      <Icon name="star-outline" size={size} ink="link" />
       <View style={[look.fill, { width: size * Math.min(1, Math.max(0, fill)) }]}>
-        <StarShape size={size} filled />
+        <View style={{ width: size }}>
+          <Icon name="star" size={size} ink="link" />
+        </View>
       </View>
     </View>
   );
@@ -70,7 +54,6 @@ export function RatingNote({ ratingAvg, ratingCount }: Rating) {
 }
 
 const look = StyleSheet.create({
-  shape: { flexShrink: 0 },
   fill: { position: 'absolute', overflow: 'hidden' },
   stars: { flexDirection: 'row', gap: 2 },
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useJobPost } from '@/hooks/jobs/useJobPost';
 import { useJobWords } from '@/hooks/jobs/useJobWords';
-import { useMember } from '@/hooks/useMember';
+import type { QueryResult } from '@/hooks/useFreshness';
 import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
 import { asMember } from '@/lib/member/as-member';
+import type { Reporting } from '@/lib/member/member.types';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/theme';
 
@@ -20,10 +20,12 @@ import { ReportSheet } from '../ReportSheet';
 import { ScrollBody } from '../ScrollBody';
 import { TextButton } from '../TextButton';
 
-function LoadedPost({ kind, post }: { kind: JobKind; post: JobPost }) {
+type Props = { kind: JobKind; memberId: string | undefined; reporting: Reporting };
+
+function LoadedPost({ kind, post, memberId, reporting }: Props & { post: JobPost }) {
   const { t } = useTranslation('jobs');
   const { title, author, salary, date } = useJobWords(post);
-  const isOwn = useMember()?.id === post.userId;
+  const isOwn = memberId === post.userId;
   const [sheet, setSheet] = useState<'dial' | 'report'>();
   const close = () => setSheet(undefined);
   const contact = (
@@ -65,6 +67,7 @@ function LoadedPost({ kind, post }: { kind: JobKind; post: JobPost }) {
           targetType={kind}
           targetId={post.id}
           authorId={post.userId}
+          reporting={reporting}
           onClose={close}
           onBlocked={() => goBack('/jobs')}
         />
@@ -73,12 +76,10 @@ function LoadedPost({ kind, post }: { kind: JobKind; post: JobPost }) {
   );
 }
 
-/** The vacancy or résumé that the route names. */
-export function JobDetail({ kind }: { kind: JobKind }) {
-  const query = useJobPost(kind);
+export function JobDetail({ query, ...rest }: Props & { query: QueryResult<JobPost> }) {
   const post = useShownData(query);
   return post ? (
-    <LoadedPost kind={kind} post={post} />
+    <LoadedPost post={post} {...rest} />
   ) : (
     <ScrollBody>
       <NotLoaded query={query} />

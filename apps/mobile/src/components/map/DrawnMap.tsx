@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { palette, space } from '@/theme';
 
@@ -15,14 +14,8 @@ const GRID_STEP = 40;
 /** Names would run into each other among more pins than this. */
 const MOST_NAMED_PINS = 10;
 
-function gridPath(width: number, height: number) {
-  const steps = (length: number) =>
-    Array.from({ length: Math.ceil(length / GRID_STEP) }, (_, n) => (n + 0.5) * GRID_STEP);
-  return [
-    ...steps(width).map((x) => `M${x} 0V${height}`),
-    ...steps(height).map((y) => `M0 ${y}H${width}`),
-  ].join('');
-}
+const gridLines = (length: number) =>
+  Array.from({ length: Math.ceil(length / GRID_STEP) }, (_, n) => (n + 0.5) * GRID_STEP);
 
 /** Pins drawn by position on a plain ground, where no map service is at hand. */
 export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
@@ -44,9 +37,12 @@ export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
       onLayout={(event) => setSize(event.nativeEvent.layout)}
       {...(controls && handlers)}
     >
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        <Path d={gridPath(width, height)} stroke={palette.card} strokeWidth={2} />
-      </Svg>
+      {gridLines(width).map((left) => (
+        <View key={left} style={[look.line, { left, height }]} />
+      ))}
+      {gridLines(height).map((top) => (
+        <View key={top} style={[look.line, { top, width }]} />
+      ))}
       {width > 0 &&
         pins.map((pin) => (
           <DrawnPin
@@ -75,6 +71,7 @@ export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
 
 const look = StyleSheet.create({
   ground: { flex: 1, overflow: 'hidden', backgroundColor: palette.accentWash },
+  line: { position: 'absolute', width: 2, height: 2, backgroundColor: palette.card, pointerEvents: 'none' },
   draggable: { userSelect: 'none' },
   zoom: { position: 'absolute', right: space.md, bottom: space.md },
 });

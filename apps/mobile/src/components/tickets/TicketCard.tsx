@@ -2,7 +2,7 @@ import type { Ticket } from '@city-guide/contract/members/tickets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTicket } from '@/hooks/tickets/useTicket';
+import type { QueryResult } from '@/hooks/useFreshness';
 import { palette, space } from '@/theme';
 
 import { ActionButton } from '../ActionButton';
@@ -14,10 +14,14 @@ import { SessionFacts } from './SessionFacts';
 
 const TONES = { paid: 'success', pending: 'warning', failed: 'danger' } as const;
 
-/** While the order is pending, the card follows it by itself. */
-export function TicketCard({ ticket: saved }: { ticket: Ticket }) {
+type Props = {
+  ticket: Ticket;
+  /** Follows the order while it is pending. Its answer takes the ticket's place. */
+  query: QueryResult<Ticket>;
+};
+
+export function TicketCard({ ticket: saved, query }: Props) {
   const { t } = useTranslation('tickets');
-  const query = useTicket(saved.status === 'pending' ? saved.id : undefined);
   const ticket = query.currentData ?? saved;
   const { status, isAwaited, orderRef } = ticket;
 

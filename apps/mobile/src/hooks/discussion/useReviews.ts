@@ -1,18 +1,20 @@
 import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
-import { router } from 'expo-router';
 
-import { useOwnReviewsInfiniteQuery, useReviewThreadInfiniteQuery } from '@/lib/discussion/reviews.service';
-import { asMember } from '@/lib/member/as-member';
+import {
+  useOwnReviewsInfiniteQuery,
+  useReviewThreadInfiniteQuery,
+} from '@/lib/discussion/discussion.service';
 
-import { useSignedIn } from '../useMember';
+import { useSignedIn } from '../useSignedIn';
+import type { Reviews } from './discussion.types';
+import { usePostActions } from './usePostActions';
 
-export const openReviewForm = ({ targetType, targetId }: ReviewTarget, name: string) =>
-  asMember(() => router.push({ pathname: '/review', params: { targetType, targetId, name } }));
-
-export function useReviews(target: ReviewTarget) {
+export function useReviews(target: ReviewTarget): Reviews {
   const own = useOwnReviewsInfiniteQuery(target, { skip: !useSignedIn() });
   return {
+    target,
     query: useReviewThreadInfiniteQuery(target),
+    actions: usePostActions(),
     hasOwn: own.currentData?.pages[0]?.items.length === 1,
   };
 }

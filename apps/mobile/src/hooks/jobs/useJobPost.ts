@@ -1,11 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 
-import { jobsApi } from '@/lib/jobs/jobs.service';
+import { useJobPostQuery } from '@/lib/jobs/jobs.service';
 import type { JobKind } from '@/lib/jobs/jobs.types';
+
+import { useSignedIn } from '../useSignedIn';
 
 /** The post that the route's `id` names. */
 export function useJobPost(kind: JobKind) {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return jobsApi.useJobPostQuery(id ? { kind, id } : skipToken, { refetchOnMountOrArgChange: true });
+  const mayRead = useSignedIn() || kind === 'vacancy';
+  return useJobPostQuery(id && mayRead ? { kind, id } : skipToken, { refetchOnMountOrArgChange: true });
 }

@@ -1,16 +1,17 @@
+import { SECOND } from '@city-guide/contract/common/durations';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
 import { store } from '@/lib/store';
-import { defineKept, useKept } from '@/lib/store/kept-value';
+import { keptValue, useKept } from '@/lib/store/kept-value';
 import { ticketsApi } from '@/lib/tickets/tickets.service';
 
 import { useFreshness } from '../useFreshness';
-import { useSignedIn } from '../useMember';
+import { useSignedIn } from '../useSignedIn';
 
-const POLL_MS = 3000;
+const POLL_MS = 3 * SECOND;
 
-const watchedTicket = defineKept<string | undefined>('member', 'watched-ticket', undefined);
+const watchedTicket = keptValue('member', 'watched-ticket');
 
 /** A ticket, asked for again and again during the ten minutes that the server says it is awaited. */
 export function useTicket(id: string | undefined) {

@@ -1,49 +1,28 @@
-import type { AdCard, SavedSearch } from '@city-guide/contract/board/views';
-import type { Page } from '@city-guide/contract/common/paging';
+import { call } from '../api/call';
+import { defineEndpoints } from '../api/endpoints';
+import { optimistically } from '../api/lifecycle';
+import { onSuccess } from '../api/tags';
+import type { HeartTap } from '../member/hearts';
 
-import { ownListPaging } from '../api/backend';
-import { boardBackend } from './ads.service';
-
-const searchesChanged = (_: unknown, error: unknown) => (error ? [] : (['SavedSearches'] as const));
-
-export const savedApi = boardBackend.injectEndpoints({
-  endpoints: (build) => ({
-    savedAds: build.infiniteQuery<Page<AdCard>, void, string | null>({
-      infiniteQueryOptions: ownListPaging,
-      query: ({ pageParam }) => ({ url: '/me/saved-ads', params: { cursor: pageParam } }),
-      providesTags: ['Blocks'],
-    }),
-    savedAdIds: build.query<{ ids: string[] }, void>({
-      query: () => '/me/saved-ads/ids',
-      providesTags: ['SavedAds'],
-    }),
-    setAdSaved: build.mutation<void, { id: string; saved: boolean }>({
-      query: ({ id, saved }) => ({ url: `/me/saved-ads/${id}`, method: saved ? 'PUT' : 'DELETE' }),
-      invalidatesTags: (_, error) => (error ? [] : ['SavedAds']),
-      onQueryStarted({ id, saved }, { dispatch, queryFulfilled }) {
-        const patch = dispatch(
-          savedApi.util.updateQueryData('savedAdIds', undefined, ({ ids }) => ({
-            ids: saved ? [...ids, id] : ids.filter((each) => each !== id),
-          })),
-        );
-        queryFulfilled.catch(patch.undo);
-      },
-    }),
-    savedSearches: build.query<Page<SavedSearch>, void>({
-      query: () => '/me/saved-searches',
-      providesTags: ['SavedSearches'],
-    }),
-    saveSearch: build.mutation<SavedSearch, string>({
-      query: (query) => ({ url: '/me/saved-searches', method: 'POST', data: { query } }),
-      invalidatesTags: searchesChanged,
-    }),
-    markSearchSeen: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/me/saved-searches/${id}/seen`, method: 'POST' }),
-      invalidatesTags: searchesChanged,
-    }),
-    deleteSearch: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/me/saved-searches/${id}`, method: 'DELETE' }),
-      invalidatesTags: searchesChanged,
-    }),
+export const savedApi = defineEndpoints(({ read, write }) => ({
+  savedAdIds: read(() => call('GET /me/saved-ads/ids'), { providesTags: ['SavedAds'] }),
+  savedSearches: read(() => call('GET /me/saved-searches'), { providesTags: ['SavedSearches'] }),
+  markSearchSeen: write((id: string) => call('POST /me/saved-searches/:id/seen', { id }), {
+    invalidatesTags: onSuccess(['SavedSearches']),
   }),
-});
+}));
+
+export const { setAdSaved } = defineEndpoints(({ write }) => ({
+  setAdSaved: write(
+    ({ item: { id }, isOn }: HeartTap) =>
+      call(isOn ? 'PUT /me/saved-ads/:id' : 'DELETE /me/saved-ads/:id', { id }),
+    {
+      invalidatesTags: onSuccess(['SavedAds']),
+      onQueryStarted: optimistically(({ item, isOn }) =>
+        savedApi.util.updateQueryData('savedAdIds', undefined, ({ ids }) => ({
+          ids: isOn ? [...ids, item.id] : ids.filter((id) => id !== item.id),
+        })),
+      ),
+    },
+  ),
+})).endpoints;

@@ -1,27 +1,27 @@
-import type { Page } from '@city-guide/contract/common/paging';
+import { SECOND } from '@city-guide/contract/common/durations';
+import { API_PREFIX } from '@city-guide/contract/routes/route';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { create, type AxiosRequestConfig } from 'axios';
+import { create } from 'axios';
 
 import { toFailure, type Failure } from '../failure';
 import { serverUrl } from '../server-url';
 import { askToSignIn } from '../session/prompt';
 import { sessionEnded, sessionSlice, type SessionState } from '../session/slice';
+import type { Call } from './call';
+import { TAG_TYPES } from './tags';
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10 * SECOND;
 
 const http = create({
-  baseURL: serverUrl('/api/v1'),
+  baseURL: serverUrl(API_PREFIX),
   timeout: TIMEOUT_MS,
   paramsSerializer: { indexes: null },
 });
 
-const sendRequest: BaseQueryFn<
-  string | AxiosRequestConfig,
-  unknown,
-  Failure,
-  { anonymous?: boolean }
-> = async (request, { getState, dispatch, signal, type }, options) => {
-  const config = typeof request === 'string' ? { url: request } : request;
+/** An `anonymous` call that is refused with 401 neither asks to sign in nor is repeated. */
+export type SendRequest = BaseQueryFn<Call, unknown, Failure, { anonymous?: boolean }>;
+
+const sendRequest: SendRequest = async (config, { getState, dispatch, signal, type }, options) => {
   const currentToken = () => sessionSlice.selectSlice(getState() as { session: SessionState }).token;
 
   async function attempt() {
@@ -45,25 +45,12 @@ const sendRequest: BaseQueryFn<
   return result;
 };
 
-/** The one API. Each page's `services/` injects its own endpoints and tag types. */
+/** The one API. Each service adds its endpoints with `defineEndpoints`. */
 export const backend = createApi({
   reducerPath: 'backend',
   baseQuery: sendRequest,
   // An entry that left memory would leave storage too. The cap in store/saved-cache.ts bounds what is kept.
   keepUnusedDataFor: Infinity,
-  tagTypes: ['Me', 'Blocks'],
+  tagTypes: TAG_TYPES,
   endpoints: () => ({}),
 });
-
-/** `infiniteQueryOptions` for any list that answers `{items, nextCursor}`. Opening or pulling it asks for one page. */
-export const cursorPaging = {
-  initialPageParam: null,
-  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-  refetchCachedPages: false,
-};
-
-/** For a short list whose rows are changed in place: the refresh after a change keeps every page. */
-export const ownListPaging = { ...cursorPaging, refetchCachedPages: true };
-
-export const pageItems = <Item>(data: { pages: { items: Item[] }[] }) =>
-  data.pages.flatMap((page) => page.items);

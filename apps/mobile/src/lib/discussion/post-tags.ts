@@ -1,13 +1,16 @@
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 
-import { subjectTag } from '../guide/guide-backend';
+import { onSuccess, subjectTag, type Tag } from '../api/tags';
 
-export type PostTarget = CommentTarget | ReviewTarget;
+type PostTarget = CommentTarget | ReviewTarget;
 
-export const tagsOfThread = (_data: unknown, _error: unknown, { targetType, targetId }: PostTarget) => [
+export const tagsOfThread = (
+  _data: unknown,
+  _error: unknown,
+  { targetType, targetId }: PostTarget,
+): Tag[] => [subjectTag(targetType, targetId), 'Blocks'];
+
+export const tagsChangedByPost = onSuccess(({ targetType, targetId }: PostTarget) => [
   subjectTag(targetType, targetId),
-  'Blocks' as const,
-];
-
-export const tagsChangedByPost = (_data: unknown, error: unknown, { targetType, targetId }: PostTarget) =>
-  error ? [] : [subjectTag(targetType, targetId), 'OwnReviews' as const];
+  'OwnReviews',
+]);

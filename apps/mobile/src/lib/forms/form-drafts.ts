@@ -1,19 +1,20 @@
 import { useEffect } from 'react';
 import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
 
-import { defineKept } from '../store/kept-value';
+import { keptValue } from '../store/kept-value';
 
-const drafts = defineKept<Record<string, FieldValues | undefined>>('member', 'form-drafts', {});
+const drafts = keptValue('member', 'form-drafts');
 
 export const readFormDraft = <Values extends FieldValues>(key: string) =>
   drafts.get()[key] as Partial<Values> | undefined;
 
 /** How many forms hold text that was never sent. */
 export const countFormDrafts = () =>
-  Object.values(drafts.get()).filter((values) => values && values.text !== '').length;
+  Object.values(drafts.get()).filter((values) => values.text !== '').length;
 
 function keep(key: string, values?: FieldValues) {
-  drafts.set({ ...drafts.get(), [key]: values && { ...values } });
+  const { [key]: _earlier, ...others } = drafts.get();
+  drafts.set(values ? { ...others, [key]: { ...values } } : others);
 }
 
 /** Keeps what is typed in a form on the device, until the returned function says that it was sent. */

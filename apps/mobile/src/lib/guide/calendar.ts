@@ -1,9 +1,8 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import type { EventSession } from '@city-guide/contract/guide/events';
 
 import type { CityFormat } from '../city-format';
 import { i18n } from '../i18n';
-
-const DAY_MS = 86_400_000;
 
 export const WEEKDAY_AND_DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
@@ -16,7 +15,7 @@ export const writeDate = (
 
 /** A run, such as an exhibition, is known by its last day rather than by when it starts. */
 export const runEnd = ({ startsAt, endsAt }: EventSession) =>
-  endsAt && Date.parse(endsAt) - Date.parse(startsAt) >= DAY_MS ? endsAt : undefined;
+  endsAt && Date.parse(endsAt) - Date.parse(startsAt) >= DAY ? endsAt : undefined;
 
 /** "19:30", or "Until 20 Mar" for a run. */
 export function writeSessionTime(format: CityFormat, session: EventSession) {

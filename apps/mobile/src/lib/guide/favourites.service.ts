@@ -1,20 +1,9 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type { OrganisationSummary } from '@city-guide/contract/guide/directory';
+import { call } from '../api/call';
+import { defineEndpoints } from '../api/endpoints';
+import { subjectTags } from '../api/tags';
 
-import { guideBackend, pathTo, subjectTags } from './guide-backend';
-
-export const { useFavouritePlacesQuery, useSetFavouritePlaceMutation } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    favouritePlaces: build.query<Page<OrganisationSummary>, void>({
-      query: () => '/me/favourites',
-      providesTags: (page) => ['Favourites', ...subjectTags('organisation', page?.items)],
-    }),
-    setFavouritePlace: build.mutation<void, { id: string; isFavourite: boolean }>({
-      query: ({ id, isFavourite }) => ({
-        url: pathTo('me/favourites', id),
-        method: isFavourite ? 'PUT' : 'DELETE',
-      }),
-      invalidatesTags: (_data, error) => (error ? [] : ['Favourites']),
-    }),
+export const favouritesApi = defineEndpoints(({ read }) => ({
+  favouritePlaces: read(() => call('GET /me/favourites'), {
+    providesTags: (page) => ['Favourites', ...subjectTags('organisation', page?.items)],
   }),
-});
+}));

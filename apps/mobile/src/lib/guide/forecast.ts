@@ -1,12 +1,12 @@
+import { cityDate, wallClock } from '@city-guide/contract/guide/city-time';
 import type { Forecast, ForecastDay } from '@city-guide/contract/guide/forecast';
 import { SKY_CONDITIONS } from '@city-guide/contract/guide/kinds';
-import { cityDate, wallClock } from '@city-guide/contract/guide/city-time';
 
 import { i18n } from '../i18n';
-import { defineKept } from '../store/kept-value';
+import { keptValue } from '../store/kept-value';
 
 /** Outlives signing out and a provider that stops sending forecasts. */
-export const lastForecast = defineKept<Forecast | undefined>('device', 'forecast', undefined);
+export const lastForecast = keptValue('device', 'forecast');
 
 export const skyOf = (condition: string) => SKY_CONDITIONS.find((known) => known === condition);
 

@@ -3,3 +3,4 @@ import type { Resume, ResumeCard, Vacancy, VacancyCard } from '@city-guide/contr
 export type JobKind = 'vacancy' | 'resume';
 export type JobCard = VacancyCard | ResumeCard;
 export type JobPost = Vacancy | Resume;
+export type JobTarget = { kind: JobKind; id: string };

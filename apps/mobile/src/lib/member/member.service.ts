@@ -1,22 +1,12 @@
-import type { Me } from '@city-guide/contract/members/me';
-
-import { backend } from '../api/backend';
+import { call } from '../api/call';
+import { defineEndpoints } from '../api/endpoints';
+import { onReply } from '../api/lifecycle';
 import { memberRecognised } from '../store/kept';
 
-export const sessionApi = backend.injectEndpoints({
-  endpoints: (build) => ({
-    me: build.query<Me, void>({
-      query: () => '/me',
-      providesTags: ['Me'],
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data }) => void dispatch(memberRecognised(data.id)),
-          () => {},
-        ),
-    }),
-    revokeSession: build.mutation<void, void>({
-      query: () => ({ url: '/me/sign-out', method: 'POST' }),
-      extraOptions: { anonymous: true },
-    }),
+export const memberApi = defineEndpoints(({ read, write }) => ({
+  me: read(() => call('GET /me'), {
+    providesTags: ['Me'],
+    onQueryStarted: onReply(({ id }, dispatch) => dispatch(memberRecognised(id))),
   }),
-});
+  revokeSession: write(() => call('POST /me/sign-out'), { extraOptions: { anonymous: true } }),
+}));

@@ -1,16 +1,12 @@
 import type { ReportInput } from '@city-guide/contract/members/reports';
 
-import { backend } from '../api/backend';
+import { call } from '../api/call';
+import { defineEndpoints } from '../api/endpoints';
+import { onSuccess } from '../api/tags';
 
-export const { useSendReportMutation, useBlockMemberMutation } = backend.injectEndpoints({
-  endpoints: (build) => ({
-    sendReport: build.mutation<void, ReportInput>({
-      query: (data) => ({ url: '/reports', method: 'POST', data }),
-    }),
-    /** Every list of members' content provides the `Blocks` tag. */
-    blockMember: build.mutation<void, string>({
-      query: (memberId) => ({ url: `/me/blocks/${memberId}`, method: 'PUT' }),
-      invalidatesTags: (_, error) => (error ? [] : ['Blocks']),
-    }),
+export const { useSendReportMutation, useBlockMemberMutation } = defineEndpoints(({ write }) => ({
+  sendReport: write((body: ReportInput) => call('POST /reports', { body })),
+  blockMember: write((id: string) => call('PUT /me/blocks/:id', { id }), {
+    invalidatesTags: onSuccess(['Blocks']),
   }),
-});
+}));

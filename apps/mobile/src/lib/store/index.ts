@@ -1,18 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import type { TagTypesFromApi } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
-import { persistReducer, persistStore } from 'redux-persist';
+import { persistReducer, persistStore, type PersistedState } from 'redux-persist';
 
 import { backend } from '../api/backend';
+import { TAG_TYPES } from '../api/tags';
 import { sessionEnded, sessionSlice, sessionStarted } from '../session/slice';
 import { readVault, writeVault } from '../session/token-vault';
 import { keptSlice } from './kept';
 import { outagesSlice } from './outages';
 import { CACHE_VERSION, capCache, openCache } from './saved-cache';
-
-const providedTags = () =>
-  Object.keys(store.getState().backend.provided.tags) as TagTypesFromApi<typeof backend>[];
+import { storedSchema } from './stored';
 
 const sessionEffects = createListenerMiddleware();
 
@@ -21,7 +19,7 @@ sessionEffects.startListening({
   effect: async (action, { dispatch }) => {
     if (sessionEnded.match(action)) dispatch(backend.util.resetApiState());
     // What was fetched for a guest, or for the member before, no longer holds.
-    else if (store.getState().session.startedAt > 0) dispatch(backend.util.invalidateTags(providedTags()));
+    else if (store.getState().session.startedAt > 0) dispatch(backend.util.invalidateTags([...TAG_TYPES]));
     await writeVault(store.getState().session.token);
   },
 });
@@ -29,10 +27,13 @@ sessionEffects.startListening({
 // With redux-persist's default timeout, a slow read would start empty and then overwrite what was stored.
 const onDevice = { storage: AsyncStorage, timeout: 0 };
 
+const openKept = async (stored: PersistedState) =>
+  stored && { ...storedSchema.kept.parse(stored), _persist: stored._persist };
+
 const reducer = combineReducers({
   session: sessionSlice.reducer,
   outages: outagesSlice.reducer,
-  kept: persistReducer({ ...onDevice, key: 'kept', version: 1 }, keptSlice.reducer),
+  kept: persistReducer({ ...onDevice, key: 'kept', version: 1, migrate: openKept }, keptSlice.reducer),
   backend: persistReducer(
     {
       ...onDevice,

@@ -1,5 +1,6 @@
 import { store, useAppSelector, type AppState } from '.';
 import { valueKept, type KeptScope } from './kept';
+import type { Kept } from './stored';
 
 export type KeptValue<Value> = {
   select: (state: AppState) => Value;
@@ -7,9 +8,12 @@ export type KeptValue<Value> = {
   set: (value: Value) => void;
 };
 
-/** Declares a small JSON value that survives a restart. Give it a new name when its shape changes. */
-export function defineKept<Value>(scope: KeptScope, name: string, initial: Value): KeptValue<Value> {
-  const select = (state: AppState) => (state.kept[scope][name] as Value | undefined) ?? initial;
+/** One of the values that survive a restart. `stored.ts` declares them. */
+export function keptValue<Scope extends KeptScope, Name extends keyof Kept[Scope] & string>(
+  scope: Scope,
+  name: Name,
+): KeptValue<Kept[Scope][Name]> {
+  const select = ({ kept }: { kept: Kept }) => kept[scope][name];
   return {
     select,
     get: () => select(store.getState()),

@@ -1,29 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { sessionEnded } from '../session/slice';
+import { storedSchema } from './stored';
 
-/** A `member` value goes when its owner signs out or somebody else signs in. A `device` value stays. */
 export type KeptScope = 'device' | 'member';
 
-type KeptState = Record<KeptScope, Record<string, unknown>> & { ownerId: string | null };
-
-const initialState: KeptState = { device: {}, member: {}, ownerId: null };
+const initialState = storedSchema.kept.parse({});
 
 export const keptSlice = createSlice({
   name: 'kept',
   initialState,
   reducers: {
     valueKept(state, { payload }: PayloadAction<{ scope: KeptScope; name: string; value: unknown }>) {
-      state[payload.scope][payload.name] = payload.value;
+      Object.assign(state[payload.scope], { [payload.name]: payload.value });
     },
     memberRecognised(state, { payload: id }: PayloadAction<string>) {
-      if (state.ownerId && state.ownerId !== id) state.member = {};
+      if (state.ownerId && state.ownerId !== id) state.member = initialState.member;
       state.ownerId = id;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(sessionEnded, (state, { payload: cause }) =>
-      cause === 'signed-out' ? { ...state, member: {}, ownerId: null } : state,
+      cause === 'signed-out' ? { ...initialState, device: state.device } : state,
     ),
 });
 

@@ -1,10 +1,9 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, type PersistedState } from 'redux-persist';
 
-import type { backend } from '../api/backend';
 import { isOutage } from '../failure';
+import { storedSchema } from './stored';
 
-type Cache = ReturnType<typeof backend.reducer>;
 type Entry = { data?: unknown; error?: unknown; fulfilledTimeStamp?: number; status: QueryStatus };
 type Entries = Record<string, Entry | undefined>;
 
@@ -49,14 +48,13 @@ export function entriesWorthSaving(entries: Entries): Entries {
 export const capCache = createTransform(entriesWorthSaving, null, { whitelist: ['queries'] });
 
 /** Opens a stored cache of this version, without the tags of entries that were not saved. */
-export async function openCache(stored: PersistedState & Partial<Cache>): Promise<PersistedState>;
-export async function openCache(stored: PersistedState): Promise<PersistedState>;
-export async function openCache(stored?: PersistedState & Partial<Cache>) {
-  if (stored?._persist.version !== CACHE_VERSION || !stored.queries || !stored.provided) return undefined;
-  const keys = Object.entries(stored.provided.keys).filter(([key]) => stored.queries?.[key]);
+export async function openCache(stored: PersistedState) {
+  if (stored?._persist?.version !== CACHE_VERSION) return undefined;
+  const { queries, provided } = storedSchema.cache.parse(stored);
+  const keys = Object.entries(provided.keys).filter(([key]) => queries[key]);
   const tags: Record<string, Record<string, string[]>> = {};
-  for (const [key, provided] of keys) {
-    for (const { type, id = '__internal_without_id' } of provided) ((tags[type] ??= {})[id] ??= []).push(key);
+  for (const [key, own] of keys) {
+    for (const { type, id = '__internal_without_id' } of own) ((tags[type] ??= {})[id] ??= []).push(key);
   }
-  return { ...stored, provided: { keys: Object.fromEntries(keys), tags } };
+  return { _persist: stored._persist, queries, provided: { keys: Object.fromEntries(keys), tags } };
 }

@@ -1,8 +1,8 @@
 import { serverUrl } from '@/lib/server-url';
 import { showFailure } from '@/lib/toast';
 
-import { shareLink } from '../services/ad.service';
-import type { AdOutline } from './useAd';
+import { shareLink } from '../services/share.service';
+import type { AdOutline } from '../types/ad.types';
 
 export const shareAd = ({ id, title }: AdOutline) =>
   shareLink(title, serverUrl(`/ads/${id}`)).catch(showFailure);

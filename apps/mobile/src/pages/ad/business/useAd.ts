@@ -1,19 +1,18 @@
-import type { AdCard } from '@city-guide/contract/board/views';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect } from 'react';
 
 import { useShownData } from '@/components/Loadable';
 import { adsApi } from '@/lib/ads/ads.service';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 import { isOutage } from '@/lib/failure';
 import { useAppSelector, type AppState } from '@/lib/store';
 
+import { useSimilarAdsQuery } from '../services/ad.service';
+
 function findListed(state: AppState, id: string) {
-  // The store's type lacks the tags that pages add to the one API.
-  const cache = state as unknown as Parameters<typeof adsApi.util.selectCachedArgsForQuery>[0];
   return adsApi.util
-    .selectCachedArgsForQuery(cache, 'ads')
-    .flatMap((search) => pageItems(adsApi.endpoints.ads.select(search)(cache).data ?? { pages: [] }))
+    .selectCachedArgsForQuery(state, 'ads')
+    .flatMap((search) => pageItems(adsApi.endpoints.ads.select(search)(state).data ?? { pages: [] }))
     .findLast((card) => card.id === id);
 }
 
@@ -35,7 +34,4 @@ export function useAd() {
 }
 
 export const useSimilarAds = (id: string) =>
-  adsApi.useSimilarAdsQuery(id, { refetchOnMountOrArgChange: true }).currentData?.items ?? [];
-
-export type ShownAd = NonNullable<ReturnType<typeof useAd>['ad']>;
-export type AdOutline = ShownAd | AdCard;
+  useSimilarAdsQuery(id, { refetchOnMountOrArgChange: true }).currentData?.items ?? [];

@@ -7,7 +7,7 @@ import type { IconName } from '@/components/Icon';
 import { useFormat } from '@/hooks/useCity';
 import { space } from '@/theme';
 
-import type { AdOutline } from '../business/useAd';
+import type { AdOutline } from '../types/ad.types';
 
 export function AdFacts({ ad }: { ad: AdOutline }) {
   const facts = factsOf(ad, useFormat().locale);

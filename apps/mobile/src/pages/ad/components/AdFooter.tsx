@@ -9,7 +9,7 @@ import { Column } from '@/components/Stacks';
 import { usePriceText } from '@/hooks/ads/usePriceText';
 import { useFormat } from '@/hooks/useCity';
 
-import type { AdOutline } from '../business/useAd';
+import type { AdOutline } from '../types/ad.types';
 
 /** The price, and the main action: a buyer calls, and the owner edits. */
 export function AdFooter({ ad }: { ad: AdOutline }) {

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useCity';
 import { scopePath } from '@/lib/ads/search-chips';
 import { space } from '@/theme';
 
-import type { AdOutline } from '../business/useAd';
+import type { AdOutline } from '../types/ad.types';
 
 export function AdHeadline({ ad }: { ad: AdOutline }) {
   const { t } = useTranslation('ad');

@@ -8,16 +8,18 @@ import { ReportSheet } from '@/components/ReportSheet';
 import { Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
+import { useReporting } from '@/hooks/useReporting';
 import { asMember } from '@/lib/member/as-member';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/theme';
 
-import type { ShownAd } from '../business/useAd';
+import type { ShownAd } from '../types/ad.types';
 
 export function SellerCard({ ad: { id, seller } }: { ad: ShownAd }) {
   const { t } = useTranslation('ad');
   const format = useFormat();
-  const [reporting, setReporting] = useState(false);
+  const reporting = useReporting();
+  const [isReporting, setReporting] = useState(false);
   const openSeller = () => router.push(`/sellers/${seller.id}`);
 
   return (
@@ -33,11 +35,12 @@ export function SellerCard({ ad: { id, seller } }: { ad: ShownAd }) {
         <TextButton label={t('seller.otherAds')} onPress={openSeller} />
         <TextButton ink="muted" label={t('report')} onPress={() => asMember(() => setReporting(true))} />
       </Row>
-      {reporting && (
+      {isReporting && (
         <ReportSheet
           targetType="ad"
           targetId={id}
           authorId={seller.id}
+          reporting={reporting}
           onClose={() => setReporting(false)}
           onBlocked={() => goBack('/classifieds')}
         />

@@ -1,6 +1,6 @@
-import { Platform, Share } from 'react-native';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
 
-/** Opens the system's share sheet. Android takes no separate address. */
-export async function shareLink(title: string, url: string) {
-  await Share.share(Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` });
-}
+export const { useSimilarAdsQuery } = defineEndpoints(({ read }) => ({
+  similarAds: read((id: string) => call('GET /ads/:id/similar', { id }), { providesTags: ['Blocks'] }),
+}));

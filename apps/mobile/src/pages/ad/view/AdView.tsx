@@ -10,6 +10,7 @@ import { NotLoaded } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Skeleton } from '@/components/Skeleton';
+import { useAdHearts } from '@/hooks/ads/useAdHearts';
 
 import { shareAd } from '../business/share-ad';
 import { useAd } from '../business/useAd';
@@ -20,6 +21,7 @@ import { AdHeadline } from '../components/AdHeadline';
 
 export function AdView() {
   const { t } = useTranslation(['ad', 'common']);
+  const hearts = useAdHearts();
   const { query, ad, outline, drawn } = useAd();
 
   if (!outline) {
@@ -45,7 +47,7 @@ export function AdView() {
   );
   const actions = (
     <>
-      {!isOwn && <SaveHeart ad={outline} />}
+      {!isOwn && <SaveHeart ad={outline} hearts={hearts} />}
       {status === 'active' && (
         <IconButton icon="share-social-outline" label={t('share')} onPress={() => shareAd(outline)} />
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { showFailure, showToast } from '@/lib/toast';
 
 import { useBlockedMembersInfiniteQuery, useLiftBlockMutation } from '../services/blocked.service';

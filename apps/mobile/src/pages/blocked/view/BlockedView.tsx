@@ -8,7 +8,7 @@ import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useBlockedMembers } from '../business/useBlockedMembers';
 

@@ -17,7 +17,7 @@ const BUY_LABELS = { none: 'open', pending: 'reopen', failed: 'tryAgain' } as co
 
 export function CheckoutView() {
   const { t } = useTranslation('tickets');
-  const { offer, ticket, buy, isOpening, refusal } = useCheckout();
+  const { offer, ticket, followed, buy, isOpening, refusal } = useCheckout();
   const status = ticket?.status ?? 'none';
   const footer =
     status === 'paid' ? (
@@ -43,7 +43,7 @@ export function CheckoutView() {
     <Screen back="/events" title={t('checkout')}>
       <ScrollBody footer={footer}>
         {ticket ? (
-          <TicketCard ticket={ticket} />
+          <TicketCard ticket={ticket} query={followed} />
         ) : (
           <Loadable query={offer}>
             {(session) => (

@@ -1,12 +1,9 @@
-import type { CityEvent } from '@city-guide/contract/guide/events';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { subjectTag } from '@/lib/api/tags';
 
-import { guideBackend, pathTo, subjectTag } from '@/lib/guide/guide-backend';
-
-export const { useCityEventQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    cityEvent: build.query<CityEvent, string>({
-      query: (id) => pathTo('events', id),
-      providesTags: (_data, _error, id) => [subjectTag('event', id)],
-    }),
+export const { useCityEventQuery } = defineEndpoints(({ read }) => ({
+  cityEvent: read((id: string) => call('GET /events/:id', { id }), {
+    providesTags: (_, __, id) => [subjectTag('event', id)],
   }),
-});
+}));

@@ -2,9 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { CommentSection } from '@/components/discussion/CommentSection';
-import { ReviewSection } from '@/components/discussion/ReviewSection';
-import { AdBanner } from '@/components/guide/AdBanner';
 import { CoverCard } from '@/components/guide/CoverCard';
 import { RatingNote } from '@/components/guide/Stars';
 import { ListRow } from '@/components/ListRow';
@@ -15,6 +12,7 @@ import { Row } from '@/components/Stacks';
 import { showPlace } from '@/lib/guide/links';
 
 import { useCityEvent } from '../business/useCityEvent';
+import { EventDiscussion } from '../components/EventDiscussion';
 import { SessionsCard } from '../components/SessionsCard';
 
 export function CityEventView() {
@@ -43,16 +41,7 @@ export function CityEventView() {
                 )}
               </CoverCard>
               <SessionsCard event={event} />
-              <ReviewSection
-                target={{ targetType: 'event', targetId: event.id }}
-                name={event.title}
-                rating={event}
-              />
-              <CommentSection
-                target={{ targetType: 'event', targetId: event.id }}
-                count={event.commentCount}
-              />
-              <AdBanner placement="detail" />
+              <EventDiscussion event={event} />
             </>
           )}
         </Loadable>

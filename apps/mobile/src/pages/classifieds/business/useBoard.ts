@@ -1,3 +1,4 @@
+import { MINUTE } from '@city-guide/contract/common/durations';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -7,14 +8,16 @@ import { adsApi } from '@/lib/ads/ads.service';
 import { scopeOf, SEARCH_PARAMETERS, searchFromRoute, toQuery, type Search } from '@/lib/ads/search';
 import { filterChips } from '@/lib/ads/search-chips';
 
-const FRESH_FOR_MS = 60_000;
+import { useAdFacetsQuery } from '../services/classifieds.service';
+
+const FRESH_FOR_MS = MINUTE;
 
 /** The route holds the search, so that Back, a reload and a shared link all keep it. */
 export function useBoard() {
   const search = searchFromRoute(useLocalSearchParams());
   const query = toQuery(search);
   const ads = adsApi.useAdsInfiniteQuery(query, { refetchOnMountOrArgChange: true });
-  const facets = adsApi.useAdFacetsQuery(toQuery({ ...search, sort: [] }), {
+  const facets = useAdFacetsQuery(toQuery({ ...search, sort: [] }), {
     refetchOnMountOrArgChange: true,
   });
   const [sheet, setSheet] = useState<'filters' | 'sort'>();

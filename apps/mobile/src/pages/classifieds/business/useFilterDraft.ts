@@ -2,9 +2,10 @@ import type { City } from '@city-guide/contract/common/city';
 import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
-import { adsApi } from '@/lib/ads/ads.service';
 import { parseSearch, toQuery, type Search } from '@/lib/ads/search';
 import { useRules } from '@/lib/rules';
+
+import { useAdFacetsQuery } from '../services/classifieds.service';
 
 const asQueryObject = (search: Search) =>
   Object.fromEntries(
@@ -21,7 +22,7 @@ export function useFilterDraft(applied: Search, city: City) {
   const search = reading.success ? parseSearch(filtersToQuery(reading.data)) : undefined;
   const query = search && toQuery({ ...search, sort: [] });
   const settledQuery = useDebounced(query, 150);
-  const facets = adsApi.useAdFacetsQuery(settledQuery ?? '', {
+  const facets = useAdFacetsQuery(settledQuery ?? '', {
     skip: settledQuery === undefined,
     refetchOnMountOrArgChange: 30,
   });

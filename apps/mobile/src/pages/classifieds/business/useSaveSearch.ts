@@ -1,19 +1,21 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { savedApi } from '@/lib/ads/saved.service';
 import { parseSearch, toQuery, type Search } from '@/lib/ads/search';
 import { asMember } from '@/lib/member/as-member';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { showFailure, showToast } from '@/lib/toast';
 
+import { useSaveSearchMutation } from '../services/classifieds.service';
+
 const unsorted = (search: Search) => toQuery({ ...search, sort: [] });
 
 export function useSaveSearch(search: Search) {
   const { t } = useTranslation('board');
   const { currentData } = savedApi.useSavedSearchesQuery(undefined, { skip: !useSignedIn() });
-  const [saveSearch] = savedApi.useSaveSearchMutation();
+  const [saveSearch] = useSaveSearchMutation();
   const query = unsorted(search);
   const isSaved = currentData?.items.some((saved) => unsorted(parseSearch(saved.query)) === query);
 

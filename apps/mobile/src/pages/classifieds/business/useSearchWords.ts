@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
-import { defineKept, useKept } from '@/lib/store/kept-value';
+import { keptValue, useKept } from '@/lib/store/kept-value';
 
 import type { Board } from './useBoard';
 
 const MOST_RECENT = 6;
 
-const recentSearches = defineKept<string[]>('member', 'recent-searches', []);
+const recentSearches = keptValue('member', 'recent-searches');
 
 function remember(words: string) {
   const others = recentSearches.get().filter((each) => each.toLowerCase() !== words.toLowerCase());

@@ -1,4 +1,4 @@
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { noticesApi } from '@/lib/notices/notices.service';
 
 export function useUnreadCount() {

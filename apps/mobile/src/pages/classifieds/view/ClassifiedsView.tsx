@@ -9,9 +9,10 @@ import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stacks';
+import { useAdHearts } from '@/hooks/ads/useAdHearts';
 import { useCity } from '@/hooks/useCity';
 import { scopeLabel } from '@/lib/ads/search-chips';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { emptyBoard, startPosting } from '../business/empty-board';
 import { useBoard } from '../business/useBoard';
@@ -25,6 +26,7 @@ import { SortSheet } from '../components/SortSheet';
 
 export function ClassifiedsView() {
   const { t } = useTranslation('board');
+  const hearts = useAdHearts();
   const city = useCity();
   const board = useBoard();
   const words = useSearchWords(board);
@@ -61,7 +63,7 @@ export function ClassifiedsView() {
         key={board.query}
         query={board.ads}
         items={(data) => pageItems(data)}
-        renderItem={(ad) => <AdListCard ad={ad} onOpen={words.rememberApplied} />}
+        renderItem={(ad) => <AdListCard ad={ad} hearts={hearts} onOpen={words.rememberApplied} />}
         header={
           words.recent.length > 0 ? (
             <RecentSearches recent={words.recent} onPick={words.submit} onClear={words.forgetAll} />

@@ -1,20 +1,13 @@
-import type { OrganisationSummary, PlaceFilter, PlacePin } from '@city-guide/contract/guide/directory';
+import type { PlacePin } from '@city-guide/contract/guide/directory';
 import { useState } from 'react';
 
 import { useShownData } from '@/components/Loadable';
 import { areaAround, boundsOf, CLOSEST_HEIGHT, zoomed } from '@/components/map/area';
 
 import { usePlacePinsQuery } from '../services/directory.service';
+import type { PlaceMapInput } from '../types/directory.types';
 
 const CLUSTER_ZOOM = 4;
-
-export type PlaceMapInput = {
-  filter: PlaceFilter;
-  /** The places that the list has loaded. The map opens around them, and shows them while offline. */
-  listed: OrganisationSummary[];
-  /** For places so close together that no zoom parts them. */
-  onStack: (pin: PlacePin) => void;
-};
 
 export function usePlaceMap({ filter, listed, onStack }: PlaceMapInput) {
   const [area, setArea] = useState(() => areaAround(listed));

@@ -8,7 +8,8 @@ import { PinMap } from '@/components/map/PinMap';
 import { showPlace } from '@/lib/guide/links';
 import { FLOATING_SHADOW, palette, radius, space } from '@/theme';
 
-import { usePlaceMap, type PlaceMapInput } from '../business/usePlaceMap';
+import { usePlaceMap } from '../business/usePlaceMap';
+import type { PlaceMapInput } from '../types/directory.types';
 
 export function PlaceMap(input: PlaceMapInput) {
   const { t } = useTranslation('directory');

@@ -1,25 +1,15 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type {
-  OrganisationsQuery,
-  OrganisationSummary,
-  PinsQuery,
-  PlacePin,
-} from '@city-guide/contract/guide/directory';
+import type { OrganisationsQuery, PinsQuery } from '@city-guide/contract/guide/directory';
 
-import { cursorPaging } from '@/lib/api/backend';
-import { guideBackend, pagedRequest, pagedSubjectTags } from '@/lib/guide/guide-backend';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { pagedSubjectTags } from '@/lib/api/tags';
 
-export const { usePlacesInfiniteQuery, usePlacePinsQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    places: build.infiniteQuery<Page<OrganisationSummary>, OrganisationsQuery, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: pagedRequest('/organisations'),
-      providesTags: pagedSubjectTags('organisation'),
-    }),
-    placePins: build.query<Page<PlacePin>, PinsQuery>({
-      query: (params) => ({ url: '/organisation-pins', params }),
-      // Each drag of the map makes an entry, and they would crowd what is worth saving out of the cache.
-      keepUnusedDataFor: 60,
-    }),
+export const { usePlacesInfiniteQuery, usePlacePinsQuery } = defineEndpoints(({ read, list }) => ({
+  places: list((query: OrganisationsQuery) => call('GET /organisations', { query }), {
+    providesTags: pagedSubjectTags('organisation'),
   }),
-});
+  placePins: read((query: PinsQuery) => call('GET /organisation-pins', { query }), {
+    // Each drag of the map makes an entry, and they would crowd what is worth saving out of the cache.
+    keepUnusedDataFor: 60,
+  }),
+}));

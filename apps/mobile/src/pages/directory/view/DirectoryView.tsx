@@ -7,7 +7,9 @@ import { OrganisationCard } from '@/components/guide/OrganisationCard';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { useAdSlots } from '@/hooks/guide/useAdSlots';
+import { usePlaceCategories } from '@/hooks/guide/usePlaceCategories';
+import { pageItems } from '@/lib/api/paging';
 
 import { useDirectory } from '../business/useDirectory';
 import { NearMeSwitch } from '../components/NearMeSwitch';
@@ -15,9 +17,11 @@ import { PlaceMap } from '../components/PlaceMap';
 
 export function DirectoryView() {
   const { t } = useTranslation('directory');
+  const slots = useAdSlots();
+  const categories = usePlaceCategories();
   const { text, setText, filter, setCategory, layout, setLayout, order, query, listKey } = useDirectory();
   const other = layout === 'list' ? 'map' : 'list';
-  const listed = query.currentData ? distinctItems(query.currentData) : [];
+  const listed = query.currentData ? pageItems(query.currentData) : [];
 
   return (
     <Screen
@@ -34,7 +38,7 @@ export function DirectoryView() {
       toolbar={
         <>
           <SearchField placeholder={t('search')} value={text} onChangeText={setText} />
-          <CategoryTreePills value={filter.category} onChange={setCategory} />
+          <CategoryTreePills categories={categories} value={filter.category} onChange={setCategory} />
           <NearMeSwitch order={order} />
         </>
       }
@@ -53,9 +57,9 @@ export function DirectoryView() {
         <QueryList
           key={listKey}
           query={query}
-          items={(data) => withBannerRow(distinctItems(data))}
+          items={(data) => withBannerRow(pageItems(data))}
           renderItem={(place) => (
-            <BannerRow hasBanner={place.hasBanner}>
+            <BannerRow slots={slots} hasBanner={place.hasBanner}>
               <OrganisationCard place={place} from={order.isNearMe ? order.origin : undefined} />
             </BannerRow>
           )}

@@ -1,6 +1,6 @@
 import { SAMPLE_EMERGENCY_NUMBERS } from '@city-guide/contract/guide/sample-emergency-numbers';
 
-import type { NumberSet } from '@/lib/guide/number-set';
+import type { NumberSet } from '@/lib/store/stored';
 
 /** The sample city's. In a real city's build, `scripts/emergency-numbers.cjs` puts the city's own in this file's place. */
 export const bundledNumbers: NumberSet & { isSample: boolean } = {

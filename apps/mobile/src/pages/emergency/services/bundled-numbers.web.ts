@@ -1,4 +1,4 @@
-import type { NumberSet } from '@/lib/guide/number-set';
+import type { NumberSet } from '@/lib/store/stored';
 
 /** The server writes its present numbers into the page, so they are never another city's. */
 export const bundledNumbers: NumberSet & { isSample: boolean } = {

@@ -1,17 +1,12 @@
-import type { FrontPage } from '@city-guide/contract/guide/home';
-
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { onReply } from '@/lib/api/lifecycle';
+import { subjectTags } from '@/lib/api/tags';
 import { lastForecast } from '@/lib/guide/forecast';
-import { guideBackend, subjectTags } from '@/lib/guide/guide-backend';
 
-export const { useFrontPageQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    frontPage: build.query<FrontPage, void>({
-      query: () => '/home',
-      transformResponse(page: FrontPage) {
-        if (page.forecast) lastForecast.set(page.forecast);
-        return page;
-      },
-      providesTags: (page) => [...subjectTags('news', page?.news), ...subjectTags('event', page?.events)],
-    }),
+export const { useFrontPageQuery } = defineEndpoints(({ read }) => ({
+  frontPage: read(() => call('GET /home'), {
+    providesTags: (page) => [...subjectTags('news', page?.news), ...subjectTags('event', page?.events)],
+    onQueryStarted: onReply(({ forecast }) => forecast && lastForecast.set(forecast)),
   }),
-});
+}));

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { SlotBanner } from '@/components/guide/AdBanner';
+import { AdBanner } from '@/components/guide/AdBanner';
 import { Shelf } from '@/components/guide/Shelf';
 import { StoryCard } from '@/components/guide/StoryCard';
 import { IconButton } from '@/components/IconButton';
@@ -66,7 +66,7 @@ export function FrontPageView() {
                   <StoryCard key={story.id} story={story} />
                 ))}
               </FrontSection>
-              <SlotBanner slots={adSlots} placement="home" />
+              <AdBanner slots={adSlots} placement="home" />
             </>
           )}
         </Loadable>

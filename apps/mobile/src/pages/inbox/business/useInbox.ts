@@ -3,11 +3,12 @@ import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { savedApi } from '@/lib/ads/saved.service';
-import { noticesApi } from '@/lib/notices/notices.service';
+
+import { useMarkNoticesReadMutation, useNoticesInfiniteQuery } from '../services/inbox.service';
 
 export function useInbox() {
-  const notices = noticesApi.useNoticesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [markRead] = noticesApi.useMarkNoticesReadMutation();
+  const notices = useNoticesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [markRead] = useMarkNoticesReadMutation();
   const [markSearchSeen] = savedApi.useMarkSearchSeenMutation();
   const page = notices.currentData?.pages[0];
   const newestUnread = page?.unread ? page.items[0]?.id : undefined;

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { QueryList } from '@/components/QueryList';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 import { describeNotice } from '@/lib/notices/describe-notice';
 
 import { useInbox } from '../business/useInbox';

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMember } from '@/hooks/useMember';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { jobsApi } from '@/lib/jobs/jobs.service';
 import type { JobKind } from '@/lib/jobs/jobs.types';
+
+import { useJobCardsInfiniteQuery } from '../services/jobs.service';
 
 export const JOB_KINDS = ['vacancy', 'resume'] as const;
 
@@ -19,7 +20,7 @@ export function useJobSearch() {
   const q = useDebounced(words.trim());
 
   return {
-    query: jobsApi.useJobCardsInfiniteQuery({ kind, q, salary }, { refetchOnMountOrArgChange: true }),
+    query: useJobCardsInfiniteQuery({ kind, q, salary }, { refetchOnMountOrArgChange: true }),
     isEmployer,
     kind,
     setKind,

@@ -7,7 +7,7 @@ import { JobSummary } from '@/components/jobs/JobSummary';
 import { PostingArea } from '@/components/jobs/PostingArea';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 import { openJobPost } from '@/lib/jobs/links';
 import { asMember } from '@/lib/member/as-member';
 

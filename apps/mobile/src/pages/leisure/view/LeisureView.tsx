@@ -8,7 +8,7 @@ import { Shelf, SHELF_CARD_WIDTH } from '@/components/guide/Shelf';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stacks';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { pageItems } from '@/lib/api/paging';
 import { showPlace } from '@/lib/guide/links';
 
 import { useLeisure } from '../business/useLeisure';
@@ -42,7 +42,7 @@ export function LeisureView() {
     <Screen back="/more" title={t('leisure.title')}>
       <QueryList
         query={useLeisure()}
-        items={(data) => distinctItems(data).filter(({ organisations }) => organisations.length > 0)}
+        items={(data) => pageItems(data).filter(({ organisations }) => organisations.length > 0)}
         renderItem={(collection) => <CollectionShelf collection={collection} />}
         empty={{ icon: 'leaf-outline', title: t('leisure.empty'), action: browse }}
       />

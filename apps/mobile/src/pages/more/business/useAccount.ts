@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMember, useSignedIn } from '@/hooks/useMember';
+import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { asMember } from '@/lib/member/as-member';
 import { forgetSession } from '@/lib/member/sign-out';
 import { showFailure, showToast } from '@/lib/toast';

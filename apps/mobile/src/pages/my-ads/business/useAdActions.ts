@@ -2,20 +2,17 @@ import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ownAdsApi } from '@/lib/ads/own-ads.service';
 import { dropDraft, keptDrafts } from '@/lib/drafts/drafts';
 import { toFailure } from '@/lib/failure';
 import { showToast } from '@/lib/toast';
 
-/** A draft on the device has a key, an ad on the server has an id, and one thing may have both. */
-type Target = { title: string; id?: string; draftKey?: string };
-
-export type Question = Target & { about: 'sold' | 'delete' | 'more' };
+import { useDeleteAdMutation, useMoveAdMutation } from '../services/my-ads.service';
+import type { Question, Target } from '../types/my-ads.types';
 
 export function useAdActions() {
   const { t } = useTranslation('myAds');
-  const [moveAd, move] = ownAdsApi.useMoveAdMutation();
-  const [deleteAd] = ownAdsApi.useDeleteAdMutation();
+  const [moveAd, move] = useMoveAdMutation();
+  const [deleteAd] = useDeleteAdMutation();
   const [question, ask] = useState<Question>();
   const [refusal, setRefusal] = useState<{ id: string; message: string }>();
 

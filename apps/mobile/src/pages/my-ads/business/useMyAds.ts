@@ -1,22 +1,23 @@
 import type { OwnAd } from '@city-guide/contract/board/views';
+import { SECOND } from '@city-guide/contract/common/durations';
 import type { Page } from '@city-guide/contract/common/paging';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { useShownData } from '@/components/Loadable';
 import { useRouteTab } from '@/hooks/useRouteTab';
 import { ownAdsApi } from '@/lib/ads/own-ads.service';
-import { pageItems } from '@/lib/api/backend';
-import { keptDrafts, type Draft } from '@/lib/drafts/drafts';
+import { pageItems } from '@/lib/api/paging';
+import { keptDrafts } from '@/lib/drafts/drafts';
 import { isUnsent } from '@/lib/drafts/send-draft';
 import { isOutage } from '@/lib/failure';
 import { useKept } from '@/lib/store/kept-value';
 
+import type { OwnRow } from '../types/my-ads.types';
+
 export const GROUPS = ['current', 'drafts', 'ended'] as const;
 
 // A moderator may decide at any moment, so coming back to this screen asks again.
-export const FRESH_FOR_MS = 5000;
-
-export type OwnRow = { id: string } & ({ ad: OwnAd } | { draft: Draft });
+export const FRESH_FOR_MS = 5 * SECOND;
 
 export function useMyAds() {
   const [group, setGroup] = useRouteTab(GROUPS);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 
-import type { AdActions, Question } from '../business/useAdActions';
+import type { AdActions } from '../business/useAdActions';
+import type { Question } from '../types/my-ads.types';
 
 /** One sheet for every question, because iOS refuses to present a modal while another is closing. */
 export function QuestionSheet({ question, actions }: { question: Question; actions: AdActions }) {

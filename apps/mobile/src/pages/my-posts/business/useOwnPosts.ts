@@ -1,12 +1,15 @@
-import { useMember, useSignedIn } from '@/hooks/useMember';
+import { useMember } from '@/hooks/useMember';
 import { useRouteTab } from '@/hooks/useRouteTab';
-import { jobsApi } from '@/lib/jobs/jobs.service';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import type { JobKind } from '@/lib/jobs/jobs.types';
+
+import { useMoveJobPostMutation, useOwnJobPostsInfiniteQuery } from '../services/my-posts.service';
+import type { JobMove } from '../types/my-posts.types';
 
 export function useOwnPosts() {
   const kinds: [JobKind, JobKind] = useMember()?.isEmployer ? ['vacancy', 'resume'] : ['resume', 'vacancy'];
   const [kind, setKind] = useRouteTab(kinds);
-  const query = jobsApi.useOwnJobPostsInfiniteQuery(kind, {
+  const query = useOwnJobPostsInfiniteQuery(kind, {
     skip: !useSignedIn(),
     refetchOnMountOrArgChange: true,
   });
@@ -14,9 +17,9 @@ export function useOwnPosts() {
 }
 
 export function usePostMoves(kind: JobKind, id: string) {
-  const [send, { isLoading }] = jobsApi.useMoveJobPostMutation();
+  const [send, { isLoading }] = useMoveJobPostMutation();
   return {
-    move: (move: Parameters<typeof send>[0]['move']) => send({ kind, id, move }).unwrap(),
+    move: (move: JobMove) => send({ kind, id, move }).unwrap(),
     isMoving: isLoading,
   };
 }

@@ -5,7 +5,7 @@ import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useOwnPosts } from '../business/useOwnPosts';
 import { OwnPostCard } from '../components/OwnPostCard';

@@ -1,5 +1,5 @@
-import { useSignedIn } from '@/hooks/useMember';
-import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/reviews.service';
+import { useSignedIn } from '@/hooks/useSignedIn';
+import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/discussion.service';
 
 export const useMyReviews = () =>
   useOwnReviewsInfiniteQuery({}, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });

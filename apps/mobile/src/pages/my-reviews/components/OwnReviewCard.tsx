@@ -9,8 +9,9 @@ import { DeletePostButton } from '@/components/discussion/DeletePostButton';
 import { Stars } from '@/components/guide/Stars';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stacks';
-import { openReviewForm } from '@/hooks/discussion/useReviews';
+import { usePostDeletion } from '@/hooks/discussion/usePostActions';
 import { useFormat } from '@/hooks/useCity';
+import { openReviewForm } from '@/lib/discussion/links';
 import { showEvent, showPlace } from '@/lib/guide/links';
 
 const SUBJECTS = {
@@ -20,6 +21,7 @@ const SUBJECTS = {
 
 export function OwnReviewCard({ review }: { review: OwnReview }) {
   const { t } = useTranslation(['discussion', 'common']);
+  const remove = usePostDeletion();
   const format = useFormat();
   const { targetName, targetType, targetId } = review;
   const { icon, show } = SUBJECTS[targetType];
@@ -48,7 +50,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
             onPress={() => openReviewForm(review, targetName)}
           />
         )}
-        <DeletePostButton key={review.id} post={review} />
+        <DeletePostButton key={review.id} post={review} onDelete={remove} />
       </Row>
     </Card>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useMyReviews } from '../business/useMyReviews';
 import { OwnReviewCard } from '../components/OwnReviewCard';

@@ -1,4 +1,4 @@
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { ticketsApi } from '@/lib/tickets/tickets.service';
 
 export const useOwnTickets = () =>

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { MembersOnly } from '@/components/MembersOnly';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { TicketCard } from '@/components/tickets/TicketCard';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useOwnTickets } from '../business/useOwnTickets';
+import { OwnTicket } from '../components/OwnTicket';
 
 export function MyTicketsView() {
   const { t } = useTranslation('tickets');
@@ -19,7 +19,7 @@ export function MyTicketsView() {
         <QueryList
           query={query}
           items={(data) => pageItems(data)}
-          renderItem={(ticket) => <TicketCard ticket={ticket} />}
+          renderItem={(ticket) => <OwnTicket ticket={ticket} />}
           empty={{ icon: 'ticket-outline', title: t('empty.title'), message: t('empty.message'), action }}
         />
       </MembersOnly>

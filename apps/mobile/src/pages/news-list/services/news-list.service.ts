@@ -1,15 +1,7 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type { StorySummary } from '@city-guide/contract/guide/news';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { pagedSubjectTags } from '@/lib/api/tags';
 
-import { cursorPaging } from '@/lib/api/backend';
-import { guideBackend, pagedRequest, pagedSubjectTags } from '@/lib/guide/guide-backend';
-
-export const { useStoriesInfiniteQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    stories: build.infiniteQuery<Page<StorySummary>, void, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: pagedRequest('/news'),
-      providesTags: pagedSubjectTags('news'),
-    }),
-  }),
-});
+export const { useStoriesInfiniteQuery } = defineEndpoints(({ list }) => ({
+  stories: list(() => call('GET /news'), { providesTags: pagedSubjectTags('news') }),
+}));

@@ -4,19 +4,21 @@ import { BannerRow, withBannerRow } from '@/components/guide/AdBanner';
 import { StoryCard } from '@/components/guide/StoryCard';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { useAdSlots } from '@/hooks/guide/useAdSlots';
+import { pageItems } from '@/lib/api/paging';
 
 import { useNewsList } from '../business/useNewsList';
 
 export function NewsListView() {
   const { t } = useTranslation('guide');
+  const slots = useAdSlots();
   return (
     <Screen back title={t('news.title')}>
       <QueryList
         query={useNewsList()}
-        items={(data) => withBannerRow(distinctItems(data))}
+        items={(data) => withBannerRow(pageItems(data))}
         renderItem={(story) => (
-          <BannerRow hasBanner={story.hasBanner}>
+          <BannerRow slots={slots} hasBanner={story.hasBanner}>
             <StoryCard story={story} />
           </BannerRow>
         )}

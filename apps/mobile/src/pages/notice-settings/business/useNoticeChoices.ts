@@ -1,14 +1,18 @@
 import type { NoticeSettings } from '@city-guide/contract/board/notices';
 import { useState } from 'react';
 
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { toFailure } from '@/lib/failure';
+import { noticesApi } from '@/lib/notices/notices.service';
 import { pushGateway } from '@/lib/push/local-gateway';
 
-import { useChooseNoticesMutation, useWantedNoticesQuery } from '../services/notice-settings.service';
+import { useChooseNoticesMutation } from '../services/notice-settings.service';
 
 export function useNoticeChoices() {
-  const query = useWantedNoticesQuery(undefined, { skip: !useSignedIn(), refetchOnMountOrArgChange: true });
+  const query = noticesApi.useWantedNoticesQuery(undefined, {
+    skip: !useSignedIn(),
+    refetchOnMountOrArgChange: true,
+  });
   const [save, { error }] = useChooseNoticesMutation();
   const [isDenied, setDenied] = useState(false);
 

@@ -1,17 +1,14 @@
 import type { NoticeSettings } from '@city-guide/contract/board/notices';
 
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { optimistically } from '@/lib/api/lifecycle';
 import { noticesApi } from '@/lib/notices/notices.service';
 
-export const { useWantedNoticesQuery, useChooseNoticesMutation } = noticesApi.injectEndpoints({
-  endpoints: (build) => ({
-    chooseNotices: build.mutation<unknown, NoticeSettings>({
-      query: (data) => ({ url: '/me/notice-settings', method: 'PUT', data }),
-      onQueryStarted(settings, { dispatch, queryFulfilled }) {
-        const { undo } = dispatch(
-          noticesApi.util.updateQueryData('wantedNotices', undefined, () => settings),
-        );
-        queryFulfilled.catch(undo);
-      },
-    }),
+export const { useChooseNoticesMutation } = defineEndpoints(({ write }) => ({
+  chooseNotices: write((body: NoticeSettings) => call('PUT /me/notice-settings', { body }), {
+    onQueryStarted: optimistically((settings) =>
+      noticesApi.util.updateQueryData('wantedNotices', undefined, () => settings),
+    ),
   }),
-});
+}));

@@ -1,5 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useOrganisationQuery } from '../services/organisation.service';
+import { useFavouritePlaces } from '@/hooks/guide/useFavouritePlaces';
+import { heartsOf } from '@/lib/member/hearts';
+
+import { setFavouritePlace, useOrganisationQuery } from '../services/organisation.service';
 
 export const useOrganisation = () => useOrganisationQuery(useLocalSearchParams<{ id: string }>().id);
+
+export function usePlaceHearts() {
+  const ids = useFavouritePlaces().currentData?.items.map(({ id }) => id);
+  return heartsOf(setFavouritePlace, ids);
+}

@@ -1,14 +1,13 @@
+import type { OrganisationSummary } from '@city-guide/contract/guide/directory';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { useFavouriteToggle } from '@/hooks/guide/useFavouritePlaces';
+import { Heart } from '@/components/Heart';
 
-export function FavouriteHeart({ place }: { place: { id: string } }) {
+import { usePlaceHearts } from '../business/useOrganisation';
+
+export function FavouriteHeart({ place }: { place: OrganisationSummary }) {
   const { t } = useTranslation('directory');
-  const { isFavourite, toggle } = useFavouriteToggle(place.id);
-  return isFavourite ? (
-    <IconButton icon="heart" ink="danger" label={t('unfavourite')} onPress={toggle} />
-  ) : (
-    <IconButton icon="heart-outline" label={t('favourite')} onPress={toggle} />
+  return (
+    <Heart item={place} hearts={usePlaceHearts()} addLabel={t('favourite')} removeLabel={t('unfavourite')} />
   );
 }

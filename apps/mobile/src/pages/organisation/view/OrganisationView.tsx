@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { DialSheet } from '@/components/DialSheet';
-import { ReviewSection } from '@/components/discussion/ReviewSection';
-import { AdBanner } from '@/components/guide/AdBanner';
 import { CoverCard } from '@/components/guide/CoverCard';
 import { OpenBadge } from '@/components/guide/OpenBadge';
 import { RatingNote } from '@/components/guide/Stars';
@@ -19,6 +17,7 @@ import { ContactsCard } from '../components/ContactsCard';
 import { FavouriteHeart } from '../components/FavouriteHeart';
 import { HoursCard } from '../components/HoursCard';
 import { OffersCard } from '../components/OffersCard';
+import { PlaceDiscussion } from '../components/PlaceDiscussion';
 
 export function OrganisationView() {
   const { t } = useTranslation('directory');
@@ -51,12 +50,7 @@ export function OrganisationView() {
             <ContactsCard place={place} onDial={setDialling} />
             {place.hours.length > 0 && <HoursCard hours={place.hours} />}
             {place.promotions.length > 0 && <OffersCard promotions={place.promotions} />}
-            <ReviewSection
-              target={{ targetType: 'organisation', targetId: place.id }}
-              name={place.name}
-              rating={place}
-            />
-            <AdBanner placement="detail" />
+            <PlaceDiscussion place={place} />
           </>
         ) : (
           <NotLoaded query={query} />

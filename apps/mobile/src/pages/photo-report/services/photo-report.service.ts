@@ -1,12 +1,9 @@
-import type { PhotoReport } from '@city-guide/contract/guide/photo-reports';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { subjectTag } from '@/lib/api/tags';
 
-import { guideBackend, pathTo, subjectTag } from '@/lib/guide/guide-backend';
-
-export const { usePhotoReportQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    photoReport: build.query<PhotoReport, string>({
-      query: (id) => pathTo('photo-reports', id),
-      providesTags: (_data, _error, id) => [subjectTag('report', id)],
-    }),
+export const { usePhotoReportQuery } = defineEndpoints(({ read }) => ({
+  photoReport: read((id: string) => call('GET /photo-reports/:id', { id }), {
+    providesTags: (_, __, id) => [subjectTag('report', id)],
   }),
-});
+}));

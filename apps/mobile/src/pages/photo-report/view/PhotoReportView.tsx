@@ -1,7 +1,5 @@
 import { AppText } from '@/components/AppText';
-import { CommentSection } from '@/components/discussion/CommentSection';
 import { PhotoCarousel } from '@/components/gallery/PhotoCarousel';
-import { AdBanner } from '@/components/guide/AdBanner';
 import { CoverCard } from '@/components/guide/CoverCard';
 import { Loadable } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
@@ -10,6 +8,7 @@ import { useFormat } from '@/hooks/useCity';
 import { writeReportFacts } from '@/lib/guide/photo-report-facts';
 
 import { usePhotoReport } from '../business/usePhotoReport';
+import { ReportDiscussion } from '../components/ReportDiscussion';
 
 export function PhotoReportView() {
   const format = useFormat();
@@ -28,11 +27,7 @@ export function PhotoReportView() {
                   {writeReportFacts(format, report)}
                 </AppText>
               </CoverCard>
-              <CommentSection
-                target={{ targetType: 'report', targetId: report.id }}
-                count={report.commentCount}
-              />
-              <AdBanner placement="detail" />
+              <ReportDiscussion report={report} />
             </>
           )}
         </Loadable>

@@ -1,15 +1,7 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type { PhotoReportSummary } from '@city-guide/contract/guide/photo-reports';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { pagedSubjectTags } from '@/lib/api/tags';
 
-import { cursorPaging } from '@/lib/api/backend';
-import { guideBackend, pagedRequest, pagedSubjectTags } from '@/lib/guide/guide-backend';
-
-export const { usePhotoReportsInfiniteQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    photoReports: build.infiniteQuery<Page<PhotoReportSummary>, void, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: pagedRequest('/photo-reports'),
-      providesTags: pagedSubjectTags('report'),
-    }),
-  }),
-});
+export const { usePhotoReportsInfiniteQuery } = defineEndpoints(({ list }) => ({
+  photoReports: list(() => call('GET /photo-reports'), { providesTags: pagedSubjectTags('report') }),
+}));

@@ -5,7 +5,7 @@ import { PictureCard } from '@/components/guide/PictureCard';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/hooks/useCity';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { pageItems } from '@/lib/api/paging';
 import { writeReportFacts } from '@/lib/guide/photo-report-facts';
 
 import { usePhotoReports } from '../business/usePhotoReports';
@@ -18,7 +18,7 @@ export function PhotoReportsView() {
       <QueryList
         columns={2}
         query={usePhotoReports()}
-        items={(data) => distinctItems(data)}
+        items={(data) => pageItems(data)}
         renderItem={(report) => (
           <PictureCard
             upright

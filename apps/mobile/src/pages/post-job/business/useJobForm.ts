@@ -1,4 +1,3 @@
-import type { City } from '@city-guide/contract/common/city';
 import type { ResumeInput, VacancyInput } from '@city-guide/contract/members/jobs';
 import { router } from 'expo-router';
 import { useForm, type FieldValues } from 'react-hook-form';
@@ -7,19 +6,17 @@ import type { z } from 'zod';
 
 import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
 import { showServerErrors } from '@/lib/forms/form-errors';
-import { jobsApi } from '@/lib/jobs/jobs.service';
-import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
 import { useRules } from '@/lib/rules';
 import { showToast } from '@/lib/toast';
 
+import { useSaveJobPostMutation } from '../services/post-job.service';
+import type { JobFormProps } from '../types/post-job.types';
 import { JOB_FIELDS } from './job-fields';
-
-export type JobFormProps = { kind: JobKind; city: City; post?: JobPost };
 
 export function useJobForm({ kind, city, post }: JobFormProps) {
   const { t } = useTranslation('jobs');
   const { resumeInputSchema, vacancyInputSchema, zodResolver } = useRules();
-  const [save, { isLoading }] = jobsApi.useSaveJobPostMutation();
+  const [save, { isLoading }] = useSaveJobPostMutation();
   const key = `${kind} ${post?.id ?? 'new'}`;
   const start: FieldValues = { ...post, phone: post?.phoneText, ...readFormDraft(key) };
   const schema: z.ZodType<VacancyInput | ResumeInput, FieldValues> =

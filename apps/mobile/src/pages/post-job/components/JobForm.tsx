@@ -9,7 +9,8 @@ import { Column } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 
 import { JOB_FIELDS } from '../business/job-fields';
-import { useJobForm, type JobFormProps } from '../business/useJobForm';
+import { useJobForm } from '../business/useJobForm';
+import type { JobFormProps } from '../types/post-job.types';
 
 export function JobForm(props: JobFormProps) {
   const { t } = useTranslation('jobs');

@@ -7,11 +7,10 @@ import { updateDraft, type DraftPhoto } from '@/lib/drafts/drafts';
 import { photoShelf } from '@/lib/drafts/photo-shelf';
 import { toFailure } from '@/lib/failure';
 
-import { pickPhotos, shrinkPhoto, type PhotoSource } from '../services/photo-picker.service';
+import { pickPhotos, shrinkPhoto } from '../services/photo-picker.service';
 import { useUploadPhotoMutation } from '../services/post.service';
+import type { PhotoSource, Transfer } from '../types/post.types';
 import type { DraftHandle } from './useDraft';
-
-export type Transfer = { progress: number; failure?: string };
 
 /** Picks, shrinks and uploads the draft's photos, each with its own progress and retry. */
 export function usePhotos({ draft, current, change }: DraftHandle) {

@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-export type PhotoSource = 'library' | 'camera';
+import type { PhotoSource } from '../types/post.types';
 
 const LONG_EDGE = PHOTO_LIMITS.longEdge;
 // A PNG of this size stays under the upload limit whatever it shows.

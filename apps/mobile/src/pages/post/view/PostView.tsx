@@ -4,7 +4,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { MembersOnly } from '@/components/MembersOnly';
 import { Skeleton } from '@/components/Skeleton';
 import { useCity } from '@/hooks/useCity';
-import { useMember, useSignedIn } from '@/hooks/useMember';
+import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 
 import { PostGate } from '../components/PostGate';
 import { PostNotice } from '../components/PostNotice';

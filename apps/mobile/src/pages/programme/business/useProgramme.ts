@@ -4,13 +4,13 @@ import type { EventKind } from '@city-guide/contract/guide/kinds';
 import { useState } from 'react';
 
 import { useCityClock } from '@/hooks/useCityClock';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useProgrammeInfiniteQuery } from '../services/programme.service';
 
 /** The server lists events venue by venue, so a group starts wherever the venue changes. */
 export const groupedByVenue = (data: { pages: Page<EventListing>[] }) =>
-  distinctItems(data).map((event, index, events) => ({
+  pageItems(data).map((event, index, events) => ({
     ...event,
     opensVenue: event.venueId !== events[index - 1]?.venueId,
   }));

@@ -5,13 +5,9 @@ import { Platform } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 
+import type { CalendarButtonProps } from '../types/programme.types';
+
 /** Dates are `YYYY-MM-DD`. */
-export type CalendarButtonProps = {
-  label: string;
-  value: string;
-  min: string;
-  onChange: (date: string) => void;
-};
 
 export function CalendarButton({ label, value, min, onChange }: CalendarButtonProps) {
   const [isOpen, setOpen] = useState(false);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 
-import type { CalendarButtonProps } from './CalendarButton';
+import type { CalendarButtonProps } from '../types/programme.types';
 
 /** Opens the browser's own calendar, which belongs to an input hidden behind the button. */
 export function CalendarButton({ label, value, min, onChange }: CalendarButtonProps) {

@@ -1,15 +1,11 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type { EventListing, EventsQuery } from '@city-guide/contract/guide/events';
+import type { EventsQuery } from '@city-guide/contract/guide/events';
 
-import { cursorPaging } from '@/lib/api/backend';
-import { guideBackend, pagedRequest, pagedSubjectTags } from '@/lib/guide/guide-backend';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { pagedSubjectTags } from '@/lib/api/tags';
 
-export const { useProgrammeInfiniteQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    programme: build.infiniteQuery<Page<EventListing>, EventsQuery, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: pagedRequest('/events'),
-      providesTags: pagedSubjectTags('event'),
-    }),
+export const { useProgrammeInfiniteQuery } = defineEndpoints(({ list }) => ({
+  programme: list((query: EventsQuery) => call('GET /events', { query }), {
+    providesTags: pagedSubjectTags('event'),
   }),
-});
+}));

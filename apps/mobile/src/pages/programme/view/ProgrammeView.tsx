@@ -7,6 +7,7 @@ import { Pill, PillRow } from '@/components/Pill';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stacks';
+import { useAdSlots } from '@/hooks/guide/useAdSlots';
 import { useFormat } from '@/hooks/useCity';
 import { writeDate } from '@/lib/guide/calendar';
 
@@ -17,6 +18,7 @@ import { ListingCard } from '../components/ListingCard';
 
 export function ProgrammeView() {
   const { t } = useTranslation('events');
+  const slots = useAdSlots();
   const format = useFormat();
   const { query, today, date, setDate, category, setCategory } = useProgramme();
 
@@ -54,7 +56,7 @@ export function ProgrammeView() {
         query={query}
         items={(data) => withBannerRow(groupedByVenue(data))}
         renderItem={(event) => (
-          <BannerRow hasBanner={event.hasBanner}>
+          <BannerRow slots={slots} hasBanner={event.hasBanner}>
             <ListingCard event={event} opensVenue={event.opensVenue} />
           </BannerRow>
         )}

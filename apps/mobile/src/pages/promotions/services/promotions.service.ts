@@ -1,14 +1,6 @@
-import type { Page } from '@city-guide/contract/common/paging';
-import type { Promotion } from '@city-guide/contract/guide/directory';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
 
-import { cursorPaging } from '@/lib/api/backend';
-import { guideBackend, pagedRequest } from '@/lib/guide/guide-backend';
-
-export const { usePromotionsInfiniteQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    promotions: build.infiniteQuery<Page<Promotion>, { category?: string }, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: pagedRequest('/promotions'),
-    }),
-  }),
-});
+export const { usePromotionsInfiniteQuery } = defineEndpoints(({ list }) => ({
+  promotions: list((query: { category?: string }) => call('GET /promotions', { query })),
+}));

@@ -6,26 +6,30 @@ import { OfferTerms } from '@/components/guide/OfferTerms';
 import { PictureCard } from '@/components/guide/PictureCard';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { distinctItems } from '@/lib/guide/guide-backend';
+import { useAdSlots } from '@/hooks/guide/useAdSlots';
+import { usePlaceCategories } from '@/hooks/guide/usePlaceCategories';
+import { pageItems } from '@/lib/api/paging';
 import { showPlace } from '@/lib/guide/links';
 
 import { usePromotions } from '../business/usePromotions';
 
 export function PromotionsView() {
   const { t } = useTranslation('guide');
+  const slots = useAdSlots();
+  const categories = usePlaceCategories();
   const { query, category, setCategory } = usePromotions();
   return (
     <Screen
       back="/more"
       title={t('promotions.title')}
-      toolbar={<CategoryTreePills value={category} onChange={setCategory} />}
+      toolbar={<CategoryTreePills categories={categories} value={category} onChange={setCategory} />}
     >
       <QueryList
         key={category}
         query={query}
-        items={(data) => withBannerRow(distinctItems(data))}
+        items={(data) => withBannerRow(pageItems(data))}
         renderItem={(offer) => (
-          <BannerRow hasBanner={offer.hasBanner}>
+          <BannerRow slots={slots} hasBanner={offer.hasBanner}>
             <PictureCard
               url={offer.imageUrl}
               icon="pricetag-outline"

@@ -4,13 +4,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSignedIn } from '@/hooks/useMember';
-import { useOwnReviewsInfiniteQuery, useSaveReviewMutation } from '@/lib/discussion/reviews.service';
+import { useSignedIn } from '@/hooks/useSignedIn';
+import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/discussion.service';
 import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
 import { showServerErrors } from '@/lib/forms/form-errors';
 import { goBack } from '@/lib/navigation';
 import { useRules } from '@/lib/rules';
 import { showToast } from '@/lib/toast';
+
+import { useSaveReviewMutation } from '../services/review-form.service';
 
 /** What the address asks to review, and the member's present review of it. */
 export function useReviewSubject() {

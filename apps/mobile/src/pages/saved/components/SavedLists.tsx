@@ -9,10 +9,11 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { QueryList } from '@/components/QueryList';
 import { Column, Row } from '@/components/Stacks';
+import { useAdHearts } from '@/hooks/ads/useAdHearts';
 import { useFormat } from '@/hooks/useCity';
 import { parseSearch } from '@/lib/ads/search';
 import { describeSearch } from '@/lib/ads/search-chips';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useSavedAds, useSavedSearches } from '../business/useSavedThings';
 
@@ -20,11 +21,12 @@ const browse = () => router.dismissTo('/classifieds');
 
 export function SavedAds() {
   const { t } = useTranslation('saved');
+  const hearts = useAdHearts();
   return (
     <QueryList
       query={useSavedAds()}
       items={(data) => pageItems(data)}
-      renderItem={(ad) => <AdListCard ad={ad} />}
+      renderItem={(ad) => <AdListCard ad={ad} hearts={hearts} />}
       empty={{
         icon: 'heart-outline',
         title: t('noAds'),

@@ -7,13 +7,15 @@ import { IconTile } from '@/components/IconTile';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stacks';
+import { useAdHearts } from '@/hooks/ads/useAdHearts';
 import { useFormat } from '@/hooks/useCity';
-import { pageItems } from '@/lib/api/backend';
+import { pageItems } from '@/lib/api/paging';
 
 import { useSeller } from '../business/useSeller';
 
 export function SellerView() {
   const { t } = useTranslation('ad');
+  const hearts = useAdHearts();
   const format = useFormat();
   const { seller, ads } = useSeller();
 
@@ -36,7 +38,7 @@ export function SellerView() {
       <QueryList
         query={ads}
         items={(data) => pageItems(data)}
-        renderItem={(ad) => <AdListCard ad={ad} />}
+        renderItem={(ad) => <AdListCard ad={ad} hearts={hearts} />}
         header={header}
         empty={{ icon: 'pricetags-outline', title: t('seller.empty') }}
       />

@@ -1,9 +1,11 @@
+import { SECOND } from '@city-guide/contract/common/durations';
+
 import { loadRules } from '@/lib/rules';
 
 const routes = require.context('../../../app', true, /\.tsx$/, 'lazy');
 
 // Long enough for the first screen's data and pictures to go first.
-const HEAD_START_MS = 2000;
+const HEAD_START_MS = 2 * SECOND;
 
 /** A browser fetches a screen's code on first use, when the network may be gone. So it is all fetched early. */
 export async function preloadScreens() {

@@ -1,23 +1,25 @@
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
+import { MINUTE } from '@city-guide/contract/common/durations';
 import { subDays } from 'date-fns/subDays';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useFormat } from '@/hooks/useCity';
 import { useFreshness } from '@/hooks/useFreshness';
-import { useSignedIn } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { ownAdsApi } from '@/lib/ads/own-ads.service';
-import { pageItems } from '@/lib/api/backend';
+import { IF_STALE } from '@/lib/api/freshness';
+import { pageItems } from '@/lib/api/paging';
 import { describeNotice } from '@/lib/notices/describe-notice';
 import { noticesApi } from '@/lib/notices/notices.service';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { useAppDispatch } from '@/lib/store';
-import { defineKept } from '@/lib/store/kept-value';
+import { keptValue } from '@/lib/store/kept-value';
 
-const POLL_MS = 60_000;
+const POLL_MS = MINUTE;
 const MOST_AT_ONCE = 3;
 
-const lastRaised = defineKept<number | null>('member', 'last-raised-notice', null);
+const lastRaised = keptValue('member', 'last-raised-notice');
 
 function useNewNotices(signedIn: boolean) {
   const dispatch = useAppDispatch();
@@ -43,7 +45,7 @@ function useNewNotices(signedIn: boolean) {
 
 function useExpiryReminders(signedIn: boolean) {
   const format = useFormat();
-  const options = { skip: !signedIn, refetchOnMountOrArgChange: 15 * 60 };
+  const options = { skip: !signedIn, ...IF_STALE };
   const ads = ownAdsApi.useOwnAdsInfiniteQuery('current', options).currentData;
   const wanted = noticesApi.useWantedNoticesQuery(undefined, options).currentData;
 

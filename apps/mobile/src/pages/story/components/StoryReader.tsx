@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
@@ -7,7 +6,7 @@ import { Column } from '@/components/Stacks';
 import { openInBrowser } from '@/lib/guide/links';
 import { palette, space } from '@/theme';
 
-export type StoryReaderProps = { title: string; html: string; heading: ReactNode };
+import type { StoryReaderProps } from '../types/story.types';
 
 function stayOnStory({ url }: WebViewNavigation) {
   const isStory = url.startsWith('about:');

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ALPHABETS } from '@/theme/fonts.web';
 
-import type { StoryReaderProps } from './StoryReader';
+import type { StoryReaderProps } from '../types/story.types';
 
 const CHECK_EVERY_MS = 100;
 

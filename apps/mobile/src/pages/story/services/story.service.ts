@@ -1,12 +1,9 @@
-import type { NewsStory } from '@city-guide/contract/guide/news';
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { subjectTag } from '@/lib/api/tags';
 
-import { guideBackend, pathTo, subjectTag } from '@/lib/guide/guide-backend';
-
-export const { useStoryQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    story: build.query<NewsStory, string>({
-      query: (id) => pathTo('news', id),
-      providesTags: (_data, _error, id) => [subjectTag('news', id)],
-    }),
+export const { useStoryQuery } = defineEndpoints(({ read }) => ({
+  story: read((id: string) => call('GET /news/:id', { id }), {
+    providesTags: (_, __, id) => [subjectTag('news', id)],
   }),
-});
+}));

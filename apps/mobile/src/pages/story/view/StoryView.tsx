@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Heading } from '@/components/AppText';
-import { CommentSection } from '@/components/discussion/CommentSection';
-import { AdBanner } from '@/components/guide/AdBanner';
 import { IconButton } from '@/components/IconButton';
 import { NotLoaded, useShownData } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
@@ -15,6 +13,7 @@ import { openInBrowser } from '@/lib/guide/links';
 
 import { storyDocument } from '../business/story-document';
 import { useStory } from '../business/useStory';
+import { StoryDiscussion } from '../components/StoryDiscussion';
 import { StoryReader } from '../components/StoryReader';
 
 export function StoryView() {
@@ -70,8 +69,7 @@ export function StoryView() {
       ) : (
         <ScrollBody>
           {heading}
-          <CommentSection target={{ targetType: 'news', targetId: id }} count={commentCount} />
-          <AdBanner placement="detail" />
+          <StoryDiscussion story={story} />
         </ScrollBody>
       )}
     </Screen>

@@ -1,16 +1,8 @@
-import type { Forecast } from '@city-guide/contract/guide/forecast';
-
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { onReply } from '@/lib/api/lifecycle';
 import { lastForecast } from '@/lib/guide/forecast';
-import { guideBackend } from '@/lib/guide/guide-backend';
 
-export const { useForecastQuery } = guideBackend.injectEndpoints({
-  endpoints: (build) => ({
-    forecast: build.query<Forecast, void>({
-      query: () => '/forecast',
-      transformResponse(forecast: Forecast) {
-        lastForecast.set(forecast);
-        return forecast;
-      },
-    }),
-  }),
-});
+export const { useForecastQuery } = defineEndpoints(({ read }) => ({
+  forecast: read(() => call('GET /forecast'), { onQueryStarted: onReply(lastForecast.set) }),
+}));

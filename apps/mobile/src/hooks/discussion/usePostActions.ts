@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteOwnPostMutation } from '@/lib/discussion/discussion.service';
+import { kindOfPost, type ThreadPost } from '@/lib/discussion/thread-post';
+import { showToast } from '@/lib/toast';
+
+import { useMember } from '../useMember';
+import { useReporting } from '../useReporting';
+import type { PostActions } from './discussion.types';
+
+export function usePostDeletion() {
+  const { t } = useTranslation('discussion');
+  const [deletePost] = useDeleteOwnPostMutation();
+  return async (post: ThreadPost) => {
+    await deletePost(post).unwrap();
+    showToast(t(`${kindOfPost(post)}.deleted`));
+  };
+}
+
+export const usePostActions = (): PostActions => ({
+  memberId: useMember()?.id,
+  remove: usePostDeletion(),
+  reporting: useReporting(),
+});

@@ -1,0 +1,3 @@
+import { useAppSelector } from '@/lib/store';
+
+export const useSignedIn = () => useAppSelector((state) => state.session.token !== null);

@@ -1,0 +1,23 @@
+import type { Page } from '@city-guide/contract/common/paging';
+
+import type { Call } from './call';
+
+export type Cursor = string | null;
+
+/** What makes an endpoint follow `nextCursor`. Opening or pulling it asks for one page, unless it `keepsPages`. */
+export const byCursor = <Arg>(toCall: (arg: Arg) => Call, keepsPages: boolean) => ({
+  infiniteQueryOptions: {
+    initialPageParam: null,
+    getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+    refetchCachedPages: keepsPages,
+  },
+  query({ queryArg, pageParam }: { queryArg: Arg; pageParam: Cursor }): Call {
+    const request = toCall(queryArg);
+    return { ...request, params: { ...request.params, cursor: pageParam } };
+  },
+});
+
+/** The rows of all pages, each once: a change between two pages may shift a row into both. */
+export const pageItems = <Item extends { id: string | number }>(data: { pages: { items: Item[] }[] }) => [
+  ...new Map(data.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
+];

@@ -1,0 +1,135 @@
+import { AD_STATUSES, PRICE_TYPES } from '@city-guide/contract/board/states';
+import type { AdPhoto } from '@city-guide/contract/board/views';
+import type { City } from '@city-guide/contract/common/city';
+import type { EmergencyNumber } from '@city-guide/contract/guide/emergency';
+import type { Forecast } from '@city-guide/contract/guide/forecast';
+import { z } from 'zod/v3';
+
+// All that the device stores, checked when it is read. A faulty part falls back by itself, and leaves its
+// neighbours whole. A new field needs a `catch` or `optional`, since earlier releases did not store it.
+//
+// This runs before the first screen, so it takes zod's v3 entry: 14 kB gzipped, where Metro makes 57 kB of
+// `zod/mini`. The contract's schemas would bring all of zod, so `satisfies` ties the stored shapes to them.
+
+type Reads<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
+const soundItems = <Item extends z.ZodTypeAny>(item: Item) =>
+  z
+    .array(item.optional().catch(undefined))
+    .catch([])
+    .transform((items) => items.filter((each): each is z.output<Item> => each !== undefined));
+
+const soundEntries = <Value extends z.ZodTypeAny>(value: Value) =>
+  z
+    .record(value.optional().catch(undefined))
+    .catch({})
+    .transform((entries): Record<string, z.output<Value>> =>
+      Object.fromEntries(Object.entries(entries).filter(([, each]) => each !== undefined)),
+    );
+
+const city = z.object({
+  name: z.string(),
+  isSample: z.boolean(),
+  centre: z.object({ lat: z.number(), lon: z.number() }),
+  timeZone: z.string(),
+  currency: z.string(),
+  locale: z.string(),
+  phoneRegion: z.string(),
+}) satisfies Reads<City>;
+
+const forecast = z.object({
+  updatedAt: z.string(),
+  isSample: z.boolean(),
+  days: z.array(
+    z.object({
+      date: z.string(),
+      tempMin: z.number(),
+      tempMax: z.number(),
+      condition: z.string(),
+      hourly: z.array(z.object({ time: z.string(), temp: z.number(), condition: z.string() })),
+    }),
+  ),
+}) satisfies Reads<Forecast>;
+
+const emergencyNumber = z.object({
+  id: z.string(),
+  service: z.string(),
+  phone: z.string(),
+  note: z.string(),
+  order: z.number(),
+}) satisfies Reads<EmergencyNumber>;
+
+const numberSet = z.object({ numbers: z.array(emergencyNumber), takenAt: z.number() });
+
+const adPhoto = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string() }) satisfies Reads<AdPhoto>;
+
+const typed = z.string().catch('');
+
+const draft = z.object({
+  /** Also the idempotency key of its first save. */
+  key: z.string(),
+  /** The ad on the server that it continues or changes. */
+  ad: z.object({ id: z.string(), status: z.enum(AD_STATUSES) }).optional(),
+  step: z.number().int().nonnegative().catch(0),
+  /** The form's fields, exactly as typed. */
+  values: z.object({
+    category: typed,
+    subcategory: typed,
+    title: typed,
+    description: typed,
+    price: typed,
+    priceType: z.enum(PRICE_TYPES).catch('fixed'),
+    phone: typed,
+    vehicle: soundEntries(z.string()),
+    attributes: soundEntries(z.string()),
+  }),
+  photos: soundItems(z.object({ key: z.string(), uploaded: adPhoto.optional().catch(undefined) })),
+  updatedAt: z.number().catch(0),
+});
+
+/** Reads what is missing, or is no object, as an empty one. */
+const section = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.record(z.unknown()).catch({}).pipe(z.object(shape));
+
+export const storedSchema = {
+  kept: section({
+    /** Stays, whoever signs in or out. */
+    device: section({
+      city: city.optional().catch(undefined),
+      forecast: forecast.optional().catch(undefined),
+      'emergency-numbers': numberSet.catch({ numbers: [], takenAt: 0 }),
+    }),
+    /** Goes when its owner signs out or somebody else signs in. */
+    member: section({
+      drafts: soundItems(draft),
+      'form-drafts': soundEntries(z.record(z.unknown())),
+      'recent-searches': soundItems(z.string()),
+      'last-raised-notice': z.number().nullable().catch(null),
+      'watched-ticket': z.string().optional().catch(undefined),
+    }),
+    ownerId: z.string().nullable().catch(null),
+  }),
+  /** The server's replies. `CACHE_VERSION` vouches for what is inside each. */
+  cache: section({
+    queries: soundEntries(
+      z
+        .object({
+          status: z.literal('fulfilled'),
+          endpointName: z.string(),
+          fulfilledTimeStamp: z.number(),
+          data: z.union([z.record(z.unknown()), z.array(z.unknown())]),
+        })
+        .passthrough(),
+    ),
+    provided: section({
+      keys: soundEntries(
+        soundItems(z.object({ type: z.string(), id: z.union([z.string(), z.number()]).optional() })),
+      ),
+    }),
+  }),
+};
+
+export type Kept = z.output<typeof storedSchema.kept>;
+
+/** The emergency numbers as the server had them at one time. */
+export type NumberSet = z.output<typeof numberSet>;

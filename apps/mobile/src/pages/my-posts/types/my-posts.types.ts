@@ -1,0 +1,1 @@
+export type JobMove = 'close' | 'hide' | 'show' | 'delete';

@@ -1,0 +1,3 @@
+export type PhotoSource = 'library' | 'camera';
+
+export type Transfer = { progress: number; failure?: string };

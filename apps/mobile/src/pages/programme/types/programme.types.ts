@@ -1,0 +1,6 @@
+export type CalendarButtonProps = {
+  label: string;
+  value: string;
+  min: string;
+  onChange: (date: string) => void;
+};

@@ -1,0 +1,8 @@
+import { call } from '@/lib/api/call';
+import { defineEndpoints } from '@/lib/api/endpoints';
+import { onReply } from '@/lib/api/lifecycle';
+import { keptCity } from '@/lib/guide/kept-city';
+
+export const { useCityQuery } = defineEndpoints(({ read }) => ({
+  city: read(() => call('GET /city'), { onQueryStarted: onReply(keptCity.set) }),
+}));
