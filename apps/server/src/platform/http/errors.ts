@@ -2,17 +2,19 @@ import { fieldFaultsOf, type ProblemBody } from '@city-guide/contract/common/pro
 import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { z } from 'zod';
-import { invalid, Problem } from '../problem';
+import { invalid, notFound, Problem } from '../problem';
 import { say } from '../texts';
 
 type Failure = Error & { code?: string; statusCode?: number };
 
-const CODES: Record<number, string> = {
-  404: 'not-found',
-  413: 'too-large',
-  415: 'unsupported-type',
-  429: 'rate-limit',
-};
+/** The framework refuses in English, so its refusals are put in our own words. */
+function refusalOf({ code }: Failure, status: number): Problem {
+  if (status === 404) return notFound('address');
+  if (status === 413) return new Problem(status, 'too-large', say('refusals:request.tooLarge'));
+  if (status === 415) return new Problem(status, 'unsupported-type', say('refusals:request.unsupportedType'));
+  const cause = code === 'FST_ERR_CTP_INVALID_JSON_BODY' ? 'notJson' : 'unreadable';
+  return new Problem(status, 'bad-request', say(`refusals:request.${cause}`));
+}
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$|No space left/;
 const UNREACHABLE =
@@ -24,7 +26,7 @@ export function toProblem(failure: Failure): Problem {
   if (failure instanceof Problem) return failure;
   const is = (pattern: RegExp) => pattern.test(failure.code ?? '') || pattern.test(failure.message);
   const { statusCode = 500 } = failure;
-  if (statusCode < 500) return new Problem(statusCode, CODES[statusCode] ?? 'bad-request', failure.message);
+  if (statusCode < 500) return refusalOf(failure, statusCode);
   if (is(UNSTORABLE_TEXT)) return new Problem(400, 'bad-request', say('refusals:request.nullCharacter'));
   if (failure.code === FOREIGN_KEY_VIOLATION) return new Problem(409, 'gone', say('refusals:request.gone'));
   if (is(DISK_FULL)) return new Problem(507, 'storage-full', say('refusals:server.storageFull'));

@@ -2,6 +2,9 @@
 export const refusals = {
   validation: 'Some fields need correcting.',
   request: {
+    unreadable: 'The address, headers or body of this request cannot be read.',
+    tooLarge: 'The request is too large.',
+    unsupportedType: 'This type of content is not accepted here.',
     foreignCursor: 'This cursor is not from this list. Start from the first page',
     nullCharacter: 'The request holds a null character.',
     gone: 'This was deleted a moment ago.',
