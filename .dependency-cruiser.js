@@ -1,4 +1,5 @@
 const SERVER = 'apps/server/src';
+const APP = 'apps/mobile/src';
 const TESTS = ['[.]test[.]tsx?$', `^${SERVER}/(test|system-tests)/`];
 
 /**
@@ -36,6 +37,21 @@ const rules = [
   ...layers(`${SERVER}/platform`, 'pages', 'http database photo-store', '.'),
   ...layers(`${SERVER}/demo`, 'sample-ads sample-city', '.'),
   ...layers(`${SERVER}/schema`, '. migrations'),
+  ...layers(APP, 'app', 'pages', 'components', 'hooks', 'lib', 'theme'),
+  ...layers(`${APP}/pages/[^/]+`, '.', 'view', 'components', 'business', 'services', 'types'),
+  ...layers(`${APP}/components`, 'ads discussion jobs tickets', 'gallery guide map', '.'),
+  ...layers(`${APP}/hooks`, 'ads discussion guide jobs tickets', '.'),
+  ...layers(
+    `${APP}/lib`,
+    'drafts notices',
+    'ads discussion forms guide jobs tickets',
+    'member',
+    'store',
+    'api',
+    'location push rules session',
+    '.',
+    'intl',
+  ),
   ...layers('packages/contract/src', 'routes', 'board guide members', 'common', 'texts'),
 
   { name: 'no-folder-cycle', scope: 'folder', from: {}, to: { circular: true } },
@@ -45,6 +61,21 @@ const rules = [
     to: { path: `^${SERVER}/modules/board/search/`, pathNot: 'search/index[.]ts$' },
   },
   { name: 'migrations-are-frozen', from: { path: '/migrations/' }, to: { pathNot: '/migrations/' } },
+  {
+    name: 'pages-stand-alone',
+    from: { path: `^${APP}/pages/([^/]+)/` },
+    to: { path: `^${APP}/pages/`, pathNot: `^${APP}/pages/$1/` },
+  },
+  {
+    name: 'shared-components-call-no-endpoint',
+    from: { path: `^${APP}/components/` },
+    to: { path: '[.]service[.]ts$', reachable: true },
+  },
+  {
+    name: 'app-carries-no-server-texts',
+    from: { path: `^${APP}/` },
+    to: { path: '/texts/[^/]+/server', reachable: true },
+  },
   { name: 'contract-stands-alone', from: { path: '^packages/' }, to: { path: '^apps/' } },
 ];
 
@@ -54,6 +85,7 @@ export default {
     includeOnly: '^(apps|packages)/[^/]+/src/',
     exclude: TESTS,
     tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], extensions: ['.ts', '.tsx'] },
   },
 };

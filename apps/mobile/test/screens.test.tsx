@@ -6,11 +6,6 @@ import { store } from '@/lib/store';
 import { appRoutes } from '../../../e2e/support/routes';
 import { APP, openApp, PATIENCE } from './open-app';
 
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
-}));
-
 const { member, addresses } = JSON.parse(process.env.DEMO_CONTENT);
 const signIn = () => store.dispatch(sessionStarted({ token: member.token, startedAt: 0 }));
 

@@ -1,9 +1,9 @@
-import { Image, type ImageContentFit } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { serverUrl } from '@/lib/server-url';
 import { palette, radius } from '@/theme';
 
+import { CachedImage, type CachedImageProps } from './CachedImage';
 import { Icon, type IconName } from './Icon';
 
 type Props = {
@@ -14,7 +14,7 @@ type Props = {
   label?: string;
   /** Shown when there is no picture. */
   icon?: IconName;
-  fit?: ImageContentFit;
+  fit?: CachedImageProps['fit'];
   style?: StyleProp<ViewStyle>;
 };
 
@@ -22,14 +22,11 @@ export function Picture({ url, thumbUrl, label = '', icon = 'image-outline', fit
   return (
     <View style={[look.frame, style]}>
       {url ? (
-        <Image
-          source={{ uri: serverUrl(url) }}
-          placeholder={thumbUrl ? { uri: serverUrl(thumbUrl) } : undefined}
-          placeholderContentFit={fit}
-          recyclingKey={url}
-          accessibilityLabel={label}
-          contentFit={fit}
-          style={StyleSheet.absoluteFill}
+        <CachedImage
+          uri={serverUrl(url)}
+          thumbUri={thumbUrl ? serverUrl(thumbUrl) : undefined}
+          label={label}
+          fit={fit}
         />
       ) : (
         <Icon name={icon} size={32} ink="fieldBorder" />

@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -64,7 +64,7 @@ export function usePhotos({ draft, current, change }: DraftHandle) {
     // One at a time, because a decoded camera picture takes some 50 MB.
     let previous: Promise<unknown> = Promise.resolve();
     for (const picture of picked.slice(0, room)) {
-      const key = randomUUID();
+      const key = nanoid();
       change({ photos: [...current().photos, { key }] });
       const shelved = previous.then(async () => photoShelf.put(key, await shrinkPhoto(picture)));
       previous = shelved.catch(() => {});

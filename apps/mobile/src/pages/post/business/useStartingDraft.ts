@@ -1,7 +1,7 @@
 import type { OwnAd } from '@city-guide/contract/board/views';
 import type { City } from '@city-guide/contract/common/city';
+import { nanoid } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -14,7 +14,7 @@ import { useRules } from '@/lib/rules';
 import { blankValues, valuesOf } from './draft-values';
 
 const newDraft = (values: Draft['values'], step: number): Draft => ({
-  key: randomUUID(),
+  key: nanoid(),
   step,
   values,
   photos: [],
