@@ -17,10 +17,11 @@ import { photoFiles, photoUploadRoute } from './modules/board/photos/routes';
 import { savedAdRoutes } from './modules/board/saved/ad-routes';
 import { savedSearchRoutes } from './modules/board/saved/search-routes';
 import { announceNewMatches } from './modules/board/saved/searches';
-import { forgetUnusedSpellings, listingRoutes, rebuildListingsIfStale } from './modules/board/search/index';
+import { forgetOldChanges, loadIndex, searchRoutes } from './modules/board/search/index';
 import { bannerRoutes } from './modules/guide/banners/routes';
 import { cityRoutes } from './modules/guide/city/routes';
 import { commentRoutes } from './modules/guide/comments/routes';
+import { reindexPlaces } from './modules/guide/directory/place-words';
 import { directoryRoutes } from './modules/guide/directory/routes';
 import { emergencyNumbersHead, emergencyRoutes } from './modules/guide/emergency/routes';
 import { eventRoutes } from './modules/guide/events/routes';
@@ -81,7 +82,7 @@ export const MODULES: Module[] = Object.values({
   },
 
   photos: { api: [photoUploadRoute], pages: [photoFiles], tasks: [sweepPhotos] },
-  search: { api: [listingRoutes], tasks: [forgetUnusedSpellings], prepare: [rebuildListingsIfStale] },
+  search: { api: [searchRoutes], tasks: [forgetOldChanges], prepare: [loadIndex] },
   ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds], head: adLinkPreview },
   saved: { api: [savedAdRoutes, savedSearchRoutes] },
 
@@ -102,6 +103,7 @@ export const MODULES: Module[] = Object.values({
       commentRoutes,
       favouriteRoutes,
     ],
+    prepare: [reindexPlaces],
     head: emergencyNumbersHead,
   },
   jobs: { api: [vacancyRoutes, resumeRoutes], tasks: [expireVacancies], prepare: [reindexJobs] },

@@ -5,7 +5,7 @@ import { openDatabase } from './platform/database/open';
 import { createLogger } from './platform/http/logger';
 import { openPhotoStore } from './platform/photo-store/open';
 import { OperatorError } from './platform/problem';
-import { createSearchLanguage } from './platform/search-language';
+import { createSearchLanguage } from './platform/language/language';
 import type { Settings } from './platform/settings';
 import { storeValueOnce } from './platform/stored-values';
 import { MIGRATIONS } from './schema/migrations/all';
@@ -18,6 +18,7 @@ export async function openContext(settings: Settings, localUrl: string) {
     settings,
     publicUrl: settings.PUBLIC_URL ?? localUrl,
     db: database.db,
+    dbVersion: database.version,
     clock: createClock(),
     photos: openPhotoStore(settings),
     language: createSearchLanguage(settings.city.locale),

@@ -5,11 +5,11 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { extract } from 'tar-stream';
 import { PHOTO_KEY } from '../modules/board/photos/addresses';
-import { rebuildListingsIfStale } from '../modules/board/search/index';
 import type { Context } from '../platform/context';
 import { insertJson } from '../platform/database/bulk';
 import { migrate } from '../platform/database/migrate';
 import { OperatorError } from '../platform/problem';
+import { showProgress } from '../platform/progress';
 import { MIGRATIONS } from '../schema/migrations/all';
 import type { Trx } from '../schema/tables';
 import { MANIFEST_ENTRY, manifestSchema, parseEntry } from './archive';
@@ -46,7 +46,9 @@ async function load({ photos }: Context, trx: Trx, entries: Entries) {
     await sql`alter table ${sql.raw(key.table)} drop constraint ${sql.id(key.name)}`.execute(trx);
   await sql`truncate ${sql.join(tables.map((table) => sql.id(table.name)))}`.execute(trx);
 
+  const progress = showProgress();
   for await (const { name, content } of entries) {
+    progress(`Restoring ${name}`);
     const { table, photoKey } = parseEntry(name);
     const target = tables.find((each) => each.name === table);
     if (target) await insertJson(trx, target.name, content.toString(), target.columns);
@@ -80,7 +82,6 @@ export async function restore(context: Context, file: string): Promise<string> {
   await migrate(db, await migrationsOf(entries));
   await db.transaction().execute((trx) => load(context, trx, entries));
   await migrate(db, MIGRATIONS);
-  await rebuildListingsIfStale(context);
   await sql`analyze`.execute(db);
   return `Restored ${file}`;
 }

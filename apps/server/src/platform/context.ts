@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../schema/tables';
 import type { Clock } from './clock';
-import type { SearchLanguage } from './search-language';
+import type { SearchLanguage } from './language/language';
 import type { Settings } from './settings';
 
 /** Keys are file names: letters, digits, `-`, `_` and an extension. */
@@ -19,6 +19,8 @@ export type Context = {
   /** `PUBLIC_URL`, or else the address that the server listens on. It has no trailing slash. */
   publicUrl: string;
   db: Db;
+  /** A number that stays the same only while the database is known not to have changed. */
+  dbVersion(): number;
   clock: Clock;
   photos: PhotoStore;
   language: SearchLanguage;

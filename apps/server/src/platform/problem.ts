@@ -31,8 +31,8 @@ export const atLimit = (thing: CountedRefusal<'limit'>, count: number) =>
 
 export const illegalMove = (message: string) => new Problem(409, 'illegal-move', message);
 
-export const invalid = (errors: FieldFault[]) =>
-  new Problem(400, 'validation', say('refusals:validation'), errors);
+export const invalid = (errors: FieldFault[], detail: string = say('refusals:validation')) =>
+  new Problem(400, 'validation', detail, errors);
 
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);

@@ -51,17 +51,8 @@ export type BoardTables = {
   /** A photo without a member is discarded: nothing can attach it, and its files are about to go. */
   photos: { id: string; memberId: string | null; digest: string; wasAttached: boolean; createdAt: Date };
   adPhotos: { adId: string; photoId: string };
-  listings: {
-    position: number;
-    adId: string;
-    kind: string;
-    make: string;
-    year: number;
-    price: number;
-  };
-  listingSpellings: { tag: string; label: string };
-  listingCells: { cell: Generated<number>; kind: string; make: string };
-  listingSignature: { signature: string };
+  /** Written by triggers, for the search: the ads that may have come onto the board, changed or left it. */
+  adChanges: { number: Generated<number>; adId: string };
   savedAds: { id: Generated<number>; memberId: string; adId: string };
   savedSearches: {
     id: string;

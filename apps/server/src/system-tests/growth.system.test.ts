@@ -2,7 +2,6 @@ import { MINUTE } from '@city-guide/contract/common/durations';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
-import { relist } from '../modules/board/search/index';
 import { changePosts } from '../platform/locks';
 import { boardOf, truck } from '../test/board';
 import { startTestServer, storageForTest } from '../test/server';
@@ -20,13 +19,8 @@ it('keeps the embedded folder bounded through 100,000 edits', async () => {
 
   const sizes = [];
   for (let round = 1; round <= 100; round++) {
-    await changePosts(server.context, async (trx) => {
-      await relist(
-        server.context,
-        trx,
-        await trx.updateTable('ads').set({ price: round }).returningAll().execute(),
-      );
-    });
+    await changePosts(server.context, (trx) => trx.updateTable('ads').set({ price: round }).execute());
+    expect((await server.get(`/ads/facets?priceMin=${round}`)).total).toBe(1000);
     await server.setClock(server.context.clock.now().getTime() + MINUTE);
     if (round % 20 === 0) sizes.push(megabytesIn(env.DATA_DIR));
   }

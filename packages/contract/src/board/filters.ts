@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
 import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
-import { foldedWords } from '../common/fold';
 import { pageQuerySchema } from '../common/paging';
 import { currencyUnit } from '../common/whole-number';
 import { say } from '../texts/translator';
@@ -25,7 +24,10 @@ export type AdFilters = {
   choices: Record<string, string[]>;
   sort: AdSort;
   cursor?: string | undefined;
+  withCounts?: boolean | undefined;
 };
+
+export const NO_FILTERS: AdFilters = { withPhotos: false, ranges: {}, choices: {}, sort: 'newest' };
 
 const distinct = <Value>(values: Value[]) => [...new Set(values)];
 
@@ -90,29 +92,42 @@ function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refu
   return { ranges, choices };
 }
 
+export const queryField = blankable(
+  textField({ max: BOARD_LIMITS.queryMax }).refine(
+    (text) => (text.match(/[\p{L}\p{M}\p{N}]+/gu)?.length ?? 0) <= BOARD_LIMITS.queryWords,
+    { error: () => say('faults:tooManyWords', { max: BOARD_LIMITS.queryWords }) },
+  ),
+);
+
 /** The query of `GET /ads` and `GET /ads/facets`, which the filter sheet also checks its draft with. */
 export function adFiltersSchema(city: City) {
   const price = blankable(wholeNumberField({ max: MAX_PRICE, unit: currencyUnit(city) }));
-  const words = textField({ max: BOARD_LIMITS.queryMax }).refine(
-    (text) => foldedWords(text).length <= BOARD_LIMITS.queryWords,
-    { error: () => say('faults:tooManyWords', { max: BOARD_LIMITS.queryWords }) },
-  );
   return z
     .strictObject({
-      q: blankable(words),
+      q: queryField,
       category: blankable(choiceField(CATEGORIES)),
       subcategory: blankable(choiceField(distinct(KINDS.map((kind) => kind.subcategory)))),
-      seller: blankable(z.string().max(200)),
+      seller: blankable(z.string().regex(/^\P{C}{1,200}$/u, { error: () => say('faults:seller') })),
       withPhotos: blankable(z.stringbool()),
       priceMin: price,
       priceMax: price,
       ...Object.fromEntries(ATTRIBUTES.flatMap(attributeParameters)),
       sort: blankable(choiceField(AD_SORTS)),
+      withCounts: blankable(z.stringbool()),
       ...pageQuerySchema.shape,
     })
     .transform((query, context): AdFilters => {
       const refuse: Refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
-      const { q, category, subcategory, seller, withPhotos = false, sort = 'newest', cursor } = query;
+      const {
+        q,
+        category,
+        subcategory,
+        seller,
+        withPhotos = false,
+        sort = 'newest',
+        cursor,
+        withCounts,
+      } = query;
       if (kindsWithin(query).length === 0) refuse('subcategory', say('faults:subcategory'));
       return {
         q,
@@ -122,6 +137,7 @@ export function adFiltersSchema(city: City) {
         withPhotos,
         sort,
         cursor,
+        withCounts,
         ...readAttributeFilters(query, query, refuse),
       };
     });

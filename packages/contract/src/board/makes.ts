@@ -41,12 +41,12 @@ export const MAKE_ALIASES: Record<string, string[]> = {
 /** What spellings of one name share, whatever their case, accents and separators. */
 export const spellingKey = (name: string) => foldedWords(name).join('') || foldText(name);
 
+export const LISTED_MAKES = [...new Set(Object.values(MAKES).flat())];
+
 const LISTED = new Map(
-  Object.values(MAKES)
-    .flat()
-    .flatMap((make) =>
-      [make, ...(MAKE_ALIASES[make] ?? [])].map((name) => [spellingKey(name), make] as const),
-    ),
+  LISTED_MAKES.flatMap((make) =>
+    [make, ...(MAKE_ALIASES[make] ?? [])].map((name) => [spellingKey(name), make] as const),
+  ),
 );
 
 /** The listed spelling of a make, or the typed one where it is not listed. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { momentSchema } from '../common/moment';
-import { pageOf } from '../common/paging';
 import { CATEGORIES } from './catalogue';
 import { AD_STATUSES, OWNER_ACTIONS, PRICE_TYPES } from './states';
 
@@ -26,17 +25,6 @@ export const adCardSchema = z.object({
   createdAt: momentSchema,
   /** When it was approved or last renewed: the date that the list shows and sorts by. */
   publishedAt: momentSchema,
-});
-
-export const adPageSchema = pageOf(adCardSchema).extend({ correctedQuery: z.string().optional() });
-
-const counts = z.array(z.object({ value: z.string(), count: z.number() }));
-
-/** Facets go by parameter name, commonest value first. Each ignores its own filter. */
-export const adFacetsSchema = z.object({
-  total: z.number(),
-  facets: z.record(z.string(), counts),
-  correctedQuery: z.string().optional(),
 });
 
 export const sellerSchema = z.object({ id: z.string(), displayName: z.string(), createdAt: momentSchema });
@@ -99,8 +87,6 @@ export const savedSearchSchema = z.object({
 
 export type AdPhoto = z.input<typeof photoSchema>;
 export type AdCard = z.input<typeof adCardSchema>;
-export type AdPage = z.input<typeof adPageSchema>;
-export type AdFacets = z.input<typeof adFacetsSchema>;
 export type Seller = z.input<typeof sellerSchema>;
 export type PublicAd = z.input<typeof publicAdSchema>;
 export type OwnAd = z.input<typeof ownAdSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { adFiltersSchema } from '../board/filters';
-import { adCardSchema, adFacetsSchema, adPageSchema, savedSearchSchema } from '../board/views';
+import { adFiltersSchema, queryField } from '../board/filters';
+import { adFacetsSchema, adPageSchema, suggestionsSchema } from '../board/finding';
+import { adCardSchema, savedSearchSchema } from '../board/views';
 import { pageOf } from '../common/paging';
 import type { Routes } from './route';
 
@@ -10,6 +11,11 @@ export const searchRoutes = {
     summary: 'Exact counts for the same filters',
     query: adFiltersSchema,
     reply: adFacetsSchema,
+  },
+  'GET /ads/suggestions': {
+    summary: 'Categories, makes and models for what a buyer is typing',
+    query: z.strictObject({ q: queryField }),
+    reply: suggestionsSchema,
   },
   'GET /ads/:id/similar': { summary: 'Up to 8 ads like this one', reply: pageOf(adCardSchema) },
 

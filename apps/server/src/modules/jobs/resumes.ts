@@ -4,17 +4,18 @@ import type { ResumeInput } from '@city-guide/contract/members/jobs';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
+import { textVector } from '../../platform/language/text-vector';
 import { atLimit, illegalMove, notFound, Problem } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Db, Trx } from '../../schema/tables';
 import { authorNameColumn } from '../members/posts/authors';
-import { spendSave, termsFor } from './shared';
+import { spendSave } from './shared';
 
 const MAX_RESUMES = 5;
 
 export const resumeTerms = ({ language }: Context, post: Pick<ResumeInput, 'position' | 'experience'>) =>
-  termsFor(language, post.position, post.experience);
+  textVector(language, post.position, post.experience);
 
 /** With `memberId`, another member's résumé counts as missing. */
 const lockResume = (trx: Trx, id: string, memberId?: string) =>

@@ -5,7 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import { sql, type SqlBool } from 'kysely';
 import { spendAllowance, type Allowance } from '../../platform/allowance';
 import { Problem } from '../../platform/problem';
-import { queryWords, termsQuery, termsVector, type SearchLanguage } from '../../platform/search-language';
+import type { SearchLanguage } from '../../platform/language/language';
+import { matchesOf, vectorQuery } from '../../platform/language/text-vector';
 import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
 import { memberOf } from '../members/accounts/access';
@@ -20,11 +21,8 @@ export async function requireEmployer(request: FastifyRequest) {
   if (!memberOf(request).isEmployer) throw new Problem(403, 'not-employer', say('refusals:job.notEmployer'));
 }
 
-export const termsFor = (language: SearchLanguage, heading: string, text: string) =>
-  termsVector([...language.termsOf(`${heading} ${text}`), ...language.joinedTermsOf(heading)]);
-
 export const matchesSearch = (language: SearchLanguage, query: string | undefined) =>
-  query ? sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(queryWords(query)))}` : sql.lit(true);
+  query ? sql<SqlBool>`terms @@ ${vectorQuery(matchesOf(language, query))}` : sql.lit(true);
 
 /** A whole vacancy or résumé, as the API gives it. */
 export const jobPostView = <Row extends { memberId: string; phone: string }>(

@@ -2,11 +2,9 @@ import { HOUR } from '@city-guide/contract/common/durations';
 import { VACANCY_MOVES } from '@city-guide/contract/members/job-states';
 import type { Context } from '../../platform/context';
 import type { TimedTask } from '../../platform/scheduler';
-import { storeValueOnce, writeStoredValue } from '../../platform/stored-values';
+import { renewVectors } from '../../platform/stored-vectors';
 import { resumeTerms } from './resumes';
 import { vacancyTerms } from './vacancies';
-
-const LANGUAGE = 'jobs-language';
 
 /** Keeps the indexes of listed vacancies small. */
 export const expireVacancies: TimedTask = {
@@ -21,28 +19,23 @@ export const expireVacancies: TimedTask = {
       .execute(),
 };
 
-/** Search terms are stemmed for one language, so a change of the city's locale makes them anew. */
-export async function reindexJobs(context: Context) {
-  const { db, language } = context;
-  if ((await storeValueOnce(db, LANGUAGE, language.name)) === language.name) return;
-  await db.transaction().execute(async (trx) => {
-    for (const row of await trx
+export const reindexJobs = (context: Context) =>
+  renewVectors(context, 'jobs-language', async (trx) => {
+    const vacancies = await trx
       .selectFrom('vacancies')
       .select(['id', 'title', 'employerName', 'description'])
-      .execute()) {
-      await trx
-        .updateTable('vacancies')
-        .set({ terms: vacancyTerms(context, row) })
-        .where('id', '=', row.id)
-        .execute();
-    }
-    for (const row of await trx.selectFrom('resumes').select(['id', 'position', 'experience']).execute()) {
-      await trx
-        .updateTable('resumes')
-        .set({ terms: resumeTerms(context, row) })
-        .where('id', '=', row.id)
-        .execute();
-    }
-    await writeStoredValue(trx, LANGUAGE, language.name);
+      .execute();
+    const resumes = await trx.selectFrom('resumes').select(['id', 'position', 'experience']).execute();
+    return [
+      {
+        table: 'vacancies',
+        column: 'terms',
+        rows: vacancies.map((row) => ({ id: row.id, vector: vacancyTerms(context, row) })),
+      },
+      {
+        table: 'resumes',
+        column: 'terms',
+        rows: resumes.map((row) => ({ id: row.id, vector: resumeTerms(context, row) })),
+      },
+    ];
   });
-}

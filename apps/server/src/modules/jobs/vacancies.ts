@@ -4,11 +4,12 @@ import type { VacancyInput } from '@city-guide/contract/members/jobs';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
+import { textVector } from '../../platform/language/text-vector';
 import { atLimit, illegalMove, notFound } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Trx } from '../../schema/tables';
-import { spendSave, termsFor } from './shared';
+import { spendSave } from './shared';
 
 const MAX_OPEN = 20;
 
@@ -32,7 +33,7 @@ export function vacancyStatusAfter(
 export const vacancyTerms = (
   { language }: Context,
   post: Pick<VacancyRow, 'title' | 'employerName' | 'description'>,
-) => termsFor(language, `${post.title} ${post.employerName}`, post.description);
+) => textVector(language, `${post.title} ${post.employerName}`, post.description);
 
 /** With `memberId`, another member's vacancy counts as missing. */
 export async function lockVacancy(trx: Trx, id: string, memberId?: string): Promise<VacancyRow> {

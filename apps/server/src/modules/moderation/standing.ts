@@ -3,7 +3,6 @@ import { changePosts } from '../../platform/locks';
 import { notFound, Problem } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
-import { relistSeller } from '../board/ads/seller-changes';
 import { recordAction } from '../members/audit/trail';
 
 type Act = { memberId: string; moderatorId: string };
@@ -27,7 +26,6 @@ export function setBan(context: Context, act: Act, reason: string | null) {
       .set({ bannedAt: reason ? at : null, banReason: reason })
       .where('id', '=', act.memberId)
       .execute();
-    await relistSeller(context, trx, act.memberId);
     await recordAction(trx, { ...act, at, action: reason ? 'ban' : 'unban', detail: reason });
   });
 }

@@ -26,6 +26,7 @@ const serverPool = (connectionString: string): pg.PoolConfig => ({
 
 export type Database = {
   db: Db;
+  version(): number;
   close(): Promise<void>;
 };
 
@@ -43,9 +44,16 @@ export async function openDatabase(settings: Settings, log: FastifyBaseLogger): 
     client.on('error', (err) => log.warn({ err }, 'A database connection was lost')),
   );
 
+  // Only this process can write to the embedded database. To a server others can, so every look may find it changed.
+  let writes = 0;
+  const version = () => (DATABASE_URL ? ++writes : writes);
+
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    log({ query }) {
+      if (query.query.kind !== 'SelectQueryNode') writes++;
+    },
   });
 
   async function close() {
@@ -59,5 +67,5 @@ export async function openDatabase(settings: Settings, log: FastifyBaseLogger): 
     throw new OperatorError(`${setting}: the database cannot be opened (${error.message || error.code})`);
   });
 
-  return { db, close };
+  return { db, version, close };
 }

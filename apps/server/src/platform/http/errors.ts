@@ -59,8 +59,11 @@ export function sendProblem(failure: Failure, request: FastifyRequest, reply: Fa
 
 /** Refuses with every faulty field at once, each under its dotted path. */
 export const zodValidator: FastifySchemaCompiler<unknown> =
-  ({ schema }) =>
+  ({ schema, httpPart }) =>
   (input) => {
     const result = (schema as z.ZodType).safeParse(input);
-    return result.success ? { value: result.data } : { error: invalid(fieldFaultsOf(result.error)) };
+    if (result.success) return { value: result.data };
+    const faults = fieldFaultsOf(result.error);
+    // A query has no form to show its faults in, so the sentence itself gives the cause.
+    return { error: invalid(faults, httpPart === 'querystring' ? faults[0]?.message : undefined) };
   };

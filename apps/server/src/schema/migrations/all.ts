@@ -12,6 +12,7 @@ import adFlags from './0290-ad-flags';
 import guideContent from './0300-guide-content';
 import guidePosts from './0310-guide-posts';
 import memberId from './0400-member-id';
+import adChanges from './0500-ad-changes';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0300-guide-content': guideContent,
   '0310-guide-posts': guidePosts,
   '0400-member-id': memberId,
+  '0500-ad-changes': adChanges,
 };

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { categoryLabel } from '@city-guide/contract/board/labels';
 import { kindsWithin, type Scope } from '@city-guide/contract/board/scope';
-import type { AdFacets } from '@city-guide/contract/board/views';
+import type { AdFacets } from '@city-guide/contract/board/finding';
 import { useTranslation } from 'react-i18next';
 
 import { Pill, PillRow } from '@/components/Pill';

@@ -6,7 +6,6 @@ import { say } from '../../../platform/texts';
 import type { AdEvent, AdRow } from '../../../schema/board';
 import type { Trx } from '../../../schema/tables';
 import { linkPhotos } from '../photos/attachment';
-import { relist } from '../search/index';
 import { expireDue } from './expiry';
 
 /** One write to the board: where it happens, when, and who does it. */
@@ -57,14 +56,13 @@ export async function recordEvent(change: Change, move: AdEvent, before: AdRow, 
 
 export const photoIdsOf = (ad: AdRow) => [...new Set([...ad.content.photoIds, ...(ad.edit?.photoIds ?? [])])];
 
-/** Stores a changed ad, and brings its photos, its listing and its history into line with it. */
+/** Stores a changed ad, and brings its photos and its history into line with it. */
 export async function saveAd(change: Change, before: AdRow, changed: AdRow, event?: AdEvent): Promise<AdRow> {
-  const { context, trx, now } = change;
+  const { trx, now } = change;
   const ad = { ...changed, updatedAt: now };
   const { id, memberId, ...columns } = ad;
   await trx.updateTable('ads').set(columns).where('id', '=', id).execute();
   await linkPhotos(trx, id, photoIdsOf(before), photoIdsOf(ad));
-  if (before.status === 'active' || ad.status === 'active') await relist(context, trx, [ad]);
   if (event) await recordEvent(change, event, before, ad);
   return ad;
 }

@@ -8,7 +8,6 @@ import { changePosts } from '../../../platform/locks';
 import type { TimedTask } from '../../../platform/scheduler';
 import type { Db, Trx } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
-import { unlist } from '../search/index';
 
 // Small enough that the embedded database answers other requests in between.
 const BATCH = 200;
@@ -42,10 +41,6 @@ export async function expireDue(trx: Trx, now: Date, memberId?: string): Promise
     .returning(['id', 'memberId', 'expiresAt', title])
     .execute();
   if (ads.length === 0) return 0;
-  await unlist(
-    trx,
-    ads.map((ad) => ad.id),
-  );
   const move = { move: 'expire', fromStatus: 'active', toStatus: 'expired' } as const;
   const moves = ads.map((ad) => ({
     ...move,

@@ -1,4 +1,4 @@
-import { filtersToQuery } from '@city-guide/contract/board/filters';
+import { adFiltersSchema, filtersToQuery } from '@city-guide/contract/board/filters';
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { parse } from 'node:querystring';
 import type { Context } from '../../../platform/context';
@@ -8,14 +8,16 @@ import { atLimit, parseOrRefuse } from '../../../platform/problem';
 import type { Tables } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
 import { lastPosition } from '../ads/positions';
-import { countNewListings, filtersSchemaOf } from '../search/index';
+import { countNewAds } from '../search/index';
 
 type Row = Tables['savedSearches'];
 
-/** Counts others' ads that were first published after one position and up to another. */
-async function countMatches(context: Context, search: Row, after: number, upTo: number): Promise<number> {
-  const { data: filters } = filtersSchemaOf(context).safeParse(parse(search.query));
-  return filters && after < upTo ? countNewListings(context, filters, search.memberId, after, upTo) : 0;
+const schemas = new WeakMap<Context, ReturnType<typeof adFiltersSchema>>();
+
+function filtersSchemaOf(context: Context) {
+  const schema = schemas.get(context) ?? adFiltersSchema(context.settings.city);
+  schemas.set(context, schema);
+  return schema;
 }
 
 const searchView = (row: Row, newCount: number) => ({ ...row, newCount });
@@ -28,12 +30,22 @@ const searchesOf = ({ db }: Pick<Context, 'db'>, memberId: string) =>
     .orderBy('createdAt', 'desc')
     .execute();
 
-export async function listSearches(context: Context, memberId: string) {
-  const [searches, last] = await Promise.all([searchesOf(context, memberId), lastPosition(context.db)]);
-  return Promise.all(
-    searches.map(async (row) => searchView(row, await countMatches(context, row, row.seenPosition, last))),
-  );
+/** The member's searches, each with its matches that are newer than one of its marks and no newer than `last`. */
+async function withNewCounts(context: Context, memberId: string, mark: 'seenPosition' | 'notifiedPosition') {
+  const rows = await searchesOf(context, memberId);
+  if (rows.length === 0) return { last: 0, searches: [] };
+  const last = await lastPosition(context.db);
+  // One that the board would no longer accept matches nothing.
+  const searches = rows.map((row) => ({
+    filters: filtersSchemaOf(context).safeParse(parse(row.query)).data,
+    after: row[mark],
+  }));
+  const counts = await countNewAds(context, memberId, searches, last);
+  return { last, searches: rows.map((row, index) => searchView(row, counts[index] ?? 0)) };
 }
+
+export const listSearches = async (context: Context, memberId: string) =>
+  (await withNewCounts(context, memberId, 'seenPosition')).searches;
 
 /** Saving a search that the member already has gives that one. */
 export function saveSearch(context: Context, memberId: string, typed: string) {
@@ -61,22 +73,30 @@ export function saveSearch(context: Context, memberId: string, typed: string) {
 
 /** Runs when the member fetches the inbox, which is the only way that a notice reaches them. */
 export async function announceNewMatches(context: Context, memberId: string) {
-  const searches = await searchesOf(context, memberId);
-  const last = searches.length > 0 ? await lastPosition(context.db) : 0;
-  for (const search of searches) {
-    const count = await countMatches(context, search, search.notifiedPosition, last);
-    if (count === 0) continue;
-    await context.db.transaction().execute(async (trx) => {
-      // Of two requests at once, only the one that moves the mark announces.
-      const claimed = await trx
-        .updateTable('savedSearches')
-        .set({ notifiedPosition: last })
-        .where('id', '=', search.id)
-        .where('notifiedPosition', '=', search.notifiedPosition)
-        .returning('id')
-        .executeTakeFirst();
-      const about = { targetType: 'saved-search', targetId: search.id, subject: search.query } as const;
-      if (claimed) await notify(trx, { ...about, memberId, kind: 'new-matches', count }, context.clock.now());
-    });
-  }
+  const { last, searches } = await withNewCounts(context, memberId, 'notifiedPosition');
+  const behind = searches.filter(({ notifiedPosition }) => notifiedPosition < last);
+  if (behind.length === 0) return;
+  await context.db.transaction().execute(async (trx) => {
+    // Of two requests at once, only the one that moves a mark announces.
+    const moved = await trx
+      .updateTable('savedSearches')
+      .set({ notifiedPosition: last })
+      .where((eb) => eb.or(behind.map(({ id, notifiedPosition }) => eb.and({ id, notifiedPosition }))))
+      .returning('id')
+      .execute();
+    const notices = behind
+      .filter((search) => search.newCount > 0 && moved.some(({ id }) => id === search.id))
+      .map(
+        ({ id, query, newCount }) =>
+          ({
+            memberId,
+            kind: 'new-matches',
+            targetType: 'saved-search',
+            targetId: id,
+            subject: query,
+            count: newCount,
+          }) as const,
+      );
+    await notify(trx, notices, context.clock.now());
+  });
 }

@@ -1,7 +1,5 @@
-// All that the rest of the server may use of the search. Nothing else knows how it stores what it finds.
-export { addListings, forgetUnusedSpellings, rebuildListingsIfStale, relist, unlist } from './indexing';
-export { countNewListings } from './list';
-export { listedAdIds, similarPrices } from './look-ups';
-export { listingRoutes } from './routes';
-export { filtersSchemaOf } from './selection';
-export { similarCards } from './similar';
+// All that the rest of the server may use of the search. Nothing else knows how it holds what it finds.
+export { forgetOldChanges } from './change-log';
+export { loadIndex } from './follower';
+export { countNewAds, listedAdIds, similarCards, similarPrices } from './look-ups';
+export { searchRoutes } from './routes';

@@ -1,41 +1,81 @@
+// What other modules ask of the board.
 import type { AdContent } from '@city-guide/contract/board/ad-input';
-import { MAX_PRICE } from '@city-guide/contract/common/fields';
-import { sql, type SqlBool } from 'kysely';
+import { NO_FILTERS, type AdFilters } from '@city-guide/contract/board/filters';
+import { spellingKey } from '@city-guide/contract/board/makes';
+import type { WithAttributes } from '@city-guide/contract/board/scope';
 import type { Context } from '../../../platform/context';
-import { queryWords, termsQuery } from '../../../platform/search-language';
+import type { AdRow } from '../../../schema/board';
+import { viewBoard, type BoardView } from './board-view';
+import { sellerTag } from './memory/ad-index';
+import { firstOf } from './memory/ranking';
+import { select } from './selection';
 
+const SIMILAR_SHOWN = 8;
+const PRICE_NEIGHBOURS = 80;
 const PRICE_SAMPLE = 300;
+const SIMILAR_YEARS = 3;
 
-/** The newest ads on the board that have all of these words. */
-export async function listedAdIds({ db, language }: Context, text: string, limit: number): Promise<string[]> {
-  const listed = await db
-    .selectFrom('listings')
-    .select('adId')
-    .where(sql<SqlBool>`terms @@ ${termsQuery(language.matchesOf(queryWords(text)))}`)
-    .orderBy('position', 'desc')
-    .limit(limit)
-    .execute();
-  return listed.map(({ adId }) => adId);
+function firstCards(
+  board: BoardView,
+  filters: Partial<AdFilters>,
+  count: number,
+  keyOf?: (slot: number) => number,
+) {
+  const { matches } = select(board, { ...NO_FILTERS, ...filters });
+  return firstOf(board.index, matches, count, { keyOf }).map(({ slot }) => board.index.cardAt(slot));
 }
+
+/** The newest ads on the board that a buyer would find with these words. */
+export const listedAdIds = (context: Context, q: string, limit: number) =>
+  viewBoard(context, undefined, (board) => (q ? firstCards(board, { q }, limit).map(({ id }) => id) : []));
+
+const makeOrDeal = ({ vehicle, attributes }: WithAttributes) =>
+  spellingKey(String(vehicle?.make ?? attributes.deal));
+
+/** Among the subcategory's nearest ads by price, those of the same make or deal come first. */
+export const similarCards = (context: Context, { id, content, price }: AdRow, viewerId: string | undefined) =>
+  viewBoard(context, viewerId, (board) => {
+    const { category, subcategory } = content;
+    const prices = board.index.numbers('price');
+    const nearness = (slot: number) => -Math.abs((prices.at(slot) || 0) - (price ?? 0));
+    const isAlike = (other: WithAttributes) => Number(makeOrDeal(other) === makeOrDeal(content));
+    return (subcategory ? firstCards(board, { category, subcategory }, PRICE_NEIGHBOURS, nearness) : [])
+      .filter((card) => card.id !== id)
+      .sort((a, b) => isAlike(b) - isAlike(a))
+      .slice(0, SIMILAR_SHOWN);
+  });
 
 /** What other recent ads ask, lowest first: those of the same subcategory and deal, and for a vehicle of about its year. */
-export async function similarPrices({ db }: Context, adId: string, content: AdContent): Promise<number[]> {
-  const { deal } = content.attributes;
-  const year = Number(content.vehicle?.year);
-  const recent = db
-    .selectFrom('listings')
-    .select(['adId', 'price', 'year', sql.ref('tags').as('tags')])
-    .where('kind', '=', `${content.category}/${content.subcategory}`)
-    .orderBy('position', 'desc')
-    .limit(PRICE_SAMPLE);
-  const similar = await db
-    .selectFrom(recent.as('recent'))
-    .select('price')
-    .where('adId', '!=', adId)
-    .where((eb) => eb.between('price', 1, MAX_PRICE))
-    .$if(deal !== undefined, (query) => query.where(sql<boolean>`${`deal:${deal}`} = any(tags)`))
-    .$if(year > 0, (query) => query.where((eb) => eb.between('year', year - 3, year + 3)))
-    .orderBy('price')
-    .execute();
-  return similar.map(({ price }) => price);
-}
+export const similarPrices = (
+  context: Context,
+  adId: string,
+  { category, subcategory, vehicle, attributes }: AdContent,
+) =>
+  viewBoard(context, undefined, (board) => {
+    const year = Number(vehicle?.year);
+    const ranges = {
+      price: { min: 1 },
+      ...(year > 0 && { year: { min: year - SIMILAR_YEARS, max: year + SIMILAR_YEARS } }),
+    };
+    const choices = { ...(attributes.deal !== undefined && { deal: [String(attributes.deal)] }) };
+    return firstCards(board, { category, subcategory, ranges, choices }, PRICE_SAMPLE)
+      .flatMap((card) => (card.id === adId ? [] : card.price))
+      .sort((a, b) => a - b);
+  });
+
+/** For each search, how many matching ads of other members were first published after its position and up to `upTo`. */
+export const countNewAds = (
+  context: Context,
+  viewerId: string,
+  searches: { filters?: AdFilters; after: number }[],
+  upTo: number,
+) =>
+  viewBoard(context, viewerId, (board) =>
+    searches.map(({ filters, after }) => {
+      if (!filters || after >= upTo) return 0;
+      const isNew = {
+        allOf: [{ range: 'firstPosition', min: after + 1, max: upTo }, { not: { tag: sellerTag(viewerId) } }],
+      };
+      return board.index.narrow(select(board, filters).matches, isNew).size();
+    }),
+  );

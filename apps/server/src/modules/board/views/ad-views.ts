@@ -10,6 +10,10 @@ import { photoView } from '../photos/addresses';
 
 export type SellerRow = { id: string; displayName: string; createdAt: Date };
 
+export type CardSource = Pick<
+  AdRow,
+  'id' | 'memberId' | 'content' | 'price' | 'priceType' | 'previousPrice' | 'createdAt' | 'publishedAt'
+>;
 export type CardView = z.output<typeof adCardSchema>;
 type PublicView = z.output<typeof publicAdSchema>;
 
@@ -23,7 +27,7 @@ function contentView(content: AdContent) {
   };
 }
 
-function summaryOf(ad: AdRow, status: AdStatus) {
+function summaryOf(ad: CardSource, status: AdStatus) {
   const { category, subcategory, title, vehicle, attributes, thumbUrl } = contentView(ad.content);
   const { id, memberId: userId, price, priceType, previousPrice, createdAt, publishedAt } = ad;
   return {
@@ -45,7 +49,7 @@ function summaryOf(ad: AdRow, status: AdStatus) {
 }
 
 /** For an ad that has been published, and therefore has a category, a price and dates. */
-export const cardView = (ad: AdRow, status: AdStatus) => summaryOf(ad, status) as CardView;
+export const cardView = (ad: CardSource, status: AdStatus) => summaryOf(ad, status) as CardView;
 
 function detailOf({ clock, settings }: Context, ad: AdRow, seller: SellerRow) {
   return {

@@ -1,6 +1,7 @@
 import { foldText } from '@city-guide/contract/common/fold';
 import type { FeedRecord, FeedSection } from '@city-guide/contract/guide/feed';
-import { termsVector, type SearchLanguage } from '../../../platform/search-language';
+import type { SearchLanguage } from '../../../platform/language/language';
+import { placeWords } from '../directory/place-words';
 import { say } from '../../../platform/texts';
 import type { ContentRows, ContentTable } from '../../../schema/guide';
 import { onUnitSphere } from '../directory/sphere';
@@ -56,10 +57,7 @@ export const SECTION_RULES: { [Section in FeedSection]: SectionRule<Section> } =
       ...place,
       ...onUnitSphere(place),
       sortName: /[\p{L}\p{N}].{0,59}/u.exec(foldText(place.name))?.[0] ?? '',
-      words: termsVector([
-        ...language.termsOf(`${place.name} ${place.address}`),
-        ...language.joinedTermsOf(place.name),
-      ]),
+      words: placeWords(language, place),
       website: place.website ?? null,
       imageUrl: place.imageUrl ?? null,
     }),

@@ -28,6 +28,7 @@ export const faults = {
   repeatedPhoto: 'The same photo is listed twice',
   tooManyValues: 'Choose up to {{max}}',
   tooManyWords: 'Search for up to {{max}} words',
+  seller: 'This is not the id of a seller',
   filterOutOfScope: 'This filter does not apply to the chosen category',
   rating: 'Choose from 1 to 5 stars',
   halfPosition: 'Give both lat and lon, or neither',

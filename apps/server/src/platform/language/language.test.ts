@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { createSearchLanguage, searchWords } from './search-language';
+import { createSearchLanguage } from './language';
+import { matchesOf, storedTerms } from './text-vector';
 
 it.each([
   ['en-IE', 'lorry', 'lorries'],
@@ -13,9 +14,9 @@ it.each([
   ['pl-PL', 'samochód', 'samochody'],
   ['pl-PL', 'wywrotka', 'wywrotki'],
 ])('in %s, %s and %s find each other', (locale, ...forms) => {
-  const { termsOf, matchesOf } = createSearchLanguage(locale);
+  const language = createSearchLanguage(locale);
   for (const [written, asked] of [forms, forms.toReversed()]) {
-    const [{ terms }] = matchesOf(searchWords(asked));
-    expect(termsOf(written).filter((term) => terms.includes(term))).not.toEqual([]);
+    const [{ terms }] = matchesOf(language, asked);
+    expect(storedTerms(language, written).filter((term) => terms.includes(term))).not.toEqual([]);
   }
 });

@@ -1,0 +1,66 @@
+import type { Range } from '@city-guide/contract/board/filters';
+import { emptySet, type AdSet } from './postings';
+
+const STEPS = 64;
+const LEAST_STEP = 256;
+
+/** One number of every ad, such as its price. */
+export class NumberColumn {
+  /** By slot. NaN stands for no value. */
+  private readonly values: number[] = [];
+  /** Slots by rising value, and those that have come since they were last sorted. */
+  private sorted: number[] = [];
+  private unsorted: number[] = [];
+  /** `lowest[n]` holds the first `n * step` of the sorted slots, so a range is the difference of two sets. */
+  private lowest: AdSet[] = [];
+  private step = LEAST_STEP;
+
+  add(slot: number, value: number) {
+    while (this.values.length < slot) this.values.push(NaN);
+    this.values.push(value);
+    this.unsorted.push(slot);
+  }
+
+  at(slot: number): number {
+    return this.values[slot] ?? NaN;
+  }
+
+  /** Removes from the set the ads whose value is missing or out of the range. */
+  narrow(set: AdSet, { min = -Infinity, max = Infinity }: Range): AdSet {
+    const { sorted, lowest, step } = this;
+    const recent = this.unsorted.filter(
+      (slot) => set.has(slot) && this.at(slot) >= min && this.at(slot) <= max,
+    );
+    const [from, to] = [this.countWhile((value) => value < min), this.countWhile((value) => value <= max)];
+    const [first, last] = [Math.floor(from / step), Math.ceil(to / step)];
+    set.intersection(lowest[last] ?? emptySet(0)).difference(lowest[first] ?? emptySet(0));
+    for (let rank = first * step; rank < from; rank++) set.remove(sorted[rank] ?? 0);
+    for (let rank = to; rank < Math.min(last * step, sorted.length); rank++) set.remove(sorted[rank] ?? 0);
+    for (const slot of recent) set.add(slot);
+    return set;
+  }
+
+  private countWhile(isBelow: (value: number) => boolean): number {
+    let [low, high] = [0, this.sorted.length];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (isBelow(this.at(this.sorted[middle] ?? 0))) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** Sorts in the values that have come lately, once there are enough to slow a search. */
+  settle() {
+    if (this.unsorted.length <= this.step) return;
+    this.sorted = this.sorted.concat(this.unsorted).sort((a, b) => this.at(a) - this.at(b));
+    this.unsorted = [];
+    this.step = Math.max(LEAST_STEP, Math.ceil(this.values.length / STEPS));
+    const soFar = emptySet(this.values.length);
+    this.lowest = [emptySet(0)];
+    for (let rank = 0; rank < this.sorted.length; rank += this.step) {
+      for (const slot of this.sorted.slice(rank, rank + this.step)) soFar.add(slot);
+      this.lowest.push(soFar.clone());
+    }
+  }
+}

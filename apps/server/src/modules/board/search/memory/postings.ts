@@ -1,0 +1,52 @@
+import { TypedFastBitSet } from 'typedfastbitset';
+
+/** Ads, by their slots in the index. */
+export type AdSet = TypedFastBitSet;
+
+/** Sets come in few sizes, so none is longer than a new one for all the slots, which a union would have to enlarge. */
+export function emptySet(slots: number): AdSet {
+  const words = Math.ceil(slots / 32);
+  const unit = 2 ** Math.max(0, 28 - Math.clz32(words));
+  return TypedFastBitSet.fromWords(new Uint32Array(Math.ceil(words / unit) * unit));
+}
+
+/** Adds a slot that may be higher than any so far. */
+export function addNewest(set: AdSet, slot: number) {
+  if (slot >= set.words.length * 32) set.words = emptySet(slot + 1).union(set).words;
+  set.add(slot);
+}
+
+/** A list takes 64 bits an entry, so from this share of the slots on, a set is smaller. */
+const DENSE_SHARE = 1 / 64;
+const LEAST_DENSE = 512;
+
+/** The ads that have each key. Most keys have one ad, some a list, and the commonest a set. */
+export class Postings {
+  private readonly byKey = new Map<string, number | number[] | AdSet>();
+
+  /** Slots arrive in rising order. */
+  add(key: string, slot: number) {
+    const ads = this.byKey.get(key);
+    if (ads === undefined) this.byKey.set(key, slot);
+    else if (typeof ads === 'number') this.byKey.set(key, ads === slot ? slot : [ads, slot]);
+    else if (!Array.isArray(ads)) addNewest(ads, slot);
+    else if (ads[ads.length - 1] !== slot && ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
+      const set = emptySet(slot + 1);
+      this.addTo(set, key);
+      this.byKey.set(key, set);
+    }
+  }
+
+  addTo(set: AdSet, key: string) {
+    const ads = this.byKey.get(key);
+    if (typeof ads === 'number') set.add(ads);
+    else if (Array.isArray(ads)) for (const slot of ads) set.add(slot);
+    else if (ads) set.union(ads);
+  }
+
+  isInAny(set: AdSet, key: string): boolean {
+    const ads = this.byKey.get(key) ?? [];
+    if (typeof ads === 'number') return set.has(ads);
+    return Array.isArray(ads) ? ads.some((slot) => set.has(slot)) : set.intersects(ads);
+  }
+}

@@ -1,0 +1,43 @@
+import { AD_SORTS, usefulSorts, type AdSort } from '@city-guide/contract/board/sorts';
+import { MAX_PRICE } from '@city-guide/contract/common/fields';
+import { z } from 'zod';
+import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../platform/paging';
+import { firstOf } from './memory/ranking';
+import type { Selection } from './selection';
+
+/** Below the negative of any price or mileage, for the ads that have none. */
+const LAST = -MAX_PRICE - 1;
+
+const SORTED_BY: Partial<Record<AdSort, [range: string, sign: 1 | -1]>> = {
+  'price-asc': ['price', -1],
+  'price-desc': ['price', 1],
+  'year-desc': ['year', 1],
+  'mileage-asc': ['mileage', -1],
+};
+
+function sortKey({ board: { index }, query, matches }: Selection, sort: AdSort) {
+  if (sort === 'relevance' && query) {
+    const isTheThing = index.narrow(matches.clone(), query.criterion, 'facts');
+    const saysItInTitle = index.narrow(matches.clone(), query.criterion, 'title');
+    return (slot: number) => (isTheThing.has(slot) ? 2 : saysItInTitle.has(slot) ? 1 : 0);
+  }
+  const [range, sign] = SORTED_BY[sort] ?? [];
+  if (!range || !sign) return undefined;
+  const column = index.numbers(range);
+  return (slot: number) => (Number.isNaN(column.at(slot)) ? LAST : sign * column.at(slot));
+}
+
+const cursorShape = z.tuple([z.enum(AD_SORTS), z.int(), z.int()]);
+
+export function pageOf(selection: Selection) {
+  const { board, filters, matches } = selection;
+  const sort = usefulSorts(filters).includes(filters.sort) ? filters.sort : 'newest';
+  const place = readCursor(filters.cursor, cursorShape);
+  if (place && place[0] !== sort) throw foreignCursor();
+  const after = place && { key: place[1], position: place[2] };
+  return pageFrom(
+    firstOf(board.index, matches, PAGE_FETCH, { keyOf: sortKey(selection, sort), after }),
+    ({ slot }) => board.index.cardAt(slot),
+    ({ key, position }) => [sort, key, position],
+  );
+}

@@ -1,0 +1,115 @@
+import { ATTRIBUTES, CATEGORIES } from '@city-guide/contract/board/catalogue';
+import { LISTED_MAKES, MAKE_ALIASES } from '@city-guide/contract/board/makes';
+import { isRange, KINDS, parameterOf } from '@city-guide/contract/board/scope';
+import type { City } from '@city-guide/contract/common/city';
+import { currencyUnit } from '@city-guide/contract/common/whole-number';
+import type { SearchLanguage } from '../../../../platform/language/language';
+import { textsIn } from '../../../../platform/texts';
+import { tagOf, type Criterion } from './criteria';
+import { entriesOf, Phrases } from './phrases';
+
+/** The numbers that a unit or a name can refer to, and what turns the typed number into theirs. */
+export type Measure = { ranges: string[]; factor: number };
+
+const LEADS = ['atMost', 'atLeast', 'before', 'after', 'about', 'between'] as const;
+export type Lead = (typeof LEADS)[number];
+
+/** Units that no attribute is stored in. */
+const CONVERSIONS = { miles: ['km', 1.609344], kW: ['hp', 1.35962], t: ['kg', 1000] } as const;
+
+/** "CAT" is a way to write Caterpillar, but an ad that speaks of a cat is about no Caterpillar. */
+const ORDINARY_WORDS = ['CAT', 'MB'];
+
+const is = (name: string, value: string): Criterion => ({ tag: tagOf(name, value) });
+
+/** Only real estate states its deal. All else is for sale. */
+const FOR_SALE: Criterion = { anyOf: [is('deal', 'sale'), { not: is('category', 'real-estate') }] };
+
+/** All the words that the reader knows in one language: the catalogue's labels, and the lists in the texts. */
+export function createLexicon(language: SearchLanguage, city: Pick<City, 'currency' | 'locale'>) {
+  const text = textsIn(language.code);
+  const listed = (key: string) => entriesOf(text('words', key));
+  const named = (key: string) => [text('catalogue', key) ?? '', ...listed(key)];
+
+  function phrases<Value>(entries: [string[], Value][]) {
+    const made = new Phrases<Value>(language);
+    for (const [list, value] of entries) made.add(list, value);
+    return made;
+  }
+  const anyOfList = (key: string) => phrases([[listed(key), true]]);
+
+  const meanings = phrases<Criterion>([
+    [named('price.free'), is('price', 'free')],
+    [listed('secondHand'), { not: is('condition', 'new') }],
+  ]);
+  for (const category of CATEGORIES) meanings.add(named(`category.${category}`), is('category', category));
+  for (const { subcategory } of KINDS.filter((kind) => kind.subcategory !== 'other'))
+    meanings.add(named(`subcategory.${subcategory}`), is('subcategory', subcategory));
+
+  const price: Measure = { ranges: ['price'], factor: 1 };
+  const names = phrases([[listed('attribute.price'), price]]);
+  const units = phrases([[[...listed('unit.money'), ...currencyUnit(city).spellings], price]]);
+
+  for (const attribute of ATTRIBUTES) {
+    const [{ key }, name] = [attribute, parameterOf(attribute)];
+    for (const option of 'options' in attribute ? attribute.options : [])
+      meanings.add(
+        named(`value.${key}.${option}`),
+        key === 'deal' && option === 'sale' ? FOR_SALE : is(name, option),
+      );
+    if (!isRange(attribute)) continue;
+    const measure = { ranges: [name], factor: 1 };
+    meanings.add(named(`value.${key}.0`), { range: name, min: 0, max: 0 });
+    names.add(named(`attribute.${key}`), measure);
+    const unit = 'unit' in attribute ? attribute.unit : undefined;
+    units.add(unit ? named(`unit.${unit}`) : listed(`counted.${key}`), measure);
+    for (const [other, [base, factor]] of Object.entries(CONVERSIONS))
+      if (base === unit) units.add(named(`unit.${other}`), { ...measure, factor });
+  }
+  // Thousands of kilometres, in the languages that write them so.
+  units.add(['tkm'], { ranges: ['mileage'], factor: 1000 });
+
+  const groups = entriesOf(text('words', 'synonyms'), ';').map((group) => entriesOf(group));
+  for (const make of LISTED_MAKES) {
+    const spellings = [make, ...(MAKE_ALIASES[make] ?? [])];
+    meanings.add(spellings, is('make', make));
+    if (spellings.length > 1) groups.push(spellings.filter((spelling) => !ORDINARY_WORDS.includes(spelling)));
+  }
+  const synonyms = phrases(groups.map((group) => [group, group.map(language.tokensOf)]));
+  const shorthands = phrases(
+    entriesOf(text('words', 'shorthands'), ';').map((entry) => {
+      const [short = '', long = ''] = entriesOf(entry, '=');
+      return [[short], long];
+    }),
+  );
+  const [fillers, things] = [anyOfList('fillers'), anyOfList('things')];
+
+  return {
+    language,
+    meanings,
+    singleMeanings: meanings.singles(),
+    synonyms,
+    shorthands,
+    fillers,
+    things,
+    /** What a typo may be corrected to, beside the words of the ads. */
+    knownWords: [
+      ...new Set([meanings, synonyms, shorthands].flatMap((list) => list.singles().map(([word]) => word))),
+    ],
+    notCompounds: new Set(
+      language.tokensOf(text('words', 'notCompounds') ?? '').map(({ word }) => language.stem(word)),
+    ),
+    names,
+    units,
+    numbers: phrases(listed('numbers').map((word, index) => [[word], index + 1])),
+    leads: phrases(LEADS.map((lead) => [listed(`range.${lead}`), lead])),
+    trails: phrases<Lead>([
+      [listed('range.orLess'), 'atMost'],
+      [listed('range.orMore'), 'atLeast'],
+    ]),
+    joiners: anyOfList('range.to'),
+    thousands: anyOfList('range.thousand'),
+  };
+}
+
+export type Lexicon = ReturnType<typeof createLexicon>;

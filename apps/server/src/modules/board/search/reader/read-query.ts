@@ -1,0 +1,195 @@
+import { wordingOf } from '../../../../platform/language/terms';
+import { isBoundTo, normalText, type Token } from '../../../../platform/language/tokens';
+import type { Criterion, Span } from './criteria';
+import type { Lexicon } from './lexicon';
+import { quantitiesAt } from './quantities';
+import { readSpans } from './spans';
+
+/** A word or phrase of a query, which every ad that is found must meet. */
+export type Need = {
+  start: number;
+  end: number;
+  criterion: Criterion;
+  /** What the reader took it to mean, if anything. */
+  meanings: Criterion[];
+  /** Set where it was read as a limit, such as "under 3000". */
+  limit?: Span;
+  /** Set for a word that the reader does not know, and that may therefore be mistyped. */
+  unknownWord?: string;
+};
+
+export type Reading = { text: string; needs: Need[] };
+
+/** What the reader needs to know of the world. */
+export type Surroundings = {
+  currentYear: number;
+  /** Whether the board has a model or a district of this name. */
+  isName(word: string): boolean;
+  /** Whether any ad holds this very word. */
+  isInUse(word: string): boolean;
+};
+
+const SHORTEST_PART = 4;
+const SHORTEST_START_OF_MEANING = 4;
+
+const anyOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { anyOf: criteria };
+const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { allOf: criteria };
+
+function inText(tokens: Token[], index: number) {
+  const token = tokens[index];
+  const { groups = [], word } =
+    token && token.type !== 'sign' ? wordingOf(token, tokens[index - 1], tokens[index + 1]) : {};
+  return { word, criterion: allOf(groups.map((group) => anyOf(group.map((term) => ({ term }))))) };
+}
+
+const allInText = (tokens: Token[]) => allOf(tokens.map((_, index) => inText(tokens, index).criterion));
+
+/** Turns what a buyer typed into what ads must meet. Each word can be met by an ad's text, or by what the ad is. */
+export function readQuery(
+  lexicon: Lexicon,
+  surroundings: Surroundings,
+  typed: string,
+  isShorthand = false,
+): Reading {
+  const { language } = lexicon;
+  const text = normalText(typed);
+  const tokens = language.tokensOf(text);
+  const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
+  const spanning = (from: number, to: number) => ({
+    start: tokens[from]?.start ?? 0,
+    end: tokens[to - 1]?.end ?? 0,
+  });
+
+  function readQuantity(index: number): Need | undefined {
+    const [before, token] = [tokens[index - 1], tokens[index]];
+    // The 500 of "CB500K" counts nothing.
+    if (before?.type === 'letters' && token?.type === 'number' && token.gap === '') return undefined;
+    for (const quantity of quantitiesAt(lexicon, text, tokens, index)) {
+      const { spans, isLimit } =
+        readSpans(quantity, surroundings.currentYear, quantity.next === tokens.length) ?? {};
+      if (!spans?.[0]) continue;
+      const own = tokens.slice(index, quantity.next);
+      // A digit is in most texts somewhere, so "2 rooms" must stand together.
+      const isCount = own.length === 2 && token?.type === 'number' && token.word.length === 1;
+      const said = isCount ? { term: own.map(({ word }) => word).join('') } : allInText(own);
+      // Goods state in words what vehicles state in fields: "child seat up to 18 kg", "headlight 2010-2013".
+      const isOfFieldsOnly =
+        spans[0].range === 'price' ||
+        (quantity.lead && ['year', 'mileage', 'rooms', 'area'].includes(spans[0].range));
+      const criterion = anyOf(isOfFieldsOnly ? spans : [...spans, said]);
+      const limit = isLimit && spans.length === 1 ? spans[0] : undefined;
+      return { ...spanning(index, quantity.next), criterion, meanings: spans, limit };
+    }
+    return undefined;
+  }
+
+  /** What the lists say of the phrase of this length. */
+  function lookUp(index: number, length: number) {
+    const valuesOf = <Value>(found: { length: number; values: Value[] } | undefined) =>
+      found?.length === length ? found.values : [];
+    const phrase = forms.slice(index, index + length);
+    const meanings = valuesOf(lexicon.meanings.at(phrase, 0));
+    const spelledOut = isShorthand ? [] : valuesOf(lexicon.shorthands.at(phrase, 0));
+    const ways = [
+      ...meanings,
+      ...valuesOf(lexicon.synonyms.at(phrase, 0))
+        .flat()
+        .flatMap((synonym) => [
+          allInText(synonym),
+          ...(meanings.length > 0 || synonym.length > 1 ? [] : inCompounds(synonym[0]?.word)),
+        ]),
+      ...spelledOut.map((long) =>
+        allOf(readQuery(lexicon, surroundings, long, true).needs.map(({ criterion }) => criterion)),
+      ),
+    ];
+    return { meanings, ways };
+  }
+
+  const inCompounds = (word = ''): Criterion[] =>
+    language.hasCompounds && word.length >= SHORTEST_PART ? [{ part: word }] : [];
+
+  function completions(start: string): Criterion[] {
+    const mayMean = start.length >= SHORTEST_START_OF_MEANING && !surroundings.isInUse(start);
+    const meant = mayMean ? lexicon.singleMeanings.filter(([word]) => word.startsWith(start)) : [];
+    return [{ prefix: start }, ...meant.map(([, meaning]) => meaning)];
+  }
+
+  function readWord(index: number, mayBeUnfinished: boolean): Need {
+    const { word, criterion } = inText(tokens, index);
+    if (!word) return { ...spanning(index, index + 1), criterion, meanings: [] };
+    const { meanings, ways } = lookUp(index, 1);
+    const isMake = meanings.some((meaning) => 'tag' in meaning && meaning.tag.startsWith('make:'));
+    const isName = isMake || surroundings.isName(word);
+    const isKnown = isName || ways.length > 0 || lexicon.things.at(forms, index) !== undefined;
+    return {
+      ...spanning(index, index + 1),
+      criterion: anyOf([
+        criterion,
+        ...ways,
+        ...(isName ? [] : inCompounds(word)),
+        ...(mayBeUnfinished && !isKnown ? completions(word) : []),
+      ]),
+      meanings,
+      unknownWord: isKnown ? undefined : word,
+    };
+  }
+
+  function readPhrase(index: number, length: number): Need {
+    const { meanings, ways } = lookUp(index, length);
+    const indexes = Array.from({ length }, (_, offset) => index + offset);
+    const parts = indexes.filter((at) => fillersAt(at) !== 1).map((at) => readWord(at, false).criterion);
+    return { ...spanning(index, index + length), criterion: anyOf([...ways, allOf(parts)]), meanings };
+  }
+
+  function fillersAt(index: number): number {
+    const token = tokens[index];
+    // The "a" of "Mercedes A Class" and "A4" is no article.
+    const isLetter =
+      token?.word.length === 1 &&
+      (index > 0 || isBoundTo(token, tokens[1]) || surroundings.isName(token.word + tokens[1]?.word));
+    return token?.type === 'sign' ? 1 : isLetter ? 0 : (lexicon.fillers.at(tokens, index)?.length ?? 0);
+  }
+
+  function needAt(index: number, skipped: number): Need | undefined {
+    const lengths = [lexicon.meanings, lexicon.synonyms, lexicon.shorthands].map(
+      (list) => list.at(forms, index)?.length ?? 1,
+    );
+    const length = Math.max(...lengths);
+    if (length > Math.max(1, skipped)) return readPhrase(index, length);
+    return readQuantity(index) ?? (skipped > 0 ? undefined : readWord(index, index === tokens.length - 1));
+  }
+
+  const needs: Need[] = [];
+  for (let index = 0; index < tokens.length;) {
+    // "Golf under" is on its way to a limit.
+    const isDangling =
+      index > 0 &&
+      index + (lexicon.leads.at(tokens, index)?.length ?? 0) === tokens.length &&
+      !surroundings.isInUse(`${tokens[index - 1]?.word}${tokens[index]?.word}`);
+    const skipped = isDangling ? tokens.length - index : fillersAt(index);
+    const need = needAt(index, skipped);
+    if (need) needs.push(need);
+    index = need ? tokens.findLastIndex(({ end }) => end === need.end) + 1 : index + skipped;
+  }
+  if (needs.length > 0) return { text, needs };
+  // With nothing else to go by, even "in" is a word, or the start of one.
+  return {
+    text,
+    needs: tokens.flatMap(({ type }, index) =>
+      type === 'sign' ? [] : readWord(index, index === tokens.length - 1),
+    ),
+  };
+}
+
+/** The query with something else, or nothing, in the place of some of its needs. */
+export function rewrite({ text }: Reading, changes: [Need, string][]): string {
+  return changes
+    .toSorted(([a], [b]) => b.start - a.start)
+    .reduce(
+      (rest, [{ start, end }, words]) =>
+        rest.slice(0, start) + words + rest.slice(end).replace(words ? '' : /^[-+,.]+/, ''),
+      text,
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}

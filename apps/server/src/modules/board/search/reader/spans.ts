@@ -1,0 +1,86 @@
+import { ATTRIBUTES, FIRST_VEHICLE_YEAR } from '@city-guide/contract/board/catalogue';
+import type { Range } from '@city-guide/contract/board/filters';
+import { parameterOf } from '@city-guide/contract/board/scope';
+import { MAX_PRICE } from '@city-guide/contract/common/fields';
+import type { Span } from './criteria';
+import type { Lead } from './lexicon';
+import type { Amount, Quantity } from './quantities';
+
+/** An ad needs a number in one of the spans. `isLimit` tells "under 3000" from "2008", which a text can meet too. */
+export type SpanReading = { spans: Span[]; isLimit: boolean };
+
+/** Below this, a number without a currency is more often an age or a size than a price. */
+const LEAST_BARE_PRICE = 20;
+const ROUND_PRICE = 50;
+const TOLERANCE = 0.1;
+
+const MEASURED = ATTRIBUTES.filter((attribute) => 'unit' in attribute).map(parameterOf);
+
+function rangeOf(lead: Lead | undefined, name: string, value: number): Range {
+  const step = name === 'year' ? 1 : 0;
+  if (lead === 'before') return { max: value - step };
+  if (lead === 'after') return { min: value + step };
+  if (lead === 'atLeast') return { min: value };
+  // Whoever names a price or a mileage is glad of less.
+  if (lead === 'atMost' || (!lead && (name === 'price' || name === 'mileage'))) return { max: value };
+  const slack = lead || MEASURED.includes(name) ? step || Math.round(value * TOLERANCE) : 0;
+  return { min: value - slack, max: value + slack };
+}
+
+/** What a number without a name or a unit is: a year, a price, or just a word, as in "Peugeot 206". */
+function guessRange(
+  { lead, first, second }: Quantity,
+  currentYear: number,
+  isLast: boolean,
+): string | undefined {
+  const isYear = ({ value, isBare }: Amount) =>
+    isBare && Number.isInteger(value) && value >= FIRST_VEHICLE_YEAR && value <= currentYear + 1;
+  const isRound = ({ value }: Amount) => value % ROUND_PRICE === 0;
+  if (second) {
+    if (isYear(first) && isYear(second)) return 'year';
+    return lead || (isRound(first) && isRound(second)) ? 'price' : undefined;
+  }
+  // "Under 2000" is a budget, and "up to 2015" a year.
+  if (isYear(first) && !(isRound(first) && (lead === 'atMost' || lead === 'about'))) return 'year';
+  const isBudget = lead === 'atMost' || lead === 'about';
+  if (isBudget) return isLast || first.value >= LEAST_BARE_PRICE ? 'price' : undefined;
+  return lead === 'atLeast' && first.value >= LEAST_BARE_PRICE && first.value % 10 === 0
+    ? 'price'
+    : undefined;
+}
+
+/** "3-5k" is in thousands at both ends. */
+function evened({ first, second, ...rest }: Quantity): Quantity {
+  const isShort = second?.isInThousands && first.value * 1000 <= second.value && (rest.hasDash || rest.lead);
+  return { ...rest, second, first: isShort ? { ...first, value: first.value * 1000 } : first };
+}
+
+/** In "Fiat 500 to 3000" and "Golf 2010 to 5000" the numbers have nothing to do with each other. */
+function belongTogether({ lead, hasDash, first }: Quantity, second: Amount, name: string): boolean {
+  if (first.value > second.value || (lead && lead !== 'atLeast' && lead !== 'between')) return false;
+  if (first.measure)
+    return second.measure ? second.measure.ranges[0] === first.measure.ranges[0] : name === 'price';
+  if (name !== 'price' && name !== 'mileage') return true;
+  return (
+    hasDash || lead === 'between' || (first.value % 100 === 0 && (lead !== undefined || first.value >= 1000))
+  );
+}
+
+export function readSpans(typed: Quantity, currentYear: number, isLast: boolean): SpanReading | undefined {
+  const quantity = evened(typed);
+  const { lead, first, second } = quantity;
+  const unit = first.measure ?? second?.measure;
+  const named = quantity.measure?.ranges.filter((name) => unit?.ranges.includes(name) ?? true);
+  const names = named ?? unit?.ranges ?? [guessRange(quantity, currentYear, isLast) ?? []].flat();
+  const [name] = names;
+  if (!name || (second ? !belongTogether(quantity, second, name) : lead === 'between')) return undefined;
+  if ((second ?? first).value > MAX_PRICE) return undefined;
+
+  const converted = ({ value }: Amount) =>
+    unit && unit.factor !== 1 ? Math.round(value * unit.factor) : value;
+  const range = second
+    ? { min: converted(first), max: converted(second) }
+    : rangeOf(lead, name, converted(first));
+  const isLimit = lead !== undefined || second !== undefined || range.min === undefined;
+  return { spans: names.map((each) => ({ range: each, ...range })), isLimit };
+}

@@ -1,0 +1,76 @@
+import { normalText } from '../../../platform/language/tokens';
+import type { BoardView } from './board-view';
+import type { AdSet } from './memory/postings';
+import { firstOf } from './memory/ranking';
+import { tagOf, type Criterion } from './reader/criteria';
+import { readQuery, rewrite, type Need, type Reading } from './reader/read-query';
+import { guessesFor } from './typos';
+
+const MAX_TYPOS = 3;
+
+/** A query as the whole board takes it, whatever the filters and whoever asks. */
+export type Understanding = {
+  reading: Reading;
+  criterion: Criterion;
+  matches: AdSet;
+  correctedQuery?: string;
+};
+
+const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
+
+function readLiterally({ index, current, now }: BoardView, typed: string): Understanding {
+  const surroundings = {
+    currentYear: now.getUTCFullYear(),
+    isName: (word: string) =>
+      ['make', 'model', 'district'].some((name) => index.hasTag(current, tagOf(name, word))),
+    isInUse: (word: string) => index.hasTerm(current, word),
+  };
+  const reading = readQuery(index.lexicon, surroundings, typed);
+  // Punctuation alone finds nothing.
+  const criterion = reading.needs.length > 0 ? metByAll(reading.needs) : { anyOf: [] };
+  return { reading, criterion, matches: index.narrow(current.clone(), criterion) };
+}
+
+/** A folded word with its accents, as the newest title that has it writes it. */
+function asWritten({ index, current }: BoardView, word: string): string {
+  const titles = firstOf(index, index.narrow(current.clone(), { term: word }, 'title'), 10).map(({ slot }) =>
+    normalText(index.cardAt(slot).title),
+  );
+  const [written = word] = titles.flatMap((title) =>
+    index.lexicon.language
+      .tokensOf(title)
+      .flatMap((token) => (token.word === word ? title.slice(token.start, token.end).toLowerCase() : [])),
+  );
+  return written;
+}
+
+/** Of the guesses for each word that no ad meets, the one that goes best with the rest of the query. */
+function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
+  const { index, current } = board;
+  const mistyped = needs.filter(
+    (need) => need.unknownWord && index.narrow(current.clone(), need.criterion).isEmpty(),
+  );
+  if (mistyped.length === 0 || mistyped.length > MAX_TYPOS) return [];
+  const rest = index.narrow(current.clone(), metByAll(needs.filter((need) => !mistyped.includes(need))));
+  return mistyped.flatMap((need): [Need, string][] => {
+    const [best] = guessesFor(board, need.unknownWord ?? '')
+      .map((word) => ({ word, matches: readLiterally(board, word).matches }))
+      .map((guess) => ({
+        ...guess,
+        together: rest.intersection_size(guess.matches),
+        alone: guess.matches.size(),
+      }))
+      .sort((a, b) => b.together - a.together || b.alone - a.alone);
+    if (!best?.alone) return [];
+    rest.intersection(best.matches);
+    return [[need, asWritten(board, best.word)]];
+  });
+}
+
+export function understand(board: BoardView, typed: string): Understanding {
+  const literal = readLiterally(board, typed);
+  const changes = literal.matches.isEmpty() ? corrections(board, literal.reading) : [];
+  if (changes.length === 0) return literal;
+  const correctedQuery = rewrite(literal.reading, changes);
+  return { ...readLiterally(board, correctedQuery), correctedQuery };
+}

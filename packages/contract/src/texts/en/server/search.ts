@@ -1,0 +1,3 @@
+export const search = {
+  within: '“{{q}}” in {{scope}}',
+} as const;

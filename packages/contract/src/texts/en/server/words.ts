@@ -1,0 +1,193 @@
+/**
+ * What buyers type, for the search reader. A list is separated by commas, and its entries may be phrases. The
+ * catalogue's own labels, and plurals, need no entry. A translation lists what its speakers say, not these words.
+ */
+export const words = {
+  /** Never required of an ad. */
+  fillers: `a, an, the, and, or, of, in, at, on, to, for, from, by, with, near, nearby, near me, any, some, my, please,
+    looking for, i want, i need, cheap, affordable, gearbox type, fuel type`,
+
+  category: {
+    transport: 'vehicle, motor vehicle',
+    'real-estate': 'property, properties, realty, accommodation',
+    goods: 'stuff',
+    services: 'tradesman, tradesmen',
+  },
+  subcategory: {
+    cars: 'car, automobile, motorcar, passenger car',
+    trucks: 'truck, lorry, lorries, hgv, lgv, heavy goods vehicle, commercial vehicle',
+    buses: 'bus, busses, omnibus',
+    moto: 'motorcycle, motorbike, motor bike, motor cycle, moto',
+    machinery: 'machinery, plant machinery, heavy equipment, construction equipment, farm machinery',
+    flats: 'flat, apartment, appartment, apt, condo, condominium',
+    houses: 'house',
+    rooms: 'room, flatshare, flat share, houseshare, house share, bedsit, lodging, roommate',
+    land: 'plot, building plot, vacant lot, building lot, acreage',
+    commercial: 'commercial property, business premises, premises, office space, retail space',
+    electronics: 'gadgets, electricals',
+    home: 'household, homeware, home and garden',
+    clothing: 'clothes, apparel, fashion, garments',
+    kids: "kid, children, children's, childrens, child",
+    sports: 'sports equipment, sporting goods',
+    'vehicle-parts': 'car parts, auto parts, truck parts, spare parts, parts, spares',
+    repair: 'handyman, repairman, repairer',
+    moving: 'removals, removal, movers, mover, man with a van, man and van, relocation',
+    cleaning: 'cleaner, housekeeper, housekeeping, maid',
+    tutoring: 'tutor, tuition, lessons, grinds, private teacher',
+    beauty: 'beautician, beauty salon',
+  },
+  price: { free: 'giveaway, give away, freebie, for free, free to a good home' },
+  value: {
+    body: {
+      hatchback: 'hatch, hatch back, liftback, small car, city car, supermini, compact car',
+      saloon: 'sedan',
+      estate: 'station wagon, wagon, estate car, shooting brake',
+      suv: 'crossover, sport utility vehicle, off-roader, offroader, 4x4',
+      coupe: '',
+      convertible: 'cabriolet, cabrio, soft top, softtop, roadster, ragtop, drop top, droptop, open top',
+      mpv: 'minivan, mini van, people carrier, people mover, multi-purpose vehicle',
+      pickup: 'pick-up, pickup truck, pick-up truck, ute',
+      'tractor-unit': 'artic, articulated lorry, semi, semi truck, semi tractor, prime mover, big rig',
+      tipper: 'dump truck, dumper, tipper truck',
+      box: 'box truck, box van, luton',
+      van: 'panel van, cargo van, delivery van',
+      flatbed: 'flat bed, dropside',
+      curtainsider: 'curtain sider, curtainside, tautliner',
+      refrigerated: 'reefer, fridge truck, fridge van',
+      tanker: 'tank truck',
+      mixer: 'cement mixer, mixer truck, cement truck',
+      chassis: 'chassis cab',
+      trailer: 'semi-trailer, semitrailer',
+    },
+    type: {
+      minibus: 'mini bus, shuttle bus',
+      'city-bus': 'transit bus',
+      coach: 'tour bus, motorcoach',
+      road: 'naked bike, street bike',
+      sport: 'sportbike, sports bike, superbike',
+      touring: 'tourer',
+      cruiser: 'chopper',
+      'off-road': 'offroad, dirt bike, dirtbike, enduro, motocross, trail bike',
+      scooter: 'moped',
+      quad: 'atv, quad bike, four-wheeler',
+      excavator: 'digger, backhoe',
+      loader: 'loading shovel, skid steer',
+      forklift: 'fork lift, lift truck, forklift truck',
+      bulldozer: 'dozer',
+      roller: 'compactor, steamroller',
+      harvester: 'combine, combine harvester',
+    },
+    fuel: {
+      petrol: 'gasoline, gas, unleaded, petrol engine',
+      diesel: 'derv, diesel engine, turbodiesel',
+      hybrid: 'phev, hev, plug-in hybrid, plugin hybrid, self-charging',
+      electric: 'ev, evs, bev, electric vehicle, fully electric, all-electric, battery electric',
+      gas: 'lpg, cng, autogas, natural gas, propane, bi-fuel',
+    },
+    gearbox: {
+      manual: 'stick shift, stickshift, manual gearbox, manual transmission, standard transmission',
+      automatic: 'auto, automatic gearbox, automatic transmission, auto gearbox, auto transmission, autobox',
+    },
+    drive: {
+      front: 'fwd, front-wheel drive',
+      rear: 'rwd, rear-wheel drive',
+      all: 'awd, 4wd, 4x4, all-wheel drive, four-wheel drive, 4-wheel drive',
+    },
+    colour: { grey: 'gray' },
+    condition: {
+      new: 'brand new, unused',
+      used: '',
+      'for-parts':
+        'for spares, spares or repair, spares or repairs, breaking, non-runner, salvage, not working',
+    },
+    deal: {
+      sale: 'sale, on sale, buy, to buy, purchase, selling',
+      'rent-month': 'rent, for rent, rental, renting, to let, let, letting, lease, for lease, long-term',
+      'rent-day': `rent, to rent, for rent, rental, short let, short-term, holiday let, holiday rental, vacation rental,
+        per night`,
+    },
+    rooms: { 0: 'studio flat, studio apartment' },
+  },
+  /** Anything that is not marked new. */
+  secondHand: 'used, second-hand, secondhand, 2nd hand, pre-owned, preowned, preloved, pre-loved',
+
+  /** Names of a number, as in "year 2015". */
+  attribute: {
+    price: 'price, priced, costing, budget',
+    year: 'reg, registered, built, model year, made in',
+    mileageKm: 'milage, odometer',
+    area: 'floor area',
+  },
+  unit: {
+    money: 'euro, euros, pound, pounds, quid, dollar, dollars, bucks',
+    km: 'kms, kilometres, kilometers',
+    miles: 'miles, mile, mi, mls',
+    cc: 'ccm, cm3',
+    hp: 'bhp, ps, horsepower',
+    kW: 'kw',
+    kg: 'kgs, kilos',
+    t: 'ton, tons, tonne, tonnes, tonner',
+    h: 'hrs, hours',
+    m2: 'sqm, sq m, square metres, square meters',
+  },
+  counted: {
+    rooms: 'room, rooms, roomed, bed, beds, bedroom, bedrooms, bedroomed, br, bhk',
+    seats: 'seat, seats, seater',
+    axles: 'axle, axles',
+  },
+  /** From one upwards. */
+  numbers: 'one, two, three, four, five, six, seven, eight, nine',
+  range: {
+    atMost: `under, below, up to, upto, until, till, max, maximum, at most, less than, no more than, not more than,
+      cheaper than, lower than, fewer than, not over, within, <`,
+    atLeast: 'over, above, from, since, min, minimum, at least, more than, starting at, starting from, >',
+    before: 'before, pre, older than, earlier than',
+    after: 'after, post, newer than, later than, younger than',
+    about: 'about, around, approx, approximately, roughly, circa',
+    between: 'between',
+    to: 'to, and, until, till, through',
+    orLess:
+      'or less, or under, or below, or cheaper, or older, or earlier, and under, and below, and older, max, tops',
+    orMore: `or more, or over, or above, or newer, or later, or younger, and up, and over, and above, and newer,
+      and later, onwards, onward, upwards, plus`,
+    thousand: 'k, thousand, grand',
+  },
+
+  /** Entries are separated by semicolons. The left side is also read as the right. */
+  shorthands: 'home for sale = house for sale; home for rent = house for rent; home to rent = house to rent',
+
+  /** Groups are separated by semicolons. Each word of a group finds the others. */
+  synonyms: `sofa, settee, couch; sofa bed, sofabed, sleeper sofa; fridge, refrigerator; cooker, stove; hob, cooktop, stovetop;
+    tumble dryer, clothes dryer, tumble drier; washing machine, washer; vacuum cleaner, vacuum, hoover; tv, television, telly;
+    phone, mobile phone, cellphone, cell phone, smartphone, telephone; laptop, notebook; pc, computer; headphones, earphones,
+    earbuds; speaker, loudspeaker; record player, turntable; hifi, hi-fi, stereo; sat nav, satnav, gps; wardrobe, closet, armoire;
+    chest of drawers, dresser; cupboard, cabinet; bookcase, bookshelf, bookshelves; shelf, shelves, shelving; bedside table,
+    nightstand, night stand, bedside locker; sideboard, credenza; armchair, easy chair; footstool, ottoman, pouffe; rug, carpet;
+    curtains, drapes; duvet, comforter, quilt; tap, faucet; bath, bathtub; basin, sink, washbasin; toilet, loo; torch, flashlight;
+    barbecue, bbq, barbeque, grill; lawnmower, mower; strimmer, string trimmer, weed whacker; spanner, wrench; bin, dustbin,
+    trash can, garbage can; cutlery, flatware, silverware; crockery, dinnerware, tableware; frying pan, skillet; timber, lumber;
+    bike, bicycle, pushbike; ebike, e-bike, electric bike, electric bicycle; treadmill, running machine; football, soccer;
+    table tennis, ping pong; pram, pushchair, stroller, buggy, baby carriage; cot, crib; nappy, diaper; highchair, high chair;
+    trainers, sneakers; trousers, pants; jumper, sweater, pullover; hoodie, hoody; waistcoat, vest; wellies, wellingtons,
+    rain boots; swimsuit, swimming costume, bathing suit; pyjamas, pajamas; handbag, purse; backpack, rucksack; suitcase,
+    luggage; glasses, spectacles, eyeglasses; jewellery, jewelry; watch, wristwatch; tyre, tire; rims, alloys, alloy wheels;
+    windscreen, windshield; bonnet, hood; silencer, muffler; gearbox, transmission; headlight, headlamp; towbar, tow bar, tow
+    hitch; number plate, license plate; lorry, truck; motorbike, motorcycle; caravan, travel trailer; motorhome, campervan,
+    camper, rv; puppy, pup; aquarium, fish tank; violin, fiddle; maths, math, mathematics; hairdresser, hairstylist;
+    babysitter, childminder, nanny; grey, gray; colour, color; aluminium, aluminum; wooden, wood; ladies, women, womens;
+    gents, men, mens`,
+
+  /** Whole words that are never corrected, nor taken for the start of a longer one. */
+  things: `bag, ball, band, bar, bat, bed, bell, belt, bench, bird, blind, board, boat, boiler, book, boot, bottle, bowl, brake,
+    brick, cable, cage, camera, canoe, cap, card, cart, cat, chain, chair, charger, clock, coat, coin, comic, console, cover,
+    cow, cup, desk, dog, doll, door, dress, drill, drone, drum, dryer, engine, fan, fence, fish, flute, frame, freezer, game,
+    garage, garden, gate, glass, glove, goat, gold, guitar, hammer, harp, hat, hay, heater, helmet, hen, horse, hose, iron,
+    jacket, jeans, kayak, kettle, kite, kitten, knife, ladder, lamp, lathe, lens, light, lock, log, map, mat, mattress,
+    mirror, monitor, motor, mouse, mug, net, oven, paint, pan, pen, pet, piano, pipe, plant, plate, pony, pool, pot,
+    printer, pump, rabbit, rack, radio, ring, rod, rope, saddle, safe, saw, scarf, screen, shed, sheep, shirt, shoe, skate,
+    ski, skirt, sled, slide, sock, stamp, stand, stool, suit, swing, table, tablet, tank, tent, tie, tile, tool, toy, train,
+    tray, tree, vase, wheel, window, wine, wool, yacht`,
+
+  /** Words that hold another by chance. Only languages that join their nouns need any. */
+  notCompounds: '',
+};
