@@ -6,7 +6,7 @@ import { writeVault } from '@/lib/session/token-vault';
 
 import savedState from './fixtures/saved-state-0.1.0.json';
 
-// What release 0.1.0 left on a device. Later releases must open its drafts; they may drop its cache.
+// What release 0.1.0 left on a device. Later releases must open it whole.
 axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 // The stand-ins store at once, and the app reads its storage as it loads.
 void AsyncStorage.multiSet(Object.entries(savedState));
@@ -26,4 +26,11 @@ test('a list that was seen is readable with no network', async () => {
   expect(screen.getByText('Green corner sofa')).toBeTruthy();
   expect(screen.getByText('€250')).toBeTruthy();
   expect(await screen.findByText('Offline — showing saved data', {}, app.PATIENCE)).toBeTruthy();
+});
+
+test('every saved reply still has its endpoint', async () => {
+  await app.openApp('/classifieds');
+  const queries = JSON.parse(JSON.parse(savedState['persist:cache']).queries);
+  const { endpoints } = require('@/lib/api/backend').backend;
+  expect(Object.values(queries).filter(({ endpointName }) => !endpoints[endpointName])).toEqual([]);
 });

@@ -33,7 +33,7 @@ export function StoryView() {
     );
   }
 
-  const { id, title, url, commentCount } = story;
+  const { title, url, commentCount } = story;
   const heading = (
     <Column gap="xs">
       <Heading variant="title" maxFontSizeMultiplier={1.4}>
