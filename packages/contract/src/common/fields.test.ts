@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { z } from 'zod';
 import { blankable, textField, wholeNumberField } from './fields';
 import { foldedWords } from './fold';
 import { readPhone } from './phone';
@@ -40,4 +41,23 @@ it('folds case and accents in any script', () => {
   expect(foldedWords('Škoda ZIŁ-130, FH500 İZMİR Straße ΟΔΌΣ Новый Ёж')).toEqual(
     'skoda zil 130 fh 500 izmir strasse οδοσ новый еж'.split(' '),
   );
+});
+
+it.each([
+  [z.boolean(), undefined, 'Fill in this field'],
+  [z.object({}), null, 'Invalid input: expected object'],
+  [z.array(z.int()), 1, 'Invalid input: expected array'],
+  [z.string(), 5, 'Enter text'],
+  [z.coerce.number(), 'five', 'Enter a number in digits, such as 1500'],
+  [z.int(), 1.5, 'Enter a whole number, without decimals'],
+  [z.enum(['news', 'event']), 'film', 'Choose one of: news, event'],
+  [z.number().min(-90), -91, 'Enter -90 or more'],
+  [z.coerce.number().max(90), '91', 'Enter 90 or less'],
+  [z.string().min(2), 'a', 'Enter at least 2 characters'],
+  [z.string().max(2), 'abc', 'Keep it to 2 characters; this has 3'],
+  [z.array(z.int()).min(1), [], 'Choose at least 1'],
+  [z.array(z.int()).max(1), [1, 2], 'Choose up to 1'],
+  [z.iso.date(), 'soon', 'This value is not valid'],
+])('words the fault of a plain zod rule from the catalogue (%#)', (schema, input, message) => {
+  expect(schema.safeParse(input).error.issues).toMatchObject([{ message }]);
 });

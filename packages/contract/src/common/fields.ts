@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { say } from '../texts/translator';
+import { defaultFault } from './default-faults';
 import { readWholeNumber, type NumberUnit, type Reading } from './whole-number';
+
+z.config({ customError: defaultFault });
 
 export const MAX_PRICE = 999_999_999_999;
 

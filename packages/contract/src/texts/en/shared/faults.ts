@@ -1,6 +1,9 @@
 /** What is wrong with a field. The form shows these before sending, and the server after. */
 export const faults = {
   required: 'Fill in this field',
+  invalid: 'This value is not valid',
+  notObject: 'Invalid input: expected object',
+  notList: 'Invalid input: expected array',
   notText: 'Enter text',
   tooShort: 'Enter at least {{min}} characters',
   tooLong: 'Keep it to {{max}} characters; this has {{length}}',
@@ -13,6 +16,8 @@ export const faults = {
   otherCurrency: 'Enter the amount in {{unit}}, not in another currency',
   miles: 'Enter kilometres, not miles',
   otherUnit: 'Enter the number alone, in {{unit}}',
+  tooLow: 'Enter {{min, number}} or more',
+  tooHigh: 'Enter {{max, number}} or less',
   outOfRange: 'Enter a number from {{min, number}} to {{max, number}}',
   yearOutOfRange: 'Enter a year from {{min}} to {{max}}',
   reversedRange: 'The upper limit is below the lower one',
@@ -26,6 +31,7 @@ export const faults = {
   priceWithoutAmount: 'Clear the price, or choose a fixed or negotiable one',
   tooManyPhotos: 'An ad can have up to {{max}} photos',
   repeatedPhoto: 'The same photo is listed twice',
+  tooFewValues: 'Choose at least {{min}}',
   tooManyValues: 'Choose up to {{max}}',
   tooManyWords: 'Search for up to {{max}} words',
   seller: 'This is not the id of a seller',
