@@ -29,7 +29,7 @@ type Values = { reason: ReportReason | ''; note: string; block: boolean };
 
 /** Reports a post, blocks its author, or both. Mount it to open it. */
 export function ReportSheet({ targetType, targetId, authorId, reporting, onClose, onBlocked }: Props) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'posts']);
   const form = useForm<Values>({ defaultValues: { reason: '', note: '', block: false } });
   const { control, formState } = form;
   const [chosen, blocking] = useWatch({ control, name: ['reason', 'block'] });
@@ -63,7 +63,7 @@ export function ReportSheet({ targetType, targetId, authorId, reporting, onClose
         control={control}
         name="reason"
         label={t('report.reason')}
-        options={reportReasons.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+        options={reportReasons.map((value) => ({ value, label: t(`posts:reportReason.${value}`) }))}
       />
       <FormText
         control={control}

@@ -24,7 +24,7 @@ type Summary = WithAttributes &
 
 /** The inside of a list card, which the form's preview shows too. */
 export function AdSummary({ ad }: { ad: Summary }) {
-  const { t } = useTranslation('ad');
+  const { t } = useTranslation(['ad', 'posts']);
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const price = usePriceText(ad);
@@ -41,7 +41,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
             {price}
           </AppText>
           {ended ? (
-            <Badge tone="dark" label={t(`statuses.${ad.status}`)} />
+            <Badge tone="dark" label={t(`posts:status.${ad.status}`)} />
           ) : (
             drop && (
               <Badge tone="success" icon="arrow-down" label={drop} spoken={t('dropped', { amount: drop })} />

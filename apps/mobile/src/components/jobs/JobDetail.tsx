@@ -23,7 +23,7 @@ import { TextButton } from '../TextButton';
 type Props = { kind: JobKind; memberId: string | undefined; reporting: Reporting };
 
 function LoadedPost({ kind, post, memberId, reporting }: Props & { post: JobPost }) {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'posts']);
   const { title, author, salary, date } = useJobWords(post);
   const isOwn = memberId === post.userId;
   const [sheet, setSheet] = useState<'dial' | 'report'>();
@@ -34,7 +34,7 @@ function LoadedPost({ kind, post, memberId, reporting }: Props & { post: JobPost
 
   return (
     <ScrollBody footer={!isOwn && contact}>
-      {post.status !== 'active' && <Callout tone="warning" message={t(`status.${post.status}`)} />}
+      {post.status !== 'active' && <Callout tone="warning" message={t(`posts:status.${post.status}`)} />}
       <Callout message={post.rejectionReason} />
       <Card style={{ gap: space.md }}>
         <Heading variant="title">{title}</Heading>

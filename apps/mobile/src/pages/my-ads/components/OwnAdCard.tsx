@@ -24,11 +24,11 @@ const TONES = {
 
 /** An ad with its state, and only the actions that the server allows for it. */
 export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
-  const { t } = useTranslation(['myAds', 'ad']);
+  const { t } = useTranslation(['myAds', 'ad', 'posts']);
   const { id, status, daysLeft, edit, rejectionReason } = ad;
   const title = ad.title || scopePath(ad) || t('ad:untitled');
   const endsSoon = daysLeft !== null && daysLeft <= BOARD_LIMITS.renewalDays;
-  const label = daysLeft === null ? t(`ad:statuses.${status}`) : t('daysLeft', { count: daysLeft });
+  const label = daysLeft === null ? t(`posts:status.${status}`) : t('daysLeft', { count: daysLeft });
   const needsWork = status === 'draft' || status === 'rejected';
   const openForm = () => router.push(`/post?edit=${id}`);
   const button = (text: 'sold' | 'edit' | 'copy' | 'delete', onPress: () => void) => (

@@ -26,7 +26,7 @@ const TONES = {
 } as const;
 
 export function OwnPostCard({ kind, post }: { kind: JobKind; post: JobPost }) {
-  const { t } = useTranslation(['jobs', 'common']);
+  const { t } = useTranslation(['jobs', 'common', 'posts']);
   const format = useFormat();
   const { id, status, rejectionReason } = post;
   const { move, isMoving } = usePostMoves(kind, id);
@@ -38,7 +38,7 @@ export function OwnPostCard({ kind, post }: { kind: JobKind; post: JobPost }) {
   const label =
     status === 'active' && expiresAt
       ? t('mine.until', { date: format.day(expiresAt) })
-      : t(`status.${status}`);
+      : t(`posts:status.${status}`);
   const button = (text: string, onPress: () => unknown) => (
     <ActionButton small kind="secondary" label={text} disabled={isMoving} onPress={onPress} />
   );

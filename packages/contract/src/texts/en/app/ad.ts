@@ -13,14 +13,6 @@ export const ad = {
   report: 'Report this ad',
   similar: 'Similar ads',
   untitled: 'Untitled ad',
-  statuses: {
-    draft: 'Draft',
-    pending: 'Pending review',
-    active: 'Active',
-    rejected: 'Rejected',
-    expired: 'Expired',
-    sold: 'Sold',
-  },
   notes: {
     draft: 'This is a draft. Only you can see it.',
     pending: 'A moderator will check this ad. Until then only you can see it.',

@@ -55,14 +55,6 @@ export const common = {
   report: {
     title: 'Report',
     reason: 'What is wrong?',
-    reasons: {
-      scam: 'Scam',
-      prohibited: 'Prohibited',
-      offensive: 'Offensive',
-      spam: 'Spam or duplicate',
-      misleading: 'Misleading',
-      other: 'Something else',
-    },
     chooseReason: 'Choose a reason',
     note: 'Details',
     block: 'Block this member',

@@ -70,13 +70,6 @@ export const jobs = {
     message: 'Turn on “I am an employer” under More.',
     action: 'Open More',
   },
-  status: {
-    pending: 'Pending review',
-    active: 'Active',
-    closed: 'Closed',
-    expired: 'Expired',
-    hidden: 'Hidden',
-  },
   mine: {
     title: 'My posts',
     until: 'Active until {{date}}',
