@@ -4,6 +4,8 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+const CONTRACT = 'packages/contract/src';
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/server/src/{test,system-tests}/**'];
 
 const otherPagesInsides = {
@@ -14,6 +16,38 @@ const ownServices = {
   group: ['**/services/*'],
   message: 'Views and components get their data from a hook in business/.',
 };
+const serverTexts = {
+  regex: '(texts|^[.]+)/[a-z]{2}/server',
+  message: "The app must not carry the server's texts. A text that both show belongs in shared/.",
+};
+
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+  message: 'Colours live in theme/.',
+};
+
+const WORD = '/[a-z]{2}/i';
+const SENTENCE = '/^ *(?!Bearer )[A-Z][a-z’]*[,:]? ([a-z]|$)|[a-z]{2} [a-z]+[.?!…]$/';
+const SHOWN = '/^(alt|hint|lead|legend|message|placeholder)$|([lL]abel|[tT]itle|accessibilityHint)$/';
+// What only operators and programmers read: errors, the log, the API's description and SQL.
+const NOT_FOR_USERS = [
+  'NewExpression[callee.name=/Error$/] *',
+  'CallExpression[callee.property.name=/^(debug|info|warn|error|describe|meta)$/] *',
+  'Property[key.name=summary] > *',
+  'TaggedTemplateExpression *',
+];
+const OPERATORS_CODE = [
+  `${SERVER}/{cli,backup,schema,platform/database}/**`,
+  `${SERVER}/platform/*settings.ts`,
+];
+const SAMPLES = [`${SERVER}/demo/**`, `${CONTRACT}/**/sample-*`];
+const strayTexts = [
+  `JSXText[value=${WORD}]`,
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=${WORD}]`,
+  'JSXExpressionContainer :not(BinaryExpression) > Literal[value=/^[A-Z][a-z]+$/]',
+  `Property[key.name=${SHOWN}] > Literal.value[value=/^[A-Z][a-z]+$/]`,
+  `:matches(Literal[value=${SENTENCE}], TemplateElement[value.raw=${SENTENCE}]):not(${NOT_FOR_USERS})`,
+].map((selector) => ({ selector, message: 'What users read lives in packages/contract/src/texts.' }));
 
 export default defineConfig(
   globalIgnores([
@@ -74,16 +108,22 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [otherPagesInsides, ownServices] }] },
   },
   {
+    files: [`${APP}/**`, `${CONTRACT}/**`],
+    ignores: [`${CONTRACT}/texts/*/server.ts`],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [serverTexts] }] },
+  },
+  {
+    files: [
+      `${APP}/theme/**`,
+      `${SERVER}/{backoffice,platform/pages,modules/guide/feed}/**`,
+      `${CONTRACT}/**`,
+    ],
+    ignores: [...TESTS, ...OPERATORS_CODE, ...SAMPLES, `${CONTRACT}/texts/**`],
+    rules: { 'no-restricted-syntax': ['error', ...strayTexts] },
+  },
+  {
     files: [`${APP}/**`],
     ignores: [`${APP}/theme/**`, ...TESTS],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
-          message: 'Colours live in theme/.',
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', colourLiteral, ...strayTexts] },
   },
 );
