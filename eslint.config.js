@@ -33,6 +33,7 @@ const SHOWN = '/^(alt|hint|lead|legend|message|placeholder)$|([lL]abel|[tT]itle|
 const NOT_FOR_USERS = [
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.property.name=/^(debug|info|warn|error|describe|meta)$/] *',
+  'CallExpression[callee.name=progress] *',
   'Property[key.name=summary] > *',
   'TaggedTemplateExpression *',
 ];
@@ -113,11 +114,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [serverTexts] }] },
   },
   {
-    files: [
-      `${APP}/theme/**`,
-      `${SERVER}/{backoffice,platform/pages,modules/guide/feed}/**`,
-      `${CONTRACT}/**`,
-    ],
+    files: [`${APP}/theme/**`, `${SERVER}/**`, `${CONTRACT}/**`],
     ignores: [...TESTS, ...OPERATORS_CODE, ...SAMPLES, `${CONTRACT}/texts/**`],
     rules: { 'no-restricted-syntax': ['error', ...strayTexts] },
   },

@@ -84,5 +84,6 @@ export async function openOrder(context: Context, memberId: string, sessionId: s
 export async function prepareTickets({ db, settings }: Context): Promise<string[]> {
   if (settings.city.isSample) return [];
   await db.deleteFrom('tickets').where('isPretend', '=', true).execute();
+  // eslint-disable-next-line no-restricted-syntax -- for the operator
   return settings.CINEMA_SECRET ? [] : ['  CINEMA_SECRET is not set, so ticket orders will stay pending.'];
 }

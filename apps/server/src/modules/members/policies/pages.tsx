@@ -24,7 +24,8 @@ function paragraphsOf(text: string) {
 export const contactNotes = ({ settings: { city, CONTACT_EMAIL, CONTACT_FILE } }: Context) =>
   city.isSample || CONTACT_EMAIL || CONTACT_FILE
     ? []
-    : ['  Set CONTACT_EMAIL: the app stores require a published contact.'];
+    : // eslint-disable-next-line no-restricted-syntax -- for the operator
+      ['  Set CONTACT_EMAIL: the app stores require a published contact.'];
 
 /** The terms and the operator's contact. Their files are read on each request, so an edit needs no restart. */
 export const policyPages: Routes = async (app, context) => {

@@ -21,6 +21,7 @@ export async function inviteFirstModerator({ db, publicUrl }: Context): Promise<
   }
   const invitation = await storeValueOnce(db, INVITATION, newSecret());
   return [
+    // eslint-disable-next-line no-restricted-syntax -- for the operator
     'There is no moderator yet. This one-time link makes the first:',
     `  ${publicUrl}${SIGN_UP_PATH}?invitation=${invitation}`,
   ];
