@@ -42,4 +42,3 @@ const noticeSchema = z.object({
 export const noticePageSchema = pageOf(noticeSchema).extend({ unread: z.number() });
 
 export type Notice = z.input<typeof noticeSchema>;
-export type NoticePage = z.input<typeof noticePageSchema>;

@@ -87,8 +87,6 @@ export const savedSearchSchema = z.object({
 
 export type AdPhoto = z.input<typeof photoSchema>;
 export type AdCard = z.input<typeof adCardSchema>;
-export type Seller = z.input<typeof sellerSchema>;
-export type PublicAd = z.input<typeof publicAdSchema>;
 export type OwnAd = z.input<typeof ownAdSchema>;
 export type OwnAdsSummary = z.input<typeof ownAdsSummarySchema>;
 export type SavedSearch = z.input<typeof savedSearchSchema>;

@@ -12,4 +12,3 @@ export const frontPageSchema = z.object({
   events: z.array(eventListingSchema),
   adSlots: z.array(adSlotSchema),
 });
-export type FrontPage = z.input<typeof frontPageSchema>;

@@ -6,4 +6,3 @@ export const blockedMemberSchema = z.object({
   displayName: z.string(),
   blockedAt: momentSchema,
 });
-export type BlockedMember = z.input<typeof blockedMemberSchema>;

@@ -13,7 +13,6 @@ export const meSchema = z.object({
   banReason: z.string().nullable(),
   createdAt: momentSchema,
 });
-export type Me = z.input<typeof meSchema>;
 
 export const meChangesSchema = z.strictObject({ isEmployer: z.boolean() });
 export type MeChanges = z.infer<typeof meChangesSchema>;

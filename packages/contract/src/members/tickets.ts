@@ -14,7 +14,6 @@ const sessionSummarySchema = z.object({
 export type SessionSummary = z.input<typeof sessionSummarySchema>;
 
 export const sessionOfferSchema = sessionSummarySchema.extend({ isOnSale: z.boolean() });
-export type SessionOffer = z.input<typeof sessionOfferSchema>;
 
 export const ticketOrderSchema = z.strictObject({ sessionId: textField({ min: 1, max: 200 }) });
 

@@ -1,4 +1,3 @@
-import { idParamsSchema as params } from '@city-guide/contract/common/paging';
 import type { FastifyRequest } from 'fastify';
 import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
