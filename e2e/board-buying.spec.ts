@@ -117,9 +117,9 @@ test('corrects a typo, and remembers the search', async ({ page }) => {
 test('a slow earlier reply does not replace a later one', async ({ page }) => {
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/ads?q=sofa', (route) => released.then(() => route.continue()));
+  await page.route('**/ads?q=sofa&withCounts=true', (route) => released.then(() => route.continue()));
   await page.goto('/classifieds');
-  const slow = page.waitForRequest('**/ads?q=sofa');
+  const slow = page.waitForRequest('**/ads?q=sofa&withCounts=true');
   await page.getByRole('searchbox').fill('sofa');
   const request = await slow;
   await page.getByRole('searchbox').fill('studio');

@@ -7,3 +7,12 @@ export const WARSAW = {
   CITY_LOCALE: 'pl-PL',
   CITY_PHONE_REGION: 'pl',
 };
+
+export const BERLIN = {
+  CITY_NAME: 'Berlin',
+  CITY_CENTRE: '52.52,13.405',
+  CITY_TIME_ZONE: 'Europe/Berlin',
+  CITY_CURRENCY: 'EUR',
+  CITY_LOCALE: 'de-DE',
+  CITY_PHONE_REGION: 'DE',
+};

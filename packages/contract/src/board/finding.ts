@@ -25,7 +25,8 @@ export const adFacetsSchema = z.object({
   /** By parameter name, commonest value first. Each ignores its own filter. */
   facets: z.record(z.string(), z.array(z.object({ value: z.string(), count: z.number() }))),
   correctedQuery: z.string().optional(),
-  understood: z.array(limitSchema).optional(),
+  limits: z.array(limitSchema).optional(),
+  queryWithoutLimits: z.string().optional(),
   /** The one subcategory that the words mean. */
   meant: z.object({ category: z.enum(CATEGORIES), subcategory: z.string() }).optional(),
   /** Where nothing is found, the nearest search that finds something. */

@@ -1,11 +1,12 @@
 import { ATTRIBUTES, type Attribute } from '@city-guide/contract/board/catalogue';
 import { formatAttribute } from '@city-guide/contract/board/facts';
+import type { AdFacets } from '@city-guide/contract/board/finding';
 import { attributeLabel, categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { isRange, parameterOf, type Scope } from '@city-guide/contract/board/scope';
 
 import type { CityFormat } from '../city-format';
 import { i18n } from '../i18n';
-import { scopeOf, type Search } from './search';
+import { scopeOf, withWords, type Search } from './search';
 
 /** One filter in use, and the search that is left without it. */
 export type FilterChip = { key: string; label: string; without: Search };
@@ -54,6 +55,22 @@ function attributeChips(search: Search, attribute: Attribute, { locale }: CityFo
     without: { ...search, [name]: values.filter((each) => each !== value) },
   }));
 }
+
+/** The limits that the server read in the words. Removing one takes its words out of the query. */
+export const limitChips = (
+  search: Search,
+  limits: AdFacets['limits'] = [],
+  format: CityFormat,
+): FilterChip[] =>
+  limits.flatMap(({ filter, min, max, rest }) =>
+    filterChips({ [`${filter}Min`]: [`${min ?? ''}`], [`${filter}Max`]: [`${max ?? ''}`] }, format).map(
+      ({ label }) => ({
+        key: `q=${rest}`,
+        label,
+        without: withWords(search, rest),
+      }),
+    ),
+  );
 
 export const filterChips = (search: Search, format: CityFormat): FilterChip[] => [
   ...rangeChip(search, 'price', format.money),

@@ -54,3 +54,10 @@ export function withScope(search: Search, scope: Scope): Search {
     );
   });
 }
+
+/** Best match means nothing without words. */
+export const withWords = (search: Search, words: string): Search => ({
+  ...search,
+  q: words ? [words] : [],
+  sort: search.sort?.filter((sort) => words || sort !== 'relevance'),
+});

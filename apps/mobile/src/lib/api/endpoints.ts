@@ -37,7 +37,7 @@ const endpointKinds = (build: EndpointBuilder<SendRequest, TagType, Path>) => ({
     build.query<Reply, NoInfer<Arg>>({ query, ...options }),
 
   list: <Reply extends Page<unknown>, Arg = void>(
-    query: (arg: Arg) => Call<Reply>,
+    query: (arg: Arg, cursor: Cursor) => Call<Reply>,
     { keepsPages = false, ...options }: NoInfer<ListOptions<Reply, Arg>> = {},
   ) => build.infiniteQuery<Reply, NoInfer<Arg>, Cursor>({ ...byCursor(query, keepsPages), ...options }),
 

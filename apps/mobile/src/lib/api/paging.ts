@@ -5,14 +5,14 @@ import type { Call } from './call';
 export type Cursor = string | null;
 
 /** What makes an endpoint follow `nextCursor`. Opening or pulling it asks for one page, unless it `keepsPages`. */
-export const byCursor = <Arg>(toCall: (arg: Arg) => Call, keepsPages: boolean) => ({
+export const byCursor = <Arg>(toCall: (arg: Arg, cursor: Cursor) => Call, keepsPages: boolean) => ({
   infiniteQueryOptions: {
     initialPageParam: null,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
     refetchCachedPages: keepsPages,
   },
   query({ queryArg, pageParam }: { queryArg: Arg; pageParam: Cursor }): Call {
-    const request = toCall(queryArg);
+    const request = toCall(queryArg, pageParam);
     return { ...request, params: { ...request.params, cursor: pageParam } };
   },
 });

@@ -5,10 +5,15 @@ import { useState } from 'react';
 import { shownData } from '@/components/Loadable';
 import { useFormat } from '@/hooks/useCity';
 import { adsApi } from '@/lib/ads/ads.service';
-import { scopeOf, SEARCH_PARAMETERS, searchFromRoute, toQuery, type Search } from '@/lib/ads/search';
-import { filterChips } from '@/lib/ads/search-chips';
-
-import { useAdFacetsQuery } from '../services/classifieds.service';
+import {
+  scopeOf,
+  SEARCH_PARAMETERS,
+  searchFromRoute,
+  toQuery,
+  withWords,
+  type Search,
+} from '@/lib/ads/search';
+import { filterChips, limitChips } from '@/lib/ads/search-chips';
 
 const FRESH_FOR_MS = MINUTE;
 
@@ -17,9 +22,8 @@ export function useBoard() {
   const search = searchFromRoute(useLocalSearchParams());
   const query = toQuery(search);
   const ads = adsApi.useAdsInfiniteQuery(query, { refetchOnMountOrArgChange: true });
-  const facets = useAdFacetsQuery(toQuery({ ...search, sort: [] }), {
-    refetchOnMountOrArgChange: true,
-  });
+  const firstPage = shownData(ads)?.pages[0];
+  const format = useFormat();
   const [sheet, setSheet] = useState<'filters' | 'sort'>();
 
   function setSearch(next: Search) {
@@ -35,13 +39,14 @@ export function useBoard() {
     setSearch,
     query,
     scope: scopeOf(search),
-    chips: filterChips(search, useFormat()),
+    chips: [...limitChips(search, firstPage?.limits, format), ...filterChips(search, format)],
+    clearChips: () =>
+      setSearch(withWords(withoutFilters(search), firstPage?.queryWithoutLimits ?? search.q?.[0] ?? '')),
     ads,
-    facets,
-    counts: shownData(facets),
+    /** It also holds the counts and how the words were read, so those always agree with the list. */
+    firstPage,
     // A refresh asks for every page, so a list that was scrolled further keeps the usual, longer age.
     maxAgeMs: ads.currentData?.pages.length === 1 ? FRESH_FOR_MS : undefined,
-    correctedQuery: ads.currentData?.pages[0]?.correctedQuery,
     sheet,
     setSheet,
   };

@@ -1,3 +1,4 @@
+import { spellingKey } from '@city-guide/contract/board/makes';
 import type { City } from '@city-guide/contract/common/city';
 import { useState } from 'react';
 
@@ -31,10 +32,21 @@ export function useFilterDraft(applied: Search, city: City) {
   const paused = useDebounced(draft, 700) === draft;
   const faults = reading.error && paused ? fieldFaultsOf(reading.error) : [];
 
+  /** A model goes when its make does. */
+  function set(changes: Search) {
+    const makes = changes.make?.map(spellingKey);
+    const hasItsMake = (ticked: string) =>
+      facets.data?.models?.some(
+        ({ make, model }) => spellingKey(model) === spellingKey(ticked) && makes?.includes(spellingKey(make)),
+      );
+    const losesMake = makes && makes.length < (draft.make?.length ?? 0);
+    setDraft({ ...draft, ...(losesMake && { model: draft.model?.filter(hasItsMake) }), ...changes });
+  }
+
   return {
     draft,
     setDraft,
-    set: (changes: Search) => setDraft({ ...draft, ...changes }),
+    set,
     /** Undefined while a field cannot be read. */
     search,
     faults,

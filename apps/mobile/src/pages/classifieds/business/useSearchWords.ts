@@ -1,11 +1,14 @@
+import type { Suggestion } from '@city-guide/contract/board/finding';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { useDebounced } from '@/hooks/useDebounced';
+import { parseSearch, toQuery, withWords } from '@/lib/ads/search';
 import { keptValue, useKept } from '@/lib/store/kept-value';
 
 import type { Board } from './useBoard';
 
 const MOST_RECENT = 6;
+const TYPING_PAUSE_MS = 300;
 
 const recentSearches = keptValue('member', 'recent-searches');
 
@@ -14,44 +17,66 @@ function remember(words: string) {
   if (words) recentSearches.set([words, ...others].slice(0, MOST_RECENT));
 }
 
-/** The search field: it searches while the user types, and follows the route when that changes. */
-export function useSearchWords({ search, setSearch, query }: Board) {
+/** The search field: it searches while the user types, and follows the route when something else changes that. */
+export function useSearchWords({ search, setSearch }: Board) {
   const applied = search.q?.[0] ?? '';
   const [text, setText] = useState(applied);
-  const [followed, setFollowed] = useState(applied);
-  const [focusedAt, setFocusedAt] = useState<string>();
+  /** The route's words as last seen, and those that the field has sent to it since. */
+  const [route, setRoute] = useState({ seen: applied, sent: [] as string[] });
   const recent = useKept(recentSearches);
+  // Help stays after a blur, which comes before the tap on it, and goes when the search is narrowed some other way.
+  const filters = toQuery({ ...search, q: [] });
+  const [helpsWith, setHelpsWith] = useState<string>();
 
-  if (followed !== applied) {
-    setFollowed(applied);
-    setText(applied);
+  if (route.seen !== applied) {
+    const echo = route.sent.indexOf(applied);
+    setRoute({ seen: applied, sent: echo < 0 ? [] : route.sent.slice(echo + 1) });
+    if (echo < 0) finish(applied);
+  }
+
+  function finish(words: string) {
+    setText(words);
+    setHelpsWith(undefined);
   }
 
   function apply(words: string) {
     if (words === applied) return;
-    const sort = search.sort?.filter((each) => words || each !== 'relevance');
-    setSearch({ ...search, q: words ? [words] : [], sort });
+    setRoute({ ...route, sent: [...route.sent, words] });
+    setSearch(withWords(search, words));
   }
 
-  const settled = useDebounced(text, 300);
-  const applySettled = useEffectEvent(() => apply(text.trim()));
-  useEffect(() => applySettled(), [settled]);
-
-  function submit(words = text.trim()) {
-    setText(words);
-    setFocusedAt(undefined);
-    remember(words);
-    apply(words);
-  }
+  const applyText = useEffectEvent(() => apply(text.trim()));
+  useEffect(() => {
+    const timer = setTimeout(applyText, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
 
   return {
     text,
-    setText,
-    submit,
-    // They stay after a blur, which comes before the tap on one of them, and go with the next search.
-    recent: text === '' && focusedAt === query ? recent : [],
-    showRecent: () => setFocusedAt(query),
+    recent,
+    isHelping: helpsWith === filters,
+    startHelping: () => setHelpsWith(filters),
+    type(typed: string) {
+      setText(typed);
+      setHelpsWith(filters);
+    },
+    submit(words = text.trim()) {
+      Keyboard.dismiss();
+      finish(words);
+      remember(words);
+      apply(words);
+    },
+    /** A suggestion is a whole search, so that its count is that of the list. */
+    take({ query }: Suggestion) {
+      const suggested = parseSearch(query);
+      Keyboard.dismiss();
+      finish(suggested.q?.[0] ?? '');
+      remember(suggested.q?.[0] ?? '');
+      setSearch(suggested);
+    },
     rememberApplied: () => remember(applied),
     forgetAll: () => recentSearches.set([]),
   };
 }
+
+export type SearchWords = ReturnType<typeof useSearchWords>;

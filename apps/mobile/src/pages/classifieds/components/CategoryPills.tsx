@@ -9,7 +9,12 @@ import { useFormat } from '@/hooks/useCity';
 import { scopeOf, toQuery, withScope, type Search } from '@/lib/ads/search';
 import { scopeLabel } from '@/lib/ads/search-chips';
 
-type Props = { search: Search; counts?: AdFacets; onChange: (search: Search) => void; wrap?: boolean };
+type Props = {
+  search: Search;
+  counts?: Partial<AdFacets>;
+  onChange: (search: Search) => void;
+  wrap?: boolean;
+};
 
 /** One level of the category tree, after a pill that leads a level up. */
 export function CategoryPills({ search, counts, onChange, wrap }: Props) {
@@ -30,7 +35,7 @@ export function CategoryPills({ search, counts, onChange, wrap }: Props) {
         category: search.category,
         subcategory: search.subcategory,
       }) === toQuery(search);
-    const facet = counts?.facets[level];
+    const facet = counts?.facets?.[level];
     return facet && keepsFilters
       ? format.number(facet.find(({ value }) => value === branch[level])?.count ?? 0)
       : undefined;

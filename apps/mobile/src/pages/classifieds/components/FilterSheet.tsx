@@ -8,7 +8,7 @@ import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFormat } from '@/hooks/useCity';
-import { scopeOf } from '@/lib/ads/search';
+import { scopeOf, withScope } from '@/lib/ads/search';
 
 import { withoutFilters, type Board } from '../business/useBoard';
 import { useFilterDraft } from '../business/useFilterDraft';
@@ -19,7 +19,8 @@ import { RangeFilter } from './RangeFilter';
 export function FilterSheet({ board, city }: { board: Board; city: City }) {
   const { t } = useTranslation('board');
   const format = useFormat();
-  const filters = useFilterDraft(board.search, city);
+  const { meant } = board.firstPage ?? {};
+  const filters = useFilterDraft(meant ? withScope(board.search, meant) : board.search, city);
   const { draft, search, total, faults } = filters;
   const scope = scopeOf(draft);
   // The models of all makes at once help nobody.

@@ -6,43 +6,51 @@ import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
-import { PillRow } from '@/components/Pill';
+import { Pill, PillRow } from '@/components/Pill';
 import { Column, Row } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
 import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
+import { scopeLabel } from '@/lib/ads/search-chips';
 import { space } from '@/theme';
 
-import { withoutFilters, type Board } from '../business/useBoard';
+import type { Board } from '../business/useBoard';
 import { useSaveSearch } from '../business/useSaveSearch';
 
 export function ResultsHeader({ board }: { board: Board }) {
   const { t } = useTranslation(['board', 'common']);
   const format = useFormat();
-  const { search, setSearch, chips, counts, correctedQuery } = board;
+  const { search, setSearch, chips } = board;
+  const { total, correctedQuery, meant } = board.firstPage ?? {};
   const saving = useSaveSearch(search);
   const sort = t(`sorts.${AD_SORTS.find((each) => each === search.sort?.[0]) ?? 'newest'}`);
 
   return (
     <Column style={look.header}>
-      {chips.length > 0 && (
+      {(chips.length > 0 || meant) && (
         <PillRow>
           {chips.map(({ key, label, without }) => (
             <Chip key={key} label={label} onRemove={() => setSearch(without)} />
           ))}
-          <TextButton
-            ink="text"
-            label={t('common:clearAll')}
-            onPress={() => setSearch(withoutFilters(search))}
-          />
+          {meant && (
+            <Pill
+              role="button"
+              icon="options-outline"
+              label={t('filters.of', { scope: scopeLabel(meant) })}
+              onPress={() => board.setSheet('filters')}
+            />
+          )}
+          {chips.length > 0 && (
+            <TextButton ink="text" label={t('common:clearAll')} onPress={board.clearChips} />
+          )}
         </PillRow>
       )}
       {correctedQuery && <Callout tone="success" message={t('corrected', { query: correctedQuery })} />}
       <Row spread wrap style={look.tight}>
         <Row gap="xs" wrap style={look.tight}>
-          {counts && (
+          {total !== undefined && (
             <AppText role="status" variant="meta" ink="muted">
-              {t('count', { count: counts.total, number: format.number(counts.total) })} ·
+              {t('count', { count: total, number: format.number(total) })} ·
             </AppText>
           )}
           <Tappable

@@ -52,3 +52,30 @@ it('keeps 50 searches, and refuses one that the board would', async () => {
   const replies = await Promise.all(Array.from({ length: 52 }, (_, index) => save(`priceMax=${index}`)));
   expect(replies.filter((reply) => reply.status === 201)).toHaveLength(50);
 });
+
+it('announces what a mistyped search shows, and moves the mark of one that matches nothing', async () => {
+  const { id, token } = await server.member();
+  const scania = truck({ title: 'Scania R450', vehicle: { make: 'Scania', year: 2018, mileageKm: 1 } });
+  await board.load([scania]);
+  for (const query of ['q=scnia', 'q=zeppelin'])
+    await server.ok('POST', '/me/saved-searches', { token, body: { query } });
+  await board.load([scania]);
+  expect(await server.all('/me/notices', token)).toMatchObject([{ subject: 'q=scnia', count: 1 }]);
+  const rows = await server.db.selectFrom('savedSearches').selectAll().where('memberId', '=', id).execute();
+  expect(rows.map((row) => row.notifiedPosition - row.seenPosition)).toEqual([1, 1]);
+});
+
+it('refuses a seller that cannot be one, and is not harmed by one that is stored', async () => {
+  const { id, token } = await server.member();
+  const save = (query) => server.call('POST', '/me/saved-searches', { token, body: { query } });
+  for (const query of ['seller=%00', 'seller=\ud800']) expect((await save(query)).status).toBe(400);
+  await save('q=volvo');
+  await server.db
+    .updateTable('savedSearches')
+    .set({ query: 'seller=%00' })
+    .where('memberId', '=', id)
+    .execute();
+  await board.load([truck()]);
+  expect(await server.all('/me/notices', token)).toEqual([]);
+  expect(await server.all('/me/saved-searches', token)).toMatchObject([{ newCount: 0 }]);
+});

@@ -36,7 +36,7 @@ function meantKind({ board: { index }, query, matches, filters }: Selection, fou
   const isOne = others.every(
     ({ category, subcategory }) => category === first?.category && subcategory === first.subcategory,
   );
-  return isOne ? first : undefined;
+  return first && isOne && offeredFilters(first).length > 0 ? first : undefined;
 }
 
 /** Each facet ignores its own filter. */

@@ -1,12 +1,19 @@
 import { DAY } from '@city-guide/contract/common/durations';
 import fc from 'fast-check';
-import { beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { boardOf, truck } from '../../../test/board';
-import { serverForTests } from '../../../test/server';
+import { freshStorage, startTestServer } from '../../../test/server';
 
-// Jobs are stopped, so that the expired ads are still in the index and reads have to allow for them.
-const server = serverForTests();
-const board = boardOf(server);
+let storage, server, board;
+let now = Date.now();
+
+// Timed tasks are stopped, so that the expired ads are still in the index and reads have to allow for them.
+async function start() {
+  server = await startTestServer({ env: storage.env });
+  board = boardOf(server);
+  await server.scheduler.stop();
+  server.context.clock.moveTo(new Date(now));
+}
 
 const WORDS = ['alpha', 'bravo', 'cargo', 'delta', 'foxtrot'];
 const MAKES = ['Volvo', 'Scania', 'MAN', 'Zastava'];
@@ -119,44 +126,111 @@ const toQueryString = (query) =>
     )
     .join('&');
 
-let live, viewer;
+/** The test's own account of the board, oldest first. */
+let posted = [];
+let sellers, viewer;
+const [banned, blocked] = [new Set(), new Set()];
+
+const asInput = (ad) => truck({ vehicle: undefined, ...ad });
+const factsOf = (ad) => ({
+  ...ad,
+  ...ad.vehicle,
+  ...ad.attributes,
+  mileage: ad.vehicle?.mileageKm,
+  price: ad.price === 0 && ad.category !== 'goods' ? undefined : ad.price,
+});
+const note = (ad, id, seller) => posted.push({ ...factsOf(ad), id, seller, endsAt: now + 30 * DAY });
+const forget = (isGone) => (posted = posted.filter((ad) => !isGone(ad)));
+const toggled = (set, value) => !set.delete(value) && set.add(value);
+
+async function load(ads) {
+  const ids = await board.load(ads.map(asInput));
+  const rows = await server.db.selectFrom('ads').select(['id', 'memberId']).execute();
+  ads.forEach((ad, index) => note(ad, ids[index], { id: rows.find(({ id }) => id === ids[index]).memberId }));
+}
+
+/** Never a whole number of days, so that the seconds which the test itself takes decide no expiry. */
+function wait(days) {
+  now += (days + 0.001) * DAY;
+  server.context.clock.moveTo(new Date(now));
+}
+
+/** `any` is a listed ad, and `own` one whose seller has a token. */
+const EVENTS = {
+  async post({ ad, seller }) {
+    if (!banned.has(seller.id)) note(ad, (await board.publish(seller.token, asInput(ad))).id, seller);
+  },
+  async edit({ ad, own }) {
+    const { id, seller, endsAt } = own;
+    await board.decide(await board.edit(seller.token, own, asInput(ad)), 'approve');
+    posted[posted.indexOf(own)] = { ...factsOf(ad), id, seller, endsAt };
+  },
+  async sell({ own }) {
+    await board.act(own.seller.token, own, 'sold');
+    forget((ad) => ad === own);
+  },
+  async remove({ own }) {
+    await server.ok('DELETE', `/ads/${own.id}`, own.seller);
+    forget((ad) => ad === own);
+  },
+  async takeDown({ any }) {
+    await board.decide(any, 'take-down', { reason: 'Prohibited' });
+    forget((ad) => ad === any);
+  },
+  async ban({ seller: { id } }) {
+    await server.db
+      .updateTable('members')
+      .set({ bannedAt: toggled(banned, id) ? new Date() : null })
+      .where('id', '=', id)
+      .execute();
+  },
+  block: ({ seller: { id } }) =>
+    server.ok(toggled(blocked, id) ? 'PUT' : 'DELETE', `/me/blocks/${id}`, viewer),
+  async leave({ seller }) {
+    await server.ok('DELETE', '/me', seller);
+    forget((ad) => ad.seller === seller);
+    sellers[sellers.indexOf(seller)] = await server.member();
+  },
+  wait: () => wait(2),
+  restart: () => server.stop().then(start),
+};
 
 beforeAll(async () => {
-  await server.scheduler.stop();
-  const ads = fc.sample(anyAd, { seed: 3, numRuns: 700 }).map((ad) => truck({ vehicle: undefined, ...ad }));
-  const start = Date.now();
-  await board.load(ads.slice(0, 100));
-  server.context.clock.moveTo(new Date(start + 20 * DAY));
-  const ids = await board.load(ads.slice(100));
-  server.context.clock.moveTo(new Date(start + 31 * DAY));
-  const sellers = new Map((await server.all('/ads')).map((ad) => [ad.id, ad.userId]));
-  live = ads.slice(100).map((ad, index) => ({
-    ...ad,
-    ...ad.vehicle,
-    ...ad.attributes,
-    id: ids[index],
-    seller: sellers.get(ids[index]),
-    mileage: ad.vehicle?.mileageKm,
-    price: ad.price === 0 && ad.category !== 'goods' ? undefined : ad.price,
-  }));
-  for (const ad of live.splice(0, 40)) await board.decide(ad, 'take-down', { reason: 'Prohibited' });
-  viewer = { ...(await server.member()), blocked: live.slice(0, 8).map((ad) => ad.seller) };
-  await server.db
-    .insertInto('blocks')
-    .values(viewer.blocked.map((blockedId) => ({ memberId: viewer.id, blockedId, createdAt: new Date() })))
-    .execute();
+  storage = await freshStorage();
+  await start();
+  const ads = fc.sample(anyAd, { seed: 3, numRuns: 700 });
+  for (const [from, to, days] of [
+    [0, 60, 11],
+    [60, 120, 3],
+    [120, 180, 15],
+    [180, 700, 2],
+  ]) {
+    await load(ads.slice(from, to));
+    wait(days);
+  }
+  [viewer, ...sellers] = await Promise.all(Array.from({ length: 5 }, server.member));
 });
 
-it('gives the results, order and counts of a plain computation', async () => {
+afterAll(async () => {
+  await server.stop();
+  await storage.remove();
+});
+
+async function holdAgainstPlainFilter(seed, numRuns) {
   await fc.assert(
     fc.asyncProperty(anyQuery, fc.boolean(), async (query, isMember) => {
       const token = isMember ? viewer.token : undefined;
-      const ads = live.filter((ad) => !isMember || !viewer.blocked.includes(ad.seller)).toReversed();
+      const isShown = ({ seller, endsAt }) =>
+        endsAt > now && !banned.has(seller.id) && !(isMember && blocked.has(seller.id));
+      const ads = posted.filter(isShown).toReversed();
       const expected = ads.filter((ad) => matches(ad, query)).sort((a, b) => rank(a, query) - rank(b, query));
       const found = await server.all(`/ads?${toQueryString(query)}`, token);
       expect(found.map((ad) => ad.id)).toEqual(expected.map((ad) => ad.id));
 
-      const { total, facets } = await server.get(`/ads/facets?${toQueryString(query)}`, token);
+      const { total, facets } = await server.get(
+        `/ads${isMember ? '?withCounts=true&' : '/facets?'}${toQueryString(query)}`,
+        token,
+      );
       expect(total).toBe(expected.length);
       expect(Object.keys(facets)).toEqual(
         expect.arrayContaining([
@@ -175,6 +249,37 @@ it('gives the results, order and counts of a plain computation', async () => {
         expect(Object.fromEntries(values.map(({ value, count }) => [value, count])), name).toEqual(counts);
       }
     }),
-    { seed: 4, numRuns: 250 },
+    // The example lists the whole board, so no change can go unseen.
+    { seed, numRuns, examples: [[{}, seed % 2 === 0]] },
   );
+}
+
+it('gives the results, order and counts of a plain computation', () => holdAgainstPlainFilter(4, 250));
+
+it('goes on doing so through random changes and restarts', async () => {
+  const anyStep = fc.record({
+    event: fc.constantFrom(
+      ...Object.keys(EVENTS).filter((name) => name !== 'restart'),
+      'post',
+      'post',
+      'post',
+      'post',
+      'edit',
+      'edit',
+    ),
+    ad: anyAd,
+    pick: fc.nat(1000),
+  });
+  const happened = new Set();
+  for (const [count, step] of fc.sample(fc.noBias(anyStep), { seed: 5, numRuns: 120 }).entries()) {
+    const event = count % 50 === 30 ? 'restart' : step.event;
+    const picked = (list) => list[step.pick % list.length];
+    const listed = posted.filter((ad) => ad.endsAt > now && !banned.has(ad.seller.id));
+    const own = picked(listed.filter((ad) => ad.seller.token));
+    if (!own && ['edit', 'sell', 'remove'].includes(event)) continue;
+    await EVENTS[event]({ ad: step.ad, seller: picked(sellers), any: picked(listed), own });
+    happened.add(event);
+    if (count % 3 === 0) await holdAgainstPlainFilter(count, 3);
+  }
+  expect([...happened].sort()).toEqual(Object.keys(EVENTS).sort());
 });

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { boardOf, sofa, truck } from '../../../test/board';
 import { serverForTests } from '../../../test/server';
+import { currentIndex } from './follower';
 
 const server = serverForTests();
 const board = boardOf(server);
@@ -152,4 +154,51 @@ it('finds what lies beyond the first few thousand ads of a sort', async () => {
   ]) {
     expect(ids(await server.all(`/ads?${query}`)), query).toEqual(oldest);
   }
+});
+
+it('answers a page with its counts, how it read the words, and suggestions', async () => {
+  const query = 'q=vw+under+40000';
+  const { items, nextCursor, ...counts } = await server.get(`/ads?${query}&withCounts=true`);
+  expect(counts).toEqual(await server.get(`/ads/facets?${query}`));
+  expect(counts).toMatchObject({
+    total: items.length,
+    limits: [{ filter: 'price', max: 40000, rest: 'vw' }],
+  });
+  const suggestions = (await server.get('/ads/suggestions?q=vol')).items;
+  expect(suggestions.map(({ label }) => label)).toContain('Volvo FH 500');
+  for (const { query, count } of suggestions) expect(await titles(query)).toHaveLength(count);
+});
+
+it('gives the cause when it refuses a query', async () => {
+  expect((await server.call('GET', `/ads?q=${'ab+'.repeat(25)}`)).body.detail).toBe(
+    'Search for up to 24 words',
+  );
+});
+
+describe('the index', () => {
+  const lampsAt = async (price) =>
+    (await server.get(`/ads/facets?q=lamp&priceMin=${price}&priceMax=${price}`)).total;
+  const repriceLamps = (price) =>
+    server.db
+      .updateTable('ads')
+      .set({ price })
+      .where(sql`content->>'title'`, '=', 'Desk lamp')
+      .execute();
+
+  it('loads afresh when the log no longer reaches back to it', async () => {
+    await repriceLamps(41);
+    await sql`delete from ad_changes where number < (select max(number) from ad_changes)`.execute(server.db);
+    expect(await lampsAt(41)).toBe(2125);
+  });
+
+  it('sheds the slots that changes have spent', async () => {
+    for (let price = 42; price < 49; price++) {
+      await repriceLamps(price);
+      expect(await lampsAt(price)).toBe(2125);
+    }
+    await expect
+      .poll(async () => (await currentIndex(server.context)).spentSlots, { timeout: 60_000 })
+      .toBeLessThan(5000);
+    expect(await lampsAt(48)).toBe(2125);
+  });
 });

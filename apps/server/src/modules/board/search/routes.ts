@@ -3,23 +3,26 @@ import type { Routes } from '../../../platform/module';
 import { viewBoard } from './board-view';
 import { countsOf } from './counts';
 import { pageOf } from './page';
-import { rewrite } from './reader/read-query';
+import { rewrite, type Need } from './reader/read-query';
 import { select, type Selection } from './selection';
 import { suggest } from './suggestions';
 
 /** How the words were taken, so that a wrong reading can be seen and undone. */
 function readingOf({ query }: Selection) {
-  const understood = query?.reading.needs.flatMap((need) =>
-    need.limit
-      ? {
-          filter: need.limit.range,
-          min: need.limit.min,
-          max: need.limit.max,
-          rest: rewrite(query.reading, [[need, '']]),
-        }
-      : [],
+  if (!query) return undefined;
+  const { reading, correctedQuery } = query;
+  const limited = reading.needs.filter((need) => need.limit);
+  const without = (needs: Need[]) =>
+    rewrite(
+      reading,
+      needs.map((need) => [need, '']),
+    );
+  const limits = limited.flatMap((need) =>
+    need.limit ? { ...need.limit, filter: need.limit.range, rest: without([need]) } : [],
   );
-  return { correctedQuery: query?.correctedQuery, understood: understood?.length ? understood : undefined };
+  return limits.length > 0
+    ? { correctedQuery, limits, queryWithoutLimits: without(limited) }
+    : { correctedQuery };
 }
 
 export const searchRoutes: Routes = (api, context) => {

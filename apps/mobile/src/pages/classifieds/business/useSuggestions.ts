@@ -1,0 +1,31 @@
+import { foldText } from '@city-guide/contract/common/fold';
+
+import { useDebounced } from '@/hooks/useDebounced';
+import { toQuery } from '@/lib/ads/search';
+
+import { useAdFacetsQuery, useAdSuggestionsQuery } from '../services/classifieds.service';
+import type { SearchWords } from './useSearchWords';
+
+const SHOWN = 5;
+
+/** What to offer while a buyer types: the latest recent search that starts so, and what the server suggests. */
+export function useSuggestions({ text, recent, isHelping }: SearchWords) {
+  const typed = useDebounced(text.trim(), 120);
+  const skip = !isHelping || typed === '' || text === '';
+  const suggested = useAdSuggestionsQuery(typed, { skip });
+  const earlier = recent.find(
+    (words) => foldText(words).startsWith(foldText(typed)) && words.length > typed.length,
+  );
+  const query = toQuery({ q: [earlier ?? ''] });
+  const count = useAdFacetsQuery(query, { skip: skip || !earlier, refetchOnMountOrArgChange: true })
+    .currentData?.total;
+  if (skip) return [];
+  return [
+    ...(earlier && count ? [{ label: earlier, query, count, isRecent: true }] : []),
+    // The last ones stay while newer ones load, so that the list does not jump at each key.
+    ...((suggested.isError ? undefined : suggested.data?.items) ?? []).map((item) => ({
+      ...item,
+      isRecent: false,
+    })),
+  ].slice(0, SHOWN);
+}

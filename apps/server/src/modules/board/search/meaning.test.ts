@@ -1,0 +1,225 @@
+import { NO_FILTERS } from '@city-guide/contract/board/filters';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { sofa, truck } from '../../../test/board';
+import { boardInMemory } from '../../../test/board-in-memory';
+import { countsOf } from './counts';
+import { suggest } from './suggestions';
+
+const car = (title, [make, model, year, mileageKm], price, attributes = {}, fields = {}) =>
+  truck({
+    subcategory: 'cars',
+    title,
+    description: '',
+    price,
+    vehicle: { make, model, year, mileageKm },
+    attributes,
+    ...fields,
+  });
+const thing = (title, fields = {}) => sofa({ title, description: '', subcategory: 'other', ...fields });
+const flat = (title, deal, rooms, district, price, area = 50) =>
+  thing(title, {
+    category: 'real-estate',
+    subcategory: 'flats',
+    price,
+    attributes: { deal, rooms, district, area },
+  });
+
+/** Each case is a query and the keys of the ads that it finds. */
+function boardOf(locale, ads) {
+  const board = boardInMemory(locale, Object.values(ads));
+  const keyOf = (title) => Object.keys(ads).find((key) => ads[key].title === title);
+  return { ...board, keys: (q, filters?) => board.titles(q, filters).map(keyOf) };
+}
+
+const english = boardOf('en-IE', {
+  golf4: car('Golf IV 1,6 16V', ['Volkswagen', 'Golf', 2002, 210_000], 1500, {
+    fuel: 'petrol',
+    body: 'hatchback',
+  }),
+  golf5: car('Golf5 1.9 with 66 kW', ['Volkswagen', 'Golf', 2008, 160_000], 2900, {
+    fuel: 'diesel',
+    power: 90,
+  }),
+  golf6: car('Golf 6 V6', ['Volkswagen', 'Golf', 2012, 120_000], 7000, {
+    gearbox: 'automatic',
+    condition: 'new',
+  }),
+  a4: car('Audi A4', ['Audi', 'A4', 2008, 130_000], 4500, { body: 'saloon', colour: 'grey' }),
+  a6: car('Audi A6, 4 doors', ['Audi', 'A6', 2013, 90_000], 12_000, { body: 'estate' }),
+  aClass: car('Mercedes A Class', ['Mercedes-Benz', 'A Class', 2019, 40_000], 16_000),
+  cClass: car('Mercedes C Class', ['Mercedes-Benz', 'C Class', 2019, 40_000], 21_000),
+  scania: car(
+    'Scania R450',
+    ['Scania', 'R450', 2015, 640_000],
+    31_000,
+    { fuel: 'diesel', emissionClass: 'euro-6', payload: 18_000 },
+    { subcategory: 'trucks' },
+  ),
+  rental: flat('Bright and quiet', 'rent-month', 2, 'Old Town', 1400),
+  owned: flat('With a river view', 'sale', 3, 'Harbour', 250_000, 80),
+  heater: thing('Diesel heater'),
+  cover: thing('Truck bed cover'),
+  sofa: thing('Green sofa', { description: 'Fits in a small truck.', price: 0 }),
+  carpet: thing('Wool carpet'),
+  tent: thing('Part of a tent'),
+  book: thing('The C++ book'),
+  vitamin: thing('Vitamin C tablets'),
+  bicycle: thing('中古の自転車です'),
+  wheel: thing('自動車の回転ホイール'),
+  lamp: thing('Headlight 2010-2013'),
+  seat: thing('Child seat up to 18 kg, from 3 years'),
+});
+
+const german = boardOf('de-DE', {
+  polo: car('Polo mit TÜV', ['Volkswagen', 'Polo', 2010, 125_000], 3900, {
+    fuel: 'petrol',
+    body: 'hatchback',
+  }),
+  zoe: car('Zoe, praktisch', ['Renault', 'Zoe', 2020, 140_000], 9000, { fuel: 'electric', colour: 'red' }),
+  man: car(
+    'MAN TGX 18.470',
+    ['MAN', 'TGX', 2018, 500_000],
+    40_000,
+    { fuel: 'diesel' },
+    { subcategory: 'trucks' },
+  ),
+  altbau: flat('Altbauwohnung mit Südbalkon und Einbauküche', 'rent-month', 2, 'Neukölln', 900),
+  mitte: flat('Hell, 2 Bäder, alle Zimmer ruhig', 'rent-month', 3, 'Mitte', 1500, 80),
+  kauf: flat('Kapitalanlage', 'sale', 2, 'Mitte', 300_000),
+  rad: thing('Damenfahrrad mit Streifen'),
+  kuehl: thing('Kühlschrank'),
+  kuehl2: thing('Alter Kuehlschrank'),
+  tisch: thing('Esstische'),
+});
+
+const finds = (board) => (q, expected) => {
+  expect(board.keys(q).sort()).toEqual(expected.split(' ').filter(Boolean).sort());
+  expect(board.search(q).query.correctedQuery).toBeUndefined();
+};
+
+// prettier-ignore
+it.each(Object.entries({
+  trucks: 'scania cover sofa', lorry: 'scania cover sofa', hgv: 'scania', apartment: 'rental owned', apartments: 'rental owned',
+  'flat to rent': 'rental', 'flats for sale': 'owned', rent: 'rental', 'audi cars for sale': 'a4 a6', 'flat in old town': 'rental',
+  'golf diesel': 'golf5', sedan: 'a4', 'gray audi': 'a4', 'euro 6': 'scania', 'scania 2015 euro 6': 'scania', 'station wagon': 'a6',
+  'used golf': 'golf4 golf5', 'free sofa': 'sofa', 'diesel heater': 'heater', 'truck bed cover': 'cover', settee: 'sofa',
+  'audi a4 2008': 'a4', 'audi a4': 'a4', 'mercedes a class': 'aClass', 'a class': 'aClass',
+  '2 bedroom flat': 'rental', 'two-bed apartment': 'rental', '3+ rooms': 'owned', 'flat 75 m²': 'owned', 'flat over 60 sqm': 'owned',
+  'golf under 3000': 'golf4 golf5', 'golf under 2000': 'golf4', 'audi up to €4,500': 'a4', 'audi 5k or less': 'a4', 'golf 2-5k': 'golf5',
+  'golf between 2000 and 8000': 'golf5 golf6', 'golf < 3000': 'golf4 golf5', 'golf 3000 euro': 'golf4 golf5', 'golf under': 'golf4 golf5 golf6',
+  'golf from 2008': 'golf5 golf6', 'golf after 2008': 'golf6', 'golf 2008+': 'golf5 golf6', 'golf 2008 or older': 'golf4 golf5',
+  '2010-2013': 'golf6 a6 lamp', 'audi from 2005 to 2010': 'a4', 'golf 2008 max 5000': 'golf5', 'golf from 2005 up to 5000': 'golf5',
+  'golf under 160 000 km': 'golf5 golf6', 'golf under 80k miles': 'golf6', 'golf mileage under 150000': 'golf6', 'golf 66 kw': 'golf5',
+  'truck 18 t': 'scania', 'child seat up to 18 kg': 'seat', 'seat from 3 years': 'seat',
+  'golf 1.6': 'golf4', 'golf 1,6': 'golf4', 'golf 1': '', 'golf 4': 'golf4', 'golf IV': 'golf4', 'golf v': 'golf5', 'golf vi': 'golf6',
+  'c++': 'book', 自転車: 'bicycle', 車: 'bicycle wheel',
+  merced: 'aClass cClass', 'golf dies': 'golf5', 'audi car': 'a4 a6', 'wool car': '', carp: 'carpet', the: 'book', '???': '',
+}))('in English, %s', finds(english));
+
+// prettier-ignore
+it.each(Object.entries({
+  lkw: 'man', benziner: 'polo', kleinwagen: 'polo', elektroauto: 'zoe', 'rotes auto': 'zoe', gebrauchtwagen: 'polo zoe',
+  'wohnung mieten': 'altbau mitte', eigentumswohnung: 'kauf', '2 zimmer neukölln': 'altbau', '2 zimmer neukoelln': 'altbau',
+  '2-Zimmer-Wohnung in Mitte': 'kauf', dreizimmerwohnung: 'mitte', '2-3 zimmer bis 1.000 €': 'altbau',
+  'auto bis 130000 km': 'polo', 'auto bis 130 tkm': 'polo', 'auto ab bj 2015': 'zoe', 'auto von 3000 bis 5000': 'polo', 'tgx 18.470': 'man',
+  fahrrad: 'rad', fahrräder: 'rad', küche: 'altbau', tisch: 'tisch', reifen: '', tuev: 'polo',
+  kuehlschrank: 'kuehl kuehl2', kühlschrank: 'kuehl kuehl2', 'altbau balkon': 'altbau', 'balkon altbau': 'altbau',
+}))('in German, %s', finds(german));
+
+it.each([
+  [english, 'scnia', 'scania'],
+  [english, 'Glof deisel under €3,000', 'golf diesel under €3,000'],
+  [english, 'apartmnet', 'apartment'],
+  [german, 'einbaukche', 'einbauküche'],
+])('corrects one typo in a word (%#)', (board, typed, corrected) => {
+  expect(board.search(typed).query.correctedQuery).toBe(corrected);
+  expect(board.keys(typed)).toEqual(board.keys(corrected));
+  expect(board.keys(typed)).not.toEqual([]);
+});
+
+it('corrects alike whatever the filters, so that a count equals its list', () => {
+  const { total, facets } = countsOf(english.search('scnia', { category: 'transport', subcategory: 'cars' }));
+  expect({ total, ...facets }).toMatchObject({ total: 0, subcategory: [{ value: 'trucks', count: 1 }] });
+});
+
+it('puts first the ads that are the thing, then title matches, then the rest', () => {
+  expect(english.keys('truck', { sort: 'relevance' })).toEqual(['scania', 'cover', 'sofa']);
+});
+
+it.each([
+  ['trucks', 'trucks'],
+  ['golf 1.6', 'cars'],
+  ['diesel', undefined],
+])('takes %s to mean the subcategory %s', (q, subcategory) => {
+  expect(countsOf(english.search(q)).meant?.subcategory).toBe(subcategory);
+});
+
+it.each([
+  ['golf sedan', {}, { words: 'sedan', query: 'q=golf', count: 3 }],
+  ['audi under 100', {}, { words: 'under 100', query: 'q=audi', count: 2 }],
+  ['audi', { choices: { fuel: ['gas'] } }, { filter: 'fuel', query: 'q=audi', count: 2 }],
+  ['sofa', { category: 'transport' }, { filter: 'category', query: 'q=sofa', count: 1 }],
+])('names what to drop from %s %o', (q, filters, wider) => {
+  expect(countsOf(english.search(q, filters)).wider).toMatchObject(wider);
+});
+
+describe('suggestions', () => {
+  it.each([
+    ['lor', { label: 'Trucks', count: 1, query: 'category=transport&subcategory=trucks' }],
+    ['vw', { label: 'Volkswagen', count: 3, query: 'category=transport&make=Volkswagen' }],
+    [
+      'gol',
+      {
+        label: 'Volkswagen Golf',
+        count: 3,
+        query: 'category=transport&subcategory=cars&make=Volkswagen&model=Golf',
+      },
+    ],
+    ['a4', { label: 'Audi A4', count: 1 }],
+    ['golf diesel', { label: '“golf diesel” in Cars', count: 1 }],
+  ])('start with the likeliest for %s', (typed, first) =>
+    expect(suggest(english.view, typed)[0]).toMatchObject(first),
+  );
+
+  it('leave out what has no ads', () => expect(suggest(english.view, 'motorcyc')).toEqual([]));
+});
+
+it('reads any text without failing, and counts what it lists', () => {
+  const piece = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 5 }),
+    fc.nat(3000).map(String),
+    fc.constantFrom(
+      'golf',
+      'under',
+      'from',
+      'to',
+      'bis',
+      'km',
+      '€',
+      'k',
+      '+',
+      '-',
+      'a',
+      'zimmer',
+      '000',
+      'constructor',
+      '½',
+      '9'.repeat(30),
+    ),
+  );
+  fc.assert(
+    fc.property(
+      fc.constantFrom(english, german),
+      fc.array(piece, { maxLength: 6 }),
+      fc.constantFrom(' ', ''),
+      (board, pieces, gap) => {
+        const q = pieces.join(gap).toWellFormed();
+        const selection = board.search(q, NO_FILTERS);
+        expect(countsOf(selection).total).toBe(selection.matches.size());
+        expect(suggest(board.view, q).length).toBeLessThanOrEqual(6);
+      },
+    ),
+    { seed: 12, numRuns: 1500 },
+  );
+});

@@ -1,0 +1,27 @@
+import { NO_FILTERS } from '@city-guide/contract/board/filters';
+import { AdIndex } from '../modules/board/search/memory/ad-index';
+import { pageOf } from '../modules/board/search/page';
+import { createLexicon } from '../modules/board/search/reader/lexicon';
+import { select } from '../modules/board/search/selection';
+import { createSearchLanguage } from '../platform/language/language';
+
+/** The search index of some ads, without a server: for the many cases of what a query means. */
+export function boardInMemory(locale: string, ads) {
+  const index = new AdIndex(createLexicon(createSearchLanguage(locale), { locale, currency: 'EUR' }));
+  ads.forEach(({ price, ...content }, position) =>
+    index.add({
+      id: `ad${position}`,
+      position,
+      price,
+      priceType: price ? 'fixed' : 'free',
+      content: { attributes: {}, ...content },
+    }),
+  );
+  const view = { index, now: new Date('2027-01-07'), current: index.listed, visible: index.listed };
+  const search = (q, filters = {}) => select(view, { ...NO_FILTERS, q, ...filters });
+  return {
+    view,
+    search,
+    titles: (q, filters?) => pageOf(search(q, filters)).items.map(({ title }) => title),
+  };
+}
