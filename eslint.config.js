@@ -10,7 +10,7 @@ const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/server/src/{test,system-tes
 
 const otherPagesInsides = {
   group: ['@/pages/*/*', '../../*'],
-  message: 'Reach another page through its index.ts, and shared code through the @/ alias.',
+  message: 'Routes reach a page through its index.ts. Reach shared code through the @/ alias.',
 };
 const ownServices = {
   group: ['**/services/*'],

@@ -42,7 +42,6 @@ export const adPageSchema = pageOf(adCardSchema).extend(adFacetsSchema.partial()
 const suggestionSchema = z.object({ label: z.string(), count: z.number(), query: z.string() });
 export const suggestionsSchema = z.object({ items: z.array(suggestionSchema) });
 
-export type AdPage = z.input<typeof adPageSchema>;
 export type AdFacets = z.input<typeof adFacetsSchema>;
 export type WiderSearch = z.input<typeof widerSearchSchema>;
 export type Suggestion = z.input<typeof suggestionSchema>;
