@@ -36,7 +36,7 @@ export function ResultsHeader({ board }: { board: Board }) {
             <Pill
               role="button"
               icon="options-outline"
-              label={t('filters.of', { scope: scopeLabel(meant) })}
+              label={t('filters.of', { scope: scopeLabel(meant) ?? '' })}
               onPress={() => board.setSheet('filters')}
             />
           )}
