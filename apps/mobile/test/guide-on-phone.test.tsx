@@ -19,7 +19,7 @@ import './live-server';
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,
-  useLocalSearchParams: () => ({ id: 'sample-story-0' }),
+  useRoute: () => ({ params: { id: 'sample-story-0' } }),
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));

@@ -1,3 +1,4 @@
+import { ZONE_HEADER } from '@city-guide/contract/common/zone-header';
 import { API_PREFIX } from '@city-guide/contract/routes/route';
 import { feedPage } from './backoffice/feed-page';
 import { officePages } from './backoffice/pages';
@@ -129,6 +130,9 @@ export async function buildApp(context: Context, scheduler: Scheduler): Promise<
   if (context.settings.isDemo) demoControls(app, context, scheduler);
   app.register(
     async (api: App) => {
+      api.addHook('onRequest', async (_request, reply) => {
+        reply.header(ZONE_HEADER, context.settings.city.timeZone);
+      });
       protectApi(api);
       guardApi(api, context);
       mount(api, context, 'api');

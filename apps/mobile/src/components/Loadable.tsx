@@ -24,13 +24,15 @@ export function KeepFresh({ query, maxAgeMs }: { query: QueryResult<unknown>; ma
   return null;
 }
 
-/** What stands in for missing data: a skeleton, or the failure with Retry. */
+/** What stands in for missing data: a skeleton, or the failure, with Retry where that may help. */
 export function NotLoaded({ query, skeleton }: { query: QueryResult<unknown>; skeleton?: ReactNode }) {
   const { t } = useTranslation();
   if (!query.error || query.isFetching) return skeleton ?? <Skeleton />;
   const { status, message } = toFailure(query.error);
   if (status === 404)
     return <EmptyState icon="eye-off-outline" title={t('failure.gone')} message={message} />;
+  if (status === 403)
+    return <EmptyState icon="lock-closed-outline" title={t('failure.closed')} message={message} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@city-guide/contract/common/durations';
 import { cityDate } from '@city-guide/contract/guide/city-time';
 import { useSyncExternalStore } from 'react';
 
-import { useCity } from './useCity';
+import { useCityZone } from './useCity';
 
 const CHECK_EVERY_MS = 5 * SECOND;
 
@@ -13,9 +13,9 @@ function onTick(listener: () => void) {
   return () => clearInterval(timer);
 }
 
-/** The time to the minute, and the city's zone and date, which are unknown until the city is. */
+/** The time to the minute, and the city's zone and date, which are unknown until the server has answered. */
 export function useCityClock() {
   const now = new Date(useSyncExternalStore(onTick, thisMinute));
-  const timeZone = useCity()?.timeZone;
+  const timeZone = useCityZone();
   return { now, timeZone, today: timeZone && cityDate(now, timeZone) };
 }

@@ -75,6 +75,7 @@ const trailSentence = ({
 }: TrailEntry) =>
   richText(`office:audit.entry.${action}`, {
     post: type && id ? <a href={postAddress({ type, id })}>{subject}</a> : say('office:audit.deletedPost'),
+    subject: subject ?? '',
     member: <MemberLink id={memberId} name={memberName} />,
   });
 

@@ -8,7 +8,7 @@ import type {
 } from '@city-guide/contract/guide/kinds';
 import type { OpeningSpan } from '@city-guide/contract/guide/opening-hours';
 import type { GuidePost } from '@city-guide/contract/guide/posts';
-import type { ColumnType, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** The provider's content, as an import writes it. Dates without a time are `YYYY-MM-DD`. */
 export type ContentRows = {
@@ -76,7 +76,9 @@ export type FeedKind = 'provider' | 'news';
 export type FeedSource = 'push' | 'upload' | 'pull' | 'command';
 
 export type GuideTables = { [Table in ContentTable]: ContentRows[Table] & Imported } & {
-  stories: { listedAt: GeneratedAlways<Date> };
+  stories: { listedAt: GeneratedAlways<Date>; isHidden: Generated<boolean> };
+  /** The file of the feed that is held back, in pieces. */
+  heldFeedParts: { position: number; bytes: Buffer };
   feedImports: {
     kind: FeedKind;
     source: FeedSource;
@@ -84,6 +86,8 @@ export type GuideTables = { [Table in ContentTable]: ContentRows[Table] & Import
     imported: number;
     skipped: ColumnType<SkippedRecord[], string, string>;
     skippedCount: number;
+    dropped: ColumnType<SkippedRecord[], string | undefined, string>;
+    droppedCount: Generated<number>;
     failure: string | null;
   };
   reviews: Post & ReviewTarget & { rating: number; updatedAt: Date };

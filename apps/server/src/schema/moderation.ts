@@ -10,6 +10,9 @@ export type AuditAction =
   | 'add-moderator'
   | 'remove-moderator'
   | 'reset-link'
+  | 'hide-story'
+  | 'show-story'
+  | 'allow-removal'
   | 'word-list';
 
 export type ModerationTables = {

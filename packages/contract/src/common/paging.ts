@@ -12,4 +12,6 @@ export const pageOf = <Item extends z.ZodType>(item: Item) =>
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-export const idParamsSchema = z.object({ id: z.string().max(200) });
+export const MAX_ID_LENGTH = 200;
+
+export const idParamsSchema = z.object({ id: z.string().max(MAX_ID_LENGTH) });

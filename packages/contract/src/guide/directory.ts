@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { blankable, textField } from '../common/fields';
-import { pageQuerySchema } from '../common/paging';
+import { MAX_ID_LENGTH, pageQuerySchema } from '../common/paging';
 import { say } from '../texts/translator';
 import { ratingSchema } from './reviews';
 
 const degrees = (max: number) => z.coerce.number().min(-max).max(max);
-const category = blankable(textField({ max: 100 })).describe('A category; its subcategories are included');
+const category = blankable(textField({ max: MAX_ID_LENGTH })).describe(
+  'A category; its subcategories are included',
+);
 const placeFilterSchema = z.strictObject({ q: blankable(textField({ max: 100 })), category });
 export type PlaceFilter = z.infer<typeof placeFilterSchema>;
 

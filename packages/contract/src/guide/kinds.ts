@@ -19,5 +19,7 @@ export type SkyCondition = (typeof SKY_CONDITIONS)[number];
 export const REVIEW_TARGETS = ['organisation', 'event'] as const;
 export type ReviewTarget = { targetType: (typeof REVIEW_TARGETS)[number]; targetId: string };
 
+export const REVIEW_LENGTH = { min: 10, max: 2000 };
+
 export const COMMENT_TARGETS = ['news', 'event', 'report'] as const;
 export type CommentTarget = { targetType: (typeof COMMENT_TARGETS)[number]; targetId: string };

@@ -3,7 +3,7 @@ import { textField } from '../common/fields';
 import { momentSchema } from '../common/moment';
 import { pageQuerySchema } from '../common/paging';
 import { say } from '../texts/translator';
-import { REVIEW_TARGETS } from './kinds';
+import { REVIEW_LENGTH, REVIEW_TARGETS } from './kinds';
 import { guidePostSchema, targetIdSchema } from './posts';
 
 const reviewTargetSchema = z.strictObject({ targetType: z.enum(REVIEW_TARGETS), targetId: targetIdSchema });
@@ -13,7 +13,7 @@ export const reviewInputSchema = reviewTargetSchema.extend({
     .int({ error: () => say('faults:rating') })
     .min(1)
     .max(5),
-  text: textField({ min: 10, max: 2000, multiline: true }),
+  text: textField({ ...REVIEW_LENGTH, multiline: true }),
 });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;
 

@@ -1,5 +1,7 @@
 import { SECOND } from '@city-guide/contract/common/durations';
+import { ZONE_HEADER } from '@city-guide/contract/common/zone-header';
 import { API_PREFIX } from '@city-guide/contract/routes/route';
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { create } from 'axios';
 
@@ -18,6 +20,8 @@ const http = create({
   paramsSerializer: { indexes: null },
 });
 
+export const zoneHeard = createAction<string>('backend/zoneHeard');
+
 /** An `anonymous` call that is refused with 401 neither asks to sign in nor is repeated. */
 export type SendRequest = BaseQueryFn<Call, unknown, Failure, { anonymous?: boolean }>;
 
@@ -28,7 +32,10 @@ const sendRequest: SendRequest = async (config, { getState, dispatch, signal, ty
     const token = currentToken();
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     try {
-      return { data: (await http.request<unknown>({ ...config, headers, signal })).data };
+      const reply = await http.request<unknown>({ ...config, headers, signal });
+      const zone: unknown = reply.headers[ZONE_HEADER];
+      if (typeof zone === 'string') dispatch(zoneHeard(zone));
+      return { data: reply.data };
     } catch (error) {
       return { error: toFailure(error) };
     }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { zoneHeard } from '../api/backend';
 import { sessionEnded } from '../session/slice';
 import { storedSchema } from './stored';
 
@@ -20,9 +21,13 @@ export const keptSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionEnded, (state, { payload: cause }) =>
-      cause === 'signed-out' ? { ...initialState, device: state.device } : state,
-    ),
+    builder
+      .addCase(zoneHeard, (state, { payload: zone }) => {
+        state.device['time-zone'] = zone;
+      })
+      .addCase(sessionEnded, (state, { payload: cause }) =>
+        cause === 'signed-out' ? { ...initialState, device: state.device } : state,
+      ),
 });
 
 export const { valueKept, memberRecognised } = keptSlice.actions;

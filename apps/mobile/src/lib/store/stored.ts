@@ -96,6 +96,7 @@ export const storedSchema = {
     /** Stays, whoever signs in or out. */
     device: section({
       city: city.optional().catch(undefined),
+      'time-zone': z.string().optional().catch(undefined),
       forecast: forecast.optional().catch(undefined),
       'emergency-numbers': numberSet.catch({ numbers: [], takenAt: 0 }),
     }),

@@ -13,6 +13,8 @@ import guideContent from './0300-guide-content';
 import guidePosts from './0310-guide-posts';
 import memberId from './0400-member-id';
 import adChanges from './0500-ad-changes';
+import feedSafeguards from './0700-feed-safeguards';
+import ticketChanges from './0710-ticket-changes';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0310-guide-posts': guidePosts,
   '0400-member-id': memberId,
   '0500-ad-changes': adChanges,
+  '0700-feed-safeguards': feedSafeguards,
+  '0710-ticket-changes': ticketChanges,
 };

@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 import { useCityEventQuery } from '../services/city-event.service';
 
-export const useCityEvent = () => useCityEventQuery(useLocalSearchParams<{ id: string }>().id);
+export const useCityEvent = () => useCityEventQuery(useRouteParams<{ id: string }>().id);

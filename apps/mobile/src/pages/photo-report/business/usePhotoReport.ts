@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 import { usePhotoReportQuery } from '../services/photo-report.service';
 
-export const usePhotoReport = () => usePhotoReportQuery(useLocalSearchParams<{ id: string }>().id);
+export const usePhotoReport = () => usePhotoReportQuery(useRouteParams<{ id: string }>().id);

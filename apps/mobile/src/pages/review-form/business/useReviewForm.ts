@@ -1,9 +1,9 @@
 import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
 import type { OwnReview, ReviewInput } from '@city-guide/contract/guide/reviews';
-import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/discussion.service';
 import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
@@ -16,7 +16,7 @@ import { useSaveReviewMutation } from '../services/review-form.service';
 
 /** What the address asks to review, and the member's present review of it. */
 export function useReviewSubject() {
-  const { targetType, targetId = '', name } = useLocalSearchParams<Record<string, string>>();
+  const { targetType, targetId = '', name } = useRouteParams<Record<string, string>>();
   const target: ReviewTarget = { targetType: targetType === 'event' ? 'event' : 'organisation', targetId };
   return { target, name, query: useOwnReviewsInfiniteQuery(target, { skip: !useSignedIn() }) };
 }

@@ -1,4 +1,4 @@
-import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
+import { REVIEW_LENGTH, type ReviewTarget } from '@city-guide/contract/guide/kinds';
 import type { OwnReview } from '@city-guide/contract/guide/reviews';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,13 @@ export function ReviewFields({ target, name, present }: Props) {
       {name ? <Heading variant="title">{name}</Heading> : null}
       {present?.status === 'hidden' && <Callout tone="warning" message={t('mine.hidden')} />}
       <StarPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-      <FormText multiline control={control} name="text" label={t('review.text')} hint={t('review.hint')} />
+      <FormText
+        multiline
+        control={control}
+        name="text"
+        label={t('review.text')}
+        hint={t('review.hint', REVIEW_LENGTH)}
+      />
       <FormError control={control} />
     </ScrollBody>
   );

@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 import { useStoryQuery } from '../services/story.service';
 
-export const useStory = () => useStoryQuery(useLocalSearchParams<{ id: string }>().id);
+export const useStory = () => useStoryQuery(useRouteParams<{ id: string }>().id);

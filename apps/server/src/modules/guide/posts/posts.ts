@@ -15,8 +15,12 @@ const TARGETS = {
 
 export async function requireTarget(db: Db, { targetType, targetId }: Target) {
   const { table, noun } = TARGETS[targetType];
-  if (!(await db.selectFrom(table).select('id').where('id', '=', targetId).executeTakeFirst()))
-    throw notFound(noun);
+  await db
+    .selectFrom(table)
+    .select('id')
+    .where('id', '=', targetId)
+    .where(table === 'stories' ? sql<SqlBool>`not is_hidden` : sql.lit(true))
+    .executeTakeFirstOrThrow(() => notFound(noun));
 }
 
 /** The name of what a `post` is about, or null once the guide no longer lists it. */

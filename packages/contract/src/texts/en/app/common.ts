@@ -20,6 +20,7 @@ export const common = {
   failure: {
     title: 'Couldn’t load this',
     gone: 'This is no longer here',
+    closed: 'This isn’t open to your account',
     unreachable: 'The server can’t be reached. Check your connection and try again.',
     unexpected: 'Something went wrong. Try again in a moment.',
   },

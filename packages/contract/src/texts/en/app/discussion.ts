@@ -16,7 +16,7 @@ export const discussion = {
     edit: 'Edit review',
     rating: 'Your rating',
     text: 'Your review',
-    hint: 'What should others know? Your name is shown with it.',
+    hint: 'What should others know? Write at least {{min}} characters. Your name is shown with it.',
     submit: 'Submit review',
     saved: 'Review saved',
     delete: 'Delete review',

@@ -62,6 +62,7 @@ export const refusals = {
   },
   ticket: {
     notOnSale: 'Tickets for this session are not on sale.',
+    paidStays: 'This ticket has been paid, so it cannot be removed.',
     badSignature: 'The signature is missing or wrong, or its timestamp is over five minutes off.',
   },
   job: {
