@@ -63,6 +63,7 @@ import { embeddedUpkeep } from './platform/database/upkeep';
 import { createApp } from './platform/http/create-app';
 import { protectApi, protectPages } from './platform/http/protection';
 import { serveWebApp } from './platform/http/web-app';
+import { loadHashKey } from './platform/keyed-hash';
 import type { App, Module } from './platform/module';
 import { pageAssets } from './platform/pages/assets';
 import type { Scheduler } from './platform/scheduler';
@@ -71,7 +72,7 @@ const onDeletion: DeletionStep[] = [{ before: forgetSeller, after: removeDiscard
 
 /** All that the server is made of, in the order in which it is prepared. */
 export const MODULES: Module[] = Object.values({
-  platform: { pages: [pageAssets], tasks: [embeddedUpkeep, forgetOldActions] },
+  platform: { pages: [pageAssets], prepare: [loadHashKey], tasks: [embeddedUpkeep, forgetOldActions] },
 
   accounts: { api: [accountRoutes(onDeletion), blockRoutes] },
   policies: { pages: [policyPages], prepare: [contactNotes] },

@@ -35,8 +35,8 @@ export function NotLoaded({ query, skeleton }: { query: QueryResult<unknown>; sk
     return <EmptyState icon="lock-closed-outline" title={t('failure.closed')} message={message} />;
   return (
     <EmptyState
-      icon="cloud-offline-outline"
-      title={t('failure.title')}
+      icon={status === 429 ? 'hourglass-outline' : 'cloud-offline-outline'}
+      title={t(status === 429 ? 'failure.limit' : 'failure.title')}
       message={message}
       action={{ label: t('retry'), onPress: () => query.refetch() }}
     />

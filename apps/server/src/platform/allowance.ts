@@ -9,23 +9,36 @@ import { say } from './texts';
 /** At most `max` actions of one kind by one member in any window, which is a day at the longest. */
 export type Allowance = { kind: CountedRefusal<'allowance'>; max: number; windowMs: number; code?: string };
 
-/** Counts one action, or refuses it with 429. */
-export async function spendAllowance(trx: Trx, memberId: string, allowance: Allowance, now: Date) {
+/** Counts one action, or refuses it with 429. A repeat on the same `subject` within the window is free. */
+export async function spendAllowance(
+  trx: Trx,
+  memberId: string,
+  allowance: Allowance,
+  now: Date,
+  subject: string | null = null,
+) {
   await holdMember(trx, memberId);
-  const { spent } = await trx
+  const { spent, repeats } = await trx
     .selectFrom('memberActions')
-    .select((eb) => eb.fn.countAll<number>().as('spent'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('spent'),
+      fn.countAll<number>().filterWhere('subject', '=', subject).as('repeats'),
+    ])
     .where('memberId', '=', memberId)
     .where('kind', '=', allowance.kind)
     .where('at', '>', shifted(now, -allowance.windowMs))
     .executeTakeFirstOrThrow();
+  if (repeats > 0) return;
   if (spent >= allowance.max)
     throw new Problem(
       429,
       allowance.code ?? 'rate-limit',
       say(`refusals:allowance.${allowance.kind}`, { count: allowance.max }),
     );
-  await trx.insertInto('memberActions').values({ memberId, kind: allowance.kind, at: now }).execute();
+  await trx
+    .insertInto('memberActions')
+    .values({ memberId, kind: allowance.kind, subject, at: now })
+    .execute();
 }
 
 export const forgetOldActions: TimedTask = {

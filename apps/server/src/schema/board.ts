@@ -49,7 +49,14 @@ export type BoardTables = {
     title: string | null;
   };
   /** A photo without a member is discarded: nothing can attach it, and its files are about to go. */
-  photos: { id: string; memberId: string | null; digest: string; wasAttached: boolean; createdAt: Date };
+  photos: {
+    id: string;
+    memberId: string | null;
+    digest: string;
+    wasAttached: boolean;
+    wasTakenDown: Generated<boolean>;
+    createdAt: Date;
+  };
   adPhotos: { adId: string; photoId: string };
   /** Written by triggers, for the search: the ads that may have come onto the board, changed or left it. */
   adChanges: { number: Generated<number>; adId: string };

@@ -32,5 +32,8 @@ export type MembersTables = {
   signInSessions: { memberId: string; expiresAt: Date };
   /** Authorisation codes and reset links. `value` holds the member's id. */
   oneTimeCodes: { value: string; expiresAt: Date };
-  attempts: { key: string; count: number; endsAt: Date };
+  /** `account` is shared by all the counts of one action on one email. */
+  attempts: { key: string; account: string | null; count: number; endsAt: Date };
+  /** The bans of deleted accounts. */
+  keptBans: { emailHash: string; sealedReason: string; bannedAt: Date };
 };

@@ -6,6 +6,7 @@ export type AuditAction =
   | 'take-down'
   | 'dismiss'
   | 'ban'
+  | 'restore-ban'
   | 'unban'
   | 'add-moderator'
   | 'remove-moderator'
@@ -13,6 +14,7 @@ export type AuditAction =
   | 'hide-story'
   | 'show-story'
   | 'allow-removal'
+  | 'feed-import'
   | 'word-list';
 
 export type ModerationTables = {

@@ -9,7 +9,7 @@ import type { TicketRow } from './tickets';
 type PlatformTables = {
   storedValues: { name: string; value: string };
   jobRuns: { name: string; startedAt: Date };
-  memberActions: { memberId: string; kind: string; at: Date };
+  memberActions: { memberId: string; kind: string; subject: string | null; at: Date };
 };
 
 /** Names are camel case here and snake case in SQL. */

@@ -5,6 +5,8 @@ export const BOARD_LIMITS = {
   drafts: 50,
   savedSearches: 50,
   savedAds: 1000,
+  /** Different ads whose phone one member, or one address, is given. */
+  phonesPerHour: 300,
   titleMin: 5,
   titleMax: 80,
   descriptionMax: 3000,

@@ -20,7 +20,9 @@ export const NOTICE_SETTING_OF = {
   expiring: 'expiry',
   expired: 'expiry',
   'new-matches': 'savedSearches',
-} as const satisfies Record<string, keyof NoticeSettings>;
+  /** It cannot be turned off. */
+  'password-link': null,
+} as const satisfies Record<string, keyof NoticeSettings | null>;
 
 export type NoticeKind = keyof typeof NOTICE_SETTING_OF;
 
@@ -28,9 +30,9 @@ const noticeSchema = z.object({
   /** Later notices have higher ids. */
   id: z.number(),
   kind: z.enum(Object.keys(NOTICE_SETTING_OF) as NoticeKind[]),
-  targetType: z.enum(['ad', 'vacancy', 'saved-search']),
+  targetType: z.enum(['ad', 'vacancy', 'resume', 'comment', 'review', 'saved-search', 'account']),
   targetId: z.string(),
-  /** The title of the ad or vacancy, or the saved search's query string. */
+  /** The post's title, the name of what it is about, the saved search's query string, or the member's name. */
   subject: z.string(),
   reason: z.string().nullable(),
   /** How many new matches there are. */

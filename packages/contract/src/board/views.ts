@@ -42,6 +42,8 @@ export const publicAdSchema = adCardSchema.extend({
   phone: z.string().optional(),
   /** The phone as people read it. */
   phoneText: z.string().optional(),
+  /** Stands in for the phone once this member, or this guest's address, has had an hour's share of phones. */
+  phoneLimit: z.enum(['member', 'address']).optional(),
   expiresAt: momentSchema,
   seller: sellerSchema,
 });
@@ -75,6 +77,8 @@ export const ownAdsSummarySchema = z.object({
   counts: z.object({ current: z.number(), drafts: z.number(), ended: z.number() }),
   /** The phone of the member's latest ad. */
   lastPhone: z.string().nullable(),
+  /** There while the member is banned, which hides all of these ads from others. */
+  banReason: z.string().optional(),
 });
 
 export const savedSearchSchema = z.object({

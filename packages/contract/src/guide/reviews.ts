@@ -26,6 +26,8 @@ export type Rating = z.input<typeof ratingSchema>;
 
 export const reviewSchema = guidePostSchema.extend({
   targetType: z.enum(REVIEW_TARGETS),
+  /** A review that replaces a hidden one is `pending` until a moderator has read it. */
+  status: z.enum(['visible', 'hidden', 'pending']),
   rating: z.number(),
   updatedAt: momentSchema,
 });

@@ -10,17 +10,28 @@ type Subject = Pick<Notice, 'kind' | 'targetType' | 'targetId' | 'subject'> & Pa
 
 const t = i18n.getFixedT(null, 'inbox');
 
+/** Where a notice leads when there is nothing more to open. */
+export const INBOX_PATH = '/inbox';
+
 function pathOf({ kind, targetType, targetId }: Subject) {
-  if (targetType === 'vacancy') return '/my-posts';
+  if (targetType === 'vacancy' || targetType === 'resume') return '/my-posts';
+  if (targetType === 'review') return '/my-reviews';
+  if (targetType !== 'ad') return INBOX_PATH;
   if (kind === 'approved' || kind === 'edit-approved') return `/ads/${targetId}`;
   return kind === 'expired' ? '/my-ads?tab=ended' : '/my-ads';
 }
 
 /** A notice in words, for the inbox and for a notification alike. */
 export function describeNotice(notice: Subject, format: CityFormat): PushMessage {
-  const { kind, subject } = notice;
+  const { kind, subject, targetType } = notice;
   const id = `${kind}-${notice.targetId}`;
-  if (kind !== 'new-matches') return { id, title: t(`kinds.${kind}`), body: subject, path: pathOf(notice) };
+  if (kind !== 'new-matches' && targetType !== 'saved-search')
+    return {
+      id,
+      title: t(`kinds.${kind}`),
+      body: t(`about.${targetType}`, { subject }),
+      path: pathOf(notice),
+    };
   const { name, filters } = describeSearch(parseSearch(subject), format);
   return {
     id,

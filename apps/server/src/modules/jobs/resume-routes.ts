@@ -1,4 +1,6 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import { sql, type SqlBool } from 'kysely';
+import { spendAllowance, type Allowance } from '../../platform/allowance';
 import { route } from '../../platform/http/route';
 import type { Routes } from '../../platform/module';
 import { mapPage, pageByTime } from '../../platform/paging';
@@ -7,6 +9,8 @@ import { memberOf } from '../members/accounts/access';
 import { authorNameColumn, deleteOwnPost, hasWelcomeAuthor, withUserId } from '../members/posts/authors';
 import { moveOwnResume, saveResume } from './resumes';
 import { jobPostView, matchesSearch, requireEmployer } from './shared';
+
+const READS: Allowance = { kind: 'resume-read', max: 50, windowMs: DAY };
 
 const isListedFor = (viewerId: string) => sql<SqlBool>`(status = 'active' and ${hasWelcomeAuthor(viewerId)})`;
 
@@ -35,6 +39,8 @@ export const resumeRoutes: Routes = (api, context) => {
       .executeTakeFirst();
     if (row?.memberId !== id) await requireEmployer(request);
     if (!row) throw notFound('resume');
+    if (row.memberId !== id)
+      await db.transaction().execute((trx) => spendAllowance(trx, id, READS, context.clock.now(), row.id));
     return jobPostView(row, city);
   });
 

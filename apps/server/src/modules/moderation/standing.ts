@@ -3,6 +3,7 @@ import { changePosts } from '../../platform/locks';
 import { notFound, Problem } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
+import { refuseLastModerator } from '../members/accounts/members';
 import { recordAction } from '../members/audit/trail';
 
 type Act = { memberId: string; moderatorId: string };
@@ -35,6 +36,7 @@ export function setModerator(context: Context, act: Act, isModerator: boolean) {
     const before = await standingOf(trx, act.memberId);
     if (before.isModerator === isModerator) return;
     if (before.bannedAt) throw new Problem(409, 'banned', say('refusals:moderation.promotesBanned'));
+    await refuseLastModerator(trx, act.memberId);
     await trx.updateTable('members').set({ isModerator }).where('id', '=', act.memberId).execute();
     await recordAction(trx, { ...act, at, action: isModerator ? 'add-moderator' : 'remove-moderator' });
   });

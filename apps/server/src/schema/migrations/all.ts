@@ -13,6 +13,7 @@ import guideContent from './0300-guide-content';
 import guidePosts from './0310-guide-posts';
 import memberId from './0400-member-id';
 import adChanges from './0500-ad-changes';
+import safeguards from './0600-safeguards';
 import feedSafeguards from './0700-feed-safeguards';
 import ticketChanges from './0710-ticket-changes';
 
@@ -33,6 +34,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0310-guide-posts': guidePosts,
   '0400-member-id': memberId,
   '0500-ad-changes': adChanges,
+  '0600-safeguards': safeguards,
   '0700-feed-safeguards': feedSafeguards,
   '0710-ticket-changes': ticketChanges,
 };

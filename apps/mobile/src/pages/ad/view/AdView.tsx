@@ -1,3 +1,4 @@
+import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -60,6 +61,12 @@ export function AdView() {
         {status !== 'active' && <Callout tone="warning" message={t(`notes.${status}`)} />}
         {isOwn && <Callout message={outline.rejectionReason} />}
         {isPartial && <Callout tone="warning" message={t('partial')} />}
+        {ad?.phoneLimit && (
+          <Callout
+            tone="warning"
+            message={t(`phoneLimit.${ad.phoneLimit}`, { max: BOARD_LIMITS.phonesPerHour })}
+          />
+        )}
         <AdHeadline ad={outline} />
         <AdFacts ad={outline} />
         {!ad && !isPartial && <Skeleton rows={1} />}

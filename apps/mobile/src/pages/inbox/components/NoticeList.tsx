@@ -10,7 +10,7 @@ import { QueryList } from '@/components/QueryList';
 import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 import { pageItems } from '@/lib/api/paging';
-import { describeNotice } from '@/lib/notices/describe-notice';
+import { describeNotice, INBOX_PATH } from '@/lib/notices/describe-notice';
 
 import { useInbox } from '../business/useInbox';
 
@@ -23,6 +23,7 @@ const ICONS: Record<NoticeKind, IconName> = {
   expiring: 'hourglass-outline',
   expired: 'time-outline',
   'new-matches': 'search-outline',
+  'password-link': 'key-outline',
 };
 
 export function NoticeList() {
@@ -33,13 +34,15 @@ export function NoticeList() {
   function renderNotice(notice: Notice) {
     const { title, body, path } = describeNotice(notice, format);
     return (
-      <Card onPress={() => open(notice, path)}>
+      <Card onPress={path === INBOX_PATH ? undefined : () => open(notice, path)}>
         <Row gap="md" style={{ alignItems: 'flex-start' }}>
           <IconTile name={ICONS[notice.kind]} />
           <Column grow>
             <AppText variant="strong">{title}</AppText>
             <AppText>{body}</AppText>
-            {notice.reason && <AppText ink="danger">{notice.reason}</AppText>}
+            {notice.reason && (
+              <AppText ink={notice.kind.endsWith('approved') ? 'muted' : 'danger'}>{notice.reason}</AppText>
+            )}
             <AppText variant="meta" ink="muted">
               {format.recent(notice.createdAt)}
             </AppText>

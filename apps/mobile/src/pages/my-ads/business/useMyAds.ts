@@ -42,6 +42,7 @@ export function useMyAds() {
     setGroup,
     ads: showsDeviceOnly ? { ...ads, currentData: { pages: [], pageParams: [] } } : ads,
     rows,
+    banReason: summary?.banReason,
     places: summary?.places,
     counts: summary && {
       ...summary.counts,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText, Heading } from '@/components/AppText';
+import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -15,7 +16,7 @@ import { GROUPS, type useMyAds } from '../business/useMyAds';
 
 export function MyAdsHeader({ mine }: { mine: ReturnType<typeof useMyAds> }) {
   const { t } = useTranslation(['myAds', 'common']);
-  const { places, counts, sentId } = mine;
+  const { places, counts, sentId, banReason } = mine;
   const options = GROUPS.map((value) => {
     const label = t(`groups.${value}`);
     return { value, label: counts ? t('counted', { label, count: counts[value] }) : label };
@@ -42,7 +43,8 @@ export function MyAdsHeader({ mine }: { mine: ReturnType<typeof useMyAds> }) {
           />
         </Card>
       )}
-      {places && (
+      {banReason ? <Callout message={t('banned', { reason: banReason })} /> : null}
+      {places && !banReason && (
         <Card>
           <Row spread wrap>
             <AppText variant="strong">{t('places', places)}</AppText>

@@ -23,7 +23,7 @@ const TONES = {
 } as const;
 
 /** An ad with its state, and only the actions that the server allows for it. */
-export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
+export function OwnAdCard({ ad, actions, isBanned }: { ad: OwnAd; actions: AdActions; isBanned: boolean }) {
   const { t } = useTranslation(['myAds', 'ad', 'posts']);
   const { id, status, daysLeft, edit, rejectionReason } = ad;
   const title = ad.title || scopePath(ad) || t('ad:untitled');
@@ -40,7 +40,11 @@ export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
       title={title}
       price={usePriceText(ad)}
       thumbUrl={ad.thumbUrl}
-      status={{ label, tone: endsSoon ? 'warning' : TONES[status] }}
+      status={
+        isBanned && !needsWork
+          ? { label: t('hiddenByBan'), tone: 'danger' }
+          : { label, tone: endsSoon ? 'warning' : TONES[status] }
+      }
       onOpen={status === 'draft' ? openForm : () => router.push(`/ads/${id}`)}
     >
       {status === 'rejected' && <Callout message={rejectionReason} />}
@@ -51,14 +55,14 @@ export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
       {actions.refusal?.id === id && <Callout message={actions.refusal.message} />}
       <Row style={{ alignItems: 'flex-end' }}>
         <Row wrap grow>
-          {needsWork && (
+          {needsWork && !isBanned && (
             <ActionButton
               small
               label={t(status === 'draft' ? 'actions.continue' : 'actions.fix')}
               onPress={openForm}
             />
           )}
-          {ad.actions.includes('renew') && (
+          {ad.actions.includes('renew') && !isBanned && (
             <ActionButton
               small
               label={t('actions.renew')}
@@ -67,7 +71,7 @@ export function OwnAdCard({ ad, actions }: { ad: OwnAd; actions: AdActions }) {
             />
           )}
           {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', id, title }))}
-          {ad.actions.includes('edit') && !needsWork && button('edit', openForm)}
+          {ad.actions.includes('edit') && !needsWork && !isBanned && button('edit', openForm)}
           {status === 'sold' && button('copy', () => router.push(`/post?copy=${id}`))}
           {needsWork && button('delete', () => actions.ask({ about: 'delete', id, title }))}
         </Row>

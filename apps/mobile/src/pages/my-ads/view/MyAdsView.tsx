@@ -28,7 +28,7 @@ function OwnAds() {
         items={mine.rows}
         renderItem={(row) =>
           'ad' in row ? (
-            <OwnAdCard ad={row.ad} actions={actions} />
+            <OwnAdCard ad={row.ad} actions={actions} isBanned={Boolean(mine.banReason)} />
           ) : (
             <DeviceDraftCard draft={row.draft} actions={actions} />
           )

@@ -39,6 +39,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         />
       )}
       {review.status === 'hidden' && <Badge tone="danger" label={t('mine.hidden')} />}
+      {review.status === 'pending' && <Badge tone="warning" label={t('mine.pending')} />}
       <Stars value={review.rating} />
       <AppText>{review.text}</AppText>
       <Row spread>

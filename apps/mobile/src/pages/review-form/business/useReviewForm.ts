@@ -34,10 +34,10 @@ export function useReviewForm(target: ReviewTarget, present: OwnReview | undefin
   const dropDraft = useFormDraft(key, form.subscribe);
 
   const submit = form.handleSubmit(async (review) => {
-    const { error } = await saveReview(review);
+    const { data, error } = await saveReview(review);
     if (error) return showServerErrors(form, error);
     dropDraft();
-    showToast(t('review.saved'));
+    showToast(t(data.status === 'pending' ? 'review.held' : 'review.saved'));
     goBack('/my-reviews');
   });
   return { control: form.control, submit, isSaving: isLoading };

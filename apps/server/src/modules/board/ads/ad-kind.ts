@@ -8,20 +8,23 @@ import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
 import type { Post, PostContent, PostKind } from '../../members/posts/post-kind';
-import { photoView } from '../photos/addresses';
+import type { photoView } from '../photos/addresses';
+import { privatePhotoViews } from '../photos/withholding';
 import { adFlags } from './ad-flags';
+import { photoIdsOf } from './ad-store';
 import { approveAd, rejectAd, takeDownAd } from './decisions';
 
 function describe(
   { settings: { city } }: Context,
   { price, priceType }: AdRow,
   content: AdContent,
+  showPhoto: typeof photoView,
 ): PostContent {
   const { category, subcategory } = content;
   return {
     title: content.title,
     text: content.description,
-    photos: content.photoIds.map(photoView),
+    photos: content.photoIds.map(showPhoto),
     facts: {
       [say('moderation:fact.price')]: formatPrice({ ...content, price: price ?? 0, priceType }, city),
       ...(category &&
@@ -34,11 +37,11 @@ function describe(
   };
 }
 
-function toPost(context: Context, ad: AdRow): Post {
+function toPost(context: Context, ad: AdRow, showPhoto: typeof photoView): Post {
   const status = statusAt(ad, context.clock.now());
-  const edit = ad.edit ? describe(context, ad, ad.edit) : undefined;
+  const edit = ad.edit ? describe(context, ad, ad.edit, showPhoto) : undefined;
   return {
-    ...describe(context, ad, ad.content),
+    ...describe(context, ad, ad.content, showPhoto),
     id: ad.id,
     authorId: ad.memberId,
     status,
@@ -59,7 +62,8 @@ export const adKind: PostKind = {
       .where('id', 'in', ids)
       .where('status', '!=', 'draft')
       .execute();
-    return ads.map((ad) => toPost(context, ad));
+    const showPhoto = await privatePhotoViews(context, ads.flatMap(photoIdsOf));
+    return ads.map((ad) => toPost(context, ad, showPhoto));
   },
   takeDown: takeDownAd,
   review: {

@@ -6,6 +6,7 @@ import type { AdEvent, AdRow } from '../../../schema/board';
 import type { Trx } from '../../../schema/tables';
 import { notify } from '../../members/notices/notify';
 import type { Decision } from '../../members/posts/post-kind';
+import { withholdPhotos } from '../photos/withholding';
 import { loadAd, moved, NOTHING_WAITING, saveAd, type Change } from './ad-store';
 import { published } from './lifecycle';
 import { takePositions } from './positions';
@@ -59,8 +60,8 @@ export const takeDownAd = (
   { id, moderatorId, reason }: Decision & { reason: string },
   context: Context,
 ) =>
-  settle(context, trx, { id, moderatorId }, ({ now }, ad) => [
-    'take-down',
-    'taken-down',
-    { ...moved(ad, 'take-down', now), ...NOTHING_WAITING, rejectionReason: reason },
-  ]);
+  settle(context, trx, { id, moderatorId }, async ({ now }, ad): Promise<Outcome> => {
+    const removed = { ...moved(ad, 'take-down', now), ...NOTHING_WAITING, rejectionReason: reason };
+    await withholdPhotos(trx, ad.content.photoIds);
+    return ['take-down', 'taken-down', removed];
+  });

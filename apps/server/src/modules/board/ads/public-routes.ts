@@ -1,13 +1,17 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import { wholeList } from '../../../platform/paging';
 import { notFound } from '../../../platform/problem';
 import { similarCards } from '../search/index';
-import { ownView, publicView } from '../views/ad-views';
-import { findAd, findPublicSeller } from './reading';
+import { publicView } from '../views/ad-views';
+import { createPhoneLimit } from './phone-limit';
+import { findAd, findPublicSeller, showToOwner } from './reading';
 
 export const publicAdRoutes: Routes = (api, context) => {
+  const mayHavePhone = createPhoneLimit();
+
   async function openAd(request: FastifyRequest<{ Params: { id: string } }>) {
     const found = await findAd(context.db, request.params.id, request.member?.id);
     if (!found) throw notFound('ad');
@@ -16,7 +20,13 @@ export const publicAdRoutes: Routes = (api, context) => {
 
   route(api, 'GET /ads/:id', async (request) => {
     const { ad, seller } = await openAd(request);
-    return (ad.memberId === request.member?.id ? ownView : publicView)(context, ad, seller);
+    const { member } = request;
+    if (ad.memberId === member?.id) return showToOwner(context, ad);
+    const view = publicView(context, ad, seller);
+    if (!view.phone || mayHavePhone(member?.id ?? normalizeIP(request.ip), ad.id, context.clock.now()))
+      return view;
+    const { phone, phoneText, ...rest } = view;
+    return { ...rest, phoneLimit: member ? 'member' : 'address' } as const;
   });
 
   route(api, 'GET /ads/:id/similar', async (request) => {

@@ -9,7 +9,9 @@ import { notFound } from '../../../platform/problem';
 import type { AdRow } from '../../../schema/board';
 import type { Db } from '../../../schema/tables';
 import { hasWelcomeAuthor } from '../../members/posts/authors';
+import { privatePhotoViews } from '../photos/withholding';
 import { ownView, type SellerRow } from '../views/ad-views';
+import { photoIdsOf } from './ad-store';
 import { countOwnAds, statusInSql } from './places';
 
 /** For a query on `ads`. */
@@ -48,8 +50,10 @@ const sellers = (db: Db, id: string) =>
 
 const loadSeller = (db: Db, id: string): Promise<SellerRow> => sellers(db, id).executeTakeFirstOrThrow();
 
-export const showToOwner = async (context: Context, ad: AdRow) =>
-  ownView(context, ad, await loadSeller(context.db, ad.memberId));
+export async function showToOwner(context: Context, ad: AdRow) {
+  const showPhoto = await privatePhotoViews(context, photoIdsOf(ad));
+  return ownView(context, ad, await loadSeller(context.db, ad.memberId), showPhoto);
+}
 
 /** A member is public as a seller only through an ad of theirs that is. */
 export const findPublicSeller = (db: Db, id: string, viewerId: string | undefined): Promise<SellerRow> =>
@@ -67,7 +71,8 @@ export async function listOwnAds(
   if (query.group) select = select.where(statusInSql(clock.now()), 'in', OWN_AD_GROUPS[query.group]);
   const page = await pageByTime(select, query.cursor);
   const seller = await loadSeller(db, memberId);
-  return mapPage(page, (ad) => ownView(context, ad, seller));
+  const showPhoto = await privatePhotoViews(context, page.items.flatMap(photoIdsOf));
+  return mapPage(page, (ad) => ownView(context, ad, seller, showPhoto));
 }
 
 export async function summariseOwnAds({ db, clock }: Context, memberId: string) {
@@ -80,5 +85,10 @@ export async function summariseOwnAds({ db, clock }: Context, memberId: string) 
     .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return { ...(await countOwnAds(db, memberId, clock.now())), lastPhone: latest?.phone ?? null };
+  const { banReason } = await sellers(db, memberId).select('banReason').executeTakeFirstOrThrow();
+  return {
+    ...(await countOwnAds(db, memberId, clock.now())),
+    lastPhone: latest?.phone ?? null,
+    banReason: banReason ?? undefined,
+  };
 }

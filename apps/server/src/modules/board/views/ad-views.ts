@@ -17,8 +17,8 @@ export type CardSource = Pick<
 export type CardView = z.output<typeof adCardSchema>;
 type PublicView = z.output<typeof publicAdSchema>;
 
-function contentView(content: AdContent) {
-  const photos = content.photoIds.map(photoView);
+function contentView(content: AdContent, showPhoto = photoView) {
+  const photos = content.photoIds.map(showPhoto);
   return {
     ...content,
     photos,
@@ -51,10 +51,10 @@ function summaryOf(ad: CardSource, status: AdStatus) {
 /** For an ad that has been published, and therefore has a category, a price and dates. */
 export const cardView = (ad: CardSource, status: AdStatus) => summaryOf(ad, status) as CardView;
 
-function detailOf({ clock, settings }: Context, ad: AdRow, seller: SellerRow) {
+function detailOf({ clock, settings }: Context, ad: AdRow, seller: SellerRow, showPhoto = photoView) {
   return {
     ...summaryOf(ad, statusAt(ad, clock.now())),
-    ...contentView(ad.content),
+    ...contentView(ad.content, showPhoto),
     phoneText: displayPhone(ad.content.phone, settings.city.phoneRegion),
     expiresAt: ad.expiresAt,
     seller,
@@ -66,13 +66,18 @@ export function publicView(context: Context, ad: AdRow, seller: SellerRow): Publ
   return { ...detail, ...(detail.status === 'active' && { phone, phoneText }) } as PublicView;
 }
 
-export function ownView(context: Context, ad: AdRow, seller: SellerRow): z.output<typeof ownAdSchema> {
+export function ownView(
+  context: Context,
+  ad: AdRow,
+  seller: SellerRow,
+  showPhoto: typeof photoView,
+): z.output<typeof ownAdSchema> {
   const now = context.clock.now();
   return {
-    ...detailOf(context, ad, seller),
+    ...detailOf(context, ad, seller, showPhoto),
     revision: ad.revision,
     rejectionReason: ad.rejectionReason,
-    edit: ad.edit && ad.editStatus && { ...contentView(ad.edit), status: ad.editStatus },
+    edit: ad.edit && ad.editStatus && { ...contentView(ad.edit, showPhoto), status: ad.editStatus },
     daysLeft: daysLeftAt(ad, now),
     actions: ownerActionsAt(ad, now),
   };

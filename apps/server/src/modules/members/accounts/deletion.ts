@@ -2,7 +2,8 @@ import type { Context } from '../../../platform/context';
 import { changePosts } from '../../../platform/locks';
 import type { Trx } from '../../../schema/tables';
 import { anonymiseTrail } from '../audit/trail';
-import { revokeAllAccess } from './members';
+import { keepBan } from './kept-bans';
+import { refuseLastModerator, revokeAllAccess } from './members';
 
 /** What a module does about a deleted account, beyond what follows by foreign key. */
 export type DeletionStep = {
@@ -15,6 +16,8 @@ export type DeletionStep = {
 /** Removes a member and all that is theirs in one transaction. */
 export async function deleteAccount(context: Context, memberId: string, steps: DeletionStep[]) {
   await changePosts(context, async (trx) => {
+    await refuseLastModerator(trx, memberId);
+    await keepBan(context, trx, memberId);
     for (const { before } of steps) await before?.(trx, memberId);
     await anonymiseTrail(trx, memberId);
     await revokeAllAccess(trx, memberId);

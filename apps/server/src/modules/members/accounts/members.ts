@@ -2,7 +2,9 @@ import { DAY } from '@city-guide/contract/common/durations';
 import { createHash, randomBytes } from 'node:crypto';
 import { shifted } from '../../../platform/clock';
 import { newId } from '../../../platform/ids';
-import type { Db } from '../../../schema/tables';
+import { Problem } from '../../../platform/problem';
+import { say } from '../../../platform/texts';
+import type { Db, Trx } from '../../../schema/tables';
 
 export const TOKEN_LIFETIME_MS = 180 * DAY;
 
@@ -39,4 +41,16 @@ export async function revokeAllAccess(db: Db, memberId: string) {
     .deleteFrom('oneTimeCodes')
     .where((eb) => eb(eb.fn('strpos', ['value', eb.val(memberId)]), '>', 0))
     .execute();
+}
+
+/** Call it in `changePosts`, before a member stops being a moderator in any way. */
+export async function refuseLastModerator(trx: Trx, memberId: string) {
+  const [first, second] = await trx
+    .selectFrom('members')
+    .select('id')
+    .where('isModerator', '=', true)
+    .limit(2)
+    .execute();
+  if (first?.id === memberId && !second)
+    throw new Problem(409, 'last-moderator', say('refusals:member.lastModerator'));
 }

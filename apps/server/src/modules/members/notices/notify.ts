@@ -20,10 +20,10 @@ export async function notify(trx: Db, notice: NewNotice | NewNotice[], now: Date
     .where('memberId', 'in', memberIds)
     .execute();
   const wanted = notices
-    .filter(
-      ({ memberId, kind }) =>
-        settings.find((row) => row.memberId === memberId)?.[NOTICE_SETTING_OF[kind]] ?? true,
-    )
+    .filter(({ memberId, kind }) => {
+      const setting = NOTICE_SETTING_OF[kind];
+      return !setting || (settings.find((row) => row.memberId === memberId)?.[setting] ?? true);
+    })
     .map((each) => ({ ...each, createdAt: now }));
   if (wanted.length > 0) await trx.insertInto('notices').values(wanted).execute();
 }

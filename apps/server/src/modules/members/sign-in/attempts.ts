@@ -25,6 +25,8 @@ const LIMITS = {
 
 export type Attempt = { action: keyof typeof LIMITS; email: string; ip: string };
 
+const accountKey = (action: Attempt['action'], email: string) => hashToken(`${action} ${email}`);
+
 function limitsOn({ settings }: Context, { action, email, ip }: Attempt) {
   const who = { email, address: normalizeIP(ip) };
   const limits: Limit[] = LIMITS[action];
@@ -36,10 +38,11 @@ function limitsOn({ settings }: Context, { action, email, ip }: Attempt) {
 /** Counts an attempt before it is made, so that a burst across several processes cannot outrun the limit. */
 export async function countAttempt(context: Context, attempt: Attempt) {
   const now = context.clock.now();
-  for (const { key, max, windowMs } of limitsOn(context, attempt)) {
+  for (const { key, by, max, windowMs } of limitsOn(context, attempt)) {
+    const account = by.includes('email') ? accountKey(attempt.action, attempt.email) : null;
     const { count, endsAt } = await context.db
       .insertInto('attempts')
-      .values({ key, count: 1, endsAt: shifted(now, windowMs) })
+      .values({ key, account, count: 1, endsAt: shifted(now, windowMs) })
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet({
           count: sql`case when attempts.ends_at > ${now} then attempts.count + 1 else 1 end`,
@@ -64,3 +67,7 @@ export async function refundAttempt(context: Context, attempt: Attempt) {
       .execute();
   }
 }
+
+/** Guesses at a password that has been replaced no longer lock its owner out, from any address. */
+export const forgetGuesses = ({ db }: Context, email: string) =>
+  db.deleteFrom('attempts').where('account', '=', accountKey('password', email)).execute();

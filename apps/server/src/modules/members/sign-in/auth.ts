@@ -3,6 +3,7 @@ import type { Context } from '../../../platform/context';
 import { newId } from '../../../platform/ids';
 import { storeValueOnce } from '../../../platform/stored-values';
 import { hashToken, newSecret, revokeAllAccess, TOKEN_LIFETIME_MS } from '../accounts/members';
+import { forgetGuesses } from './attempts';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './fields';
 
 export const SIGN_IN_PATH = '/account/sign-in';
@@ -19,7 +20,8 @@ export function webOrigins(publicUrl: string): string[] {
     : [publicUrl];
 }
 
-async function createAuth({ db, publicUrl, log }: Context) {
+async function createAuth(context: Context) {
+  const { db, publicUrl, log } = context;
   const [{ betterAuth }, { oauthProvider }, secret] = await Promise.all([
     import('better-auth'),
     import('@better-auth/oauth-provider'),
@@ -56,7 +58,10 @@ async function createAuth({ db, publicUrl, log }: Context) {
       enabled: true,
       minPasswordLength: MIN_PASSWORD_LENGTH,
       maxPasswordLength: MAX_PASSWORD_LENGTH,
-      onPasswordReset: ({ user }) => revokeAllAccess(db, user.id),
+      async onPasswordReset({ user }) {
+        await revokeAllAccess(db, user.id);
+        await forgetGuesses(context, user.email);
+      },
     },
     plugins: [
       oauthProvider({

@@ -4,6 +4,7 @@ import { shifted } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import { invalid, Problem } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
+import { restoreBan } from '../accounts/kept-bans';
 import { newSecret } from '../accounts/members';
 import { countAttempt, refundAttempt } from './attempts';
 import { authOf } from './auth';
@@ -14,13 +15,11 @@ export const RESET_PATH = '/account/reset';
 /** Proof that a member has just shown their password. `cookie` is for better-auth alone. */
 export type Identity = { memberId: string; cookie: string };
 
-function identityOf({
-  response,
-  headers,
-}: {
-  response: { user: { id: string } };
-  headers: Headers;
-}): Identity {
+async function admit(
+  context: Context,
+  { response, headers }: { response: { user: { id: string; email: string } }; headers: Headers },
+): Promise<Identity> {
+  await restoreBan(context, response.user);
   const cookie = headers
     .getSetCookie()
     .map((line) => line.split(';')[0])
@@ -45,7 +44,7 @@ export async function checkPassword(
     .signInEmail({ body: { email, password }, returnHeaders: true })
     .catch(refuseOn(401, new Problem(400, 'credentials', say('signIn:refusal.credentials'))));
   await refundAttempt(context, attempt);
-  return identityOf(result);
+  return admit(context, result);
 }
 
 export async function register(
@@ -56,7 +55,8 @@ export async function register(
   await countAttempt(context, { action: 'signUp', email, ip });
   const { api } = await authOf(context);
   const taken = invalid([{ path: 'email', message: say('signIn:fault.emailTaken') }]);
-  return identityOf(
+  return admit(
+    context,
     await api
       .signUpEmail({ body: { name, email, password }, returnHeaders: true })
       .catch(refuseOn(422, taken)),

@@ -9,7 +9,11 @@ export const ad = {
   partial: 'Offline — the description and phone will load when you are back online.',
   description: 'Description',
   call: 'Call seller',
-
+  phoneLimit: {
+    member: 'The phone is hidden because you have opened {{max}} ads within an hour. Try again later.',
+    address:
+      'The phone is hidden because {{max}} ads were opened from your network within an hour. Sign in, or try again later.',
+  },
   report: 'Report this ad',
   similar: 'Similar ads',
   untitled: 'Untitled ad',

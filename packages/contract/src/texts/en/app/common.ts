@@ -19,6 +19,7 @@ export const common = {
   offline: 'Offline — showing saved data',
   failure: {
     title: 'Couldn’t load this',
+    limit: 'Limit reached',
     gone: 'This is no longer here',
     closed: 'This isn’t open to your account',
     unreachable: 'The server can’t be reached. Check your connection and try again.',

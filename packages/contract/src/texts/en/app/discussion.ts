@@ -19,6 +19,7 @@ export const discussion = {
     hint: 'What should others know? Write at least {{min}} characters. Your name is shown with it.',
     submit: 'Submit review',
     saved: 'Review saved',
+    held: 'Sent to a moderator. It will appear once approved.',
     delete: 'Delete review',
     deleted: 'Review deleted',
   },
@@ -39,5 +40,6 @@ export const discussion = {
     browse: 'Browse the directory',
     gone: 'No longer listed',
     hidden: 'Hidden by a moderator',
+    pending: 'Waiting for a moderator',
   },
 } as const;

@@ -2,6 +2,8 @@ export const myAds = {
   title: 'My ads',
   places: '{{used}} of {{max}} places used',
   breakdown: '{{active}} active · {{pending}} in review',
+  banned: 'Your account is banned, so nobody else can see your ads: {{reason}}',
+  hiddenByBan: 'Hidden by the ban',
   groups: { current: 'Current', drafts: 'Drafts', ended: 'Ended' },
   counted: '{{label}} ({{count}})',
   empty: {

@@ -24,7 +24,9 @@ The guide keeps your name, email address, posts, photos, saved things and ticket
 Your email address is used to sign you in, and only moderators see it. Your location is used to sort places by distance, and is not stored.
 
 # Deleting your account
-You can delete your account in the app, under More, or on this site. That removes all of the above at once.`,
+You can delete your account in the app, under More, or on this site. That removes all of the above at once.
+
+A ban outlasts the account. The guide then keeps a keyed hash of the email address, and the ban's reason in encrypted form, so that a new account with that address is banned too. It also keeps keyed hashes of a banned member's phone numbers, and of the phone number and text of a post that was taken down, to point moderators to them if they return. A keyed hash recognises what is entered again, and does not hold the address, number or text itself.`,
   },
   contact: {
     title: 'Contact',
