@@ -11,6 +11,10 @@ export function boardInMemory(locale: string, ads) {
   ads.forEach(({ price, ...content }, position) =>
     index.add({
       id: `ad${position}`,
+      memberId: 'seller',
+      createdAt: new Date(),
+      publishedAt: new Date(),
+      previousPrice: null,
       position,
       price,
       priceType: price ? 'fixed' : 'free',
@@ -22,6 +26,6 @@ export function boardInMemory(locale: string, ads) {
   return {
     view,
     search,
-    titles: (q, filters?) => pageOf(search(q, filters)).items.map(({ title }) => title),
+    titles: (q, filters?) => pageOf(search(q, filters)).items.written.map((card) => JSON.parse(card).title),
   };
 }

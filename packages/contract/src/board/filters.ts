@@ -31,7 +31,11 @@ export const NO_FILTERS: AdFilters = { withPhotos: false, ranges: {}, choices: {
 
 const distinct = <Value>(values: Value[]) => [...new Set(values)];
 
-const RANGES = distinct(['price', ...ATTRIBUTES.filter(isRange).map(parameterOf)]);
+const RANGES = distinct(['price', ...ATTRIBUTES.filter(isRange).map(parameterOf)]).map((name) => ({
+  name,
+  lower: `${name}Min`,
+  upper: `${name}Max`,
+}));
 const CHOICES = distinct(ATTRIBUTES.filter((attribute) => !isRange(attribute)).map(parameterOf));
 
 const optionsOf = (parameter: string, attributes: readonly Attribute[]) =>
@@ -72,12 +76,12 @@ function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refu
   const applies = (name: string) =>
     name === 'price' || attributesWithin(scope).some((each) => parameterOf(each) === name);
 
-  for (const name of RANGES) {
-    const [min, max] = [query[`${name}Min`], query[`${name}Max`]] as (number | undefined)[];
+  for (const { name, lower, upper } of RANGES) {
+    const [min, max] = [query[lower], query[upper]] as (number | undefined)[];
     if (min === undefined && max === undefined) continue;
     ranges[name] = { min, max };
-    if (!applies(name)) refuse(name + (min === undefined ? 'Max' : 'Min'), say('faults:filterOutOfScope'));
-    else if ((min ?? 0) > (max ?? Infinity)) refuse(`${name}Max`, say('faults:reversedRange'));
+    if (!applies(name)) refuse(min === undefined ? upper : lower, say('faults:filterOutOfScope'));
+    else if ((min ?? 0) > (max ?? Infinity)) refuse(upper, say('faults:reversedRange'));
   }
   for (const name of CHOICES) {
     const values = query[name] as string[] | undefined;

@@ -19,6 +19,7 @@ const ACCENTS = /(и\u0306)|[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u00ad]/g;
 
 /** Text without letter case or accents, for comparing what people type. */
 export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

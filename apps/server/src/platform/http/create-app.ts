@@ -3,6 +3,7 @@ import etag from '@fastify/etag';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { hash } from 'node:crypto';
 import { constants } from 'node:zlib';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -49,7 +50,7 @@ export async function createApp(context: Context): Promise<App> {
   acceptEmptyJson(app);
 
   if (!settings.isDemo) await limitFloods(app);
-  await app.register(etag, { weak: true });
+  await app.register(etag, { weak: true, hashFn: (payload) => hash('sha1', payload, 'base64') });
   await app.register(compress, COMPRESSION);
   await describeApi(app);
 

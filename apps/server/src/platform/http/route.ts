@@ -6,6 +6,7 @@ import type { FastifyRequest, FastifySchemaCompiler, RouteShorthandOptions } fro
 import type { z } from 'zod';
 import type { App } from '../module';
 import { zodValidator } from './errors';
+import type { WrittenItems } from './serializer';
 
 /** Left out, guests are welcome. A `poster` is a member who is not banned. */
 type Access = 'member' | 'poster' | 'moderator';
@@ -26,9 +27,13 @@ type RequestOf<Key extends RouteKey> = FastifyRequest & {
   body: z.output<SchemaOf<Key, 'body'>>;
 };
 
+type OrWritten<Reply> =
+  | Reply
+  | (Reply extends { items: (infer Item)[] } ? Omit<Reply, 'items'> & { items: WrittenItems<Item> } : never);
+
 /** A reply as a handler gives it, with its times as `Date`s. A route without one ignores what it is given. */
 type AnswerOf<Key extends RouteKey> =
-  SchemaOf<Key, 'reply'> extends z.ZodVoid ? unknown : z.output<SchemaOf<Key, 'reply'>>;
+  SchemaOf<Key, 'reply'> extends z.ZodVoid ? unknown : OrWritten<z.output<SchemaOf<Key, 'reply'>>>;
 
 type Handler<Key extends RouteKey> = (request: RequestOf<Key>) => AnswerOf<Key> | Promise<AnswerOf<Key>>;
 

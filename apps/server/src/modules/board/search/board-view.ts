@@ -10,7 +10,7 @@ export type BoardView = { index: AdIndex; now: Date; current: AdSet; visible: Ad
 const blockedBy = ({ db }: Context, memberId: string) =>
   db.selectFrom('blocks').select('blockedId').where('memberId', '=', memberId).modifyEnd(prepared).execute();
 
-/** `look` runs without a pause, so all that it finds is of one moment. It must clone a set before narrowing it. */
+/** `look` runs without a pause, so all that it finds is of one moment. */
 export async function viewBoard<Result>(
   context: Context,
   viewerId: string | undefined,
@@ -19,8 +19,8 @@ export async function viewBoard<Result>(
   const blocks = viewerId ? await blockedBy(context, viewerId) : [];
   const index = await currentIndex(context);
   const now = context.clock.now();
-  const current = index.narrow(index.listed.clone(), { range: 'expiresAt', min: now.getTime() + 1 });
+  const current = index.unexpiredAt(now);
   const blocked = { anyOf: blocks.map(({ blockedId }) => ({ tag: sellerTag(blockedId) })) };
-  const visible = blocks.length > 0 ? index.narrow(current.clone(), { not: blocked }) : current;
+  const visible = blocks.length > 0 ? index.filter(current, { not: blocked }) : current;
   return look({ index, now, current, visible });
 }

@@ -29,10 +29,9 @@ const plain = (value: string): Choice[] => [{ tag: value, value }];
 /** The one subcategory of the ads that are the thing asked for, or else of all that were found. */
 function meantKind({ board: { index }, query, matches, filters }: Selection, found: Counted) {
   if (!query || filters.subcategory || found.length === 0) return undefined;
-  const theThing = index.narrow(matches.clone(), query.criterion, 'facts');
-  const [first, ...others] = (theThing.isEmpty() ? found : index.groups().count(theThing)).map(
-    ([group]) => group,
-  );
+  const isNamed = query.reading.needs.every(({ unknownWord }) => !unknownWord);
+  const theThing = isNamed ? index.groups().count(index.filter(matches, query.criterion, 'facts')) : [];
+  const [first, ...others] = (theThing.length > 0 ? theThing : found).map(([group]) => group);
   const isOne = others.every(
     ({ category, subcategory }) => category === first?.category && subcategory === first.subcategory,
   );

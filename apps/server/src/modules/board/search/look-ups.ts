@@ -3,6 +3,7 @@ import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { NO_FILTERS, type AdFilters } from '@city-guide/contract/board/filters';
 import { spellingKey } from '@city-guide/contract/board/makes';
 import type { WithAttributes } from '@city-guide/contract/board/scope';
+import { adCardSchema } from '@city-guide/contract/board/views';
 import type { Context } from '../../../platform/context';
 import type { AdRow } from '../../../schema/board';
 import { viewBoard, type BoardView } from './board-view';
@@ -42,7 +43,8 @@ export const similarCards = (context: Context, { id, content, price }: AdRow, vi
     return (subcategory ? firstCards(board, { category, subcategory }, PRICE_NEIGHBOURS, nearness) : [])
       .filter((card) => card.id !== id)
       .sort((a, b) => isAlike(b) - isAlike(a))
-      .slice(0, SIMILAR_SHOWN);
+      .slice(0, SIMILAR_SHOWN)
+      .map((card) => adCardSchema.parse(card));
   });
 
 /** What other recent ads ask, lowest first: those of the same subcategory and deal, and for a vehicle of about its year. */
@@ -76,6 +78,6 @@ export const countNewAds = (
       const isNew = {
         allOf: [{ range: 'firstPosition', min: after + 1, max: upTo }, { not: { tag: sellerTag(viewerId) } }],
       };
-      return board.index.narrow(select(board, filters).matches, isNew).size();
+      return board.index.filter(select(board, filters).matches, isNew).size();
     }),
   );

@@ -1,6 +1,7 @@
 import { AD_SORTS, usefulSorts, type AdSort } from '@city-guide/contract/board/sorts';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { z } from 'zod';
+import { WrittenItems } from '../../../platform/http/serializer';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../platform/paging';
 import { firstOf } from './memory/ranking';
 import type { Selection } from './selection';
@@ -17,8 +18,8 @@ const SORTED_BY: Partial<Record<AdSort, [range: string, sign: 1 | -1]>> = {
 
 function sortKey({ board: { index }, query, matches }: Selection, sort: AdSort) {
   if (sort === 'relevance' && query) {
-    const isTheThing = index.narrow(matches.clone(), query.criterion, 'facts');
-    const saysItInTitle = index.narrow(matches.clone(), query.criterion, 'title');
+    const isTheThing = index.filter(matches, query.criterion, 'facts');
+    const saysItInTitle = index.filter(matches, query.criterion, 'title');
     return (slot: number) => (isTheThing.has(slot) ? 2 : saysItInTitle.has(slot) ? 1 : 0);
   }
   const [range, sign] = SORTED_BY[sort] ?? [];
@@ -35,9 +36,10 @@ export function pageOf(selection: Selection) {
   const place = readCursor(filters.cursor, cursorShape);
   if (place && place[0] !== sort) throw foreignCursor();
   const after = place && { key: place[1], position: place[2] };
-  return pageFrom(
+  const { items, nextCursor } = pageFrom(
     firstOf(board.index, matches, PAGE_FETCH, { keyOf: sortKey(selection, sort), after }),
-    ({ slot }) => board.index.cardAt(slot),
+    ({ slot }) => board.index.writtenCardAt(slot),
     ({ key, position }) => [sort, key, position],
   );
+  return { items: new WrittenItems(items), nextCursor };
 }

@@ -9,7 +9,7 @@ import { suggest } from './suggestions';
 
 /** How the words were taken, so that a wrong reading can be seen and undone. */
 function readingOf({ query }: Selection) {
-  if (!query) return undefined;
+  if (!query) return {};
   const { reading, correctedQuery } = query;
   const limited = reading.needs.filter((need) => need.limit);
   const without = (needs: Need[]) =>
@@ -29,7 +29,11 @@ export const searchRoutes: Routes = (api, context) => {
   route(api, 'GET /ads', ({ query, member }) =>
     viewBoard(context, member?.id, (board) => {
       const selection = select(board, query);
-      return { ...pageOf(selection), ...readingOf(selection), ...(query.withCounts && countsOf(selection)) };
+      return Object.assign(
+        pageOf(selection),
+        readingOf(selection),
+        query.withCounts ? countsOf(selection) : {},
+      );
     }),
   );
 

@@ -20,7 +20,7 @@ const anyValue = (name: string, values: string[]): Criterion => ({
 });
 
 export function select(board: BoardView, filters: AdFilters): Selection {
-  const { index, visible } = board;
+  const { index, current, visible } = board;
   const { q, category, subcategory, seller, withPhotos, ranges } = filters;
   const query = q ? understand(board, q) : undefined;
   const tags = [
@@ -28,7 +28,8 @@ export function select(board: BoardView, filters: AdFilters): Selection {
     seller && sellerTag(seller),
     withPhotos && WITH_PHOTOS,
   ];
-  const base = index.narrow(query ? query.matches.intersection(visible) : visible.clone(), {
+  const found = query?.matches ?? current;
+  const base = index.filter(visible === current ? found : found.new_intersection(visible), {
     allOf: [
       ...tags.flatMap((tag) => (tag ? { tag } : [])),
       ...Object.entries(ranges).map(([range, ends]) => ({ range, ...ends })),
@@ -38,9 +39,7 @@ export function select(board: BoardView, filters: AdFilters): Selection {
   const choices = Object.entries({ ...filters.choices, ...(subcategory && { subcategory: [subcategory] }) });
   function ignoring(...names: string[]) {
     const kept = choices.filter(([name]) => !names.includes(name));
-    return kept.length > 0
-      ? index.narrow(base.clone(), { allOf: kept.map((choice) => anyValue(...choice)) })
-      : base;
+    return index.filter(base, { allOf: kept.map((choice) => anyValue(...choice)) });
   }
   return { board, filters, query, matches: ignoring(), ignoring };
 }

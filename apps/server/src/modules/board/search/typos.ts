@@ -14,7 +14,15 @@ export function isOneTypoApart(a: string, b: string): boolean {
 }
 
 /** One typo leaves either the start or the end of a word whole. */
-function oneTypoFrom({ index: { vocabulary, lexicon } }: BoardView, typed: string): string[] {
+function oneTypoFrom(
+  {
+    index: {
+      text: { vocabulary },
+      lexicon,
+    },
+  }: BoardView,
+  typed: string,
+): string[] {
   if (typed.length < SHORTEST_MISTYPED) return [];
   const middle = Math.floor(typed.length / 2);
   const near = [
@@ -37,7 +45,7 @@ export function guessesFor(board: BoardView, typed: string): string[] {
   const stem = index.lexicon.language.stem(typed);
   const inUse = (word: string) =>
     oneTypoFrom(board, word).filter(
-      (guess) => index.hasTerm(current, guess) || index.lexicon.knownWords.includes(guess),
+      (guess) => index.text.isInAny(current, guess) || index.lexicon.knownWords.includes(guess),
     );
   const guesses = inUse(typed);
   return (

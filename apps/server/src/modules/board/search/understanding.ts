@@ -23,17 +23,17 @@ function readLiterally({ index, current, now }: BoardView, typed: string): Under
     currentYear: now.getUTCFullYear(),
     isName: (word: string) =>
       ['make', 'model', 'district'].some((name) => index.hasTag(current, tagOf(name, word))),
-    isInUse: (word: string) => index.hasTerm(current, word),
+    isInUse: (word: string) => index.text.isInAny(current, word),
   };
   const reading = readQuery(index.lexicon, surroundings, typed);
   // Punctuation alone finds nothing.
   const criterion = reading.needs.length > 0 ? metByAll(reading.needs) : { anyOf: [] };
-  return { reading, criterion, matches: index.narrow(current.clone(), criterion) };
+  return { reading, criterion, matches: index.filter(current, criterion) };
 }
 
 /** A folded word with its accents, as the newest title that has it writes it. */
 function asWritten({ index, current }: BoardView, word: string): string {
-  const titles = firstOf(index, index.narrow(current.clone(), { term: word }, 'title'), 10).map(({ slot }) =>
+  const titles = firstOf(index, index.filter(current, { term: word }, 'title'), 10).map(({ slot }) =>
     normalText(index.cardAt(slot).title),
   );
   const [written = word] = titles.flatMap((title) =>
@@ -48,10 +48,10 @@ function asWritten({ index, current }: BoardView, word: string): string {
 function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
   const { index, current } = board;
   const mistyped = needs.filter(
-    (need) => need.unknownWord && index.narrow(current.clone(), need.criterion).isEmpty(),
+    (need) => need.unknownWord && index.filter(current, need.criterion).isEmpty(),
   );
   if (mistyped.length === 0 || mistyped.length > MAX_TYPOS) return [];
-  const rest = index.narrow(current.clone(), metByAll(needs.filter((need) => !mistyped.includes(need))));
+  let rest = index.filter(current, metByAll(needs.filter((need) => !mistyped.includes(need))));
   return mistyped.flatMap((need): [Need, string][] => {
     const [best] = guessesFor(board, need.unknownWord ?? '')
       .map((word) => ({ word, matches: readLiterally(board, word).matches }))
@@ -62,7 +62,7 @@ function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
       }))
       .sort((a, b) => b.together - a.together || b.alone - a.alone);
     if (!best?.alone) return [];
-    rest.intersection(best.matches);
+    rest = rest.new_intersection(best.matches);
     return [[need, asWritten(board, best.word)]];
   });
 }

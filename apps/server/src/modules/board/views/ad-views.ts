@@ -28,7 +28,7 @@ function contentView(content: AdContent, showPhoto = photoView) {
 }
 
 function summaryOf(ad: CardSource, status: AdStatus) {
-  const { category, subcategory, title, vehicle, attributes, thumbUrl } = contentView(ad.content);
+  const { category, subcategory, title, vehicle, attributes, photoIds } = ad.content;
   const { id, memberId: userId, price, priceType, previousPrice, createdAt, publishedAt } = ad;
   return {
     id,
@@ -42,7 +42,7 @@ function summaryOf(ad: CardSource, status: AdStatus) {
     previousPrice,
     vehicle,
     attributes,
-    thumbUrl,
+    thumbUrl: photoIds[0] ? photoView(photoIds[0]).thumbUrl : null,
     createdAt,
     publishedAt,
   };

@@ -5,7 +5,8 @@ import {
   parameterOf,
   type Kind,
 } from '@city-guide/contract/board/scope';
-import { termsOf } from '../../../../platform/language/terms';
+import { adCardSchema, type AdCard } from '@city-guide/contract/board/views';
+import { keeperOf, type Json } from '../../../../platform/http/serializer';
 import type { AdRow } from '../../../../schema/board';
 import { cardView, type CardSource, type CardView } from '../../views/ad-views';
 import { tagOf, type Criterion } from '../reader/criteria';
@@ -13,13 +14,12 @@ import type { Lexicon } from '../reader/lexicon';
 import { GroupColumn } from './group-column';
 import { NumberColumn } from './number-column';
 import { addNewest, emptySet, Postings, type AdSet } from './postings';
-import { Vocabulary } from './vocabulary';
+import { firstOf } from './ranking';
+import { TextIndex, type Depth } from './text-index';
 
 export type ListedAd = CardSource & Pick<AdRow, 'position' | 'firstPosition' | 'expiresAt'>;
 
-/** Where words are looked for. `facts` are the make, model and district. Each depth includes those before it. */
-const DEPTHS = ['facts', 'title', 'description'] as const;
-export type Depth = (typeof DEPTHS)[number];
+const writeCard = keeperOf(adCardSchema);
 
 /** A value of an attribute, in the first spelling that the index met. */
 export type Choice = { tag: string; value: string };
@@ -35,19 +35,20 @@ function columnOf<Column>(columns: Map<string, Column>, name: string, Kind: new 
 
 /** The listed ads. Each takes the next slot, and one that changes leaves its slot and takes a new one. */
 export class AdIndex {
-  readonly listed = emptySet(0);
-  readonly vocabulary: Vocabulary;
-  private readonly cards: (CardView | undefined)[] = [];
+  private readonly listed = emptySet(0);
+  /** Those of them that have not expired, from one moment until the next expiry or change. */
+  private unexpired?: { ads: AdSet; from: number; until: number };
+  readonly text: TextIndex;
+  private readonly cards: (Json<CardView> | undefined)[] = [];
   private readonly slots = new Map<string, number>();
   /** By slot, the highest position of that slot and all below it. */
   readonly topPositions: number[] = [];
-  private readonly terms = { facts: new Postings(), title: new Postings(), description: new Postings() };
   private readonly tags = new Postings();
   private readonly numberColumns = new Map<string, NumberColumn>();
   private readonly groupColumns = new Map<string, GroupColumn<Group>>();
 
   constructor(readonly lexicon: Lexicon) {
-    this.vocabulary = new Vocabulary(lexicon);
+    this.text = new TextIndex(lexicon);
   }
 
   get size() {
@@ -66,17 +67,29 @@ export class AdIndex {
     return columnOf(this.groupColumns, name, GroupColumn<Group>);
   }
 
-  slotOf(adId: string) {
-    return this.slots.get(adId);
+  unexpiredAt(now: Date): AdSet {
+    const time = now.getTime();
+    if (!this.unexpired || time < this.unexpired.from || time >= this.unexpired.until) {
+      const expiries = this.numbers('expiresAt');
+      const ads = expiries.narrow(this.listed.clone(), { min: time + 1 });
+      const [next] = firstOf(this, ads, 1, { keyOf: (slot) => -expiries.at(slot) });
+      this.unexpired = { ads, from: time, until: next ? -next.key : Infinity };
+    }
+    return this.unexpired.ads;
   }
 
-  cardAt(slot: number): CardView {
+  cardAt(slot: number): AdCard {
+    return JSON.parse(this.writtenCardAt(slot));
+  }
+
+  writtenCardAt(slot: number): Json<CardView> {
     const card = this.cards[slot];
     if (!card) throw new Error(`Slot ${slot} holds no ad`);
     return card;
   }
 
   remove(adId: string) {
+    this.unexpired = undefined;
     const slot = this.slots.get(adId);
     if (slot === undefined) return;
     this.slots.delete(adId);
@@ -87,7 +100,7 @@ export class AdIndex {
   add(ad: ListedAd) {
     this.remove(ad.id);
     const card = cardView(ad, 'active');
-    const slot = this.cards.push(card) - 1;
+    const slot = this.cards.push(writeCard(card)) - 1;
     this.slots.set(ad.id, slot);
     addNewest(this.listed, slot);
     this.topPositions.push(Math.max(ad.position ?? 0, this.topPositions.at(-1) ?? 0));
@@ -100,8 +113,8 @@ export class AdIndex {
     this.tags.add(sellerTag(card.userId), slot);
     if (card.thumbUrl) this.tags.add(WITH_PHOTOS, slot);
     this.addFacts(slot, card);
-    this.addText(slot, card.title, 'title');
-    this.addText(slot, ad.content.description, 'description');
+    this.text.add(slot, card.title, 'title');
+    this.text.add(slot, ad.content.description, 'description');
   }
 
   private addFacts(slot: number, card: CardView) {
@@ -112,7 +125,7 @@ export class AdIndex {
       if (value === undefined) continue;
       if (isRange(attribute)) this.numbers(name).add(slot, Number(value));
       else choicesByName.set(name, [{ tag: tagOf(name, String(value)), value: String(value) }]);
-      if (attribute.type === 'make' || attribute.type === 'text') this.addText(slot, String(value), 'facts');
+      if (attribute.type === 'make' || attribute.type === 'text') this.text.add(slot, String(value), 'facts');
     }
 
     const make = choicesByName.get('make')?.[0];
@@ -131,16 +144,6 @@ export class AdIndex {
     }
   }
 
-  private addText(slot: number, text: string, depth: Depth) {
-    const { words, pairs } = termsOf(
-      this.lexicon.language.tokensOf(text),
-      depth === 'description' ? 'body' : 'heading',
-    );
-    for (const word of words) this.vocabulary.learn(word);
-    for (const holder of DEPTHS.slice(DEPTHS.indexOf(depth)))
-      for (const term of words.concat(pairs)) this.terms[holder].add(term, slot);
-  }
-
   /** Call it after adding ads, to keep ranges quick. */
   settle() {
     for (const column of this.numberColumns.values()) column.settle();
@@ -150,30 +153,23 @@ export class AdIndex {
     return this.tags.isInAny(set, tag);
   }
 
-  hasTerm(set: AdSet, term: string) {
-    return this.terms.description.isInAny(set, term);
-  }
-
-  /** Removes from the set the ads that do not meet the criterion. */
-  narrow(set: AdSet, criterion: Criterion, depth: Depth = 'description'): AdSet {
-    if ('range' in criterion) return this.numbers(criterion.range).narrow(set, criterion);
-    if ('not' in criterion) return set.difference(this.meeting(criterion.not, depth));
-    if (!('allOf' in criterion)) return set.intersection(this.meeting(criterion, depth));
-    for (const each of criterion.allOf) if (!set.isEmpty()) this.narrow(set, each, depth);
-    return set;
+  /** The ads of a set that meet the criterion. The set stays as it is, and may itself be the answer. */
+  filter(set: AdSet, criterion: Criterion, depth: Depth = 'description'): AdSet {
+    if (set.isEmpty()) return set;
+    if ('allOf' in criterion)
+      return criterion.allOf.reduce((left, each) => this.filter(left, each, depth), set);
+    if ('range' in criterion) return this.numbers(criterion.range).narrow(set.clone(), criterion);
+    if ('not' in criterion) return set.new_difference(this.filter(set, criterion.not, depth));
+    return this.meeting(criterion, depth).intersection(set);
   }
 
   /** Spent slots may be among them. */
   private meeting(criterion: Criterion, depth: Depth, found = emptySet(this.cards.length)): AdSet {
-    const addTerms = (terms: Iterable<string>) => {
-      for (const term of terms) this.terms[depth].addTo(found, term);
-    };
     if ('anyOf' in criterion) for (const each of criterion.anyOf) this.meeting(each, depth, found);
     else if ('tag' in criterion) this.tags.addTo(found, criterion.tag);
-    else if ('term' in criterion) addTerms(this.vocabulary.formsOf(criterion.term));
-    else if ('prefix' in criterion) addTerms(this.vocabulary.startingWith(criterion.prefix));
-    else if ('part' in criterion) addTerms(this.vocabulary.compoundsOf(criterion.part));
-    else found.union(this.narrow(this.listed.clone(), criterion, depth));
+    else if ('term' in criterion || 'prefix' in criterion || 'part' in criterion)
+      this.text.addTo(found, criterion, depth);
+    else found.union(this.filter(this.listed, criterion, depth));
     return found;
   }
 }

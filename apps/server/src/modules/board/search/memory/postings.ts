@@ -24,8 +24,8 @@ const LEAST_DENSE = 512;
 export class Postings {
   private readonly byKey = new Map<string, number | number[] | AdSet>();
 
-  /** Slots arrive in rising order. */
-  add(key: string, slot: number) {
+  /** Slots arrive in rising order. Says whether the key is new. */
+  add(key: string, slot: number): boolean {
     const ads = this.byKey.get(key);
     if (ads === undefined) this.byKey.set(key, slot);
     else if (typeof ads === 'number') this.byKey.set(key, ads === slot ? slot : [ads, slot]);
@@ -35,6 +35,7 @@ export class Postings {
       this.addTo(set, key);
       this.byKey.set(key, set);
     }
+    return ads === undefined;
   }
 
   addTo(set: AdSet, key: string) {

@@ -8,8 +8,11 @@ const SHORTEST_HEAD = 3;
 /** A shorter word turns up in the middle of too many others. */
 const SHORTEST_MIDDLE = 5;
 
-const gramsOf = (text: string) =>
-  Array.from({ length: text.length - GRAM + 1 }, (_, at) => text.slice(at, at + GRAM));
+function gramsOf(text: string): string[] {
+  const grams = [];
+  for (let at = GRAM; at <= text.length; at++) grams.push(text.slice(at - GRAM, at));
+  return grams;
+}
 
 function append(lists: Map<string, string[]>, key: string, word: string) {
   const list = lists.get(key);
@@ -19,24 +22,24 @@ function append(lists: Map<string, string[]>, key: string, word: string) {
 
 /** Every word that an ad has had, to be found by its stem or by any piece of it. */
 export class Vocabulary {
-  private readonly words = new Set<string>();
+  private readonly stems = new Map<string, string>();
   private readonly byStem = new Map<string, string[]>();
   private readonly byGram = new Map<string, string[]>();
 
   constructor(private readonly lexicon: Lexicon) {}
 
   learn(word: string) {
-    if (this.words.has(word)) return;
-    this.words.add(word);
-    if (!/^\p{L}/u.test(word)) return;
-    append(this.byStem, this.lexicon.language.stem(word), word);
+    if (this.stems.has(word) || !/^\p{L}/u.test(word)) return;
+    const stem = this.lexicon.language.stem(word);
+    this.stems.set(word, stem);
+    append(this.byStem, stem, word);
     for (const gram of gramsOf(START + word + END)) append(this.byGram, gram, word);
   }
 
   /** A singular may be its plural's stem and not its own, so both are looked for both ways. */
-  formsOf(term: string): Set<string> {
-    const stem = this.lexicon.language.stem(term);
-    return new Set([term, stem, ...(this.byStem.get(stem) ?? []), ...(this.byStem.get(term) ?? [])]);
+  formsOf(term: string): string[] {
+    const stem = this.stems.get(term) ?? this.lexicon.language.stem(term);
+    return [...new Set([term, stem].concat(this.byStem.get(stem) ?? [], this.byStem.get(term) ?? []))];
   }
 
   startingWith(start: string): string[] {
@@ -55,7 +58,9 @@ export class Vocabulary {
       const at = word.startsWith(part) ? 0 : word.indexOf(root, SHORTEST_HEAD);
       if (at < 0) return false;
       const isWhole = word.startsWith(part, at) && (at === 0 || part.length >= SHORTEST_MIDDLE);
-      return (isWhole || language.stem(word.slice(at)) === stem) && !notCompounds.has(language.stem(word));
+      return (
+        (isWhole || language.stem(word.slice(at)) === stem) && !notCompounds.has(this.stems.get(word) ?? word)
+      );
     });
   }
 

@@ -4,17 +4,15 @@ import { spellingKey } from '@city-guide/contract/board/makes';
 /** A span of one number, by its parameter name. */
 export type Span = Range & { range: string };
 
+/** An ad's text has a form of the `term`, a word that starts with the `prefix`, or a compound that holds the `part`. */
+export type TextCriterion = { term: string } | { prefix: string } | { part: string };
+
 /** What can be asked of an ad. */
 export type Criterion =
   | { anyOf: Criterion[] }
   | { allOf: Criterion[] }
   | { not: Criterion }
-  /** Its text has a form of this term. */
-  | { term: string }
-  /** Its text has a word that starts so. */
-  | { prefix: string }
-  /** Its text has a compound that holds this word. */
-  | { part: string }
+  | TextCriterion
   | { tag: string }
   | Span;
 

@@ -55,10 +55,8 @@ export function readQuery(
   const text = normalText(typed);
   const tokens = language.tokensOf(text);
   const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
-  const spanning = (from: number, to: number) => ({
-    start: tokens[from]?.start ?? 0,
-    end: tokens[to - 1]?.end ?? 0,
-  });
+  const needOf = (from: number, to: number, need: Omit<Need, 'start' | 'end'>): Need =>
+    Object.assign(need, { start: tokens[from]?.start ?? 0, end: tokens[to - 1]?.end ?? 0 });
 
   function readQuantity(index: number): Need | undefined {
     const [before, token] = [tokens[index - 1], tokens[index]];
@@ -78,7 +76,7 @@ export function readQuery(
         (quantity.lead && ['year', 'mileage', 'rooms', 'area'].includes(spans[0].range));
       const criterion = anyOf(isOfFieldsOnly ? spans : [...spans, said]);
       const limit = isLimit && spans.length === 1 ? spans[0] : undefined;
-      return { ...spanning(index, quantity.next), criterion, meanings: spans, limit };
+      return needOf(index, quantity.next, { criterion, meanings: spans, limit });
     }
     return undefined;
   }
@@ -116,13 +114,12 @@ export function readQuery(
 
   function readWord(index: number, mayBeUnfinished: boolean): Need {
     const { word, criterion } = inText(tokens, index);
-    if (!word) return { ...spanning(index, index + 1), criterion, meanings: [] };
+    if (!word) return needOf(index, index + 1, { criterion, meanings: [] });
     const { meanings, ways } = lookUp(index, 1);
     const isMake = meanings.some((meaning) => 'tag' in meaning && meaning.tag.startsWith('make:'));
     const isName = isMake || surroundings.isName(word);
     const isKnown = isName || ways.length > 0 || lexicon.things.at(forms, index) !== undefined;
-    return {
-      ...spanning(index, index + 1),
+    return needOf(index, index + 1, {
       criterion: anyOf([
         criterion,
         ...ways,
@@ -131,14 +128,14 @@ export function readQuery(
       ]),
       meanings,
       unknownWord: isKnown ? undefined : word,
-    };
+    });
   }
 
   function readPhrase(index: number, length: number): Need {
     const { meanings, ways } = lookUp(index, length);
     const indexes = Array.from({ length }, (_, offset) => index + offset);
     const parts = indexes.filter((at) => fillersAt(at) !== 1).map((at) => readWord(at, false).criterion);
-    return { ...spanning(index, index + length), criterion: anyOf([...ways, allOf(parts)]), meanings };
+    return needOf(index, index + length, { criterion: anyOf([...ways, allOf(parts)]), meanings });
   }
 
   function fillersAt(index: number): number {
