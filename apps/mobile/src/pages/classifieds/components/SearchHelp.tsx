@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -22,24 +22,26 @@ export function SearchHelp({ words, suggestions }: Props) {
     return <RecentSearches recent={words.recent} onPick={words.submit} onClear={words.forgetAll} />;
   if (suggestions.length === 0) return null;
   return (
-    <Card role="group" aria-label={t('suggestions')} style={look.card}>
-      {suggestions.map((suggestion) => (
-        <Tappable key={suggestion.query} onPress={() => words.take(suggestion)} style={look.row}>
-          <Icon name={suggestion.isRecent ? 'time-outline' : 'search-outline'} size={18} ink="muted" />
-          <AppText variant="strong" style={look.label}>
-            {suggestion.label}
-          </AppText>
-          <AppText variant="meta" ink="muted">
-            {t('count', { count: suggestion.count, number: format.number(suggestion.count) })}
-          </AppText>
-        </Tappable>
-      ))}
+    <Card style={look.card}>
+      <View role="group" aria-label={t('suggestions')}>
+        {suggestions.map((suggestion) => (
+          <Tappable key={suggestion.query} onPress={() => words.take(suggestion)} style={look.row}>
+            <Icon name={suggestion.isRecent ? 'time-outline' : 'search-outline'} size={18} ink="muted" />
+            <AppText variant="strong" style={look.label}>
+              {suggestion.label}
+            </AppText>
+            <AppText variant="meta" ink="muted">
+              {t('count', { count: suggestion.count, number: format.number(suggestion.count) })}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const look = StyleSheet.create({
-  card: { paddingVertical: space.xs, gap: 0 },
+  card: { paddingVertical: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   label: { flex: 1 },
 });
