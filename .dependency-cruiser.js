@@ -33,6 +33,7 @@ const rules = [
     'banners city comments directory emergency events leisure news photo-reports reviews weather',
     'posts',
   ),
+  ...layers(`${SERVER}/modules/guide/feed`, '.', 'reading'),
   ...layers(`${SERVER}/modules/members`, 'sign-in notices blocks policies posts', 'accounts', 'audit'),
   ...layers(`${SERVER}/modules/board/search`, '.', 'memory', 'reader'),
   ...layers(`${SERVER}/platform`, 'pages', 'http database photo-store', '.', 'language'),

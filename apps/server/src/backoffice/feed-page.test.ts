@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MAX_FEED_BYTES } from '../modules/guide/feed/read-feed';
+import { MAX_FEED_BYTES } from '../modules/guide/feed/reading/limits';
 import { CONFIGURED_CITY, placeRecord } from '../test/feed';
 import { newModerator } from '../test/office';
 import { serverForTests } from '../test/server';
@@ -55,4 +55,17 @@ test('an unreadable, empty, oversized or forged upload is refused', async () => 
   expect(await upload(moderator, '')).toEqual({ status: 400, text: expect.stringContaining('not empty') });
   expect((await upload(moderator, Buffer.alloc(MAX_FEED_BYTES + 1))).status).toBe(413);
   expect((await upload(moderator, '{"version":1}', 'forged')).status).toBe(403);
+});
+
+test('an upload of only faulty records is a failure, and a dropped field is listed', async () => {
+  const moderator = await newModerator(server);
+  const send = (fields) =>
+    upload(moderator, JSON.stringify({ version: 1, organisations: [placeRecord('good', fields)] }));
+  expect(await send({ lat: 'north' })).toEqual({
+    status: 400,
+    text: expect.stringMatching(/role="alert">Nothing was imported.*lat: /),
+  });
+  await send({ website: 'none' });
+  expect((await moderator.open('/feed')).text).toMatch(/Loaded without a field.*website: /);
+  expect((await moderator.open('/audit')).text).toMatch(/Imported a feed.*1 imported, 0 skipped/);
 });

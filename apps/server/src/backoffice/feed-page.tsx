@@ -1,22 +1,31 @@
+import type { ImportReport } from '@city-guide/contract/guide/import-report';
 import { API_PREFIX } from '@city-guide/contract/routes/route';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { importFeedFile } from '../modules/guide/feed/import-feed';
-import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/guide/feed/read-feed';
+import { readHold } from '../modules/guide/feed/held-feed';
+import { allowHeldRemoval, importFeed } from '../modules/guide/feed/import-feed';
+import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/guide/feed/reading/limits';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';
 import { richText } from '../platform/pages/rich-text';
-import { Problem } from '../platform/problem';
+import { parseOrRefuse, Problem } from '../platform/problem';
 import { say } from '../platform/texts';
-import { LastImport } from './feed-parts';
+import { HeldFeed, LastImport } from './feed-parts';
 import { finishWith, serveOffice } from './guard';
 import { OfficeForm, OfficePage } from './layout';
 
 const PATH = '/backoffice/feed';
+const REMOVAL_PATH = `${PATH}/allow-removal`;
 
 const uploadSchema = z.object({ file: z.instanceof(Buffer).refine((bytes) => bytes.length > 0) });
+const removalSchema = z.object({ digest: z.string() });
+
+function outcomeOf({ imported, skippedCount, failure }: ImportReport) {
+  if (failure) throw new Problem(400, 'nothing-imported', failure);
+  return say('office:feed.done', { imported, skipped: skippedCount });
+}
 
 export const feedPage: Routes = async (app, context) => {
   await app.register(multipart, {
@@ -27,9 +36,11 @@ export const feedPage: Routes = async (app, context) => {
 
   async function page(request: FastifyRequest) {
     const imports = await context.db.selectFrom('feedImports').selectAll().execute();
+    const hold = await readHold(context.db);
     return (
       <OfficePage request={request} section="feed">
-        <OfficeForm class="card stack" enctype="multipart/form-data">
+        {hold && <HeldFeed hold={hold} action={REMOVAL_PATH} city={context.settings.city} />}
+        <OfficeForm action={PATH} class="card stack" enctype="multipart/form-data">
           <div class="field">
             <label for="file">{say('office:feed.file')}</label>
             <input id="file" name="file" type="file" required aria-describedby="file-remark" />
@@ -54,21 +65,26 @@ export const feedPage: Routes = async (app, context) => {
     );
   }
 
-  async function importUpload(body: unknown) {
+  function importUpload({ body, office }: FastifyRequest) {
     const { data } = uploadSchema.safeParse(body);
     if (!data) throw new Problem(400, 'validation', say('office:feed.emptyFile'));
-    const { imported, skippedCount } = await importFeedFile(context, data.file, 'upload');
-    return say('office:feed.done', { imported, skipped: skippedCount });
+    return importFeed(context, { source: 'upload', moderatorId: office.moderatorId }, () => ({
+      bytes: data.file,
+    }));
   }
+
+  const allowRemoval = ({ body, office }: FastifyRequest) =>
+    allowHeldRemoval(context, parseOrRefuse(removalSchema, body).digest, office.moderatorId);
 
   app.get(PATH, async (request, reply) => sendPage(reply, await page(request)));
 
-  app.post(PATH, (request, reply) =>
-    submitForm(
-      request,
-      reply,
-      () => page(request),
-      async () => finishWith(reply, await importUpload(request.body), PATH),
-    ),
-  );
+  for (const [path, runImport] of Object.entries({ [PATH]: importUpload, [REMOVAL_PATH]: allowRemoval }))
+    app.post(path, (request, reply) =>
+      submitForm(
+        request,
+        reply,
+        () => page(request),
+        async () => finishWith(reply, outcomeOf(await runImport(request)), PATH),
+      ),
+    );
 };

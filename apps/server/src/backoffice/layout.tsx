@@ -5,7 +5,7 @@ import { ASSETS_PATH, Brand, HtmlDocument } from '../platform/pages/document';
 import { RefusalNote } from '../platform/pages/forms';
 import { say } from '../platform/texts';
 
-const SECTIONS = ['queue', 'ads', 'members', 'words', 'audit', 'feed'] as const;
+const SECTIONS = ['queue', 'ads', 'members', 'words', 'audit', 'feed', 'news'] as const;
 type Section = (typeof SECTIONS)[number];
 
 const sectionName = (section: Section): string => say(`office:section.${section}`);

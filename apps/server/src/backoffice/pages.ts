@@ -7,11 +7,12 @@ import { memberPage } from './member-page';
 import { postPage } from './post-page';
 import { queuePage } from './queue-page';
 import { searchPages } from './search-pages';
+import { storiesPage } from './stories-page';
 import { wordsPage } from './words-page';
 
 export const officePages: Routes = async (app, context) => {
   await serveOffice(app, context);
-  for (const page of [queuePage, postPage, searchPages, memberPage, wordsPage, auditPage])
+  for (const page of [queuePage, postPage, searchPages, memberPage, wordsPage, auditPage, storiesPage])
     await page(app, context);
 
   app.post('/backoffice/sign-out', async (request, reply) => {

@@ -9,7 +9,7 @@ import type { Context } from '../platform/context';
 import { writeDurably } from '../platform/durable-files';
 import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/problem';
-import { TASKS, type TaskRequest } from './tasks';
+import { performTask, type TaskRequest } from './tasks';
 
 /** Holds a loopback address with a secret path. Only the server's own user can read it. */
 const addressFile = (dataDir: string) => join(dataDir, 'tasks.address');
@@ -20,8 +20,7 @@ export async function acceptTasks(context: Context) {
   const server = createServer(async (incoming, reply) => {
     if (incoming.url !== secretPath) return reply.writeHead(404).end();
     try {
-      const { task, file } = (await json(incoming)) as TaskRequest;
-      reply.end(await TASKS[task](context, file));
+      reply.end(await performTask(context, (await json(incoming)) as TaskRequest));
     } catch (error) {
       reply.writeHead(500).end((error as Error).message);
     }

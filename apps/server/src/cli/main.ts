@@ -11,18 +11,23 @@ const USAGE = `Usage: city-guide <command>
   start           Serve the API, the web app and the back office
   demo            The same on loopback, with sample members and ads and the demo controls
   import <file>   Load a provider's JSON feed, or an RSS, Atom or JSON news feed
+                  With --allow-removal, even one that removes most of a section
   backup <file>   Write the database and the photos to one file, also while the server runs
   restore <file>  Read a backup into a new DATA_DIR, or into an empty database at DATABASE_URL
 
 Settings come from the environment and, except for the demo, from ./.env. The package's .env.example lists them.`;
 
-async function run([command, file, ...rest]: string[]) {
+const ALLOW_REMOVAL = '--allow-removal';
+
+async function run([command, ...words]: string[]) {
+  const allowRemoval = command === 'import' && words.includes(ALLOW_REMOVAL);
+  const [file, ...rest] = allowRemoval ? words.filter((word) => word !== ALLOW_REMOVAL) : words;
   if ([command, file].some((word) => word === '--help' || word === '-h')) return console.log(USAGE);
   if (command !== 'demo' && existsSync('.env')) process.loadEnvFile();
   if ((command === 'start' || command === 'demo') && !file) return serve(readSettings(command, process.env));
   if ((command === 'import' || command === 'backup' || command === 'restore') && file && rest.length === 0) {
     return console.log(
-      await runTask(readSettings('start', process.env), { task: command, file: resolve(file) }),
+      await runTask(readSettings('start', process.env), { task: command, file: resolve(file), allowRemoval }),
     );
   }
   throw new OperatorError(USAGE);

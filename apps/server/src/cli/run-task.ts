@@ -2,12 +2,12 @@ import { openContext } from '../open-context';
 import { FolderInUse } from '../platform/database/embedded';
 import type { Settings } from '../platform/settings';
 import { handOver } from './hand-over';
-import { TASKS, type TaskRequest } from './tasks';
+import { performTask, type TaskRequest } from './tasks';
 
 export async function runTask(settings: Settings, request: TaskRequest): Promise<string> {
   try {
     const { context, database } = await openContext(settings, `http://127.0.0.1:${settings.PORT}`);
-    return await TASKS[request.task](context, request.file).finally(database.close);
+    return await performTask(context, request).finally(database.close);
   } catch (error) {
     if (error instanceof FolderInUse) return handOver(settings.DATA_DIR, request);
     throw error;

@@ -2,20 +2,30 @@ import { readFile } from 'node:fs/promises';
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
 import { settleSampleCity } from '../demo/sample-city/load';
-import { importFeedFile } from '../modules/guide/feed/import-feed';
+import { importFeed } from '../modules/guide/feed/import-feed';
 import { adoptDatabase } from '../open-context';
 import type { Context } from '../platform/context';
+import { OperatorError } from '../platform/problem';
 
-async function importFile(context: Context, file: string): Promise<string> {
+export type TaskRequest = { task: 'import' | 'backup' | 'restore'; file: string; allowRemoval?: boolean };
+
+async function importFile(context: Context, { file, allowRemoval }: TaskRequest): Promise<string> {
   const bytes = await readFile(file);
   await adoptDatabase(context);
   await settleSampleCity(context);
-  const { imported, skipped, skippedCount } = await importFeedFile(context, bytes);
-  const causes = skipped.map(({ path, reason }) => `  ${path}: ${reason}`);
-  return [`Imported ${imported} records and skipped ${skippedCount}.`, ...causes].join('\n');
+  const report = await importFeed(context, { source: 'command', allowRemoval }, () => ({ bytes }));
+  const { imported, skipped, skippedCount, dropped = [], failure } = report;
+  const lines = [
+    failure ?? `Imported ${imported} records and skipped ${skippedCount}.`,
+    ...skipped.map(({ path, reason }) => `  ${path}: ${reason}`),
+    ...dropped.map(({ path, reason }) => `  ${path} was loaded without ${reason}`),
+  ].join('\n');
+  if (failure) throw new OperatorError(lines);
+  return lines;
 }
 
-/** The commands that work on a file. Each returns what to tell the operator. */
-export const TASKS = { import: importFile, backup: backUp, restore };
-
-export type TaskRequest = { task: keyof typeof TASKS; file: string };
+/** Runs a command that works on a file, and returns what to tell the operator. */
+export function performTask(context: Context, request: TaskRequest): Promise<string> {
+  if (request.task === 'import') return importFile(context, request);
+  return (request.task === 'backup' ? backUp : restore)(context, request.file);
+}

@@ -62,6 +62,8 @@ export type ContentRows = {
     body: string;
     url: string | null;
     imageUrls: string[];
+    /** The date that the feed gives. `publishedAt` leaves out one that was in the future. */
+    statedAt: Date | null;
     publishedAt: Date | null;
     rankedAt: Date | null;
   };

@@ -24,8 +24,11 @@ export const placeRecord = (id: string, fields = {}) => ({
   ...fields,
 });
 
-export const pushFeed = (client: Client, sections: object) =>
-  client.ok('POST', '/backoffice/feed', { token: BACKOFFICE_KEY, body: { version: 1, ...sections } });
+export const pushFeed = (client: Client, sections: object, { allowRemoval = false } = {}) =>
+  client.ok('POST', `/backoffice/feed?allowRemoval=${allowRemoval}`, {
+    token: BACKOFFICE_KEY,
+    body: { version: 1, ...sections },
+  });
 
 export const pushBytes = (client: Client, path: string, body: string | Buffer, type = 'application/xml') =>
   client.call('POST', path, {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { blankable, MAX_PRICE, textField } from '../common/fields';
+import { MAX_ID_LENGTH } from '../common/paging';
 import { say } from '../texts/translator';
 import { BANNER_PLACEMENTS, EVENT_CATEGORIES, SKY_CONDITIONS } from './kinds';
 
@@ -9,14 +10,24 @@ const MAX_STORY_HTML = 500_000;
 export const feedIdSchema = z
   .union([z.string(), z.int()], { error: () => say('feed:record.id') })
   .transform(String)
-  .pipe(textField({ min: 1, max: 100 }));
+  .pipe(textField({ min: 1, max: MAX_ID_LENGTH }));
+
+const respelt = (pattern: RegExp, replacement: string) => (value: unknown) =>
+  typeof value === 'string' ? value.replace(pattern, replacement) : value;
 
 const name = textField({ min: 1, max: 300 });
 const prose = blankable(textField({ max: 10_000, multiline: true })).transform((text) => text ?? '');
 const webAddress = z
   .url({ protocol: /^https?$/, normalize: true, error: () => say('feed:record.address') })
   .max(2000);
-const date = z.iso.date({ error: () => say('feed:record.date') });
+// People write a site as they would say it. With a picture, `logo.png` could not be told from a host.
+const website = z.preprocess(
+  respelt(/^\s*(?:\/\/)?(?=[\p{L}\d-]+(\.[\p{L}\d-]+)*\.\p{L}{2,}([/?#]|\s*$))/u, 'https://'),
+  webAddress,
+);
+const date = z.iso
+  .date({ error: () => say('feed:record.date') })
+  .regex(/^(?!0000)/, { error: () => say('feed:record.yearZero') });
 const isoMoment = z.iso
   .datetime({ offset: true, local: true, error: () => say('feed:record.moment') })
   .regex(/^(19|2\d)/, { error: () => say('feed:record.year') })
@@ -39,15 +50,23 @@ const decimal = (schema: z.ZodNumber) =>
     (value) => (typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value),
     schema,
   );
-const clockTime = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: () => say('feed:record.clockTime') });
-const closingTime = z
-  .string()
-  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: () => say('feed:record.closingTime') });
-const phone = textField({ min: 1, max: 60 }).refine((text) => /\d/.test(text), {
-  error: () => say('feed:record.phone'),
-});
+const hoursAndMinutes = (value: unknown) =>
+  typeof value === 'string' ? value.replace(/(:\d\d):00$/, '$1').padStart(5, '0') : value;
+const clockTime = z.preprocess(
+  hoursAndMinutes,
+  z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: () => say('feed:record.clockTime') }),
+);
+const closingTime = z.preprocess(
+  hoursAndMinutes,
+  z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: () => say('feed:record.closingTime') }),
+);
+// A line break parts two numbers, which a space in its place would join.
+const phone = z.preprocess(
+  respelt(/(?<=\d) ?[\t\r\n]\s{0,20}(?=[\d+*(])/g, ', '),
+  textField({ min: 1, max: 200 }).refine((text) => /\d/.test(text), {
+    error: () => say('feed:record.phone'),
+  }),
+);
 const celsius = decimal(z.number().min(-90).max(60));
 const condition = textField({ min: 1, max: 60 }).describe(`${SKY_CONDITIONS.join(', ')}, or any text`);
 
@@ -69,7 +88,7 @@ export const feedRecordSchemas = {
     lat: decimal(z.number().min(-90).max(90)),
     lon: decimal(z.number().min(-180).max(180)),
     phones: listOf(phone, 10),
-    website: blankable(webAddress),
+    website: blankable(website),
     imageUrl: blankable(webAddress),
     hours: listOf(
       z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { blankable, textField } from '../common/fields';
 import { momentSchema } from '../common/moment';
 import { pageQuerySchema } from '../common/paging';
 
@@ -17,3 +18,8 @@ export type StorySummary = z.input<typeof storySummarySchema>;
 
 export const storySchema = storySummarySchema.extend({ body: z.string(), url: z.string().nullable() });
 export type NewsStory = z.input<typeof storySchema>;
+
+const reason = textField({ min: 1, max: 500, multiline: true });
+
+export const hideStorySchema = z.object({ reason });
+export const showStorySchema = z.object({ reason: blankable(reason) });

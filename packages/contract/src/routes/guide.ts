@@ -18,8 +18,14 @@ import { emergencyNumberSchema } from '../guide/emergency';
 import { cityEventSchema, eventListingSchema, eventsQuerySchema } from '../guide/events';
 import { forecastSchema } from '../guide/forecast';
 import { frontPageSchema } from '../guide/home';
-import { importReportSchema } from '../guide/import-report';
-import { newsQuerySchema, storySchema, storySummarySchema } from '../guide/news';
+import { importQuerySchema, importReportSchema } from '../guide/import-report';
+import {
+  hideStorySchema,
+  newsQuerySchema,
+  showStorySchema,
+  storySchema,
+  storySummarySchema,
+} from '../guide/news';
 import { photoReportSchema, photoReportSummarySchema } from '../guide/photo-reports';
 import {
   ownReviewSchema,
@@ -104,10 +110,19 @@ export const guideRoutes = {
   'PUT /me/favourites/:id': { summary: 'Add a favourite place' },
   'DELETE /me/favourites/:id': { summary: 'Remove a favourite place' },
 
-  'POST /backoffice/feed': { summary: "Import the provider's JSON feed", reply: importReportSchema },
+  'POST /backoffice/feed': {
+    summary: "Import the provider's JSON feed",
+    query: importQuerySchema,
+    reply: importReportSchema,
+  },
   'POST /backoffice/feed/news': {
     summary: 'Import news from RSS, Atom or JSON Feed',
     reply: importReportSchema,
   },
+  'POST /backoffice/news/:id/hide': {
+    summary: 'Hide a story, also from later imports',
+    body: hideStorySchema,
+  },
+  'POST /backoffice/news/:id/show': { summary: 'Show a hidden story again', body: showStorySchema },
   'GET /feed/schema.json': { summary: "The provider feed's JSON Schema", reply: z.looseObject({}) },
 } satisfies Routes;

@@ -1,6 +1,6 @@
 import { providerFeedSchema } from '@city-guide/contract/guide/feed';
 import { expect, test } from 'vitest';
-import { SECTION_TABLES } from '../../modules/guide/feed/sections';
+import { SECTION_TABLES } from '../../modules/guide/feed/reading/sections';
 import { SAMPLE_CITY } from '../../platform/city-settings';
 import { CONFIGURED_CITY, placeRecord, pushFeed } from '../../test/feed';
 import { freshStorage, serverForTests, startTestServer } from '../../test/server';

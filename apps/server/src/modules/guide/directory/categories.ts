@@ -23,5 +23,6 @@ export function withDescendants(categories: DirectoryCategory[], rootIds: string
 
 export function branchOf(categories: DirectoryCategory[], id: string): string[] {
   if (categories.some((category) => category.id === id)) return withDescendants(categories, [id]);
-  throw invalid([{ path: 'category', message: say('refusals:guide.noCategory') }]);
+  const message = say('refusals:guide.noCategory');
+  throw invalid([{ path: 'category', message }], message);
 }

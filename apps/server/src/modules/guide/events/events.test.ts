@@ -47,3 +47,41 @@ test.each(['date=2027-02-30', 'date=0000-01-01', 'category=opera', 'day=1', 'cur
     expect((await server.call('GET', `/events?${query}`)).status).toBe(400);
   },
 );
+
+test('a film that ends after midnight is listed on the day that it starts, and only then', async () => {
+  const sessions = [
+    { id: 'late', eventId: 'film', startsAt: '2027-04-01T22:00:00', endsAt: '2027-04-02T00:15:00' },
+  ];
+  await pushFeed(server, { sessions }, { allowRemoval: true });
+  expect([await listed('date=2027-04-01'), await listed('date=2027-04-02')]).toEqual([['film:1'], []]);
+});
+
+test('Home lists what is still to come, soonest first, before what is under way or over', async () => {
+  const times = {
+    ...Object.fromEntries(Array.from({ length: 22 }, (_, n) => [`morning-${n}`, ['10:00']])),
+    concert: ['20:00'],
+    film: ['09:00', '21:00'],
+    play: ['19:30'],
+  };
+  const sessions = Object.entries(times).flatMap(([eventId, starts]) =>
+    starts.map((time) => ({ id: eventId + time, eventId, startsAt: `2027-05-01T${time}` })),
+  );
+  const run = { id: 'run', eventId: 'prints', startsAt: '2027-04-01T10:00', endsAt: '2027-06-01T10:00' };
+  const events = [...Object.keys(times), 'prints'].map((id) => ({
+    id,
+    title: id,
+    category: 'concert',
+    venueId: 'a',
+  }));
+  await server.setClock('2027-05-01T19:00:00-04:00');
+  await pushFeed(server, { events, sessions: [...sessions, run] });
+  const home = await server.call('GET', '/home');
+  expect(home.body.events.slice(0, 5).map(({ id }) => id)).toEqual([
+    'play',
+    'concert',
+    'film',
+    'prints',
+    'morning-0',
+  ]);
+  expect(home.headers.get('city-time-zone')).toBe('America/New_York');
+});

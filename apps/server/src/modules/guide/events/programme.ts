@@ -14,12 +14,14 @@ const MAX_SESSIONS = 1000;
 type Span = { start: Date; end?: Date };
 type DayQuery = { date: string; category?: EventKind; limit: number; offset?: number };
 
-/** A session counts for every day from its start to its end. */
+const isRun = sql<boolean>`ends_at - starts_at >= interval '24 hours'`;
+
+/** A session belongs to the day on which it starts. A run, such as an exhibition, counts for each of its days. */
 const overlaps =
   ({ start, end }: Span) =>
   (eb: ExpressionBuilder<Tables, 'eventSessions'>) =>
     eb.and([
-      eb('startsAt', '>=', start).or('endsAt', '>', start),
+      eb('startsAt', '>=', start).or(eb('endsAt', '>', start).and(isRun)),
       ...(end ? [eb('startsAt', '<', end)] : []),
     ]);
 
@@ -49,6 +51,18 @@ function sessionsOf(db: Db, eventIds: string[], span: Span) {
     .execute();
 }
 
+async function listingsOf(db: Db, page: { id: string }[], day: Span) {
+  const ids = page.map((row) => row.id);
+  if (ids.length === 0) return [];
+  const [events, sessions] = await Promise.all([
+    selectListings(db).where('id', '=', anyOf(ids)).modifyEnd(prepared).execute(),
+    sessionsOf(db, ids, day),
+  ]);
+  return events
+    .map((event) => ({ ...event, sessions: sessions.filter((session) => session.eventId === event.id) }))
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
 /** The events that have a session on a date, venue by venue, each with that day's sessions. */
 export async function eventsOn({ db, settings }: Context, { date, category, limit, offset = 0 }: DayQuery) {
   const day = cityDay(date, settings.city.timeZone);
@@ -65,15 +79,25 @@ export async function eventsOn({ db, settings }: Context, { date, category, limi
     .offset(offset)
     .modifyEnd(prepared)
     .execute();
-  const ids = page.map((row) => row.id);
-  if (ids.length === 0) return [];
-  const [events, sessions] = await Promise.all([
-    selectListings(db).where('id', '=', anyOf(ids)).modifyEnd(prepared).execute(),
-    sessionsOf(db, ids, day),
-  ]);
-  return events
-    .map((event) => ({ ...event, sessions: sessions.filter((session) => session.eventId === event.id) }))
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return listingsOf(db, page, day);
+}
+
+/** A day's events by their next start. Those under way follow, and those that are over come last, latest first. */
+export async function eventsAhead({ db, settings, clock }: Context, date: string, limit: number) {
+  const day = cityDay(date, settings.city.timeZone);
+  const now = clock.now();
+  const page = await db
+    .selectFrom('eventSessions')
+    .select('eventId as id')
+    .where(overlaps(day))
+    .groupBy('eventId')
+    .orderBy(sql`min(starts_at) filter (where starts_at > ${now})`)
+    .orderBy(sql`max(coalesce(ends_at, starts_at))`, 'desc')
+    .orderBy('eventId')
+    .limit(limit)
+    .modifyEnd(prepared)
+    .execute();
+  return listingsOf(db, page, day);
 }
 
 export async function findEvent({ db, settings }: Context, id: string, today: string) {

@@ -1,16 +1,12 @@
-import { sql } from 'kysely';
-import { createHash } from 'node:crypto';
-import { shifted } from '../../../platform/clock';
+import { sql, type Expression } from 'kysely';
+import { anyOf } from '../../../platform/database/bulk';
 import type { ContentTable } from '../../../schema/guide';
 import type { Db } from '../../../schema/tables';
+import type { ReadyRecord } from './reading/prepare';
 
-/** Rows a statement. The embedded database has one connection, and requests get it between statements. */
+// Every statement here is short. The embedded database has one connection, and requests get it between statements.
 const BATCH_SIZE = 100;
-
-export type PlacedRow = { row: { id: string }; position: number };
-export type Stamp = { isSample: boolean; at: Date };
-
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const IDS_AT_ONCE = 1000;
 
 export function inBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, n) =>
@@ -18,39 +14,58 @@ export function inBatches<Item>(items: Item[]): Item[][] {
   );
 }
 
-export async function storedIds(db: Db, table: ContentTable): Promise<Set<string>> {
-  const rows = await db.selectFrom(table).select('id').execute();
+/** Every row's id, with one fact about it. */
+export async function storedFacts<Fact>(db: Db, table: ContentTable, fact: Expression<Fact>) {
+  const found: { id: string; fact: Fact }[] = [];
+  for (;;) {
+    const { rows } = await sql<{ id: string; fact: Fact }>`
+      select id, ${fact} as fact from ${sql.table(table)}
+      where id > ${found.at(-1)?.id ?? ''} order by id limit ${IDS_AT_ONCE}`.execute(db);
+    found.push(...rows);
+    if (rows.length < IDS_AT_ONCE) return found;
+  }
+}
+
+export async function existingAmong(db: Db, table: ContentTable, ids: string[]): Promise<Set<string>> {
+  const rows = await db.selectFrom(table).select('id').where('id', '=', anyOf(ids)).execute();
   return new Set(rows.map((row) => row.id));
 }
 
+/** Records as a relation: `given.id`, and their other columns under `fresh`. */
+export const asRows = (table: ContentTable, records: ReadyRecord[]) => sql`
+  rows from (
+    unnest(${records.map(({ id }) => id)}::text[]),
+    jsonb_array_elements(${`[${records.map(({ columns }) => columns).join()}]`}::jsonb)
+  ) as given (id, fields)
+  cross join jsonb_populate_record(null::${sql.table(table)}, given.fields) as fresh`;
+
 /** Adds or replaces rows, and leaves untouched those that have not changed. */
-export async function writeRows(db: Db, table: ContentTable, rows: PlacedRow[], { isSample, at }: Stamp) {
-  const records = rows.map(({ row, position }) => {
-    // Undated stories are listed by this time, so it keeps the order of the feed.
-    const addedAt = shifted(at, -position);
-    const digest = createHash('sha256')
-      .update(JSON.stringify([row, isSample]))
-      .digest('base64url')
-      .slice(0, 22);
-    const fields = Object.entries({ ...row, digest, isSample, addedAt, changedAt: at });
-    return Object.fromEntries(fields.map(([name, value]) => [snakeCase(name), value]));
-  });
+export async function writeRows(db: Db, table: ContentTable, records: ReadyRecord[]) {
   const [first] = records;
   if (!first) return;
-  const columns = Object.keys(first);
+  const columns = Object.keys(JSON.parse(first.columns));
   const list = sql.join(columns.map((column) => sql.ref(column)));
   const updates = columns
     .filter((column) => column !== 'added_at')
     .map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
   await sql`
-    insert into ${sql.table(table)} as stored (${list})
-    select ${list} from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) as fresh
-    where fresh.digest is distinct from (select digest from ${sql.table(table)} where id = fresh.id)
+    insert into ${sql.table(table)} as stored (id, ${list})
+    select given.id, ${list} from ${asRows(table, records)}
+    where fresh.digest is distinct from (select digest from ${sql.table(table)} where id = given.id)
     on conflict (id) do update set ${sql.join(updates)}
   `.execute(db);
 }
 
-export async function removeRowsExcept(db: Db, table: ContentTable, keptIds: Set<string>) {
-  const staleIds = [...(await storedIds(db, table))].filter((id) => !keptIds.has(id));
-  for (const ids of inBatches(staleIds)) await db.deleteFrom(table).where('id', 'in', ids).execute();
+export async function removeRows(db: Db, table: ContentTable, ids: string[]) {
+  // Left to the foreign key, one statement might remove every session.
+  if (table === 'events' && ids.length > 0) {
+    const events = new Set(ids);
+    const sessions = await storedFacts(db, 'eventSessions', sql<string>`event_id`);
+    await removeRows(
+      db,
+      'eventSessions',
+      sessions.flatMap(({ id, fact }) => (events.has(fact) ? id : [])),
+    );
+  }
+  for (const batch of inBatches(ids)) await db.deleteFrom(table).where('id', '=', anyOf(batch)).execute();
 }

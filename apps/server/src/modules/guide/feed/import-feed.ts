@@ -1,84 +1,123 @@
-import { FEED_SECTIONS } from '@city-guide/contract/guide/feed';
-import type { ImportReport, SkippedRecord } from '@city-guide/contract/guide/import-report';
+import { FEED_SECTIONS, type FeedSection } from '@city-guide/contract/guide/feed';
+import type { ImportReport } from '@city-guide/contract/guide/import-report';
 import type { Context } from '../../../platform/context';
 import { toProblem } from '../../../platform/http/errors';
 import { inTurn } from '../../../platform/locks';
+import { Problem } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
 import type { FeedKind, FeedSource } from '../../../schema/guide';
-import { importSection } from './import-section';
-import { kindOfFeed, readFeed, type FeedDocument, type FeedFile } from './read-feed';
+import { recordAction } from '../../members/audit/trail';
+import { holdFeed, readHeldFile, readHold, settleHold } from './held-feed';
+import { loadParts } from './load-parts';
+import { readAside } from './read-aside';
+import type { FeedFile } from './reading/read-feed';
+import { REFERENCES } from './reading/sections';
 
-const MAX_REPORTED = 1000;
-const KNOWN_KEYS = new Set<string>(['$schema', 'version', ...FEED_SECTIONS]);
+type ImportOptions = {
+  source: FeedSource;
+  /** Left out, the file's content tells. */
+  kind?: FeedKind;
+  allowRemoval?: boolean;
+  /** A moderator's import is audited. One by the key, the timer or the command is only if it may remove more. */
+  moderatorId?: string;
+};
 
-function sectionFaults(document: FeedDocument): SkippedRecord[] {
-  const fault = (path: string, reason: string) => ({ path, id: null, reason });
-  const unknown = Object.keys(document).filter((key) => !KNOWN_KEYS.has(key));
-  const malformed = FEED_SECTIONS.filter((key) => document[key] != null && !Array.isArray(document[key]));
-  return [
-    ...unknown.map((key) =>
-      fault(key.slice(0, 100), say('feed:section.unknown', { sections: FEED_SECTIONS.join(', ') })),
-    ),
-    ...malformed.map((key) => fault(key, say('feed:section.notList'))),
-  ];
+async function keepOutcome({ db, clock }: Context, kind: FeedKind, source: FeedSource, report: ImportReport) {
+  const { imported, skipped, skippedCount, dropped = [], droppedCount = 0, failure = null } = report;
+  const outcome = {
+    source,
+    finishedAt: clock.now(),
+    imported,
+    skipped: JSON.stringify(skipped),
+    skippedCount,
+    dropped: JSON.stringify(dropped),
+    droppedCount,
+    failure,
+  };
+  await db
+    .insertInto('feedImports')
+    .values({ kind, ...outcome })
+    .onConflict((conflict) => conflict.column('kind').doUpdateSet(outcome))
+    .execute();
 }
 
-/** Loads a document's sections. The caller holds the import turn. */
-export async function loadDocument(
-  context: Context,
-  document: FeedDocument,
-  isSample = false,
-): Promise<ImportReport> {
-  const sections = FEED_SECTIONS.flatMap((section) => {
-    const values = document[section];
-    return Array.isArray(values) ? [{ section, values }] : [];
-  });
-  const isEmpty = sections.every(({ values }) => values.length === 0);
-  const stamp = { isSample, at: context.clock.now() };
-  let imported = 0;
-  let skipped = sectionFaults(document);
-  for (const { section, values } of isEmpty ? [] : sections) {
-    const result = await importSection(context, section, values, stamp);
-    imported += result.imported;
-    skipped = skipped.concat(result.skipped);
-  }
-  return { imported, skipped: skipped.slice(0, MAX_REPORTED), skippedCount: skipped.length };
-}
+const taskFor = ({ settings, clock }: Context, file: FeedFile, kind?: FeedKind) => ({
+  ...file,
+  kind,
+  city: settings.city,
+  at: clock.now(),
+});
 
-/** Fetches and imports a feed, and keeps the outcome, good or bad, for the back office. */
+/**
+ * Fetches and imports a feed, and keeps the outcome, good or bad, for the back office. Throws a `Problem` whose
+ * message says why a feed cannot be read.
+ */
 export async function importFeed(
   context: Context,
-  { kind, source }: { kind: FeedKind; source: FeedSource },
+  { source, kind: statedKind, allowRemoval, moderatorId }: ImportOptions,
   fetchFile: () => FeedFile | Promise<FeedFile>,
 ): Promise<ImportReport> {
-  async function keepOutcome({ skipped, ...counts }: ImportReport, failure: string | null) {
-    const outcome = {
-      ...counts,
-      source,
-      failure,
-      skipped: JSON.stringify(skipped),
-      finishedAt: context.clock.now(),
-    };
-    await context.db
-      .insertInto('feedImports')
-      .values({ kind, ...outcome })
-      .onConflict((conflict) => conflict.column('kind').doUpdateSet(outcome))
-      .execute();
-  }
-
+  let kind = statedKind ?? 'provider';
   try {
-    const document = readFeed(kind, await fetchFile());
-    const report = await inTurn(context, 'import', () => loadDocument(context, document));
-    await keepOutcome(report, null);
-    return report;
+    const file = await fetchFile();
+    return await inTurn(context, 'import', async () => {
+      const parts = await readAside(taskFor(context, file, statedKind), (found) => (kind = found));
+      const { report, held, loaded } = await loadParts(context, parts, { kind, allowRemoval });
+      await (held.length > 0 ? holdFeed(context, file, held) : settleHold(context.db, loaded));
+      await keepOutcome(context, kind, source, report);
+      if (moderatorId || allowRemoval) {
+        const detail = say('office:feed.counts', { imported: report.imported, skipped: report.skippedCount });
+        await recordAction(context.db, {
+          at: context.clock.now(),
+          action: 'feed-import',
+          moderatorId,
+          detail,
+        });
+      }
+      return report;
+    });
   } catch (error) {
+    const nothing = { imported: 0, skipped: [], skippedCount: 0 };
     if (error instanceof Error)
-      await keepOutcome({ imported: 0, skipped: [], skippedCount: 0 }, toProblem(error).message);
+      await keepOutcome(context, kind, source, { ...nothing, failure: toProblem(error).message });
     throw error;
   }
 }
 
-/** Imports a file of either kind. Throws a `Problem` whose message says why it cannot be read. */
-export function importFeedFile(context: Context, bytes: Buffer, source: FeedSource = 'command') {
-  return importFeed(context, { kind: kindOfFeed({ bytes }), source }, () => ({ bytes }));
+/** The held sections, and those whose records may have been skipped or spared because of them. */
+function affectedBy(held: FeedSection[]) {
+  const affected = new Set(held);
+  if (affected.has('sessions')) affected.add('events');
+  for (const section of FEED_SECTIONS) {
+    const referred = REFERENCES[section]?.section;
+    if (referred && affected.has(referred)) affected.add(section);
+  }
+  return affected;
+}
+
+/** Imports what was held back of the feed with this digest. */
+export function allowHeldRemoval(
+  context: Context,
+  digest: string,
+  moderatorId: string,
+): Promise<ImportReport> {
+  const { db, clock } = context;
+  return inTurn(context, 'import', async () => {
+    const hold = await readHold(db);
+    if (hold?.digest !== digest) throw new Problem(409, 'not-held', say('feed:file.notHeld'));
+    const held = hold.sections.map(({ section }) => section);
+    const affected = affectedBy(held);
+    const whole = await readAside(taskFor(context, await readHeldFile(db, hold), 'provider'));
+    const parts = whole.filter((part) => 'section' in part && affected.has(part.section));
+    await recordAction(db, {
+      at: clock.now(),
+      action: 'allow-removal',
+      moderatorId,
+      subject: held.join(', '),
+    });
+    const { report } = await loadParts(context, parts, { kind: 'provider', allowRemoval: true });
+    await settleHold(db, held);
+    await keepOutcome(context, 'provider', 'upload', report);
+    return report;
+  });
 }

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { CONFIGURED_CITY, exampleFeed } from '../../../test/feed';
 import { startTestServer } from '../../../test/server';
-import { MAX_FEED_BYTES } from './read-feed';
+import { MAX_FEED_BYTES } from './reading/limits';
 
 let answer = (response) => response.end(JSON.stringify(exampleFeed()));
 const provider = createServer((_request, response) => answer(response));

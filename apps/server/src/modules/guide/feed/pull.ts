@@ -6,7 +6,8 @@ import type { Settings } from '../../../platform/settings';
 import { say } from '../../../platform/texts';
 import type { FeedKind } from '../../../schema/guide';
 import { importFeed } from './import-feed';
-import { feedTooLarge, MAX_FEED_BYTES, type FeedFile } from './read-feed';
+import { feedTooLarge, MAX_FEED_BYTES } from './reading/limits';
+import type { FeedFile } from './reading/read-feed';
 
 export const PULL_SETTINGS = { provider: 'FEED_URL', news: 'NEWS_FEED_URL' } as const;
 

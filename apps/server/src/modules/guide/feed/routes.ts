@@ -4,7 +4,7 @@ import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import type { FeedKind } from '../../../schema/guide';
 import { importFeed } from './import-feed';
-import { MAX_FEED_BYTES } from './read-feed';
+import { MAX_FEED_BYTES } from './reading/limits';
 
 const PUSH = { access: 'moderator', bodyLimit: MAX_FEED_BYTES } as const;
 
@@ -13,13 +13,15 @@ export const feedRoutes: Routes = (api, context) => {
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 
-  const importPushed = (kind: FeedKind, { body, headers }: FastifyRequest) =>
-    importFeed(context, { kind, source: 'push' }, () => ({
+  const importPushed = (kind: FeedKind, { body, headers, member }: FastifyRequest, allowRemoval?: boolean) =>
+    importFeed(context, { kind, source: 'push', allowRemoval, moderatorId: member?.id }, () => ({
       bytes: Buffer.isBuffer(body) ? body : Buffer.alloc(0),
       contentType: headers['content-type'],
     }));
 
-  route(api, 'POST /backoffice/feed', PUSH, (request) => importPushed('provider', request));
+  route(api, 'POST /backoffice/feed', PUSH, (request) =>
+    importPushed('provider', request, request.query.allowRemoval),
+  );
   route(api, 'POST /backoffice/feed/news', PUSH, (request) => importPushed('news', request));
   route(api, 'GET /feed/schema.json', providerFeedJsonSchema);
 };

@@ -2,7 +2,7 @@ import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
 import { todayIn } from '../../../platform/today';
 import { listAdSlots } from '../banners/routes';
-import { eventsOn } from '../events/programme';
+import { eventsAhead } from '../events/programme';
 import { latestStories } from '../news/stories';
 import { currentForecast } from '../weather/routes';
 
@@ -15,7 +15,7 @@ export const homeRoutes: Routes = (api, context) => {
     const [forecast, news, events, adSlots] = await Promise.all([
       currentForecast(context),
       latestStories(context.db, STORY_COUNT),
-      eventsOn(context, { date, limit: EVENT_COUNT }),
+      eventsAhead(context, date, EVENT_COUNT),
       listAdSlots(context.db),
     ]);
     return { date, forecast, news, events, adSlots };

@@ -8,8 +8,8 @@ const selectSummaries = (db: Db) =>
     .selectFrom('stories')
     .select(['id', 'title', 'imageUrls', 'publishedAt', 'addedAt', commentCountColumn('news', 'stories.id')]);
 
-/** An undated story carries the time of its first import. */
-const withDate = <Row extends { publishedAt: Date | null; addedAt: Date }>(row: Row) => ({
+/** A story with no date, or one in the future, carries the time of its first import. */
+export const withDate = <Row extends { publishedAt: Date | null; addedAt: Date }>(row: Row) => ({
   ...row,
   publishedAt: row.publishedAt ?? row.addedAt,
 });
@@ -19,6 +19,7 @@ export async function latestStories(db: Db, limit: number, offset = 0) {
   const page = db
     .selectFrom('stories')
     .select('id')
+    .where('isHidden', '=', false)
     .orderBy('listedAt', 'desc')
     .orderBy('id')
     .limit(limit)
@@ -33,7 +34,11 @@ export async function latestStories(db: Db, limit: number, offset = 0) {
 }
 
 export async function findStory(db: Db, id: string) {
-  const row = await selectSummaries(db).select(['body', 'url']).where('id', '=', id).executeTakeFirst();
+  const row = await selectSummaries(db)
+    .select(['body', 'url'])
+    .where('id', '=', id)
+    .where('isHidden', '=', false)
+    .executeTakeFirst();
   if (!row) throw notFound('story');
   return withDate(row);
 }

@@ -1,10 +1,11 @@
 import { foldText } from '@city-guide/contract/common/fold';
 import type { FeedRecord, FeedSection } from '@city-guide/contract/guide/feed';
-import type { SearchLanguage } from '../../../platform/language/language';
-import { placeWords } from '../directory/place-words';
-import { say } from '../../../platform/texts';
-import type { ContentRows, ContentTable } from '../../../schema/guide';
-import { onUnitSphere } from '../directory/sphere';
+import type { SearchLanguage } from '../../../../platform/language/language';
+import { placeWords } from '../../directory/place-words';
+import { say } from '../../../../platform/texts';
+import type { ContentRows, ContentTable } from '../../../../schema/guide';
+import { onUnitSphere } from '../../directory/sphere';
+import { partPhones } from './part-phones';
 import { cleanStoryHtml, resolveAddress } from './story-html';
 
 export const SECTION_TABLES = {
@@ -26,23 +27,28 @@ export type Surroundings = {
   position: number;
   language: SearchLanguage;
   instantOf: (time: string) => Date;
-  /** The id, if the section that this one refers to holds it. Otherwise the record is skipped. */
-  existing: (field: string, id: string) => string;
+  phoneRegion: string;
+  /** Reports an optional field that the row does without. */
+  drop: (field: string, reason: string) => null;
   /** Where a story published at this time goes in the list. Stories must be asked about last to first. */
   rankOf: (publishedAt: Date) => Date;
 };
 
-/** Skips the record in hand. */
-export class RecordFault extends Error {}
+/** A record is skipped unless the section that it refers to holds the id in this field. */
+export const REFERENCES: Partial<Record<FeedSection, { field: string; section: FeedSection }>> = {
+  events: { field: 'venueId', section: 'organisations' },
+  sessions: { field: 'eventId', section: 'events' },
+  promotions: { field: 'organisationId', section: 'organisations' },
+};
+
+type RowOf<Section extends FeedSection> = { id: string } & ContentRows[(typeof SECTION_TABLES)[Section]];
 
 type SectionRule<Section extends FeedSection> = {
-  refersTo?: FeedSection;
   /** A section of which the app shows every record at once has a low limit. */
   maxRecords?: number;
-  toRow: (
-    record: FeedRecord<Section>,
-    surroundings: Surroundings,
-  ) => { id: string } & ContentRows[(typeof SECTION_TABLES)[Section]];
+  toRow: (record: FeedRecord<Section>, surroundings: Surroundings) => RowOf<Section>;
+  /** What depends on the time of the import. It is no part of the row's digest, so a later import leaves it be. */
+  asOf?: (row: RowOf<Section>, now: Date) => RowOf<Section>;
 };
 
 const MAX_STORY_PICTURES = 20;
@@ -53,44 +59,34 @@ export const SECTION_RULES: { [Section in FeedSection]: SectionRule<Section> } =
     toRow: (category, { position }) => ({ ...category, parentId: category.parentId ?? null, position }),
   },
   organisations: {
-    toRow: (place, { language }) => ({
+    toRow: (place, { language, phoneRegion }) => ({
       ...place,
       ...onUnitSphere(place),
       sortName: /[\p{L}\p{N}].{0,59}/u.exec(foldText(place.name))?.[0] ?? '',
       words: placeWords(language, place),
+      phones: place.phones.map((entry) => partPhones(entry, phoneRegion)),
       website: place.website ?? null,
       imageUrl: place.imageUrl ?? null,
     }),
   },
-  events: {
-    refersTo: 'organisations',
-    toRow: (event, { existing }) => ({
-      ...event,
-      venueId: existing('venueId', event.venueId),
-      posterUrl: event.posterUrl ?? null,
-    }),
-  },
+  events: { toRow: (event) => ({ ...event, posterUrl: event.posterUrl ?? null }) },
   sessions: {
-    refersTo: 'events',
-    toRow: ({ id, eventId, price = null, ticketUrl = null, ...times }, { existing, instantOf }) => {
+    toRow: ({ id, eventId, price = null, ticketUrl = null, ...times }, { drop, instantOf }) => {
       const startsAt = instantOf(times.startsAt);
-      const endsAt = times.endsAt ? instantOf(times.endsAt) : null;
-      if (endsAt && endsAt < startsAt)
-        throw new RecordFault(say('feed:record.reversedTimes', { field: 'endsAt' }));
-      return { id, eventId: existing('eventId', eventId), startsAt, endsAt, price, ticketUrl };
+      const end = times.endsAt ? instantOf(times.endsAt) : null;
+      const endsAt = end && end < startsAt ? drop('endsAt', say('feed:record.reversedTimes')) : end;
+      return { id, eventId, startsAt, endsAt, price, ticketUrl };
     },
   },
-  promotions: {
-    refersTo: 'organisations',
-    toRow: (offer, { existing }) => ({
-      ...offer,
-      organisationId: existing('organisationId', offer.organisationId),
-    }),
-  },
+  promotions: { toRow: (offer) => offer },
   leisureCollections: { toRow: (collection, { position }) => ({ ...collection, position }) },
   emergencyNumbers: {
     maxRecords: 200,
-    toRow: (number, { position }) => ({ ...number, order: number.order ?? position }),
+    toRow: (number, { position, phoneRegion }) => ({
+      ...number,
+      phone: partPhones(number.phone, phoneRegion),
+      order: number.order ?? position,
+    }),
   },
   photoReports: { toRow: (report) => ({ ...report, eventDate: report.eventDate ?? null }) },
   forecasts: { toRow: ({ date, ...day }) => ({ ...day, id: date }) },
@@ -107,9 +103,12 @@ export const SECTION_RULES: { [Section in FeedSection]: SectionRule<Section> } =
         body,
         url: url ?? null,
         imageUrls,
+        statedAt: publishedAt,
         publishedAt,
         rankedAt: publishedAt && rankOf(publishedAt),
       };
     },
+    asOf: (story, now) =>
+      story.statedAt && story.statedAt > now ? { ...story, publishedAt: null, rankedAt: null } : story,
   },
 };

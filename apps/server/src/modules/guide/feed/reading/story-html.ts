@@ -1,4 +1,6 @@
 import sanitizeHtml from 'sanitize-html';
+import { parseSrcset } from 'srcset';
+import { checkHtmlShape } from './limits';
 
 const STORY_TAGS = [
   ...['p', 'div', 'br', 'hr', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote', 'pre', 'code'],
@@ -6,7 +8,10 @@ const STORY_TAGS = [
   ...['ul', 'ol', 'li', 'dl', 'dt', 'dd', 'table', 'caption', 'thead', 'tbody', 'tr', 'th', 'td'],
 ];
 const UNSTORABLE = /[\0\p{Cs}]/gu;
-const MAX_NESTING = 40;
+/** Tags below this depth are dropped, and their text is kept. */
+const KEPT_NESTING = 40;
+/** In pixels: enough for a phone. */
+const WANTED_WIDTH = 1000;
 const WEB_PROTOCOLS = ['http:', 'https:'];
 const LINK_PROTOCOLS = [...WEB_PROTOCOLS, 'mailto:', 'tel:'];
 
@@ -16,8 +21,34 @@ export function resolveAddress(address: string | undefined, base?: string, proto
   return url && protocols.includes(url.protocol) ? url.href : undefined;
 }
 
+/** The smallest candidate that is wide enough, or else the largest. */
+function bestOf(srcset = ''): string | undefined {
+  const candidates = parseSrcset(srcset)
+    .map(({ url, width, density }) => ({ url, size: width ?? density ?? 1 }))
+    .sort((a, b) => a.size - b.size);
+  return (candidates.find(({ size }) => size >= WANTED_WIDTH) ?? candidates.at(-1))?.url;
+}
+
+/** Sites that load pictures lazily keep a placeholder in `src`. */
+function pictureOf(attributes: sanitizeHtml.Attributes, base?: string): string | undefined {
+  const lazy = [
+    ...['data-src', 'data-lazy-src', 'data-original'].map((name) => attributes[name]),
+    ...['data-srcset', 'data-lazy-srcset'].map((name) => bestOf(attributes[name])),
+  ];
+  const isTracker = [attributes.width, attributes.height].some((size) => /^[01](px)?$/.test(size ?? ''));
+  if (isTracker) return undefined;
+  return [...lazy, attributes.src, bestOf(attributes.srcset)]
+    .map((address) => resolveAddress(address, base))
+    .find(Boolean);
+}
+
+const isEmoji = (attributes: sanitizeHtml.Attributes) =>
+  /(^|\s)(wp-smiley|emoji)(\s|$)/.test(attributes.class ?? '') ||
+  /\/images\/(core\/emoji|smilies)\//.test(attributes.src ?? '');
+
 /** Cleans a story against the allow-list, makes its addresses absolute and lists its pictures. */
 export function cleanStoryHtml(html: string, base?: string): { body: string; imageUrls: string[] } {
+  checkHtmlShape(html);
   const imageUrls: string[] = [];
   const body = sanitizeHtml(html.replace(UNSTORABLE, ''), {
     allowedTags: STORY_TAGS,
@@ -27,7 +58,7 @@ export function cleanStoryHtml(html: string, base?: string): { body: string; ima
       td: ['colspan', 'rowspan'],
       th: ['colspan', 'rowspan'],
     },
-    nestingLimit: MAX_NESTING,
+    nestingLimit: KEPT_NESTING,
     transformTags: {
       h1: 'h2',
       a: (tagName, attributes) => {
@@ -35,10 +66,11 @@ export function cleanStoryHtml(html: string, base?: string): { body: string; ima
         return href ? { tagName, attribs: { href } } : { tagName: 'span', attribs: attributes };
       },
       img: (tagName, attributes) => {
-        const isTracker = [attributes.width, attributes.height].some((size) => size === '0' || size === '1');
-        // Sites that load pictures lazily keep a placeholder in `src`.
-        const src = resolveAddress(attributes['data-src'] ?? attributes.src, base);
-        if (!src || isTracker) return { tagName: 'span', attribs: attributes };
+        // The cleaner writes a replacement's text only inside a tag that it allows.
+        if (isEmoji(attributes)) return { tagName: 'b', attribs: attributes, text: attributes.alt };
+        const src = pictureOf(attributes, base);
+        // A lazy picture is often followed by itself, for browsers without scripts.
+        if (!src || src === imageUrls.at(-1)) return { tagName: 'span', attribs: attributes };
         imageUrls.push(src);
         return { tagName, attribs: { src, alt: attributes.alt ?? '' } };
       },
@@ -48,6 +80,7 @@ export function cleanStoryHtml(html: string, base?: string): { body: string; ima
 }
 
 export function textOfHtml(html: string): string {
+  checkHtmlShape(html);
   const escaped = sanitizeHtml(html, { allowedTags: [], allowedAttributes: {} });
   return escaped.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&');
 }

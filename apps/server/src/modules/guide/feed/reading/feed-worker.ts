@@ -1,0 +1,34 @@
+// A thread that reads one feed, so that parsing and cleaning it hold up no request.
+import type { City } from '@city-guide/contract/common/city';
+import { parentPort, workerData } from 'node:worker_threads';
+import { Problem } from '../../../../platform/problem';
+import type { FeedKind } from '../../../../schema/guide';
+import { prepareDocument, type FeedPart } from './prepare';
+import { kindOfFeed, readFeed } from './read-feed';
+
+export type ReaderTask = {
+  bytes: Uint8Array;
+  contentType?: string | null;
+  kind?: FeedKind;
+  city: City;
+  at: Date;
+};
+export type ReaderMessage = { kind: FeedKind } | { part: FeedPart } | { refusal: string } | 'done';
+
+const tell = (message: ReaderMessage) => parentPort?.postMessage(message);
+
+function read({ bytes, contentType, kind: statedKind, city, at }: ReaderTask) {
+  const file = { bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), contentType };
+  const kind = statedKind ?? kindOfFeed(file);
+  tell({ kind });
+  for (const part of prepareDocument(readFeed(kind, file, city), city, { isSample: false, at }))
+    tell({ part });
+  tell('done');
+}
+
+try {
+  read(workerData);
+} catch (error) {
+  if (!(error instanceof Problem)) throw error;
+  tell({ refusal: error.message });
+}
