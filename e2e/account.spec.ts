@@ -3,6 +3,7 @@ import { button, describeTruck, field, ownAds, publish, shown, truck } from './s
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
 import { fillSignIn, fillSignUp, openSignInWindow, sampleAccount, signIn, signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 const link = (page, name) => page.getByRole('link', { name });
 const deviceData = (page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -127,13 +128,13 @@ test('a forgotten password is reset through a moderator’s link', async ({ page
   const office = await context.newPage();
   await enterBackOffice(office, server);
   await link(office, 'Members').click();
-  await office.getByRole('searchbox').fill(account.email);
+  await typeInto(office.getByRole('searchbox'), account.email);
   await button(office, 'Search').click();
   await link(office, account.name).click();
   await button(office, 'Issue a password link').click();
   await office.goto(await office.getByLabel('Send this to the member').inputValue());
   await expectAccessible(office);
-  await office.getByLabel('New password').fill('a brand new one');
+  await typeInto(office.getByLabel('New password'), 'a brand new one');
   await button(office, 'Save password').click();
   await expect(office.getByRole('heading', { name: 'Password changed' })).toBeVisible();
   await office.close();
@@ -176,7 +177,7 @@ test('a banned member reads why, and deletes the account', async ({
   const office = await context.newPage();
   await enterBackOffice(office, server);
   await office.goto(`/backoffice/members/${member.id}`);
-  await office.getByLabel('Reason for a ban').fill('Repeated scams');
+  await typeInto(office.getByLabel('Reason for a ban'), 'Repeated scams');
   await button(office, 'Ban this member').click();
   await expect(button(office, 'Lift the ban')).toBeVisible();
   await office.goto('/account/delete');

@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, ownAds, photoFile, publish, truck } from './support/board';
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
+import { typeInto } from './support/typing';
 
 // A server of its own, so that the queue holds only what these tests post.
 test.use({ settings: { CONTACT_EMAIL: 'moderators@example.com' } });
@@ -117,13 +118,13 @@ test('the other pages work on a small phone', async ({ page, client }) => {
   await publish(client, await client.demo('members'), truck({ title: 'Renault Magnum tanker' }));
 
   await link(page, 'Words').click();
-  await page.getByLabel('Words and phrases').fill('magnum');
+  await typeInto(page.getByLabel('Words and phrases'), 'magnum');
   await button(page, 'Save the list').click();
   await expect(page.getByRole('status')).toBeVisible();
   await expectTidy(page);
 
   await link(page, 'Ads').click();
-  await page.getByRole('searchbox').fill('renault');
+  await typeInto(page.getByRole('searchbox'), 'renault');
   await button(page, 'Search').click();
   await expectTidy(page);
   await link(page, 'Renault Magnum tanker').click();

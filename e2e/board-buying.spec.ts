@@ -3,6 +3,7 @@ import { createApiClient } from './support/api';
 import { button, cards, field, flat, publish, shown, truck } from './support/board';
 import { expect, test } from './support/fixtures';
 import { signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 test.use({ settings: { SUITE: 'buying' } });
 
@@ -40,9 +41,9 @@ test('finds a Volvo or Scania tipper, 2012 to 2018, under 40,000, and keeps the 
   await page.getByRole('radio', { name: 'Transport 6' }).click();
   await page.getByRole('radio', { name: 'Trucks 6' }).click();
   await button(page, 'Filters').click();
-  await field(page, 'Price to').fill('40,000');
-  await field(page, 'Year from').fill('2012');
-  await field(page, 'Year to').fill('2018');
+  await typeInto(field(page, 'Price to'), '40,000');
+  await typeInto(field(page, 'Year from'), '2012');
+  await typeInto(field(page, 'Year to'), '2018');
   await page.getByRole('checkbox', { name: 'Volvo 2' }).click();
   await page.getByRole('checkbox', { name: 'Scania 1' }).click();
   await page.getByRole('checkbox', { name: 'Tipper 2' }).click();
@@ -91,10 +92,10 @@ test('finds a two-room flat to rent, also one with no price', async ({ page }) =
 test('names a reversed range and an unreadable number, and keeps what was typed', async ({ page }) => {
   await page.goto('/classifieds?category=transport');
   await button(page, 'Filters').click();
-  await field(page, 'Year from').fill('2018');
-  await field(page, 'Year to').fill('2012');
+  await typeInto(field(page, 'Year from'), '2018');
+  await typeInto(field(page, 'Year to'), '2012');
   await expect(shown(page, 'The upper limit is below the lower one')).toBeVisible();
-  await field(page, 'Price to').fill('15k');
+  await typeInto(field(page, 'Price to'), '15k');
   await expect(shown(page, /Write the number in full/)).toBeVisible();
   await expect(button(page, /^Fix/)).toBeDisabled();
   await expect(field(page, 'Year to')).toHaveValue('2012');
@@ -102,7 +103,7 @@ test('names a reversed range and an unreadable number, and keeps what was typed'
 
 test('corrects a typo, and remembers the search', async ({ page }) => {
   await page.goto('/classifieds');
-  await page.getByRole('searchbox').fill('tiper');
+  await typeInto(page.getByRole('searchbox'), 'tiper');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Showing results for “tipper”')).toBeVisible();
   await expect(cards(page)).toHaveCount(5);
@@ -120,9 +121,9 @@ test('a slow earlier reply does not replace a later one', async ({ page }) => {
   await page.route('**/ads?q=sofa&withCounts=true', (route) => released.then(() => route.continue()));
   await page.goto('/classifieds');
   const slow = page.waitForRequest('**/ads?q=sofa&withCounts=true');
-  await page.getByRole('searchbox').fill('sofa');
+  await typeInto(page.getByRole('searchbox'), 'sofa');
   const request = await slow;
-  await page.getByRole('searchbox').fill('studio');
+  await typeInto(page.getByRole('searchbox'), 'studio');
   await expect(cards(page)).toHaveText([/Studio to let/]);
   release();
   await (await request.response())?.finished();
@@ -156,7 +157,7 @@ test('lists and ads already seen stay readable offline after a restart', async (
   await page.goto('/classifieds?q=studio');
   await expect(cards(page)).toHaveText([/Studio to let/]);
 
-  await page.getByRole('searchbox').fill('never seen');
+  await typeInto(page.getByRole('searchbox'), 'never seen');
   await expect(shown(page, 'Couldn’t load this')).toBeVisible();
   await page.unroute('**/api/**');
   await expect(shown(page, 'No ads match')).toBeVisible();

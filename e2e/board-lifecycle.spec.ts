@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { approve, button, field, ownAds, publish, shown, truck } from './support/board';
 import { expect, test } from './support/fixtures';
+import { typeInto } from './support/typing';
 
 // The clock moves by a month here, which would end the ads of other files.
 test.use({ settings: { SUITE: 'lifecycle' } });
@@ -27,7 +28,7 @@ test('an ad is rejected, fixed, approved, edited, expires, is renewed, sold and 
     await expect(card).toContainText('Say which cab it has.');
     await button(page, 'Fix and resubmit').click();
     await expect(page.getByRole('radio', { name: 'Diesel' })).toBeChecked();
-    await field(page, 'Description').fill('Globetrotter cab.');
+    await typeInto(field(page, 'Description'), 'Globetrotter cab.');
     await button(page, 'Save changes').click();
     await expect(card).toContainText('Pending review');
   });
@@ -38,10 +39,10 @@ test('an ad is rejected, fixed, approved, edited, expires, is renewed, sold and 
     await expect(card).toContainText('Active · 30 days left');
     await expect(button(page, 'Renew')).toHaveCount(0);
     await button(page, 'Edit').click();
-    await field(page, 'Title').fill('Volvo FH 500 Globetrotter');
+    await typeInto(field(page, 'Title'), 'Volvo FH 500 Globetrotter');
     await button(page, 'Next: photos').click();
     await button(page, 'Next: price').click();
-    await field(page, 'Price').fill('29,500');
+    await typeInto(field(page, 'Price'), '29,500');
     await button(page, 'Save changes').click();
     await expect(card).toContainText('Your change is in review');
     expect(await client.as(null, 'GET', `/ads/${posted.id}`)).toMatchObject({
@@ -92,7 +93,7 @@ test('an unsent change comes back, and can be discarded', async ({ page, client,
   await publish(client, member, truck());
   await page.goto('/my-ads');
   await button(page, 'Edit').click();
-  await field(page, 'Description').fill('Second thoughts');
+  await typeInto(field(page, 'Description'), 'Second thoughts');
   await button(page, 'Close').click();
   await button(page, 'Edit').click();
   await expect(field(page, 'Description')).toHaveValue('Second thoughts');

@@ -11,6 +11,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
 import { signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 test.use({ settings: { SUITE: 'main job' } });
 
@@ -26,7 +27,7 @@ test('a guest signs up and posts a truck, a moderator approves it, and another g
   await describeTruck(page, '1940');
   await button(page, 'Next: photos').click();
   await expect(page.getByRole('alert')).toContainText('Enter a year from 1950');
-  await field(page, 'Year').fill('2015');
+  await typeInto(field(page, 'Year'), '2015');
   await button(page, 'Next: photos').click();
   await addPhotos(page, [await photoFile('red'), await photoFile('blue')]);
   await priceTruck(page);
@@ -47,7 +48,7 @@ test('a guest signs up and posts a truck, a moderator approves it, and another g
   await buyer.goto('/classifieds');
   await buyer.getByRole('radio', { name: 'Transport 1' }).click();
   await button(buyer, 'Filters').click();
-  await field(buyer, 'Year from').fill('2015');
+  await typeInto(field(buyer, 'Year from'), '2015');
   await buyer.getByRole('checkbox', { name: 'Volvo 1' }).click();
   await button(buyer, 'Show 1 ad').click();
   await cards(buyer).getByRole('link').click();

@@ -14,6 +14,7 @@ import {
 } from './support/board';
 import { expect, test } from './support/fixtures';
 import { signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 test(
   'a truck ad is refused with the year 1940, and is pending with 2015',
@@ -29,7 +30,7 @@ test(
     await expect(field(page, 'Mileage')).toHaveValue('640,000');
     await expectAccessible(page);
 
-    await field(page, 'Year').fill('2015');
+    await typeInto(field(page, 'Year'), '2015');
     await expect(page.getByRole('alert')).toHaveCount(0);
     await expect(field(page, 'Title')).toHaveValue('Volvo FH 500, 2015');
     await button(page, 'Next: photos').click();
@@ -161,7 +162,7 @@ test('a retry after a lost answer posts once, with the latest text', async ({ pa
   await priceTruck(page);
   await button(page, 'Post ad').click();
   await expect(page.getByRole('alert')).toContainText('can’t be reached');
-  await field(page, 'Price').fill('29000');
+  await typeInto(field(page, 'Price'), '29000');
   await button(page, 'Post ad').click();
   await expect(page.getByRole('article')).toContainText('€29,000');
   expect(await ownAds(client, member)).toHaveLength(1);
@@ -174,7 +175,7 @@ test('a draft survives a restart, and a 401 leads to sign-in and on to the post'
 }) => {
   await page.goto('/post');
   await describeTruck(page);
-  await field(page, 'Description').fill('Half typed');
+  await typeInto(field(page, 'Description'), 'Half typed');
   await expect(shown(page, 'Draft saved')).toBeVisible();
   await page.reload();
   await expect(field(page, 'Description')).toHaveValue('Half typed');
@@ -198,7 +199,7 @@ test('a similar ad starts from a copy, and a new one from the last phone', async
   await button(page, /^More for/).click();
   await button(page, 'Post a similar ad').click();
   await expect(field(page, 'Axles')).toHaveValue('3');
-  await field(page, 'Mileage').fill('0');
+  await typeInto(field(page, 'Mileage'), '0');
   await button(page, 'Next: photos').click();
   await button(page, 'Next: price').click();
   await button(page, 'Post ad').click();
@@ -206,7 +207,7 @@ test('a similar ad starts from a copy, and a new one from the last phone', async
 
   await button(page, 'Post an ad').click();
   await page.getByRole('radio', { name: 'Tutoring' }).click();
-  await field(page, 'Title').fill('Lorry driving lessons');
+  await typeInto(field(page, 'Title'), 'Lorry driving lessons');
   await button(page, 'Next: photos').click();
   await button(page, 'Next: price').click();
   await expect(field(page, 'Phone')).toHaveValue('+1 202 555 0142');

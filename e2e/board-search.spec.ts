@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { createApiClient } from './support/api';
 import { button, cards, shown, truck } from './support/board';
 import { expect, test } from './support/fixtures';
+import { typeInto } from './support/typing';
 
 test.use({ settings: { SUITE: 'search' } });
 
@@ -95,7 +96,7 @@ test('names the one word or filter to drop, and the cause of a refusal', async (
   await button(page, 'Show 1 ad').click();
   await expect(cards(page)).toHaveText([/Polo/]);
 
-  await box(page).fill('ab '.repeat(25));
+  await typeInto(box(page), 'ab '.repeat(25));
   await expect(shown(page, 'Search for up to 24 words')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { typeInto } from './support/typing';
 
 const nearMe = (page) => page.getByRole('switch', { name: /Near me/ });
 const places = (page) => page.getByRole('link').filter({ hasNotText: /^Ad(?=[A-Z])/ });
@@ -62,7 +63,7 @@ test('search and the category tree narrow the list', async ({ page }) => {
   await page.getByRole('radio', { name: 'Shopping', exact: true }).click();
   await page.getByRole('radio', { name: 'Supermarkets' }).click();
   await expect(places(page)).toHaveText([/Daily Basket/, /Greenfield Market/]);
-  await page.getByRole('searchbox').fill('cafe');
+  await typeInto(page.getByRole('searchbox'), 'cafe');
   await expect(page.getByText('No places found')).toBeVisible();
   await page.getByRole('button', { name: 'All categories' }).click();
   await expect(places(page)).toHaveText([/Anchor Café/, /Canal Bakery/]);
@@ -82,7 +83,7 @@ test('the map can be dragged, parts a cluster, and leads to a place whose phone 
     page.getByRole('button', { name: /Café|Bakery|Park|Market|Museum|Cinema|Hall|Bar/ }).first(),
   ).toBeVisible();
 
-  await page.getByRole('searchbox').fill('anchor');
+  await typeInto(page.getByRole('searchbox'), 'anchor');
   await expect(page.getByText('Anchor Café')).toBeVisible();
   await expect(
     page.getByRole('button', { name: /Bakery|Park|Market|Museum|Cinema|Hall|Bar|places/ }),

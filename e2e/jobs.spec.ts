@@ -2,12 +2,13 @@ import { expectAccessible } from './support/accessibility';
 import { button, field, shown } from './support/board';
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
+import { typeInto } from './support/typing';
 
 const link = (page, name) => page.getByRole('link', { name });
 const tab = (page, name) => page.getByRole('tab', { name });
 
 async function fill(page, values) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+  for (const [label, value] of Object.entries(values)) await typeInto(field(page, label), value);
 }
 
 test('11. the Résumés tab shows only once the employer toggle is on @acceptance', async ({
@@ -103,9 +104,9 @@ test('a vacancy is posted, approved, found by a guest and closed', async ({
   await expect(other.getByRole('status')).toContainText('Approved');
 
   await other.goto('/jobs');
-  await other.getByRole('searchbox').fill('drivers');
+  await typeInto(other.getByRole('searchbox'), 'drivers');
   await button(other, 'Salary filter').click();
-  await field(other, 'Lowest salary a month').fill('3,500');
+  await typeInto(field(other, 'Lowest salary a month'), '3,500');
   await button(other, 'Apply').click();
   await expect(shown(other, 'Nothing matches')).toBeVisible();
   await button(other, 'Remove From €3,500').click();

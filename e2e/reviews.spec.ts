@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
@@ -18,7 +19,7 @@ test('2. a guest signs in to review, and the average includes it @acceptance', a
   await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
   await signUp(page);
   await page.getByRole('radio', { name: '4 stars' }).click();
-  await page.getByRole('textbox', { name: 'Your review' }).fill('Thin crust and quick service.');
+  await typeInto(page.getByRole('textbox', { name: 'Your review' }), 'Thin crust and quick service.');
   await button(page, 'Submit review').click();
   await expect(page).toHaveURL('/organisations/sample-stone-oven');
   await expect(page.getByRole('img', { name: 'Rated 4.5 out of 5, 2 reviews' })).toBeVisible();
@@ -48,7 +49,7 @@ test('a refused, failed or abandoned review keeps what was typed', async ({ page
   const text = page.getByRole('textbox', { name: 'Your review' });
   await page.goto('/events/sample-harbour-jazz');
   await button(page, 'Write review').click();
-  await text.fill('Loud');
+  await typeInto(text, 'Loud');
   await button(page, 'Submit review').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Choose from 1 to 5 stars',
@@ -56,7 +57,7 @@ test('a refused, failed or abandoned review keeps what was typed', async ({ page
   ]);
 
   await page.getByRole('radio', { name: '3 stars' }).click();
-  await text.fill('Loud, but good');
+  await typeInto(text, 'Loud, but good');
   await client.demo('faults', { mode: 'offline', path: '/api/v1/reviews' });
   await button(page, 'Submit review').click();
   await expect(page.getByRole('alert')).toBeVisible();
@@ -89,7 +90,7 @@ test('a guest signs in to comment, and the count follows posting and deleting', 
   await signUp(page);
   await button(page, 'Post comment').click();
   await expect(page.getByRole('alert')).toHaveText('Fill in this field');
-  await box.fill('<b>At last</b>');
+  await typeInto(box, '<b>At last</b>');
   await button(page, 'Post comment').click();
   await expect(page.getByRole('listitem')).toContainText('<b>At last</b>');
   await expect(box).toHaveValue('');

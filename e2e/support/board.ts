@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { ApiClient, Member } from './api';
+import { typeInto } from './typing';
 
 export const truck = ({ vehicle = {}, ...rest }: Record<string, unknown> & { vehicle?: object } = {}) => ({
   category: 'transport',
@@ -58,14 +59,14 @@ export async function addPhotos(page: Page, files: Awaited<ReturnType<typeof pho
 export async function describeTruck(page: Page, year = '2015') {
   await page.getByRole('radio', { name: 'Trucks' }).click();
   await page.getByRole('radio', { name: 'Volvo' }).click();
-  await field(page, 'Model').fill('FH 500');
-  await field(page, 'Year').fill(year);
-  await field(page, 'Mileage').fill('640,000');
+  await typeInto(field(page, 'Model'), 'FH 500');
+  await typeInto(field(page, 'Year'), year);
+  await typeInto(field(page, 'Mileage'), '640,000');
 }
 
 /** From the photos to the end of the last step. */
 export async function priceTruck(page: Page) {
   await button(page, 'Next: price').click();
-  await field(page, 'Price').fill('31 500');
-  await field(page, 'Phone').fill('087 123 4567');
+  await typeInto(field(page, 'Price'), '31 500');
+  await typeInto(field(page, 'Phone'), '087 123 4567');
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { typeInto } from './typing';
 
 export type Account = { name: string; email: string; password: string };
 
@@ -20,16 +21,16 @@ export async function openSignInWindow(page: Page): Promise<Page> {
 }
 
 export async function fillSignUp(form: Page, { name, email, password }: Account) {
-  await form.getByLabel('Name').fill(name);
-  await form.getByLabel('Email').fill(email);
-  await form.getByLabel('Password').fill(password);
+  await typeInto(form.getByLabel('Name'), name);
+  await typeInto(form.getByLabel('Email'), email);
+  await typeInto(form.getByLabel('Password'), password);
   await form.getByRole('checkbox').check();
   await form.getByRole('button', { name: 'Create account' }).click();
 }
 
 export async function fillSignIn(form: Page, { email, password }: Account) {
-  await form.getByLabel('Email').fill(email);
-  await form.getByLabel('Password').fill(password);
+  await typeInto(form.getByLabel('Email'), email);
+  await typeInto(form.getByLabel('Password'), password);
   await form.getByRole('button', { name: 'Sign in' }).click();
 }
 
