@@ -14,6 +14,7 @@ export function boardInMemory(locale: string, ads) {
       memberId: 'seller',
       createdAt: new Date(),
       publishedAt: new Date(),
+      expiresAt: new Date('2027-02-01'),
       previousPrice: null,
       position,
       price,
@@ -21,7 +22,8 @@ export function boardInMemory(locale: string, ads) {
       content: { attributes: {}, ...content },
     }),
   );
-  const view = { index, now: new Date('2027-01-07'), current: index.listed, visible: index.listed };
+  const now = new Date('2027-01-07');
+  const view = { index, now, current: index.unexpiredAt(now), visible: index.unexpiredAt(now) };
   const search = (q, filters = {}) => select(view, { ...NO_FILTERS, q, ...filters });
   return {
     view,

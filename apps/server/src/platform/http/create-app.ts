@@ -50,6 +50,10 @@ export async function createApp(context: Context): Promise<App> {
   acceptEmptyJson(app);
 
   if (!settings.isDemo) await limitFloods(app);
+  // Or its tag, its length and the socket would each encode the text again.
+  app.addHook('onSend', (_request, _reply, payload, done) =>
+    done(null, typeof payload === 'string' ? Buffer.from(payload) : payload),
+  );
   await app.register(etag, { weak: true, hashFn: (payload) => hash('sha1', payload, 'base64') });
   await app.register(compress, COMPRESSION);
   await describeApi(app);

@@ -1,7 +1,8 @@
 import { isRange, offeredFilters, parameterOf } from '@city-guide/contract/board/scope';
 import type { AdFacets } from '@city-guide/contract/board/finding';
 import { wayToMore } from './loosening';
-import type { Choice, Group } from './memory/ad-index';
+import type { Group } from './memory/ad-index';
+import type { Choice } from './memory/facts';
 import { tagOf } from './reader/criteria';
 import type { Selection } from './selection';
 
@@ -30,7 +31,7 @@ const plain = (value: string): Choice[] => [{ tag: value, value }];
 function meantKind({ board: { index }, query, matches, filters }: Selection, found: Counted) {
   if (!query || filters.subcategory || found.length === 0) return undefined;
   const isNamed = query.reading.needs.every(({ unknownWord }) => !unknownWord);
-  const theThing = isNamed ? index.groups().count(index.filter(matches, query.criterion, 'facts')) : [];
+  const theThing = isNamed ? index.slots.count(index.filter(matches, query.criterion, 'facts')) : [];
   const [first, ...others] = (theThing.length > 0 ? theThing : found).map(([group]) => group);
   const isOne = others.every(
     ({ category, subcategory }) => category === first?.category && subcategory === first.subcategory,
@@ -47,7 +48,7 @@ export function countsOf(selection: Selection): AdFacets {
     (filters.subcategory ?? subcategory) === subcategory;
 
   // One count by kind and make gives the total, and the facets of the tree and of makes.
-  const byKind = board.index.groups().count(ignoring('subcategory', 'make'));
+  const byKind = board.index.slots.count(ignoring('subcategory', 'make'));
   const ofMakes = makes ? byKind.filter(([{ make }]) => make && makes.includes(make.tag)) : byKind;
   const found = ofMakes.filter(isInSubcategory);
   const facets: AdFacets['facets'] = {

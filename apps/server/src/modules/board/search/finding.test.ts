@@ -197,7 +197,7 @@ describe('the index', () => {
       expect(await lampsAt(price)).toBe(2125);
     }
     await expect
-      .poll(async () => (await currentIndex(server.context)).spentSlots, { timeout: 60_000 })
+      .poll(async () => (await currentIndex(server.context)).slots.spent, { timeout: 60_000 })
       .toBeLessThan(5000);
     expect(await lampsAt(48)).toBe(2125);
   });

@@ -45,7 +45,7 @@ class Follower {
     else if (changes.length > 1) await this.apply(copy, changes.slice(1));
     if (this.copy !== copy || changes.length === BATCH) return this.catchUp();
     this.version = version;
-    if (copy.index.spentSlots > copy.index.size + TOLERATED_SPENT_SLOTS) void this.compact();
+    if (copy.index.slots.spent > copy.index.slots.inUse + TOLERATED_SPENT_SLOTS) void this.compact();
     return copy.index;
   }
 
@@ -67,7 +67,7 @@ class Follower {
       // The database reads the next batch while this one is indexed.
       const indexing = setImmediate(ads).then((batch) => batch.forEach((ad) => copy.index.add(ad)));
       [ads] = await Promise.all([listedAfter(db, ads.at(-1)?.position ?? 0), indexing]);
-      progress(`Indexed ${copy.index.size} ads`);
+      progress(`Indexed ${copy.index.slots.inUse} ads`);
     }
     copy.index.settle();
     return copy;

@@ -25,7 +25,10 @@ function sortKey({ board: { index }, query, matches }: Selection, sort: AdSort) 
   const [range, sign] = SORTED_BY[sort] ?? [];
   if (!range || !sign) return undefined;
   const column = index.numbers(range);
-  return (slot: number) => (Number.isNaN(column.at(slot)) ? LAST : sign * column.at(slot));
+  return (slot: number) => {
+    const value = column.at(slot);
+    return Number.isNaN(value) ? LAST : sign * value;
+  };
 }
 
 const cursorShape = z.tuple([z.enum(AD_SORTS), z.int(), z.int()]);

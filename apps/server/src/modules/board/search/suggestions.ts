@@ -84,7 +84,7 @@ function vehiclesFor({ index, visible }: BoardView, typed: string): Candidate[] 
     'facts',
   );
   return [
-    ...commonest(index.groups().count(likely), ({ category, make }) =>
+    ...commonest(index.slots.count(likely), ({ category, make }) =>
       make && isBegun(namesOf(make.value))
         ? { label: make.value, filters: { category, choices: { make: [make.value] } } }
         : undefined,
@@ -119,7 +119,7 @@ export function suggest(board: BoardView, typed: string): Suggestion[] {
       .filter(({ count }) => count > 0);
 
   const categories = categoriesFor(board, q);
-  const withinKinds = commonest(board.index.groups().count(matches), ({ category, subcategory }) => {
+  const withinKinds = commonest(board.index.slots.count(matches), ({ category, subcategory }) => {
     if (categories.some(({ filters }) => filters.subcategory === subcategory)) return undefined;
     const scope =
       subcategory === 'other'

@@ -7,7 +7,8 @@ const LEAST_STEP = 256;
 /** One number of every ad, such as its price. */
 export class NumberColumn {
   /** By slot. NaN stands for no value. */
-  private readonly values: number[] = [];
+  private values = new Float64Array(0);
+  private slots = 0;
   /** Slots by rising value, and those that have come since they were last sorted. */
   private sorted: number[] = [];
   private unsorted: number[] = [];
@@ -16,13 +17,18 @@ export class NumberColumn {
   private step = LEAST_STEP;
 
   add(slot: number, value: number) {
-    while (this.values.length < slot) this.values.push(NaN);
-    this.values.push(value);
+    if (slot >= this.values.length) {
+      const grown = new Float64Array(Math.ceil(slot * 1.25) + LEAST_STEP).fill(NaN);
+      grown.set(this.values);
+      this.values = grown;
+    }
+    this.values[slot] = value;
+    this.slots = Math.max(this.slots, slot + 1);
     this.unsorted.push(slot);
   }
 
   at(slot: number): number {
-    return this.values[slot] ?? NaN;
+    return slot < this.values.length ? (this.values[slot] ?? NaN) : NaN;
   }
 
   /** Removes from the set the ads whose value is missing or out of the range. */
@@ -55,8 +61,8 @@ export class NumberColumn {
     if (this.unsorted.length <= this.step) return;
     this.sorted = this.sorted.concat(this.unsorted).sort((a, b) => this.at(a) - this.at(b));
     this.unsorted = [];
-    this.step = Math.max(LEAST_STEP, Math.ceil(this.values.length / STEPS));
-    const soFar = emptySet(this.values.length);
+    this.step = Math.max(LEAST_STEP, Math.ceil(this.slots / STEPS));
+    const soFar = emptySet(this.slots);
     this.lowest = [emptySet(0)];
     for (let rank = 0; rank < this.sorted.length; rank += this.step) {
       for (const slot of this.sorted.slice(rank, rank + this.step)) soFar.add(slot);

@@ -16,6 +16,14 @@ export function addNewest(set: AdSet, slot: number) {
   set.add(slot);
 }
 
+/** The set must have room for them, which spares the check for it at each. */
+function addAll({ words }: AdSet, slots: number[]) {
+  for (let at = 0; at < slots.length; at++) {
+    const slot = slots[at] ?? 0;
+    words[slot >> 5] = (words[slot >> 5] ?? 0) | (1 << slot);
+  }
+}
+
 /** A list takes 64 bits an entry, so from this share of the slots on, a set is smaller. */
 const DENSE_SHARE = 1 / 64;
 const LEAST_DENSE = 512;
@@ -24,7 +32,7 @@ const LEAST_DENSE = 512;
 export class Postings {
   private readonly byKey = new Map<string, number | number[] | AdSet>();
 
-  /** Slots arrive in rising order. Says whether the key is new. */
+  /** All the keys of one slot arrive together. Says whether the key is new. */
   add(key: string, slot: number): boolean {
     const ads = this.byKey.get(key);
     if (ads === undefined) this.byKey.set(key, slot);
@@ -32,7 +40,7 @@ export class Postings {
     else if (!Array.isArray(ads)) addNewest(ads, slot);
     else if (ads[ads.length - 1] !== slot && ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
       const set = emptySet(slot + 1);
-      this.addTo(set, key);
+      for (const each of ads) addNewest(set, each);
       this.byKey.set(key, set);
     }
     return ads === undefined;
@@ -41,7 +49,7 @@ export class Postings {
   addTo(set: AdSet, key: string) {
     const ads = this.byKey.get(key);
     if (typeof ads === 'number') set.add(ads);
-    else if (Array.isArray(ads)) for (const slot of ads) set.add(slot);
+    else if (Array.isArray(ads)) addAll(set, ads);
     else if (ads) set.union(ads);
   }
 

@@ -5,7 +5,7 @@ import type { AdSet } from './postings';
 type Rank = { key: number; position: number };
 type Ranked = Rank & { slot: number };
 
-type Positions = { numbers(name: 'position'): NumberColumn; topPositions: number[] };
+type Positions = { numbers(name: 'position'): NumberColumn; slots: { topPositions: number[] } };
 type Order = { keyOf?: (slot: number) => number; after?: Rank };
 
 const isAhead = (a: Rank, key: number, position: number) =>
@@ -22,20 +22,22 @@ function insert(best: Ranked[], ad: Ranked, count: number) {
 /** The first ads of a set. Without `keyOf`, the newest. */
 export function firstOf(index: Positions, { words }: AdSet, count: number, { keyOf, after }: Order = {}) {
   const positions = index.numbers('position');
+  const { topPositions } = index.slots;
   const best: Ranked[] = [];
-  let last: Rank | undefined;
-  for (let at = words.length - 1; at >= 0; at--) {
-    for (let bits = (words[at] ?? 0) | 0; bits !== 0;) {
-      const bit = 31 - Math.clz32(bits);
-      bits ^= 1 << bit;
-      const slot = at * 32 + bit;
-      if (last && !keyOf && last.position > (index.topPositions[slot] ?? 0)) return best;
-      const key = keyOf ? keyOf(slot) : 0;
-      if (last && last.key > key) continue;
+  // What an ad must beat, once there are enough.
+  let [lastKey, lastPosition] = [-Infinity, -Infinity];
+  for (let at = Math.min(words.length, topPositions.length) - 1; at >= 0; at--) {
+    let bits = (words[at] ?? 0) | 0;
+    if (bits === 0 || (keyOf === undefined && (topPositions[at] ?? 0) < lastPosition)) continue;
+    for (; bits !== 0; bits ^= 1 << (31 - Math.clz32(bits))) {
+      const slot = at * 32 + 31 - Math.clz32(bits);
+      const key = keyOf === undefined ? 0 : keyOf(slot);
+      if (key < lastKey) continue;
       const position = positions.at(slot);
-      if ((last && isAhead(last, key, position)) || (after && !isAhead(after, key, position))) continue;
+      if ((key === lastKey && position < lastPosition) || (after && !isAhead(after, key, position))) continue;
       insert(best, { key, position, slot }, count);
-      if (best.length === count) last = best[count - 1];
+      const last = best.length === count && best[count - 1];
+      if (last) ({ key: lastKey, position: lastPosition } = last);
     }
   }
   return best;

@@ -39,7 +39,9 @@ export class Vocabulary {
   /** A singular may be its plural's stem and not its own, so both are looked for both ways. */
   formsOf(term: string): string[] {
     const stem = this.stems.get(term) ?? this.lexicon.language.stem(term);
-    return [...new Set([term, stem].concat(this.byStem.get(stem) ?? [], this.byStem.get(term) ?? []))];
+    const forms = this.byStem.get(stem) ?? [];
+    const others = stem === term ? [term] : [term, stem, ...(this.byStem.get(term) ?? [])];
+    return forms.concat(others.filter((word) => !forms.includes(word)));
   }
 
   startingWith(start: string): string[] {
