@@ -1,29 +1,10 @@
-import { expectAccessible } from './support/accessibility';
 import { button, ownAds, photoFile, publish, truck } from './support/board';
 import { expect, test } from './support/fixtures';
-import { enterBackOffice } from './support/office';
+import { enterBackOffice, expectTidy, link, press, title } from './support/office';
 import { typeInto } from './support/typing';
 
 // A server of its own, so that the queue holds only what these tests post.
 test.use({ settings: { CONTACT_EMAIL: 'moderators@example.com' } });
-
-const link = (page, name) => page.getByRole('link', { name, exact: true });
-const title = (page, name) => page.getByRole('heading', { level: 1, name });
-
-async function expectTidy(page) {
-  await page.waitForLoadState();
-  await expectAccessible(page);
-  expect(
-    await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth),
-    'no sideways scrolling',
-  ).toBe(true);
-}
-
-async function press(page, key, next) {
-  await page.waitForLoadState();
-  await page.keyboard.press(key);
-  await expect(title(page, next)).toBeVisible();
-}
 
 test.beforeEach(({ page, server }) => enterBackOffice(page, server));
 

@@ -4,6 +4,17 @@
   padding: 16px 16px 48px;
 }
 
+/* The second half of a double tap would land on the next post's button. */
+.after-decision {
+  animation: ignore-taps 600ms;
+}
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
+
 .pills {
   display: flex;
   gap: 8px;
@@ -158,7 +169,7 @@ html:has(.approval) {
 
 .photos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(8rem, 100%), 1fr));
   gap: 8px;
 }
 .photos img {
@@ -250,8 +261,17 @@ kbd {
 .dock {
   position: sticky;
   bottom: 12px;
+  max-height: 80dvh;
+  overflow-y: auto;
   padding: 10px 12px 10px 16px;
   box-shadow: 0 4px 24px #1c21261f;
+}
+.dock summary {
+  align-content: center;
+  min-height: 44px;
+  color: var(--danger);
+  font-weight: 700;
+  cursor: pointer;
 }
 .entry.tall {
   align-items: start;
@@ -264,7 +284,7 @@ kbd {
   margin-top: -8px;
 }
 .entry.tall .photos {
-  grid-template-columns: repeat(auto-fill, 5.25rem);
+  grid-template-columns: repeat(auto-fill, min(5.25rem, 100%));
 }
 .clipped {
   overflow: hidden;

@@ -13,6 +13,7 @@ import { adLinkPreview } from './modules/board/ads/link-preview';
 import { ownerAdRoutes } from './modules/board/ads/owner-routes';
 import { publicAdRoutes } from './modules/board/ads/public-routes';
 import { forgetSeller } from './modules/board/ads/seller-changes';
+import { compareEarlierPhotos } from './modules/board/photos/likeness';
 import { removeDiscardedPhotos, sweepPhotos } from './modules/board/photos/removal';
 import { photoFiles, photoUploadRoute } from './modules/board/photos/routes';
 import { savedAdRoutes } from './modules/board/saved/ad-routes';
@@ -36,7 +37,7 @@ import { photoReportRoutes } from './modules/guide/photo-reports/routes';
 import { reviewRoutes } from './modules/guide/reviews/routes';
 import { weatherRoutes } from './modules/guide/weather/routes';
 import { resumeRoutes } from './modules/jobs/resume-routes';
-import { expireVacancies, reindexJobs } from './modules/jobs/upkeep';
+import { catchUpVacancies, expireVacancies, reindexJobs } from './modules/jobs/upkeep';
 import { vacancyRoutes } from './modules/jobs/vacancy-routes';
 import { guardApi } from './modules/members/accounts/access';
 import type { DeletionStep } from './modules/members/accounts/deletion';
@@ -52,6 +53,8 @@ import { oauthEndpoints } from './modules/members/sign-in/oauth';
 import { resetPages } from './modules/members/sign-in/reset-pages';
 import { forgetExpiredAccess } from './modules/members/sign-in/sweep';
 import { adDecisionRoutes } from './modules/moderation/ad-decision-routes';
+import { markEarlierOffences } from './modules/moderation/marks';
+import { queueRoutes } from './modules/moderation/queue-routes';
 import { reportRoutes } from './modules/moderation/report-routes';
 import { cinemaCallback } from './modules/tickets/callback';
 import { prepareTickets } from './modules/tickets/orders';
@@ -76,14 +79,17 @@ export const MODULES: Module[] = Object.values({
 
   accounts: { api: [accountRoutes(onDeletion), blockRoutes] },
   policies: { pages: [policyPages], prepare: [contactNotes] },
-  notices: { api: [noticeRoutes([catchUpExpiry, announceNewMatches])], tasks: [forgetOldNotices] },
+  notices: {
+    api: [noticeRoutes([catchUpExpiry, catchUpVacancies, announceNewMatches])],
+    tasks: [forgetOldNotices],
+  },
   signIn: {
     pages: [oauthEndpoints, entryPages, resetPages, deletionPage(onDeletion)],
     tasks: [forgetExpiredAccess],
     prepare: [inviteFirstModerator],
   },
 
-  photos: { api: [photoUploadRoute], pages: [photoFiles], tasks: [sweepPhotos] },
+  photos: { api: [photoUploadRoute], pages: [photoFiles], tasks: [sweepPhotos, compareEarlierPhotos] },
   search: { api: [searchRoutes], tasks: [forgetOldChanges], prepare: [loadIndex] },
   ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds], head: adLinkPreview },
   saved: { api: [savedAdRoutes, savedSearchRoutes] },
@@ -111,7 +117,7 @@ export const MODULES: Module[] = Object.values({
   jobs: { api: [vacancyRoutes, resumeRoutes], tasks: [expireVacancies], prepare: [reindexJobs] },
   tickets: { api: [ticketRoutes, cinemaCallback], pages: [ticketReturnPage], prepare: [prepareTickets] },
 
-  moderation: { api: [reportRoutes, adDecisionRoutes] },
+  moderation: { api: [reportRoutes, queueRoutes, adDecisionRoutes], prepare: [markEarlierOffences] },
   backOffice: { pages: [officePages, feedPage] },
   samples: {
     pages: [samplePictureRoutes, pretendCinema],

@@ -2,7 +2,6 @@ import { API_PREFIX } from '@city-guide/contract/routes/route';
 import { ROUTES } from '@city-guide/contract/routes/table';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { acquireEverything } from './test/belongings';
-import { newEmployer } from './test/jobs';
 import { newModerator } from './test/office';
 import { serverForTests } from './test/server';
 
@@ -25,7 +24,8 @@ it('describes a time as the text that it is on the wire', async () => {
 });
 
 it('answers 400 to a bad cursor, in every list', async () => {
-  const { token } = await newEmployer(server);
+  const { token } = await newModerator(server);
+  await server.ok('PATCH', '/me', { token, body: { isEmployer: true } });
   const { paths } = await server.get('/openapi.json');
   const lists = Object.keys(paths)
     .filter(

@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { acquireEverything } from '../test/belongings';
 import { boardOf, picture, sofa, truck } from '../test/board';
 import { visit } from '../test/browser';
+import { BACKOFFICE_KEY } from '../test/client';
 import { newModerator } from '../test/office';
 import { serverForTests } from '../test/server';
 
@@ -15,15 +16,19 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   await sql`delete from members where id <> ${office.id}`.execute(server.db);
+  await server.db.deleteFrom('marks').execute();
   seller = await server.member();
 });
 
 const pageOf = (ad) => `/posts/ad/${ad.id}`;
 const ownView = (ad) => server.get(`/ads/${ad.id}`, seller.token);
+const queue = () => server.all('/backoffice/queue', office.token);
+const latestNotice = async () => (await server.get('/me/notices', seller.token)).items[0];
+const wordsOn = async (path) => (await office.open(path)).text.replace(/<[^>]+>/g, '');
 const boardIds = async () => (await server.all('/ads')).map(({ id }) => id);
 
-async function report(targetType, { id }, token?) {
-  const body = { targetType, targetId: id, reason: 'scam', note: 'Asked for a deposit' };
+async function report(targetType, { id }, token?, fields = {}) {
+  const body = { targetType, targetId: id, reason: 'scam', note: 'Asked for a deposit', ...fields };
   return server.call('POST', '/reports', { token: token ?? (await server.member()).token, body });
 }
 
@@ -84,6 +89,80 @@ describe('the queue', () => {
     );
     expect(decodeURIComponent(done.headers.get('set-cookie'))).toContain('Approved 2. Skipped 1');
     expect(await boardIds()).toEqual([ads[2].id, ads[0].id]);
+  });
+
+  test('rejects several at once for one reason, and keeps the ticks while that is missing', async () => {
+    const ads = [await board.post(seller.token), await board.post(seller.token, sofa())];
+    const ticks = ads.map(({ id, revision }) => ['post', `ad ${id} ${revision}`]);
+    const refused = await office.send('/reject', ticks);
+    expect([refused.status, refused.text.match(/ checked/g).length]).toEqual([400, 2]);
+    await office.send('/reject', [...ticks, ['preset', 'It is spam.'], ['note', 'Stop it.']]);
+    for (const ad of ads) expect((await ownView(ad)).rejectionReason).toBe('It is spam. Stop it.');
+  });
+
+  test('has tabs for flagged and clean posts, and a decision stays within its tab', async () => {
+    const post = (title, description = '') => board.post(seller.token, sofa({ title, description }));
+    const [linked, clean, phoned] = [
+      await post('Red sofa', 'www.example.com'),
+      await post('Blue sofa'),
+      await post('Grey sofa', 'Ring 085 012 3456'),
+    ];
+    await report('ad', await board.publish(seller.token));
+    expect(await wordsOn('')).toContain('All 4Reported 1Flagged 2Clean 1');
+    expect(await office.listed('?show=clean')).toEqual([`ad/${clean.id}`]);
+    expect(await office.listed('?show=flagged')).toEqual([`ad/${linked.id}`, `ad/${phoned.id}`]);
+    const { location } = await office.send(`${pageOf(linked)}?show=flagged`, {
+      action: 'approve',
+      revision: 1,
+    });
+    expect(location).toContain(`${pageOf(phoned)}?show=flagged`);
+  });
+
+  test('is listed by the API, and deciding between its pages skips nothing', async () => {
+    const live = await board.publish(seller.token, truck({ description: 'Ring 085 012 3456' }));
+    const waiting = [];
+    while (waiting.length < 22)
+      waiting.push(
+        await board.post((await server.member()).token, sofa({ title: `Sofa ${waiting.length}` })),
+      );
+    await report('ad', live);
+    const {
+      items: [reported, ...first],
+      nextCursor,
+    } = await server.get('/backoffice/queue', BACKOFFICE_KEY);
+    expect(reported).toMatchObject({
+      type: 'ad',
+      id: live.id,
+      revision: live.revision,
+      isWaiting: false,
+      flags: [{ code: 'phone-in-text' }],
+      reports: [{ reason: 'scam', note: 'Asked for a deposit' }],
+    });
+    for (const item of first) expect((await board.decide(item, 'approve')).status).toBe(200);
+    const rest = await server.get(`/backoffice/queue?cursor=${nextCursor}`, BACKOFFICE_KEY);
+    expect([...first, ...rest.items].map(({ id }) => id)).toEqual(waiting.map(({ id }) => id));
+    expect(rest.nextCursor).toBeNull();
+  });
+
+  test('corrects a subcategory while approving, where the attributes allow it, and tells the seller', async () => {
+    const ad = await board.post(seller.token, truck({ attributes: { emissionClass: 'euro-6' } }));
+    const offered = [...(await office.open(pageOf(ad))).text.matchAll(/<option value="([^"]+)"/g)];
+    expect(offered.map((option) => option[1])).toEqual(['transport/buses']);
+    expect((await board.decide(ad, 'approve', { moveTo: 'goods/kids' })).status).toBe(400);
+    await office.send(pageOf(ad), { action: 'approve', revision: ad.revision, moveTo: 'transport/buses' });
+    expect(await server.all('/ads?subcategory=buses')).toMatchObject([{ id: ad.id }]);
+    const reason = 'A moderator moved it to Transport › Buses.';
+    expect(await latestNotice()).toMatchObject({ kind: 'approved', reason });
+    expect(await wordsOn('/audit')).toContain(reason);
+  });
+
+  test('records a verdict on an edit as one on the edit', async () => {
+    const ad = await board.publish(seller.token, sofa());
+    await board.decide(await board.edit(seller.token, ad, sofa({ title: 'Gold sofa' })), 'reject', {
+      reason: 'No',
+    });
+    expect(await wordsOn('/audit')).toContain('Rejected an edit of the ad “Green sofa”');
+    expect(await wordsOn(`/members/${seller.id}`)).toContain('Rejected0Edits rejected1');
   });
 
   test('shows an edit as before and after, and markup as text', async () => {
@@ -157,6 +236,49 @@ describe('reports', () => {
     expect(await office.listed()).toEqual([]);
   });
 
+  test('reach the queue with a new reason, where one member still counts once', async () => {
+    const ad = await board.publish(seller.token);
+    const { token } = await server.member();
+    await report('ad', ad, token);
+    await office.send(pageOf(ad), { action: 'dismiss' });
+    await report('ad', ad, token, { reason: 'spam', note: 'Posted daily' });
+    await report('ad', ad, token, { reason: 'prohibited', note: 'It is stolen' });
+    expect(await queue()).toMatchObject([
+      { reports: [{ reason: 'prohibited', earlier: [{ reason: 'spam' }] }] },
+    ]);
+    expect((await office.open('')).text).toContain('>1 report<');
+    expect(await wordsOn(pageOf(ad))).toMatch(/Posted daily.*It is stolen/);
+  });
+
+  test('can be made again once the ad was taken down and republished', async () => {
+    const ad = await board.publish(seller.token);
+    const { token } = await server.member();
+    await report('ad', ad, token);
+    await board.decide(ad, 'take-down', { reason: 'Scam' });
+    await board.decide((await board.act(seller.token, ad, 'submit')).body, 'approve');
+    await report('ad', ad, token);
+    expect(await queue()).toMatchObject([{ id: ad.id, reports: [{ reason: 'scam' }] }]);
+  });
+
+  test('stay open if they arrive after the page that dismisses the others', async () => {
+    const ad = await board.publish(seller.token);
+    await report('ad', ad);
+    const [, lastReport] = /name="lastReport" value="(\d+)"/.exec((await office.open(pageOf(ad))).text);
+    await report('ad', ad, undefined, { note: 'Came later' });
+    expect((await office.send(pageOf(ad), { action: 'dismiss', lastReport })).location).toContain(pageOf(ad));
+    expect(await queue()).toMatchObject([{ reports: [{ note: 'Came later' }] }]);
+  });
+
+  test('stay on the seller’s record, and beside their next ad, when the ad is deleted', async () => {
+    const ad = await board.publish(seller.token, sofa());
+    await report('ad', ad);
+    await server.ok('DELETE', `/ads/${ad.id}`, seller);
+    for (const path of [`/members/${seller.id}`, pageOf(await board.post(seller.token))])
+      expect(await wordsOn(path)).toMatch(
+        /Asked for a depositOn the ad “Green sofa”.*deleted it before a decision/,
+      );
+  });
+
   test('are refused on one’s own post and on one that is not public', async () => {
     expect((await report('ad', await board.publish(seller.token), seller.token)).body.code).toBe('own-post');
     expect((await report('ad', await board.post(seller.token))).status).toBe(404);
@@ -172,7 +294,16 @@ describe('reports', () => {
       await office.send(`/posts/${type}/${post.id}`, { action: 'take-down', preset: 'It is spam.' });
       expect(await office.listed()).toEqual([]);
       expect((await report(type, post)).status).toBe(404);
+      expect(await latestNotice()).toMatchObject({
+        kind: 'taken-down',
+        targetType: type,
+        targetId: post.id,
+        reason: 'It is spam.',
+      });
     }
+    expect(await wordsOn('/audit')).toMatch(
+      /Took down a review of “.*Took down a comment on “.*Took down the résumé “Welder”/,
+    );
   });
 
   test('leave the queue with a deleted post, and with a take-down by key, which is recorded too', async () => {
@@ -192,6 +323,54 @@ test('search finds an ad by its words, by its title off the board, and by its li
   expect(await find('owner fh500')).toEqual([`ad/${live.id}`]);
   expect(await find('0% WOOL_')).toEqual([`ad/${pending.id}`]);
   expect(await find(`${server.url}/ads/${live.id}`)).toEqual([`ad/${live.id}`]);
+});
+
+test('search finds ads and members by phone, and by a link with more after its id', async () => {
+  const ad = await board.post(seller.token, sofa({ phone: '085 012 3456' }));
+  await board.post((await server.member()).token);
+  const links = ['/', `?utm_source=${'x'.repeat(300)}`, '/?from=/a/b#top'].map(
+    (end) => `${server.url}/ads/${ad.id}${end}`,
+  );
+  for (const text of ['0850123456', '+353 85 012 3456', ...links]) {
+    const query = `?q=${encodeURIComponent(text)}`;
+    expect(await office.listed(`/ads${query}`)).toEqual([`ad/${ad.id}`]);
+    expect((await office.open(`/members${query}`)).text.match(/(?<=members\/)[\w-]+/g)).toEqual([seller.id]);
+  }
+});
+
+test('a review that replaces a hidden one, edited or posted afresh, waits for a moderator', async () => {
+  const target = { targetType: 'organisation', targetId: 'sample-lido' };
+  const write = (text) => server.ok('PUT', '/reviews', { ...seller, body: { ...target, rating: 1, text } });
+  const shown = () => server.all(`/reviews?${new URLSearchParams(target)}`);
+  const { id } = await write('A rude review.');
+  await office.send(`/posts/review/${id}`, { action: 'take-down', preset: 'Abusive.' });
+  expect((await write('A rude review!')).status).toBe('pending');
+  await server.ok('DELETE', `/reviews/${id}`, seller);
+  expect((await write('A rude review?')).status).toBe('pending');
+  expect(await shown()).toEqual([]);
+
+  const [seen] = await queue();
+  const approve = ({ id, revision }) => office.send(`/posts/review/${id}`, { action: 'approve', revision });
+  await write('A fair review.');
+  expect((await approve(seen)).status).toBe(409);
+  await approve((await queue())[0]);
+  expect(await shown()).toMatchObject([{ text: 'A fair review.' }]);
+  expect(await latestNotice()).toMatchObject({ kind: 'approved', targetType: 'review' });
+  expect((await write('A fairer review.')).status).toBe('visible');
+});
+
+test('an employer is told once that a vacancy has expired', async () => {
+  const { vacancy } = await acquireEverything(server, seller.token);
+  await server.db.deleteFrom('noticeSettings').execute();
+  await server.db
+    .updateTable('vacancies')
+    .set({ expiresAt: new Date(0) })
+    .execute();
+  await Promise.all([latestNotice(), latestNotice()]);
+  const notices = await server.all('/me/notices', seller.token);
+  expect(notices.filter(({ kind }) => kind === 'expired')).toMatchObject([
+    { targetId: vacancy.id, subject: vacancy.title },
+  ]);
 });
 
 test('a post without this session’s CSRF token changes nothing, and signing out ends the session', async () => {

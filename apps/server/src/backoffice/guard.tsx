@@ -37,7 +37,13 @@ export async function serveOffice(app: App, context: Context) {
   app.addHook('onRequest', async (request, reply) => {
     const { [OFFICE_COOKIE]: token, [OUTCOME_COOKIE]: outcome } = request.cookies;
     const member = token && (await findByToken(context.db, token));
-    if (!member) return reply.redirect(SIGN_IN_PATH, 303);
+    if (!member) {
+      const isDeepLink = request.method === 'GET' && request.url !== OFFICE_PATH;
+      return reply.redirect(
+        isDeepLink ? `${SIGN_IN_PATH}?${new URLSearchParams({ next: request.url })}` : SIGN_IN_PATH,
+        303,
+      );
+    }
     if (!member.isModerator || member.bannedAt) {
       const page = (
         <NarrowPage

@@ -40,7 +40,7 @@ type OfficePageProps = {
 };
 
 export function OfficePage({
-  request: { office },
+  request: { office, method },
   section,
   title = sectionName(section),
   children,
@@ -74,7 +74,7 @@ export function OfficePage({
               ))}
             </nav>
           </header>
-          <main class="stack">
+          <main class={office.outcome || method === 'POST' ? 'stack after-decision' : 'stack'}>
             {office.outcome && (
               <p class="note success" role="status">
                 {office.outcome}

@@ -2,10 +2,10 @@ import { textField } from '@city-guide/contract/common/fields';
 import { idParamsSchema } from '@city-guide/contract/common/paging';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { readTrail, recordAction } from '../modules/members/audit/trail';
+import { readTrail } from '../modules/members/audit/trail';
 import type { PostKind } from '../modules/members/posts/post-kind';
-import { issueResetLink } from '../modules/members/sign-in/credentials';
 import { findInOrder, POST_KINDS } from '../modules/moderation/kinds';
+import { handOutResetLink } from '../modules/moderation/password-links';
 import { MAX_RESULTS, type MemberRow } from '../modules/moderation/search';
 import { setBan, setModerator } from '../modules/moderation/standing';
 import type { Context } from '../platform/context';
@@ -13,12 +13,20 @@ import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { FactList } from '../platform/pages/facts';
 import { LabelledInput, submitForm } from '../platform/pages/forms';
-import { parseOrRefuse, Problem } from '../platform/problem';
+import { parseOrRefuse } from '../platform/problem';
 import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { NothingHere, OfficeForm, OfficePage, Panel } from './layout';
-import { findMember, memberAddress, MemberBadges, recordOf, TrailLines } from './member-parts';
+import {
+  findMember,
+  mailFailureNotes,
+  memberAddress,
+  MemberBadges,
+  recordOf,
+  TrailLines,
+} from './member-parts';
 import { PostRows } from './post-parts';
+import { reportRecord } from './report-parts';
 
 const PATH = '/backoffice/members/:id';
 
@@ -102,6 +110,7 @@ export const memberPage: Routes = (app, context) => {
           {member.email} <MemberBadges member={member} />
         </p>
         {member.banReason && <p class="note danger prose">{member.banReason}</p>}
+        {await mailFailureNotes(context, member.id)}
         {resetLink && (
           <Panel title={say('office:member.linkTitle')}>
             <LabelledInput
@@ -119,14 +128,13 @@ export const memberPage: Routes = (app, context) => {
           <div class="stack">
             <Panel title={say('office:member.account')}>
               <StandingForms member={member} />
-              {!settings.SMTP_URL && (
-                <ActionForm action="reset-link">{say('office:member.issueLink')}</ActionForm>
-              )}
+              <ActionForm action="reset-link">{say('office:member.issueLink')}</ActionForm>
             </Panel>
             <Panel title={say('office:member.record')}>
               <FactList facts={await recordOf(context, member)} />
               <TrailLines entries={trail} city={settings.city} />
             </Panel>
+            {await reportRecord(context, member.id)}
           </div>
         </div>
       </OfficePage>
@@ -148,9 +156,8 @@ export const memberPage: Routes = (app, context) => {
         const form = parseOrRefuse(formSchema, request.body);
         const { action } = form;
         if (action === 'reset-link') {
-          if (settings.SMTP_URL) throw new Problem(409, 'by-mail', say('office:member.linksByMail'));
-          await recordAction(db, { ...act, action, at: context.clock.now() });
-          return sendPage(reply, await page(request, member, await issueResetLink(context, member.id)));
+          const link = await handOutResetLink(context, member, act.moderatorId);
+          return sendPage(reply, await page(request, member, link));
         }
         if (action === 'ban' || action === 'unban')
           await setBan(context, act, action === 'ban' ? form.reason : null);

@@ -1,5 +1,6 @@
 import type { City } from '@city-guide/contract/common/city';
 import type { TrailEntry } from '../modules/members/audit/trail';
+import { readMailFailures } from '../modules/members/sign-in/mail-failures';
 import { memberRows, type MemberRow } from '../modules/moderation/search';
 import type { Context } from '../platform/context';
 import { formatMoment } from '../platform/pages/facts';
@@ -7,7 +8,7 @@ import { richText } from '../platform/pages/rich-text';
 import { notFound } from '../platform/problem';
 import { say } from '../platform/texts';
 import type { AuditAction } from '../schema/moderation';
-import { postAddress } from './post-parts';
+import { PostMention } from './post-parts';
 
 export const memberAddress = (id: string) => `/backoffice/members/${encodeURIComponent(id)}`;
 
@@ -32,6 +33,7 @@ export async function recordOf({ db, settings: { city } }: Context, { id, create
     }),
     [say('office:member.approved')]: count('approve'),
     [say('office:member.rejected')]: count('reject'),
+    [say('office:member.editsRejected')]: count('reject-edit'),
     [say('office:member.takenDown')]: count('take-down'),
   };
 }
@@ -74,7 +76,7 @@ const trailSentence = ({
   memberName,
 }: TrailEntry) =>
   richText(`office:audit.entry.${action}`, {
-    post: type && id ? <a href={postAddress({ type, id })}>{subject}</a> : say('office:audit.deletedPost'),
+    post: type ? <PostMention type={type} id={id} title={subject} /> : '',
     subject: subject ?? '',
     member: <MemberLink id={memberId} name={memberName} />,
   });
@@ -88,10 +90,25 @@ export function TrailLines({ entries, city }: { entries: TrailEntry[]; city: Cit
           <p>{trailSentence(entry)}</p>
           {entry.detail && <p class="prose small">{entry.detail}</p>}
           <p class="quiet small">
-            {entry.moderatorName ?? say('office:audit.unknownModerator')} · {formatMoment(entry.at, city)}
+            {entry.moderatorName ??
+              say(`office:audit.${entry.action === 'restore-ban' ? 'automatic' : 'unknownModerator'}`)}{' '}
+            · {formatMoment(entry.at, city)}
           </p>
         </li>
       ))}
     </ul>
   );
+}
+
+/** Says whose password links could not be mailed. */
+export async function mailFailureNotes(context: Context, memberId?: string) {
+  return (await readMailFailures(context, memberId)).map(({ memberId: id, displayName, at, cause }) => (
+    <p key={id} class="note warning">
+      {richText('office:member.mailFailed', {
+        member: <MemberLink id={id} name={displayName} />,
+        time: formatMoment(at, context.settings.city),
+        cause,
+      })}
+    </p>
+  ));
 }

@@ -1,53 +1,33 @@
-import { blankable, textField } from '@city-guide/contract/common/fields';
 import { idParamsSchema } from '@city-guide/contract/common/paging';
 import { reportTargetTypes } from '@city-guide/contract/members/report-reasons';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { kindOf } from '../modules/moderation/kinds';
+import { kindOf, proposedVersion } from '../modules/moderation/kinds';
 import { readQueue, type QueueFilter } from '../modules/moderation/queue';
-import { decide, findPost, type Verdict } from '../modules/moderation/verdicts';
+import { readOpenReports } from '../modules/moderation/reports';
+import { decide, findPost } from '../modules/moderation/verdicts';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
 import { submitForm } from '../platform/pages/forms';
-import { invalid, parseOrRefuse } from '../platform/problem';
 import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
 import { filterQuery, postAddress } from './post-parts';
 import { postView } from './post-view';
 import { filterSchema } from './queue-page';
+import { readVerdict } from './verdict-input';
 
 const PATH = '/backoffice/posts/:type/:id';
-const LOOK_AHEAD = 500;
 
 const targetSchema = idParamsSchema.extend({ type: z.enum(reportTargetTypes) });
 type Target = z.output<typeof targetSchema>;
-
-const noteField = blankable(textField({ max: 800, multiline: true }));
-const formSchema = z.object({
-  action: z.enum(['approve', 'reject', 'take-down', 'dismiss']),
-  revision: z.coerce.number().int().default(0),
-  preset: blankable(textField({ max: 199 })),
-  note: noteField,
-  takeDownNote: noteField,
-});
-
-function readVerdict(body: unknown): Verdict {
-  const form = parseOrRefuse(formSchema, body);
-  const { action, revision } = form;
-  if (action === 'approve' || action === 'dismiss') return { action, revision };
-  const path = action === 'reject' ? 'note' : 'takeDownNote';
-  const reason = [form.preset, form[path]].filter(Boolean).join(' ');
-  if (!reason) throw invalid([{ path, message: say('office:verdict.noReason') }]);
-  return { action, revision, reason };
-}
 
 export const postPage: Routes = (app, context) => {
   const schema = { params: targetSchema, querystring: filterSchema };
 
   /** Whether the post is in the queue, and the address of the one after it, wrapping round at the end. */
   async function placeOf(target: Target, filter: QueueFilter) {
-    const entries = await readQueue(context.db, filter, LOOK_AHEAD);
+    const entries = await readQueue(context, filter);
     const index = entries.findIndex(({ type, id }) => type === target.type && id === target.id);
     const next = index >= 0 && entries.length > 1 ? entries[(index + 1) % entries.length] : undefined;
     return { isQueued: index >= 0, next: next && postAddress(next, filter) };
@@ -58,7 +38,7 @@ export const postPage: Routes = (app, context) => {
     const post = await findPost(context, kind, target.id);
     const { next } = await placeOf(target, filter);
     return (
-      <OfficePage request={request} section="queue" title={(post.waiting?.edit ?? post).title}>
+      <OfficePage request={request} section="queue" title={proposedVersion(post).title}>
         {await postView(context, kind, post, next)}
       </OfficePage>
     );
@@ -81,10 +61,17 @@ export const postPage: Routes = (app, context) => {
       async () => {
         const verdict = readVerdict(request.body);
         const { isQueued, next = `/backoffice${filterQuery(show)}` } = await placeOf(target, show);
-        const post = await decide(context, kindOf(target.type), { ...verdict, id: target.id, moderatorId });
+        const { outcome, title } = await decide(context, kindOf(target.type), {
+          ...verdict,
+          id: target.id,
+          moderatorId,
+        });
+        if (outcome === 'dismiss' && (await readOpenReports(context.db, target.type, target.id)).length > 0)
+          return finishWith(reply, say('office:verdict.moreReports'), postAddress(target, show));
+        const post = say(`office:post.named.${target.type}`, { title });
         return finishWith(
           reply,
-          say(`office:done.${verdict.action}`, { title: post.title }),
+          say(`office:done.${outcome}`, { post }),
           isQueued ? next : postAddress(target),
         );
       },

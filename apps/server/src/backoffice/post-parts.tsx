@@ -1,7 +1,9 @@
+import type { Flag } from '@city-guide/contract/members/queue';
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import type { ComponentChildren } from 'preact';
 import type { Post, PostContent } from '../modules/members/posts/post-kind';
 import type { QueueFilter } from '../modules/moderation/queue';
+import { richText } from '../platform/pages/rich-text';
 import { say } from '../platform/texts';
 
 const TONES: Record<string, string> = {
@@ -16,6 +18,26 @@ export const filterQuery = (filter: QueueFilter) => (filter ? `?show=${filter}` 
 export const postAddress = ({ type, id }: { type: ReportTargetType; id: string }, filter?: QueueFilter) =>
   `/backoffice/posts/${type}/${encodeURIComponent(id)}${filterQuery(filter)}`;
 
+/** Names a post within a sentence. Without `id` it leads nowhere, and without `title` only its kind is left. */
+export function PostMention({
+  type,
+  id,
+  title,
+}: {
+  type: ReportTargetType;
+  id: string | null;
+  title: string | null;
+}) {
+  if (title === null) return <>{say(`office:post.unnamed.${type}`)}</>;
+  return (
+    <>
+      {richText(`office:post.named.${type}`, {
+        title: id ? <a href={postAddress({ type, id })}>{title}</a> : title,
+      })}
+    </>
+  );
+}
+
 const statusName = (status: Post['status']) =>
   say(
     status === 'pending' || status === 'visible' ? `office:post.status.${status}` : `posts:status.${status}`,
@@ -25,11 +47,11 @@ export const StatusBadge = ({ status }: Pick<Post, 'status'>) => (
   <span class={`badge ${TONES[status] ?? ''}`}>{statusName(status)}</span>
 );
 
-export const FlagBadges = ({ flags }: { flags: string[] }) => (
+export const FlagBadges = ({ flags }: { flags: Flag[] }) => (
   <>
-    {flags.map((flag) => (
-      <span key={flag} class="badge warning">
-        {flag}
+    {flags.map(({ text }) => (
+      <span key={text} class="badge warning">
+        {text}
       </span>
     ))}
   </>

@@ -1,14 +1,16 @@
 import { readTrail } from '../modules/members/audit/trail';
 import type { Post, PostKind } from '../modules/members/posts/post-kind';
-import { flagsOf, readWordList } from '../modules/moderation/flags';
-import { readOpenReports } from '../modules/moderation/queue';
+import { withFlags } from '../modules/moderation/flags';
+import { proposedVersion } from '../modules/moderation/kinds';
+import { readOpenReports } from '../modules/moderation/reports';
 import type { Context } from '../platform/context';
 import { FactList, formatMoment } from '../platform/pages/facts';
 import { say } from '../platform/texts';
 import { Panel } from './layout';
 import { findMember, MemberBadges, MemberLink, recordOf, TrailLines } from './member-parts';
 import { ChangeTable, FlagBadges, PhotoGrid, StatusBadge } from './post-parts';
-import { KeyHint, ReportsPanel, ReviewPanel, TakeDownPanel } from './verdict-forms';
+import { reportRecord, ReportsPanel } from './report-parts';
+import { KeyHint, ReviewPanel, TakeDownPanel } from './verdict-forms';
 
 async function authorPanel(context: Context, memberId: string) {
   const author = await findMember(context, memberId);
@@ -30,7 +32,8 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
   const reports = await readOpenReports(context.db, kind.type, post.id);
   const history = (await kind.history?.(post.id, context)) ?? [];
   const { waiting } = post;
-  const shown = waiting?.edit ?? post;
+  const shown = proposedVersion(post);
+  const flags = (await withFlags(context, kind, [post])).flatMap((each) => each.flags);
 
   return (
     <>
@@ -38,7 +41,7 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <p class="row">
           <span class="badge">{say(`moderation:kind.${kind.type}`)}</span>
           <StatusBadge status={post.status} />
-          <FlagBadges flags={await flagsOf(context, kind, post, await readWordList(context))} />
+          <FlagBadges flags={flags} />
         </p>
         {next && (
           <a class="button plain" href={next} aria-keyshortcuts="S">
@@ -63,7 +66,11 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <div class="stack verdicts">
           {reports.length > 0 && <ReportsPanel reports={reports} />}
           {waiting && kind.review && (
-            <ReviewPanel revision={waiting.revision} reasons={kind.review.reasons} />
+            <ReviewPanel
+              revision={post.revision}
+              reasons={kind.review.reasons}
+              otherPlaces={await kind.review.otherPlaces?.(post.id, context)}
+            />
           )}
           {post.isPublic && (!waiting || reports.length > 0) && (
             <TakeDownPanel hasKeys={!waiting && reports.length > 0} />
@@ -71,6 +78,7 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         </div>
         <div class="stack">
           {await authorPanel(context, post.authorId)}
+          {await reportRecord(context, post.authorId, reports)}
           {history.length > 0 && (
             <Panel title={say('office:post.history')}>
               <ul class="lines">

@@ -1,9 +1,8 @@
 import { reportTargetTypes } from '@city-guide/contract/members/report-reasons';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { flagsOf, readWordList } from '../modules/moderation/flags';
 import { kindOf } from '../modules/moderation/kinds';
-import { countQueue, readQueue, type QueueFilter } from '../modules/moderation/queue';
+import { QUEUE_FILTERS, surveyQueue, type QueueFilter } from '../modules/moderation/queue';
 import { decide } from '../modules/moderation/verdicts';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
@@ -12,12 +11,14 @@ import { parseOrRefuse, Problem } from '../platform/problem';
 import { say } from '../platform/texts';
 import { finishWith } from './guard';
 import { OfficePage } from './layout';
+import { mailFailureNotes } from './member-parts';
 import { filterQuery } from './post-parts';
-import { QueueView, type QueueItem } from './queue-view';
+import { QueueView } from './queue-view';
+import { readReason } from './verdict-input';
 
 const SHOWN = 20;
 
-export const filterSchema = z.object({ show: z.enum([...reportTargetTypes, 'reported']).optional() });
+export const filterSchema = z.object({ show: z.enum(QUEUE_FILTERS).optional() });
 
 const choiceSchema = z
   .string()
@@ -30,59 +31,52 @@ const selectionSchema = z.object({
 export const queuePage: Routes = (app, context) => {
   const schema = { querystring: filterSchema };
 
-  async function page(request: FastifyRequest, filter: QueueFilter) {
-    const words = await readWordList(context);
-    const items: QueueItem[] = [];
-    for (const entry of await readQueue(context.db, filter, SHOWN)) {
-      const kind = kindOf(entry.type);
-      const [post] = await kind.find([entry.id], context);
-      if (post) items.push({ ...entry, kind, post, flags: await flagsOf(context, kind, post, words) });
+  const page = async (request: FastifyRequest, filter: QueueFilter) => (
+    <OfficePage request={request} section="queue">
+      {await mailFailureNotes(context)}
+      <QueueView
+        {...await surveyQueue(context, filter, SHOWN)}
+        filter={filter}
+        now={context.clock.now()}
+        isRejecting={request.url.startsWith('/backoffice/reject')}
+      />
+    </OfficePage>
+  );
+
+  /** Decides the ticked posts, and says how that went. */
+  async function decideTicked(
+    { body, office: { moderatorId } }: FastifyRequest,
+    action: 'approve' | 'reject',
+  ) {
+    const chosen = parseOrRefuse(selectionSchema, body).post;
+    if (chosen.length === 0) throw new Problem(400, 'validation', say('office:queue.noneTicked'));
+    const verdict = action === 'approve' ? { action } : { action, reason: readReason(body, 'note') };
+    let skipped = 0;
+    for (const [type, id, revision] of chosen) {
+      await decide(context, kindOf(type), { ...verdict, id, revision, moderatorId }).catch((error) => {
+        if (!(error instanceof Problem)) throw error;
+        skipped++;
+      });
     }
-    return (
-      <OfficePage request={request} section="queue">
-        <QueueView
-          items={items}
-          counts={await countQueue(context.db)}
-          filter={filter}
-          now={context.clock.now()}
-        />
-      </OfficePage>
-    );
+    return say(`office:queue.${skipped > 0 ? 'partlyDone' : 'done'}.${action}`, {
+      count: chosen.length - skipped,
+      skipped,
+    });
   }
 
   app.get('/backoffice', { schema }, async (request, reply) =>
     sendPage(reply, await page(request, request.query.show)),
   );
 
-  app.post('/backoffice/approve', { schema }, (request, reply) =>
-    submitForm(
-      request,
-      reply,
-      () => page(request, request.query.show),
-      async () => {
-        const chosen = parseOrRefuse(selectionSchema, request.body).post;
-        if (chosen.length === 0) throw new Problem(400, 'validation', say('office:queue.noneTicked'));
-        let skipped = 0;
-        for (const [type, id, revision] of chosen) {
-          await decide(context, kindOf(type), {
-            action: 'approve',
-            id,
-            revision,
-            moderatorId: request.office.moderatorId,
-          }).catch((error) => {
-            if (!(error instanceof Problem)) throw error;
-            skipped++;
-          });
-        }
-        const approved = chosen.length - skipped;
-        return finishWith(
-          reply,
-          skipped > 0
-            ? say('office:queue.partlyApproved', { approved, count: skipped })
-            : say('office:queue.approved', { count: approved }),
-          `/backoffice${filterQuery(request.query.show)}`,
-        );
-      },
-    ),
-  );
+  for (const action of ['approve', 'reject'] as const) {
+    app.post(`/backoffice/${action}`, { schema }, (request, reply) => {
+      const { show } = request.query;
+      return submitForm(
+        request,
+        reply,
+        () => page(request, show),
+        async () => finishWith(reply, await decideTicked(request, action), `/backoffice${filterQuery(show)}`),
+      );
+    });
+  }
 };

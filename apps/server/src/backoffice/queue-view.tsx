@@ -1,27 +1,27 @@
-import type { Post, PostKind } from '../modules/members/posts/post-kind';
-import { POST_KINDS } from '../modules/moderation/kinds';
-import type { countQueue, QueueEntry, QueueFilter } from '../modules/moderation/queue';
+import { kindOf, POST_KINDS } from '../modules/moderation/kinds';
+import {
+  isClean,
+  MOST_SORTED,
+  type QueueFilter,
+  type QueueItem,
+  type QueueSurvey,
+} from '../modules/moderation/queue';
 import { formatDuration } from '../platform/pages/facts';
+import { LabelledInput, LabelledSelect, useWasSent } from '../platform/pages/forms';
 import { say } from '../platform/texts';
 import { NothingHere, OfficeForm } from './layout';
 import { ChangeTable, factLine, filterQuery, FlagBadges, PhotoGrid, postAddress } from './post-parts';
 
-export type QueueItem = QueueEntry & { kind: PostKind; post: Post; flags: string[] };
-
-type QueueViewProps = {
-  items: QueueItem[];
-  counts: Awaited<ReturnType<typeof countQueue>>;
-  filter: QueueFilter;
-  now: Date;
-};
-
-const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
+/** `isRejecting` keeps a refused rejection's fields in view. */
+type QueueViewProps = QueueSurvey & { filter: QueueFilter; now: Date; isRejecting: boolean };
 
 /** Shows all that an approval would publish, since several can be approved from here. */
 function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewProps, 'filter' | 'now'>) {
-  const { kind, post, reports, since, flags } = item;
+  const { type, post, reports, since, flags } = item;
   const edit = post.waiting?.edit;
-  const kindName = say(`moderation:kind.${kind.type}`);
+  const kindName = say(`moderation:kind.${type}`);
+  const choice = `${type} ${post.id} ${post.revision}`;
+  const wasTicked = useWasSent('post', choice);
   return (
     <li class="card entry tall">
       {post.waiting && (
@@ -29,7 +29,9 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
           <input
             type="checkbox"
             name="post"
-            value={`${kind.type} ${post.id} ${post.waiting.revision}`}
+            value={choice}
+            checked={wasTicked}
+            data-clean={isClean(item) || undefined}
             aria-label={say('office:queue.select', { title: post.title })}
           />
         </label>
@@ -58,42 +60,78 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
   );
 }
 
-export function QueueView({ items, counts, filter, now }: QueueViewProps) {
-  const tabs: { label: string; show: QueueFilter; count: number }[] = [
-    { label: say('office:queue.all'), show: undefined, count: sum(counts.map(({ count }) => count)) },
-    {
-      label: say('office:queue.reported'),
-      show: 'reported',
-      count: sum(counts.map(({ reported }) => reported)),
-    },
-    ...POST_KINDS.map(({ type }) => ({
-      label: say(`moderation:kinds.${type}`),
-      show: type,
-      count: counts.find((row) => row.type === type)?.count ?? 0,
+/** Decides the ticked posts. */
+function Dock({ items, filter, isRejecting }: Pick<QueueViewProps, 'items' | 'filter' | 'isRejecting'>) {
+  const waiting = items.filter(({ post }) => post.waiting);
+  if (waiting.length === 0) return null;
+  const reasons = waiting
+    .flatMap(({ type }) => kindOf(type).review?.reasons ?? [])
+    .map((reason) => say(`moderation:reason.${reason}`));
+  return (
+    <div class="card dock">
+      <div class="row spread">
+        {waiting.some(isClean) && (
+          <label class="check">
+            <input type="checkbox" data-select-all /> {say('office:queue.selectAll')}
+          </label>
+        )}
+        <button class="button plain">{say('office:queue.approveSelected')}</button>
+      </div>
+      {!waiting.every(isClean) && <p class="quiet small">{say('office:queue.tickByHand')}</p>}
+      <details open={isRejecting}>
+        <summary>{say('office:verdict.reject')}</summary>
+        <div class="stack">
+          <LabelledSelect
+            name="preset"
+            label={say('office:queue.reason')}
+            options={{
+              '': say('office:verdict.choose'),
+              ...Object.fromEntries(reasons.map((reason) => [reason, reason])),
+            }}
+          />
+          <LabelledInput name="note" label={say('office:queue.note')} rows={2} />
+          <button class="button danger" formaction={`/backoffice/reject${filterQuery(filter)}`}>
+            {say('office:queue.rejectSelected')}
+          </button>
+        </div>
+      </details>
+    </div>
+  );
+}
+
+export function QueueView({ items, countOf, oldest, filter, now, isRejecting }: QueueViewProps) {
+  const tabs = [
+    ...([undefined, 'reported', 'flagged', 'clean'] as const).map((show) => ({
+      show,
+      label: say(`office:queue.${show ?? 'all'}`),
     })),
+    ...POST_KINDS.map(({ type }) => ({ show: type, label: say(`moderation:kinds.${type}`) })),
   ];
-  const behind = (tabs.find(({ show }) => show === filter)?.count ?? 0) - items.length;
+  const behind = countOf(filter) - items.length;
   const [first] = items;
 
   return (
     <>
       <nav class="pills" aria-label={say('office:queue.kinds')}>
-        {tabs.map(({ label, show, count }) => (
+        {tabs.map(({ label, show }) => (
           <a
             key={label}
             href={`/backoffice${filterQuery(show)}`}
             aria-current={show === filter ? 'true' : undefined}
           >
-            {label} {count}
+            {label} {countOf(show)}
           </a>
         ))}
       </nav>
+      {countOf(undefined) > MOST_SORTED && (
+        <p class="quiet small">{say('office:queue.partlySorted', { count: MOST_SORTED })}</p>
+      )}
       {first ? (
         <OfficeForm action={`/backoffice/approve${filterQuery(filter)}`} class="stack">
           <div class="row spread">
             <p class="quiet">
               {say('office:queue.longestWait', {
-                duration: formatDuration(Math.min(...counts.map(({ oldest }) => oldest.getTime())), now),
+                duration: formatDuration(oldest, now),
               })}
             </p>
             <a class="button" href={postAddress(first, filter)} aria-keyshortcuts="R">
@@ -106,14 +144,7 @@ export function QueueView({ items, counts, filter, now }: QueueViewProps) {
             ))}
           </ul>
           {behind > 0 && <p class="quiet">{say('office:queue.behind', { count: behind })}</p>}
-          {items.some(({ post }) => post.waiting) && (
-            <div class="card dock row spread">
-              <label class="check">
-                <input type="checkbox" data-select-all /> {say('office:queue.selectAll')}
-              </label>
-              <button class="button plain">{say('office:queue.approveSelected')}</button>
-            </div>
-          )}
+          <Dock items={items} filter={filter} isRejecting={isRejecting} />
         </OfficeForm>
       ) : (
         <NothingHere>{say('office:queue.empty')}</NothingHere>

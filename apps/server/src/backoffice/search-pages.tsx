@@ -11,7 +11,7 @@ import { NothingHere, OfficePage } from './layout';
 import { MemberRows } from './member-parts';
 import { PostRows } from './post-parts';
 
-const schema = { querystring: z.object({ q: blankable(textField({ max: 200 })) }) };
+const schema = { querystring: z.object({ q: blankable(textField({ max: 1000 })) }) };
 
 const SearchForm = ({ label, value }: { label: string; value?: string }) => (
   <form class="search" role="search">

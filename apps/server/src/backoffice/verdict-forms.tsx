@@ -1,14 +1,8 @@
-import type { ReportReason } from '@city-guide/contract/members/report-reasons';
 import type { ComponentChildren } from 'preact';
 import type { PresetReason } from '../modules/members/posts/post-kind';
-import type { readOpenReports } from '../modules/moderation/queue';
-import { LabelledInput } from '../platform/pages/forms';
+import { LabelledInput, LabelledSelect } from '../platform/pages/forms';
 import { say } from '../platform/texts';
 import { OfficeForm, Panel } from './layout';
-import { MemberLink } from './member-parts';
-
-const reportReasonName = (reason: ReportReason) =>
-  say(reason === 'spam' ? 'office:verdict.spam' : `posts:reportReason.${reason}`);
 
 const TAKE_DOWN_REASONS: PresetReason[] = ['scam', 'notAllowed', 'abusive', 'spam', 'misleading'];
 
@@ -47,7 +41,9 @@ function Reasons({ legend, reasons, noteName, hasKeys }: ReasonsProps) {
   );
 }
 
-export function ReviewPanel({ revision, reasons }: { revision: number; reasons: PresetReason[] }) {
+type ReviewProps = { revision: number; reasons: PresetReason[]; otherPlaces?: Record<string, string> };
+
+export function ReviewPanel({ revision, reasons, otherPlaces = {} }: ReviewProps) {
   return (
     <Panel title={say('office:verdict.title')}>
       <OfficeForm class="approval">
@@ -59,6 +55,20 @@ export function ReviewPanel({ revision, reasons }: { revision: number; reasons: 
           {say('office:verdict.approve')} <KeyHint>A</KeyHint>
         </button>
       </OfficeForm>
+      {Object.keys(otherPlaces).length > 0 && (
+        <OfficeForm class="stack">
+          <input type="hidden" name="revision" value={revision} />
+          <LabelledSelect
+            name="moveTo"
+            label={say('office:verdict.moveTo')}
+            options={{ '': say('office:verdict.choose'), ...otherPlaces }}
+            required
+          />
+          <button class="button plain" name="action" value="approve">
+            {say('office:verdict.move')}
+          </button>
+        </OfficeForm>
+      )}
       <OfficeForm id="reject" class="stack">
         <input type="hidden" name="action" value="reject" />
         <input type="hidden" name="revision" value={revision} />
@@ -81,27 +91,6 @@ export function TakeDownPanel({ hasKeys }: { hasKeys: boolean }) {
           hasKeys={hasKeys}
         />
         <button class="button danger">{say('office:verdict.takeDownWithNote')}</button>
-      </OfficeForm>
-    </Panel>
-  );
-}
-
-export function ReportsPanel({ reports }: { reports: Awaited<ReturnType<typeof readOpenReports>> }) {
-  return (
-    <Panel title={say('office:verdict.reports')}>
-      <ul class="lines">
-        {reports.map(({ reporterId, displayName, reason, note }) => (
-          <li key={reporterId}>
-            <span class="badge danger">{reportReasonName(reason)}</span>{' '}
-            <MemberLink id={reporterId} name={displayName} />
-            {note && <p class="prose">{note}</p>}
-          </li>
-        ))}
-      </ul>
-      <OfficeForm class="stack">
-        <button class="button plain" name="action" value="dismiss" aria-keyshortcuts="D">
-          {say('office:verdict.dismiss')} <KeyHint>D</KeyHint>
-        </button>
       </OfficeForm>
     </Panel>
   );

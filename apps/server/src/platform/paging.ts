@@ -42,7 +42,7 @@ export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCurs
 const asItIs = <Row>(row: Row) => row;
 
 // Only a time as `pageFrom` writes it: PostgreSQL refuses the year 0 and long fractions, which ISO allows.
-const timedPosition = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^(?!0000)/), z.string()]);
+export const timedPosition = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^(?!0000)/), z.string()]);
 
 /** One page by a time column, newest first, and by id within one moment. */
 export async function pageByTime<Tables, Name extends keyof Tables, Row>(

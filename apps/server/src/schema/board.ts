@@ -52,7 +52,10 @@ export type BoardTables = {
   photos: {
     id: string;
     memberId: string | null;
-    digest: string;
+    /** A perceptual hash, as 64 binary digits. */
+    fingerprint: string | null;
+    /** Shared by photos that look the same. Null until the photo has been compared. */
+    likeness: string | null;
     wasAttached: boolean;
     wasTakenDown: Generated<boolean>;
     createdAt: Date;

@@ -8,6 +8,7 @@ import type {
 } from '@city-guide/contract/guide/kinds';
 import type { OpeningSpan } from '@city-guide/contract/guide/opening-hours';
 import type { GuidePost } from '@city-guide/contract/guide/posts';
+import type { MemberReview } from '@city-guide/contract/guide/reviews';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** The provider's content, as an import writes it. Dates without a time are `YYYY-MM-DD`. */
@@ -92,7 +93,9 @@ export type GuideTables = { [Table in ContentTable]: ContentRows[Table] & Import
     droppedCount: Generated<number>;
     failure: string | null;
   };
-  reviews: Post & ReviewTarget & { rating: number; updatedAt: Date };
+  reviews: Omit<Post, 'status'> &
+    ReviewTarget &
+    Pick<MemberReview, 'status' | 'rating'> & { revision: Generated<number>; updatedAt: Date };
   comments: Post & CommentTarget;
   favourites: { memberId: string; organisationId: string; createdAt: Date };
 };

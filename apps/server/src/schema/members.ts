@@ -34,6 +34,8 @@ export type MembersTables = {
   oneTimeCodes: { value: string; expiresAt: Date };
   /** `account` is shared by all the counts of one action on one email. */
   attempts: { key: string; account: string | null; count: number; endsAt: Date };
+  /** Members whose latest password link could not be mailed. */
+  mailFailures: { memberId: string; at: Date; cause: string };
   /** The bans of deleted accounts. */
   keptBans: { emailHash: string; sealedReason: string; bannedAt: Date };
 };

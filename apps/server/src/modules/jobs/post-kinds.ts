@@ -7,7 +7,7 @@ import { shifted } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { Problem } from '../../platform/problem';
 import { say } from '../../platform/texts';
-import type { Trx } from '../../schema/tables';
+import type { Db, Trx } from '../../schema/tables';
 import { notify } from '../members/notices/notify';
 import type { Decision, PostKind } from '../members/posts/post-kind';
 import { takeDownResume } from './resumes';
@@ -21,6 +21,9 @@ const amounts = (salaries: Record<string, number | null>, city: City) =>
       amount === null ? [] : [[label, formatAmount(amount, city)]],
     ),
   );
+
+const phonesIn = (table: 'vacancies' | 'resumes') => (db: Db) =>
+  db.selectFrom(table).select(['id', 'memberId as authorId', 'phone', 'createdAt']);
 
 const NOTICES = { approve: 'approved', reject: 'rejected', 'take-down': 'taken-down' } as const;
 
@@ -66,6 +69,8 @@ export const vacancyKind: PostKind = {
     return rows.map((row) => ({
       id: row.id,
       authorId: row.memberId,
+      revision: row.revision,
+      phone: row.phone,
       title: row.title,
       text: row.description,
       facts: {
@@ -81,9 +86,10 @@ export const vacancyKind: PostKind = {
       },
       status: statusAt(row, clock.now()),
       isPublic: statusAt(row, clock.now()) === 'active',
-      waiting: row.status === 'pending' ? { revision: row.revision } : undefined,
+      waiting: row.status === 'pending' ? {} : undefined,
     }));
   },
+  phones: phonesIn('vacancies'),
   takeDown: settleVacancy('take-down'),
   review: {
     waiting: (db) =>
@@ -105,6 +111,8 @@ export const resumeKind: PostKind = {
     return rows.map((row) => ({
       id: row.id,
       authorId: row.memberId,
+      revision: 1,
+      phone: row.phone,
       title: row.position,
       text: row.experience,
       facts: {
@@ -115,5 +123,13 @@ export const resumeKind: PostKind = {
       isPublic: row.status === 'active',
     }));
   },
-  takeDown: takeDownResume,
+  phones: phonesIn('resumes'),
+  async takeDown(trx, { id, reason }, { clock }) {
+    const { memberId, position } = await takeDownResume(trx, { id, reason });
+    await notify(
+      trx,
+      { memberId, kind: 'taken-down', targetType: 'resume', targetId: id, subject: position, reason },
+      clock.now(),
+    );
+  },
 };

@@ -48,7 +48,7 @@ export async function takeDownResume(trx: Trx, { id, reason }: { id: string; rea
   const move = RESUME_MOVES['take-down'];
   if (!startsFrom(move, jobStateOf(await lockResume(trx, id))))
     throw illegalMove(say('refusals:job.resumeAlreadyDown'));
-  await updateResume(trx, id, { status: move.to, rejectionReason: reason });
+  return updateResume(trx, id, { status: move.to, rejectionReason: reason });
 }
 
 /** Posts a résumé, or with `id` changes one. */

@@ -5,6 +5,7 @@ import { say } from '../../platform/texts';
 import type { Trx } from '../../schema/tables';
 import { refuseLastModerator } from '../members/accounts/members';
 import { recordAction } from '../members/audit/trail';
+import { markStanding } from './marks';
 
 type Act = { memberId: string; moderatorId: string };
 
@@ -27,6 +28,7 @@ export function setBan(context: Context, act: Act, reason: string | null) {
       .set({ bannedAt: reason ? at : null, banReason: reason })
       .where('id', '=', act.memberId)
       .execute();
+    await markStanding(context, trx, act.memberId, reason !== null);
     await recordAction(trx, { ...act, at, action: reason ? 'ban' : 'unban', detail: reason });
   });
 }

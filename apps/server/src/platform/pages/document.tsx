@@ -23,6 +23,7 @@ export function HtmlDocument({ title, head, children }: DocumentProps) {
         <link rel="icon" href={`${ASSETS_PATH}/mark.svg`} />
         <link rel="stylesheet" href={`${ASSETS_PATH}/inter/wght.css`} />
         <link rel="stylesheet" href={`${ASSETS_PATH}/pages.css`} />
+        <script src={`${ASSETS_PATH}/pages.js`} defer />
         {head}
       </head>
       <body>{children}</body>

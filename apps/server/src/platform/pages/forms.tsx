@@ -107,3 +107,34 @@ export function TickBox({ name, children }: { name: string; children: ComponentC
     </div>
   );
 }
+
+/** Whether the refused form had this value among those of a repeated field. */
+export const useWasSent = (name: string, value: string) =>
+  [useContext(RefusalContext)?.typed[name]].flat().includes(value);
+
+/** `options` holds labels by their values. */
+export function LabelledSelect({
+  name,
+  label,
+  options,
+  required,
+}: {
+  name: string;
+  label: string;
+  options: Record<string, string>;
+  required?: boolean;
+}) {
+  const { typed, fault } = useField(name);
+  return (
+    <div class="field">
+      <label for={name}>{label}</label>
+      <select id={name} name={name} required={required} aria-invalid={Boolean(fault)}>
+        {Object.entries(options).map(([value, text]) => (
+          <option key={value} value={value} selected={value === typed}>
+            {text}
+          </option>
+        ))}
+      </select>
+    </div>
+  );
+}

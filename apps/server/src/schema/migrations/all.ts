@@ -14,6 +14,8 @@ import guidePosts from './0310-guide-posts';
 import memberId from './0400-member-id';
 import adChanges from './0500-ad-changes';
 import safeguards from './0600-safeguards';
+import decisions from './0610-decisions';
+import flags from './0620-flags';
 import feedSafeguards from './0700-feed-safeguards';
 import ticketChanges from './0710-ticket-changes';
 
@@ -35,6 +37,8 @@ export const MIGRATIONS: Record<string, string> = {
   '0400-member-id': memberId,
   '0500-ad-changes': adChanges,
   '0600-safeguards': safeguards,
+  '0610-decisions': decisions,
+  '0620-flags': flags,
   '0700-feed-safeguards': feedSafeguards,
   '0710-ticket-changes': ticketChanges,
 };

@@ -1,18 +1,20 @@
 import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { factsOf, formatPrice } from '@city-guide/contract/board/facts';
-import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { PUBLIC_STATUSES } from '@city-guide/contract/board/states';
 import { statusAt } from '@city-guide/contract/common/moves';
 import { displayPhone } from '@city-guide/contract/common/phone';
+import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
+import type { Db } from '../../../schema/tables';
 import type { Post, PostContent, PostKind } from '../../members/posts/post-kind';
 import type { photoView } from '../photos/addresses';
 import { privatePhotoViews } from '../photos/withholding';
 import { adFlags } from './ad-flags';
 import { photoIdsOf } from './ad-store';
 import { approveAd, rejectAd, takeDownAd } from './decisions';
+import { kindLabel, otherSubcategories } from './refiling';
 
 function describe(
   { settings: { city } }: Context,
@@ -24,12 +26,13 @@ function describe(
   return {
     title: content.title,
     text: content.description,
+    phone: content.phone,
     photos: content.photoIds.map(showPhoto),
     facts: {
       [say('moderation:fact.price')]: formatPrice({ ...content, price: price ?? 0, priceType }, city),
       ...(category &&
         subcategory && {
-          [say('moderation:fact.category')]: `${categoryLabel(category)} › ${subcategoryLabel(subcategory)}`,
+          [say('moderation:fact.category')]: kindLabel({ category, subcategory }),
         }),
       ...Object.fromEntries(factsOf(content, city.locale).map(({ label, text }) => [label, text])),
       [say('moderation:fact.phone')]: displayPhone(content.phone, city.phoneRegion),
@@ -44,11 +47,22 @@ function toPost(context: Context, ad: AdRow, showPhoto: typeof photoView): Post 
     ...describe(context, ad, ad.content, showPhoto),
     id: ad.id,
     authorId: ad.memberId,
+    revision: ad.revision,
     status,
     isPublic: PUBLIC_STATUSES.includes(status),
-    waiting: ad.waitingSince ? { revision: ad.revision, edit } : undefined,
+    waiting: ad.waitingSince ? { edit } : undefined,
   };
 }
+
+const phonesIn = (db: Db, version: 'content' | 'edit') =>
+  db
+    .selectFrom('ads')
+    .select([
+      'id',
+      'memberId as authorId',
+      sql<string>`${sql.ref(version)}->>'phone'`.as('phone'),
+      'createdAt',
+    ]);
 
 /** Drafts are their owners' alone. */
 export const adKind: PostKind = {
@@ -81,10 +95,15 @@ export const adKind: PostKind = {
       'contactInText',
       'prohibitedOffer',
     ],
+    otherPlaces: otherSubcategories,
     approve: approveAd,
     reject: rejectAd,
   },
   flags: adFlags,
+  phones: (db) =>
+    phonesIn(db, 'content')
+      .where('status', '!=', 'draft')
+      .unionAll(phonesIn(db, 'edit').where('waitingSince', 'is not', null).where('edit', 'is not', null)),
   async history(id, { db }) {
     const moves = await db
       .selectFrom('adMoves')

@@ -10,8 +10,9 @@ import { withholdPhotos } from '../photos/withholding';
 import { loadAd, moved, NOTHING_WAITING, saveAd, type Change } from './ad-store';
 import { published } from './lifecycle';
 import { takePositions } from './positions';
+import { refiled } from './refiling';
 
-type Outcome = [event: AdEvent, notice: NoticeKind, ad: AdRow];
+type Outcome = [event: AdEvent, notice: NoticeKind, ad: AdRow, remark?: string];
 
 /** Runs inside the `changePosts` of moderation's `decide`, which also keeps the audit trail. */
 async function settle(
@@ -19,27 +20,41 @@ async function settle(
   trx: Trx,
   { id, moderatorId, revision }: Decision & { revision?: number },
   outcomeOf: (change: Change, ad: AdRow) => Outcome | Promise<Outcome>,
-): Promise<AdRow> {
+): Promise<string | undefined> {
   const change = { context, trx, now: context.clock.now(), actorId: moderatorId };
   const before = await loadAd(change, id);
   if (revision !== undefined && revision !== before.revision) {
     throw new Problem(409, 'stale-revision', say('refusals:ad.staleRevision'));
   }
-  const [event, kind, decided] = await outcomeOf(change, before);
+  const [event, kind, decided, remark] = await outcomeOf(change, before);
   const ad = await saveAd(change, before, decided, event);
   const about = { targetType: 'ad', targetId: ad.id, subject: ad.content.title } as const;
-  await notify(change.trx, { ...about, memberId: ad.memberId, kind, reason: ad.rejectionReason }, change.now);
-  return ad;
+  await notify(
+    change.trx,
+    { ...about, memberId: ad.memberId, kind, reason: remark ?? ad.rejectionReason },
+    change.now,
+  );
+  return remark;
 }
 
 /** Approves a pending ad, or the waiting edit of a live one, which keeps its place, its expiry and its price. */
-export const approveAd = (trx: Trx, decision: Decision & { revision: number }, context: Context) =>
-  settle(context, trx, decision, async ({ now }, ad): Promise<Outcome> => {
-    if (ad.edit && ad.editStatus === 'pending') {
-      return ['approve-edit', 'edit-approved', { ...ad, ...NOTHING_WAITING, content: ad.edit }];
-    }
-    const active = { ...moved(ad, 'approve', now), ...NOTHING_WAITING };
-    return ['approve', 'approved', published(active, await takePositions(trx, 1), now)];
+async function approval({ trx, now }: Change, ad: AdRow): Promise<Outcome> {
+  if (ad.edit && ad.editStatus === 'pending') {
+    return ['approve-edit', 'edit-approved', { ...ad, ...NOTHING_WAITING, content: ad.edit }];
+  }
+  const active = { ...moved(ad, 'approve', now), ...NOTHING_WAITING };
+  return ['approve', 'approved', published(active, await takePositions(trx, 1), now)];
+}
+
+export const approveAd = (
+  trx: Trx,
+  decision: Decision & { revision: number; moveTo?: string },
+  context: Context,
+) =>
+  settle(context, trx, decision, async (change, before): Promise<Outcome> => {
+    const [event, notice, ad] = await approval(change, before);
+    const { content, remark } = refiled(context, ad.content, decision.moveTo);
+    return [event, notice, { ...ad, content }, remark];
   });
 
 /** Rejects a pending ad, or a waiting edit, which leaves the ad live and the edit there for its owner to fix. */

@@ -1,10 +1,10 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { DAY } from '@city-guide/contract/common/durations';
-import { createHash } from 'node:crypto';
 import { spendAllowance, type Allowance } from '../../../platform/allowance';
 import type { Context } from '../../../platform/context';
 import { newId } from '../../../platform/ids';
 import { photoKeys } from './addresses';
+import { compareWithOthers } from './likeness';
 
 const UPLOADS: Allowance = { kind: 'photo-upload', max: PHOTO_LIMITS.uploadsPerDay, windowMs: DAY };
 
@@ -15,11 +15,14 @@ export async function storePhoto(
   files: { full: Buffer; thumb: Buffer },
 ) {
   const id = newId();
-  const digest = createHash('sha256').update(files.full).digest('base64url');
+  const looks = await compareWithOthers(db, files.thumb);
   await db.transaction().execute(async (trx) => {
     const createdAt = clock.now();
     await spendAllowance(trx, memberId, UPLOADS, createdAt);
-    await trx.insertInto('photos').values({ id, memberId, digest, wasAttached: false, createdAt }).execute();
+    await trx
+      .insertInto('photos')
+      .values({ id, memberId, ...looks, wasAttached: false, createdAt })
+      .execute();
   });
   const keys = photoKeys(id);
   await Promise.all([photos.put(keys.full, files.full), photos.put(keys.thumb, files.thumb)]);

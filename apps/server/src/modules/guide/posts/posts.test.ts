@@ -54,7 +54,7 @@ test('the rating and the comment count follow hiding, bans and deleted accounts'
 
   await hide(reviewKind, posts[0][0].id);
   await hide(commentKind, posts[0][1].id);
-  expect((await review(hidden, 'sample-eastgate', 5)).body.status).toBe('hidden');
+  expect((await review(hidden, 'sample-eastgate', 5)).body.status).toBe('pending');
   expect(await totals()).toEqual([3, 3, 3]);
 
   await setBan(new Date());

@@ -2,6 +2,7 @@ import { HOUR } from '@city-guide/contract/common/durations';
 import { spendAllowance, type Allowance } from '../../../platform/allowance';
 import { route } from '../../../platform/http/route';
 import { newId } from '../../../platform/ids';
+import { changePosts } from '../../../platform/locks';
 import type { Routes } from '../../../platform/module';
 import { mapPage, pageByTime } from '../../../platform/paging';
 import { memberOf } from '../../members/accounts/access';
@@ -27,31 +28,27 @@ export const reviewRoutes: Routes = (api, { db, clock }) => {
 
   route(api, 'PUT /reviews', { access: 'poster' }, async (request) => {
     const author = memberOf(request);
-    const { rating, text } = request.body;
-    const now = clock.now();
+    const { rating, text, targetType, targetId } = request.body;
+    const own = { memberId: author.id, targetType, targetId };
     await requireTarget(db, request.body);
-    const review = await db.transaction().execute(async (trx) => {
+    const review = await changePosts({ db, clock }, async (trx, now) => {
       await spendAllowance(trx, author.id, REVIEWING, now);
-      return (
-        trx
-          .insertInto('reviews')
-          .values({
-            ...request.body,
-            id: newId(),
-            memberId: author.id,
-            status: 'visible',
-            createdAt: now,
-            updatedAt: now,
-          })
-          // An edit keeps the status, so it does not bring back what a moderator hid.
-          .onConflict((conflict) =>
-            conflict
-              .columns(['memberId', 'targetType', 'targetId'])
-              .doUpdateSet({ rating, text, updatedAt: now }),
-          )
-          .returningAll()
-          .executeTakeFirstOrThrow()
-      );
+      const isHeld = await trx
+        .selectFrom('heldReviews')
+        .selectAll()
+        .where((eb) => eb.and(own))
+        .executeTakeFirst();
+      const version = { rating, text, status: isHeld ? 'pending' : 'visible', updatedAt: now } as const;
+      return trx
+        .insertInto('reviews')
+        .values({ ...own, ...version, id: newId(), createdAt: now })
+        .onConflict((conflict) =>
+          conflict
+            .columns(['memberId', 'targetType', 'targetId'])
+            .doUpdateSet((eb) => ({ ...version, revision: eb('reviews.revision', '+', 1) })),
+        )
+        .returningAll()
+        .executeTakeFirstOrThrow();
     });
     return { ...withUserId(review), authorName: author.displayName };
   });

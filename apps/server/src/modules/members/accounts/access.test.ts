@@ -61,7 +61,7 @@ async function attempt(route, path, token, isOwn) {
   expect(answer.status, route).toBeLessThan(500);
   const isSentToSignIn =
     answer.status === 303 &&
-    answer.location.endsWith('/account/sign-in') &&
+    new URL(answer.location).pathname === '/account/sign-in' &&
     !(token && path.endsWith('/sign-out'));
   if (answer.status === 401 || isSentToSignIn) return 'sign in';
   return answer.status === 403 || (isOwn && answer.status === 404) ? 'refused' : 'let in';

@@ -1,4 +1,5 @@
 import type { AdStatus } from '@city-guide/contract/board/states';
+import type { Flag } from '@city-guide/contract/members/queue';
 import type { ReportTargetType } from '@city-guide/contract/members/report-reasons';
 import type { moderation } from '@city-guide/contract/texts/en/server/moderation';
 import type { AliasableExpression } from 'kysely';
@@ -11,17 +12,20 @@ export type PostContent = {
   text: string;
   /** Values by their labels, in the order to show them. */
   facts?: Record<string, string>;
+  /** As stored, in E.164. */
+  phone?: string;
   photos?: { url: string; thumbUrl: string }[];
 };
 
 export type Post = PostContent & {
   id: string;
   authorId: string;
+  revision: number;
   status: AdStatus | 'closed' | 'visible' | 'hidden';
   /** Whether other members can open it, and so report it. */
   isPublic: boolean;
   /** Set while a decision is due. `edit` is the proposed version of a post that stays live meanwhile. */
-  waiting?: { revision: number; edit?: PostContent };
+  waiting?: { edit?: PostContent };
 };
 
 /** `moderatorId` is null for the back-office key. */
@@ -35,7 +39,14 @@ type Review = {
   /** All that wait for a decision, and since when. */
   waiting: (db: Db) => AliasableExpression<{ id: string; authorId: string; since: Date }>;
   reasons: PresetReason[];
-  approve: (trx: Trx, decision: Decision & { revision: number }, context: Context) => Promise<unknown>;
+  /** The other places, as labels by their keys, that an approval can move the post to. */
+  otherPlaces?: (id: string, context: Context) => Promise<Record<string, string>>;
+  /** Returns a sentence for the audit trail if it changed the post. */
+  approve: (
+    trx: Trx,
+    decision: Decision & { revision: number; moveTo?: string },
+    context: Context,
+  ) => Promise<string | void>;
   reject: (
     trx: Trx,
     decision: Decision & { revision: number; reason: string },
@@ -53,7 +64,9 @@ export type PostKind = {
   takeDown: (trx: Trx, decision: Decision & { reason: string }, context: Context) => Promise<unknown>;
   review?: Review;
   /** Hints of this kind's own, beside those that every text gets. */
-  flags?: (id: string, context: Context) => Promise<string[]>;
+  flags?: (ids: string[], context: Context) => Promise<Map<string, Flag[]>>;
+  /** The phone of each post that has one, as a query to narrow further. */
+  phones?: (db: Db) => AliasableExpression<{ id: string; authorId: string; phone: string; createdAt: Date }>;
   /** The post's own past, newest first. */
   history?: (id: string, context: Context) => Promise<{ at: Date; text: string }[]>;
 };

@@ -5,6 +5,7 @@ import { storeValueOnce } from '../../../platform/stored-values';
 import { hashToken, newSecret, revokeAllAccess, TOKEN_LIFETIME_MS } from '../accounts/members';
 import { forgetGuesses } from './attempts';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './fields';
+import { forgetMailFailure } from './mail-failures';
 
 export const SIGN_IN_PATH = '/account/sign-in';
 export const BAD_LINK_PATH = '/account/bad-link';
@@ -61,6 +62,7 @@ async function createAuth(context: Context) {
       async onPasswordReset({ user }) {
         await revokeAllAccess(db, user.id);
         await forgetGuesses(context, user.email);
+        await forgetMailFailure(db, user.id);
       },
     },
     plugins: [

@@ -63,16 +63,24 @@ export async function register(
   );
 }
 
+const resetIdentifier = (token: string) => `reset-password:${token}`;
+
 /** A link that sets a new password once, within an hour. */
 export async function issueResetLink(context: Context, memberId: string): Promise<string> {
   const { internalAdapter } = await (await authOf(context)).$context;
   const token = newSecret();
   await internalAdapter.createVerificationValue({
-    identifier: `reset-password:${token}`,
+    identifier: resetIdentifier(token),
     value: memberId,
     expiresAt: shifted(new Date(), HOUR),
   });
   return `${context.publicUrl}${RESET_PATH}?token=${token}`;
+}
+
+export async function isLiveResetLink(context: Context, token: string) {
+  const { internalAdapter } = await (await authOf(context)).$context;
+  const link = await internalAdapter.findVerificationValue(resetIdentifier(token));
+  return link !== null && link.expiresAt > new Date();
 }
 
 export async function setNewPassword(context: Context, token: string, newPassword: string) {

@@ -1,6 +1,7 @@
 import type { Routes } from '../../../platform/module';
 import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm, TickBox } from '../../../platform/pages/forms';
+import { forgivingRepeats } from '../../../platform/pages/repeats';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
@@ -35,12 +36,10 @@ export const deletionPage =
 
     app.post(PATH, (request, reply) =>
       submitForm(request, reply, page, async () => {
-        const { memberId } = await checkPassword(
-          context,
-          parseOrRefuse(deletionSchema, request.body),
-          request.ip,
-        );
-        await deleteAccount(context, memberId, onDeletion);
+        const form = parseOrRefuse(deletionSchema, request.body);
+        const leave = async () =>
+          deleteAccount(context, (await checkPassword(context, form, request.ip)).memberId, onDeletion);
+        await forgivingRepeats(request, leave, () => {});
         return sendPage(
           reply,
           <NarrowPage

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import type { Routes } from '../../../platform/module';
 import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm } from '../../../platform/pages/forms';
+import { forgivingRepeats } from '../../../platform/pages/repeats';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
@@ -13,11 +14,11 @@ import { checkPassword, register, type Identity } from './credentials';
 import { signInSchema, signUpSchema } from './fields';
 import { acceptInvitation, checkInvitation, SIGN_UP_PATH } from './first-moderator';
 import { authorizationSchema, authorize, parameters } from './oauth';
-import { OFFICE_PATH, openOfficeSession } from './office-session';
+import { officeAddress, openOfficeSession } from './office-session';
 import { SignInPage, SignUpPage, type Visit } from './views';
 
 /** With OAuth parameters the visitor came from the app. Without them they are bound for the back office. */
-export const purposeSchema = authorizationSchema.extend(parameters('invitation').shape);
+export const purposeSchema = authorizationSchema.extend(parameters('invitation', 'next').shape);
 type Purpose = z.output<typeof purposeSchema>;
 
 function leadFor({ client_id, invitation }: Purpose) {
@@ -32,6 +33,9 @@ export const entryPages: Routes = async (app, context) => {
     formTargets: [new URL(appReturnAddress).protocol, ...webOrigins(context.publicUrl)],
   });
 
+  const signIn = ({ body, ip }: FastifyRequest) =>
+    checkPassword(context, parseOrRefuse(signInSchema, body), ip);
+
   function serveEntry(
     path: string,
     Page: (visit: Visit) => VNode,
@@ -39,32 +43,45 @@ export const entryPages: Routes = async (app, context) => {
   ) {
     async function pageFor(purpose: Purpose) {
       if (purpose.invitation) await checkInvitation(context, purpose.invitation);
-      return <Page site={site} query={String(new URLSearchParams(purpose))} lead={leadFor(purpose)} />;
+      const offersSignUp = Boolean(purpose.client_id ?? purpose.invitation);
+      return (
+        <Page
+          site={site}
+          query={String(new URLSearchParams(purpose))}
+          lead={leadFor(purpose)}
+          offersSignUp={offersSignUp}
+        />
+      );
     }
 
     app.get(path, { schema }, async (request, reply) => sendPage(reply, await pageFor(request.query)));
 
-    app.post(path, { schema }, async (request, reply) => {
-      const { invitation, ...authorization } = request.query;
-      const page = await pageFor(request.query);
+    app.post(path, { schema }, (request, reply) => {
+      const { invitation, next, ...authorization } = request.query;
+
+      async function enter() {
+        if (invitation) await checkInvitation(context, invitation);
+        const identity = await identify(request);
+        if (invitation && !authorization.client_id)
+          await acceptInvitation(context, invitation, identity.memberId);
+        return identity;
+      }
+
       return submitForm(
         request,
         reply,
-        () => page,
+        () => pageFor(request.query),
         async () => {
-          const { memberId, cookie } = await identify(request);
+          const { memberId, cookie } = await forgivingRepeats(request, enter, () => signIn(request));
           if (authorization.client_id) return authorize(context, reply, authorization, cookie);
-          if (invitation) await acceptInvitation(context, invitation, memberId);
           await openOfficeSession(context, reply, memberId);
-          return reply.redirect(OFFICE_PATH, 303);
+          return reply.redirect(officeAddress(next), 303);
         },
       );
     });
   }
 
-  serveEntry(SIGN_IN_PATH, SignInPage, ({ body, ip }) =>
-    checkPassword(context, parseOrRefuse(signInSchema, body), ip),
-  );
+  serveEntry(SIGN_IN_PATH, SignInPage, signIn);
   serveEntry(SIGN_UP_PATH, SignUpPage, ({ body, ip }) =>
     register(context, parseOrRefuse(signUpSchema, body), ip),
   );

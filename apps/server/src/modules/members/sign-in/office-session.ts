@@ -8,6 +8,10 @@ export const OFFICE_COOKIE = 'office';
 
 const LIFETIME_MS = 12 * HOUR;
 
+/** The page that was asked for before signing in, if it is one of the back office's. */
+export const officeAddress = (asked = '') =>
+  /^\/backoffice(\/[\w-]+)*(\?[!-~]*)?$/.test(asked) ? asked : OFFICE_PATH;
+
 /** The back office keeps an ordinary token in a cookie that only its own pages receive. */
 export async function openOfficeSession({ db, publicUrl }: Context, reply: FastifyReply, memberId: string) {
   reply.setCookie(OFFICE_COOKIE, await issueToken(db, memberId, LIFETIME_MS), {

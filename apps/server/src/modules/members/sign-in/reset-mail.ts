@@ -1,8 +1,17 @@
+import { SECOND } from '@city-guide/contract/common/durations';
 import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import { issueResetLink } from './credentials';
+import { forgetMailFailure, noteMailFailure } from './mail-failures';
 
-/** Mails a reset link if the address has an account, and otherwise does nothing. */
+const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND, socketTimeout: 30 * SECOND };
+
+const openMail = async (url: string) => (await import('nodemailer')).createTransport({ url, ...TIMEOUTS });
+
+export const isMailServerUp = async (smtpUrl: string) =>
+  (await openMail(smtpUrl)).verify().catch(() => false);
+
+/** Mails a reset link if the address has an account, and otherwise does nothing. Moderators are shown a failure. */
 export async function mailResetLink(context: Context, smtpUrl: string, email: string) {
   const { city, MAIL_FROM, CONTACT_EMAIL } = context.settings;
   const member = await context.db
@@ -11,8 +20,7 @@ export async function mailResetLink(context: Context, smtpUrl: string, email: st
     .where('email', '=', email)
     .executeTakeFirst();
   if (!member) return;
-  const { createTransport } = await import('nodemailer');
-  await createTransport(smtpUrl).sendMail({
+  const message = {
     from: {
       name: city.name,
       address: MAIL_FROM ?? CONTACT_EMAIL ?? `no-reply@${new URL(context.publicUrl).hostname}`,
@@ -20,5 +28,12 @@ export async function mailResetLink(context: Context, smtpUrl: string, email: st
     to: email,
     subject: say('mail:reset.subject'),
     text: say('mail:reset.body', { site: city.name, link: await issueResetLink(context, member.id) }),
-  });
+  };
+  try {
+    await (await openMail(smtpUrl)).sendMail(message);
+  } catch (error) {
+    await noteMailFailure(context, member.id, error);
+    throw error;
+  }
+  await forgetMailFailure(context.db, member.id);
 }

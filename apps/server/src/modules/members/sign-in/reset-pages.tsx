@@ -1,12 +1,13 @@
 import type { Routes } from '../../../platform/module';
 import { NarrowPage, sendPage } from '../../../platform/pages/document';
 import { submitForm } from '../../../platform/pages/forms';
+import { forgivingRepeats } from '../../../platform/pages/repeats';
 import { richText } from '../../../platform/pages/rich-text';
 import { servePages } from '../../../platform/pages/scope';
 import { parseOrRefuse } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
 import { countAttempt } from './attempts';
-import { RESET_PATH, setNewPassword } from './credentials';
+import { isLiveResetLink, RESET_PATH, setNewPassword } from './credentials';
 import { purposeSchema } from './entry-pages';
 import { forgotSchema, resetSchema } from './fields';
 import { parameters } from './oauth';
@@ -78,14 +79,30 @@ export const resetPages: Routes = async (app, context) => {
     </NarrowPage>
   );
 
-  app.get(RESET_PATH, (_request, reply) => sendPage(reply, resetPage()));
+  const deadLinkPage = () => (
+    <NarrowPage site={city.name} title={say('signIn:reset.deadTitle')} lead={say('signIn:refusal.usedLink')}>
+      <a class="button" href={FORGOT_PATH}>
+        {say('signIn:reset.askAgain')}
+      </a>
+    </NarrowPage>
+  );
+  const reset = { schema: { querystring: parameters('token') } };
 
-  app.post(RESET_PATH, { schema: { querystring: parameters('token') } }, (request, reply) =>
-    submitForm(request, reply, resetPage, async () => {
-      await setNewPassword(
-        context,
-        request.query.token ?? '',
-        parseOrRefuse(resetSchema, request.body).password,
+  app.get(RESET_PATH, reset, async ({ query: { token = '' } }, reply) =>
+    (await isLiveResetLink(context, token))
+      ? sendPage(reply, resetPage())
+      : sendPage(reply, deadLinkPage(), 410),
+  );
+
+  app.post(RESET_PATH, reset, (request, reply) => {
+    const { token = '' } = request.query;
+    const page = async () => ((await isLiveResetLink(context, token)) ? resetPage() : deadLinkPage());
+    return submitForm(request, reply, page, async () => {
+      const { password } = parseOrRefuse(resetSchema, request.body);
+      await forgivingRepeats(
+        request,
+        () => setNewPassword(context, token, password),
+        () => {},
       );
       return sendPage(
         reply,
@@ -93,8 +110,12 @@ export const resetPages: Routes = async (app, context) => {
           site={city.name}
           title={say('signIn:reset.doneTitle')}
           lead={say('signIn:reset.doneLead')}
-        />,
+        >
+          <a class="button" href="/">
+            {say('signIn:reset.openGuide')}
+          </a>
+        </NarrowPage>,
       );
-    }),
-  );
+    });
+  });
 };

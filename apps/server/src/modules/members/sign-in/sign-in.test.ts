@@ -89,6 +89,25 @@ describe('the forms', () => {
     expect((await codeFlow(server.url).submit('sign-up', account)).text).toContain('already has an account');
   });
 
+  test('let both halves of a double tap on Create account in', async () => {
+    const [flow, account] = [codeFlow(server.url), newAccount()];
+    for (const token of await Promise.all([1, 2].map(() => flow.token('sign-up', account))))
+      expect((await server.get('/me', token)).email).toBe(account.email);
+  });
+
+  test('lead back to the back-office page that was asked for, and nowhere else', async () => {
+    const { account } = await signedUp();
+    const asked = `${server.url}/backoffice/ads?q=green%20sofa`;
+    expect((await visit((await visit(asked)).location, account)).location).toBe(asked);
+    for (const next of ['//other.example', 'https://other.example/backoffice', '/backoffice/../terms']) {
+      const { location } = await visit(
+        `${server.url}/account/sign-in?${new URLSearchParams({ next })}`,
+        account,
+      );
+      expect(location).toBe(`${server.url}/backoffice`);
+    }
+  });
+
   test('refuse a post from another site', async () => {
     for (const headers of [{ 'sec-fetch-site': 'cross-site' }, { origin: 'https://other.example' }]) {
       expect((await visit(`${server.url}/account/sign-up`, newAccount(), headers)).status).toBe(403);
@@ -131,8 +150,8 @@ test('the printed link makes one moderator, once', async () => {
   const link = server.notes.join('\n').match(/http\S+invitation=\S+/)[0];
   expect((await visit(`${link}x`)).status).toBe(410);
   const account = newAccount();
-  const joined = await visit(link, account);
-  expect(joined.location).toBe(`${server.url}/backoffice`);
+  const [joined, secondTap] = await Promise.all([visit(link, account), visit(link, account)]);
+  expect([joined.location, secondTap.location]).toEqual(Array(2).fill(`${server.url}/backoffice`));
   expect(joined.headers.get('set-cookie')).toMatch(/Path=\/backoffice; HttpOnly; SameSite=Lax/);
   expect((await server.get('/me', await codeFlow(server.url).token('sign-in', account))).isModerator).toBe(
     true,

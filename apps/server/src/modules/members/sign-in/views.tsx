@@ -10,7 +10,7 @@ import { SIGN_UP_PATH } from './first-moderator';
 export const FORGOT_PATH = '/account/forgot';
 
 /** `query` carries what the visitor came for from page to page. */
-export type Visit = { site: string; query: string; lead: string };
+export type Visit = { site: string; query: string; lead: string; offersSignUp: boolean };
 
 /** Posts to the page's own address, query included. */
 export function AccountForm({
@@ -62,7 +62,7 @@ export const SignInLink = ({ query, children }: { query: string; children: strin
   </nav>
 );
 
-export function SignInPage({ site, query, lead }: Visit) {
+export function SignInPage({ site, query, lead, offersSignUp }: Visit) {
   return (
     <NarrowPage site={site} title={say('signIn:title')} lead={lead}>
       <AccountForm action={say('signIn:action')}>
@@ -70,7 +70,7 @@ export function SignInPage({ site, query, lead }: Visit) {
         <CurrentPasswordInput />
       </AccountForm>
       <nav class="stack">
-        {query && (
+        {offersSignUp && (
           <a class="button plain" href={`${SIGN_UP_PATH}?${query}`}>
             {say('signIn:signUp.title')}
           </a>

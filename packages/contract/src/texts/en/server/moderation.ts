@@ -48,10 +48,17 @@ export const moderation = {
     rating: 'Rating',
   },
   target: { news: 'news', event: 'event', report: 'report', organisation: 'organisation' },
+  refiling: {
+    done: 'A moderator moved it to {{place}}.',
+    unfit: 'This ad’s details do not fit that subcategory. Reject it, so that the seller can correct them.',
+  },
   flag: {
     word: 'Listed word: {{word}}',
     link: 'Link or email in the text',
     phone: 'Phone number in the text',
+    bannedPhone: 'Phone of a banned member',
+    removedPhone: 'Phone of another account’s post that was taken down',
+    takenDownBefore: 'Taken down before',
     lowPrice: 'Price far below similar ads, which ask about {{amount}}',
     highPrice: 'Price far above similar ads, which ask about {{amount}}',
     ownCopy: {

@@ -31,6 +31,7 @@ export const refusals = {
     promotesBanned: "Lift this member's ban first.",
     notWaiting: 'This post is not waiting for a decision.',
     reportsOwn: 'You cannot report your own post.',
+    staleReview: 'The author has changed this review since you opened it. Read it again.',
     alreadyHidden: 'This is already hidden or deleted.',
   },
   adMove: {
