@@ -36,12 +36,12 @@ const inDigits = (text: string) =>
 /** Where a number is parted, counted in digits from its end. */
 const breaksIn = (groups: string[]) => groups.slice(1).map((_, at) => groups.slice(at + 1).join('').length);
 
-/** Digits that nothing announces count only if they are a real number, and are grouped as that number usually is. */
+/** Without a word such as "call" or a dialling prefix, digits count only if they are a real number, and are grouped as that number usually is. */
 function isPhone(groups: string[], isAnnounced: boolean, region: string) {
   const digits = groups.join('');
   const phone = parsePhoneNumberFromString(digits, region as CountryCode);
   if (!phone?.isPossible()) return false;
-  if (isAnnounced) return true;
+  if (isAnnounced || /^0[1-9]\d{8}/.test(digits)) return true;
   if (digits.length < 9 || !phone.isValid()) return false;
   if (digits.startsWith('0') || groups.slice(1).every((group) => group.length === 1)) return true;
   const usual = breaksIn(phone.formatInternational().match(/\d+/g) ?? []);
