@@ -40,7 +40,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   async function refresh() {
     setRefreshing(true);
     onRefresh?.();
-    await query.refetch();
+    await query.refetch({ refetchCachedPages: false });
     setRefreshing(false);
   }
 
@@ -71,7 +71,8 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
           data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
         }
         onScroll={notePlace}
-        onEndReached={loadMore}
+        // After a failure the retries are paced, and the list's end does not add its own.
+        onEndReached={query.error ? undefined : loadMore}
         onEndReachedThreshold={1.5}
         refreshing={refreshing}
         onRefresh={query.isUninitialized ? undefined : refresh}

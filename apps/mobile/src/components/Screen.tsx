@@ -31,7 +31,7 @@ export function Screen({ title, back, leading, actions, toolbar, children }: Pro
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const offline = useAppSelector((state) => state.outages > 0);
+  const offline = useAppSelector((state) => state.outages.onScreen > 0);
 
   return (
     <View style={[look.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

@@ -1,13 +1,10 @@
-import { SECOND } from '@city-guide/contract/common/durations';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { USUAL_MAX_AGE_MS } from '@/lib/api/freshness';
+import { createBackoff, USUAL_MAX_AGE_MS } from '@/lib/api/freshness';
 import { isOutage } from '@/lib/failure';
 import { useAppDispatch, useAppSelector } from '@/lib/store';
 import { outageBegan, outageEnded } from '@/lib/store/outages';
-
-const RETRY_EVERY_MS = 10 * SECOND;
 
 /** What the shared components need of a query hook's result. */
 export type QueryResult<Data> = {
@@ -15,29 +12,39 @@ export type QueryResult<Data> = {
   error?: unknown;
   isFetching: boolean;
   isUninitialized: boolean;
+  startedTimeStamp?: number;
   fulfilledTimeStamp?: number;
   refetch: (options?: { refetchCachedPages?: boolean }) => unknown;
 };
 
+type Options = {
+  visible: boolean;
+  maxAgeMs?: number;
+  /** It is also retried while any other read gets no answer, to learn when the server is back. */
+  isProbe?: boolean;
+};
+
 /**
  * While a query is visible: refreshes it if it is old, on arrival and on return to the app; raises the offline
- * banner during an outage; and retries until the outage has passed.
+ * banner during an outage; and retries with growing pauses, and at once when the connection is back.
  */
 export function useFreshness(
   query: QueryResult<unknown>,
-  { visible, maxAgeMs = USUAL_MAX_AGE_MS }: { visible: boolean; maxAgeMs?: number },
+  { visible, maxAgeMs = USUAL_MAX_AGE_MS, isProbe = false }: Options,
 ) {
   const dispatch = useAppDispatch();
-  const signedInAt = useAppSelector((state) => state.session.startedAt);
   const active = visible && !query.isUninitialized;
-  const unanswered = active && isOutage(query.error);
-  const showsSavedData = unanswered && query.currentData !== undefined;
-  const fetchedAt = query.fulfilledTimeStamp ?? 0;
+  const signedInAt = useAppSelector((state) => state.session.startedAt);
+  const isDown = useAppSelector((state) => active && state.outages.isDown);
+  const recoveries = useAppSelector((state) => (active ? state.outages.recoveries : 0));
+  const [backoff] = useState(createBackoff);
+  const unanswered = (active && isOutage(query.error)) || (isDown && isProbe);
+  const showsSavedData = (unanswered || isDown) && query.currentData !== undefined;
+  const { isFetching, startedTimeStamp, fulfilledTimeStamp: fetchedAt = 0 } = query;
 
   const refreshIfStale = useEffectEvent(() => {
     const stale = fetchedAt < Math.max(signedInAt, Date.now() - maxAgeMs);
-    // All the pages of a list, because its reader may be far down it.
-    if (!query.isFetching && (stale || unanswered)) query.refetch({ refetchCachedPages: true });
+    if (!isFetching && (stale || unanswered)) query.refetch();
   });
 
   // Other arguments may bring an old entry on screen, and `fetchedAt` is the only sign of that.
@@ -53,13 +60,12 @@ export function useFreshness(
       clearTimeout(arrival);
       subscription.remove();
     };
-  }, [active, signedInAt, fetchedAt]);
+  }, [active, signedInAt, fetchedAt, recoveries]);
 
+  // A try may fail before it is ever drawn as running, and then only its start time tells of it.
   useEffect(() => {
-    if (!unanswered) return;
-    const timer = setInterval(refreshIfStale, RETRY_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [unanswered]);
+    if (unanswered && !isFetching) return backoff.schedule(refreshIfStale);
+  }, [unanswered, isFetching, startedTimeStamp, backoff]);
 
   useEffect(() => {
     if (!showsSavedData) return;

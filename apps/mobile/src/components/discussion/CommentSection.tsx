@@ -19,7 +19,7 @@ export function CommentSection({ comments, count }: { comments: Comments; count:
       ) : (
         <ActionButton small kind="secondary" label={t('comment.signIn')} onPress={() => askToSignIn()} />
       )}
-      <Thread discussion={comments} emptyText={t('comment.none')} />
+      <Thread discussion={comments} emptyText={t(count > 0 ? 'comment.onlyBlocked' : 'comment.none')} />
     </Card>
   );
 }

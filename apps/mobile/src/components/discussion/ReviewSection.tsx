@@ -36,7 +36,7 @@ export function ReviewSection({ reviews, name, rating: { ratingAvg, ratingCount 
         label={t(hasOwn ? 'review.edit' : 'review.write')}
         onPress={() => openReviewForm(target, name)}
       />
-      <Thread discussion={reviews} emptyText={t('review.none')} />
+      <Thread discussion={reviews} emptyText={t(ratingCount > 0 ? 'review.onlyBlocked' : 'review.none')} />
     </Card>
   );
 }

@@ -12,19 +12,18 @@ import { Row } from '../Stacks';
 import { Pager } from './Pager';
 import { Zoomable } from './Zoomable';
 
-type Props = { urls: string[]; startAt?: number; onClose: () => void };
+type Props = { urls: string[]; index: number; onIndexChange: (index: number) => void; onClose: () => void };
 
 /** Mount it to open it. */
-export function FullScreenGallery({ urls, startAt = 0, onClose }: Props) {
+export function FullScreenGallery({ urls, index, onIndexChange, onClose }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [index, setIndex] = useState(startAt);
   const [zoomed, setZoomed] = useState(false);
   const total = urls.length;
 
   function show(next: number) {
     setZoomed(false);
-    setIndex(next);
+    onIndexChange(next);
   }
 
   return (

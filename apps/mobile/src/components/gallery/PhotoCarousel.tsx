@@ -39,7 +39,14 @@ export function PhotoCarousel({ urls, thumbUrl }: { urls: string[]; thumbUrl?: s
           <Badge tone="dark" label={t('gallery.position', { position: index + 1, total })} />
         </View>
       )}
-      {open && <FullScreenGallery urls={urls} startAt={index} onClose={() => setOpen(false)} />}
+      {open && (
+        <FullScreenGallery
+          urls={urls}
+          index={index}
+          onIndexChange={setIndex}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { Row } from '../Stacks';
+import { StarShape } from './StarShape';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
@@ -14,10 +14,10 @@ export const writeRating = (value: number) => value.toFixed(1);
 export function Star({ fill, size }: { fill: number; size: number }) {
   return (
     <View aria-hidden>
-      <Icon name="star-outline" size={size} ink="link" />
+      <StarShape size={size} />
       <View style={[look.fill, { width: size * Math.min(1, Math.max(0, fill)) }]}>
         <View style={{ width: size }}>
-          <Icon name="star" size={size} ink="link" />
+          <StarShape size={size} filled />
         </View>
       </View>
     </View>

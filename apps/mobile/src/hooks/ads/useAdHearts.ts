@@ -1,11 +1,9 @@
 import { savedApi, setAdSaved } from '@/lib/ads/saved.service';
 import { heartsOf } from '@/lib/member/hearts';
 
-import { useFreshness } from '../useFreshness';
 import { useSignedIn } from '../useSignedIn';
 
 export function useAdHearts() {
   const saved = savedApi.useSavedAdIdsQuery(undefined, { skip: !useSignedIn() });
-  useFreshness(saved, { visible: true });
   return heartsOf(setAdSaved, saved.currentData?.ids);
 }

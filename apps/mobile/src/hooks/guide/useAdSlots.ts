@@ -1,4 +1,3 @@
-import { IF_STALE } from '@/lib/api/freshness';
 import { useAdSlotsQuery } from '@/lib/guide/guide.service';
 
-export const useAdSlots = () => useAdSlotsQuery(undefined, IF_STALE).data?.items;
+export const useAdSlots = () => useAdSlotsQuery().data?.items;

@@ -13,7 +13,6 @@ export const tagsChangedByAd = (error: unknown, id?: string): Tag[] =>
 export const ownAdsApi = defineEndpoints(({ read, list, write }) => ({
   ownAds: list((group: OwnAdGroup) => call('GET /me/ads', { query: { group } }), {
     providesTags: ['OwnAds'],
-    keepsPages: true,
   }),
   ownAdsSummary: read(() => call('GET /me/ads/summary'), { providesTags: ['OwnAds'] }),
   createAd: write(

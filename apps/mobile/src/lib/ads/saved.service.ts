@@ -5,10 +5,11 @@ import { onSuccess } from '../api/tags';
 import type { HeartTap } from '../member/hearts';
 
 export const savedApi = defineEndpoints(({ read, write }) => ({
-  savedAdIds: read(() => call('GET /me/saved-ads/ids'), { providesTags: ['SavedAds'] }),
+  savedAdIds: read(() => call('GET /me/saved-ads/ids'), { providesTags: ['SavedAds', 'Blocks'] }),
   savedSearches: read(() => call('GET /me/saved-searches'), { providesTags: ['SavedSearches'] }),
   markSearchSeen: write((id: string) => call('POST /me/saved-searches/:id/seen', { id }), {
-    invalidatesTags: onSuccess(['SavedSearches']),
+    // The board may be on this very search, with a list from before its new matches.
+    invalidatesTags: ['SavedSearches', 'Ads'],
   }),
 }));
 

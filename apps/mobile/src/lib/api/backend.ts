@@ -10,6 +10,7 @@ import { serverUrl } from '../server-url';
 import { askToSignIn } from '../session/prompt';
 import { sessionEnded, sessionSlice, type SessionState } from '../session/slice';
 import type { Call } from './call';
+import { USUAL_MAX_AGE_MS } from './freshness';
 import { TAG_TYPES } from './tags';
 
 const TIMEOUT_MS = 10 * SECOND;
@@ -56,8 +57,12 @@ const sendRequest: SendRequest = async (config, { getState, dispatch, signal, ty
 export const backend = createApi({
   reducerPath: 'backend',
   baseQuery: sendRequest,
-  // An entry that left memory would leave storage too. The cap in store/saved-cache.ts bounds what is kept.
+  // An entry that left memory would leave storage too. store/cache-rules.ts bounds what is kept.
   keepUnusedDataFor: Infinity,
+  // By default it would wait for every call under way, a slow upload included.
+  invalidationBehavior: 'immediately',
+  // A reply that was outdated while no screen held it counts as older than this.
+  refetchOnMountOrArgChange: USUAL_MAX_AGE_MS / SECOND,
   tagTypes: TAG_TYPES,
   endpoints: () => ({}),
 });

@@ -21,11 +21,8 @@ type ReadOptions<Reply, Arg> = Pick<
 
 type ListOptions<Reply, Arg> = Pick<
   InfiniteQueryDefinition<Arg, Cursor, SendRequest, TagType, Reply, Path>,
-  'providesTags'
-> & {
-  /** For a short list whose rows are changed in place: the refresh after a change keeps every page. */
-  keepsPages?: boolean;
-};
+  'providesTags' | 'onQueryStarted'
+>;
 
 type WriteOptions<Reply, Arg> = Pick<
   MutationDefinition<Arg, SendRequest, TagType, Reply, Path>,
@@ -38,12 +35,15 @@ const endpointKinds = (build: EndpointBuilder<SendRequest, TagType, Path>) => ({
 
   list: <Reply extends Page<unknown>, Arg = void>(
     query: (arg: Arg, cursor: Cursor) => Call<Reply>,
-    { keepsPages = false, ...options }: NoInfer<ListOptions<Reply, Arg>> = {},
-  ) => build.infiniteQuery<Reply, NoInfer<Arg>, Cursor>({ ...byCursor(query, keepsPages), ...options }),
+    options?: NoInfer<ListOptions<Reply, Arg>>,
+  ) => build.infiniteQuery<Reply, NoInfer<Arg>, Cursor>({ ...byCursor(query), ...options }),
 
   write: <Reply, Arg = void>(query: (arg: Arg) => Call<Reply>, options?: NoInfer<WriteOptions<Reply, Arg>>) =>
     build.mutation<Reply, NoInfer<Arg>>({ query, ...options }),
 });
+
+/** The reads that set `keepUnusedDataFor`, and whose replies may therefore be dropped. */
+export const TRANSIENT_READS = new Set<string>();
 
 /**
  * Adds endpoints to the one API, each typed by the `call` that it makes. An endpoint's name and argument are
@@ -51,4 +51,12 @@ const endpointKinds = (build: EndpointBuilder<SendRequest, TagType, Path>) => ({
  */
 export const defineEndpoints = <Endpoints extends EndpointDefinitions>(
   define: (kinds: ReturnType<typeof endpointKinds>) => Endpoints,
-) => backend.injectEndpoints({ endpoints: (build) => define(endpointKinds(build)) });
+) =>
+  backend.injectEndpoints({
+    endpoints(build) {
+      const endpoints = define(endpointKinds(build));
+      for (const [name, endpoint] of Object.entries(endpoints))
+        if ('keepUnusedDataFor' in endpoint) TRANSIENT_READS.add(name);
+      return endpoints;
+    },
+  });

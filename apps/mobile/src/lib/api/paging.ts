@@ -4,12 +4,11 @@ import type { Call } from './call';
 
 export type Cursor = string | null;
 
-/** What makes an endpoint follow `nextCursor`. Opening or pulling it asks for one page, unless it `keepsPages`. */
-export const byCursor = <Arg>(toCall: (arg: Arg, cursor: Cursor) => Call, keepsPages: boolean) => ({
+/** What makes an endpoint follow `nextCursor`. A refresh asks for all its pages, so that the reader keeps their place. */
+export const byCursor = <Arg>(toCall: (arg: Arg, cursor: Cursor) => Call) => ({
   infiniteQueryOptions: {
     initialPageParam: null,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-    refetchCachedPages: keepsPages,
   },
   query({ queryArg, pageParam }: { queryArg: Arg; pageParam: Cursor }): Call {
     const request = toCall(queryArg, pageParam);

@@ -18,6 +18,7 @@ export const TAG_TYPES = [
   'SavedAds',
   'SavedSearches',
   'Subject',
+  'Thread',
   'OwnReviews',
   'Favourites',
   'Ticket',

@@ -3,7 +3,7 @@ import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kin
 
 import { call } from '../api/call';
 import { defineEndpoints } from '../api/endpoints';
-import { tagsChangedByPost, tagsOfThread } from './post-tags';
+import { refreshSubject, tagsChangedByPost, tagsOfThread } from './post-tags';
 import { kindOfPost, type ThreadPost } from './thread-post';
 
 const DELETIONS = { comment: 'DELETE /comments/:id', review: 'DELETE /reviews/:id' } as const;
@@ -17,9 +17,11 @@ export const {
 } = defineEndpoints(({ list, write }) => ({
   commentThread: list((query: CommentTarget) => call('GET /comments', { query }), {
     providesTags: tagsOfThread,
+    onQueryStarted: refreshSubject,
   }),
   reviewThread: list((query: ReviewTarget) => call('GET /reviews', { query }), {
     providesTags: tagsOfThread,
+    onQueryStarted: refreshSubject,
   }),
   ownReviews: list((query: Partial<ReviewTarget>) => call('GET /me/reviews', { query }), {
     providesTags: ['OwnReviews'],

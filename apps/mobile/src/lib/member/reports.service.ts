@@ -4,9 +4,14 @@ import { call } from '../api/call';
 import { defineEndpoints } from '../api/endpoints';
 import { onSuccess } from '../api/tags';
 
-export const { useSendReportMutation, useBlockMemberMutation } = defineEndpoints(({ write }) => ({
-  sendReport: write((body: ReportInput) => call('POST /reports', { body })),
-  blockMember: write((id: string) => call('PUT /me/blocks/:id', { id }), {
-    invalidatesTags: onSuccess(['Blocks']),
+export const { useSendReportMutation, useBlockMemberMutation, useLiftBlockMutation } = defineEndpoints(
+  ({ write }) => ({
+    sendReport: write((body: ReportInput) => call('POST /reports', { body })),
+    blockMember: write((id: string) => call('PUT /me/blocks/:id', { id }), {
+      invalidatesTags: onSuccess(['Blocks']),
+    }),
+    liftBlock: write((id: string) => call('DELETE /me/blocks/:id', { id }), {
+      invalidatesTags: onSuccess(['Blocks']),
+    }),
   }),
-}));
+);

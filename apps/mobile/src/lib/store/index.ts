@@ -7,6 +7,7 @@ import { backend } from '../api/backend';
 import { TAG_TYPES } from '../api/tags';
 import { sessionEnded, sessionSlice, sessionStarted } from '../session/slice';
 import { readVault, writeVault } from '../session/token-vault';
+import { cacheReducer } from './cache-rules';
 import { keptSlice } from './kept';
 import { outagesSlice } from './outages';
 import { CACHE_VERSION, capCache, openCache } from './saved-cache';
@@ -44,7 +45,7 @@ const reducer = combineReducers({
       migrate: openCache,
       throttle: 50,
     },
-    backend.reducer,
+    cacheReducer,
   ),
 });
 

@@ -1,10 +1,39 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, isRejectedWithValue, type PayloadAction } from '@reduxjs/toolkit';
 
-/** Counts the queries on screen that show saved data because the server did not answer. */
+import { toFailure } from '../failure';
+
+const initialState = {
+  /** How many queries on screen show saved data because the server does not answer. */
+  onScreen: 0,
+  /** From a read that got no answer, or the device losing its network, until the next answer. */
+  isDown: false,
+  /** Rises each time the connection may be back, so that what failed can try again at once. */
+  recoveries: 0,
+};
+
+function noteAnswer(state: typeof initialState) {
+  if (state.isDown) state.recoveries++;
+  state.isDown = false;
+}
+
 export const outagesSlice = createSlice({
   name: 'outages',
-  initialState: 0,
-  reducers: { outageBegan: (count) => count + 1, outageEnded: (count) => count - 1 },
+  initialState,
+  reducers: {
+    outageBegan: (state) => void state.onScreen++,
+    outageEnded: (state) => void state.onScreen--,
+    networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
+      if (isConnected) state.recoveries++;
+      else state.isDown = true;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(isFulfilled, noteAnswer)
+      .addMatcher(isRejectedWithValue, (state, { type, payload }) => {
+        if (toFailure(payload).status > 0) noteAnswer(state);
+        else if (type.includes('executeQuery')) state.isDown = true;
+      }),
 });
 
-export const { outageBegan, outageEnded } = outagesSlice.actions;
+export const { outageBegan, outageEnded, networkChanged } = outagesSlice.actions;

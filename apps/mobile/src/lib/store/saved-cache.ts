@@ -17,8 +17,10 @@ const MOST_PAGES = 3;
 const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
 
-const firstPages = (data: unknown) =>
-  isPaged(data)
+export const pagesOf = (data: unknown) => (isPaged(data) ? data.pages : [data]);
+
+export const firstPages = (data: unknown) =>
+  isPaged(data) && data.pages.length > MOST_PAGES
     ? { pages: data.pages.slice(0, MOST_PAGES), pageParams: data.pageParams.slice(0, MOST_PAGES) }
     : data;
 

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { ReportSheet } from '@/components/ReportSheet';
+import { ReportButton } from '@/components/ReportButton';
 import { Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
 import { useReporting } from '@/hooks/useReporting';
-import { asMember } from '@/lib/member/as-member';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/theme';
 
@@ -19,7 +17,6 @@ export function SellerCard({ ad: { id, seller } }: { ad: ShownAd }) {
   const { t } = useTranslation('ad');
   const format = useFormat();
   const reporting = useReporting();
-  const [isReporting, setReporting] = useState(false);
   const openSeller = () => router.push(`/sellers/${seller.id}`);
 
   return (
@@ -33,18 +30,15 @@ export function SellerCard({ ad: { id, seller } }: { ad: ShownAd }) {
       />
       <Row spread wrap>
         <TextButton label={t('seller.otherAds')} onPress={openSeller} />
-        <TextButton ink="muted" label={t('report')} onPress={() => asMember(() => setReporting(true))} />
-      </Row>
-      {isReporting && (
-        <ReportSheet
+        <ReportButton
+          label={t('report')}
           targetType="ad"
           targetId={id}
           authorId={seller.id}
           reporting={reporting}
-          onClose={() => setReporting(false)}
           onBlocked={() => goBack('/classifieds')}
         />
-      )}
+      </Row>
     </Card>
   );
 }

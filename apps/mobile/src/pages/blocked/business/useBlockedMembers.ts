@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { useLiftBlockMutation } from '@/lib/member/reports.service';
 import { showFailure, showToast } from '@/lib/toast';
 
-import { useBlockedMembersInfiniteQuery, useLiftBlockMutation } from '../services/blocked.service';
+import { useBlockedMembersInfiniteQuery } from '../services/blocked.service';
 
 export function useBlockedMembers() {
   const { t } = useTranslation('account');

@@ -9,6 +9,8 @@ import { Column, Row } from '@/components/Stacks';
 import { asMember } from '@/lib/member/as-member';
 import { radius, space } from '@/theme';
 
+const LEAST_FOR_TWO = 340;
+
 const TILES = {
   guide: [
     { name: 'news', icon: 'newspaper-outline', href: '/news' },
@@ -31,7 +33,7 @@ const TILES = {
 
 export function SectionTiles({ group }: { group: keyof typeof TILES }) {
   const { t } = useTranslation('account');
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Column gap="sm">
       <Heading>{t(`groups.${group}`)}</Heading>
@@ -39,7 +41,7 @@ export function SectionTiles({ group }: { group: keyof typeof TILES }) {
         {TILES[group].map(({ name, icon, href }) => (
           <Card
             key={name}
-            style={[look.tile, { minWidth: 150 * fontScale }]}
+            style={[look.tile, width / fontScale < LEAST_FOR_TWO && look.alone]}
             onPress={() => (group === 'own' ? asMember(() => router.push(href)) : router.push(href))}
           >
             <IconTile name={icon} />
@@ -58,10 +60,13 @@ const look = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '45%',
+    // A browser does not tell its text size, but keeps a tile as wide as its longest word.
+    minWidth: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.md,
     borderRadius: radius.listCard,
   },
-  label: { flex: 1, minWidth: 0 },
+  alone: { flexBasis: '100%' },
+  label: { flex: 1 },
 });

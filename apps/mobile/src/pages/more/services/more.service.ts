@@ -5,11 +5,15 @@ import { defineEndpoints } from '@/lib/api/endpoints';
 import { onReply } from '@/lib/api/lifecycle';
 import { onSuccess } from '@/lib/api/tags';
 import { memberApi } from '@/lib/member/member.service';
+import { readsForgotten } from '@/lib/store/cache-rules';
 
 export const { useChangeMeMutation, useDeleteMeMutation } = defineEndpoints(({ write }) => ({
   changeMe: write((body: MeChanges) => call('PATCH /me', { body }), {
-    onQueryStarted: onReply((me, dispatch) => dispatch(memberApi.util.upsertQueryData('me', undefined, me))),
-    // Someone who stops being an employer keeps no résumés on the device.
+    onQueryStarted: onReply((me, dispatch) => {
+      // Someone who stops being an employer keeps no résumés on the device.
+      dispatch(readsForgotten({ providing: 'resume' }));
+      return dispatch(memberApi.util.upsertQueryData('me', undefined, me));
+    }),
     invalidatesTags: onSuccess(['resume']),
   }),
   // After a 401 the call is not repeated, since the next sign-in may be to another account.

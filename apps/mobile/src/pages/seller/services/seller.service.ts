@@ -2,5 +2,5 @@ import { call } from '@/lib/api/call';
 import { defineEndpoints } from '@/lib/api/endpoints';
 
 export const { useSellerQuery } = defineEndpoints(({ read }) => ({
-  seller: read((id: string) => call('GET /sellers/:id', { id })),
+  seller: read((id: string) => call('GET /sellers/:id', { id }), { providesTags: ['Blocks'] }),
 }));

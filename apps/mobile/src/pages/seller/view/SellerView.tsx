@@ -5,10 +5,12 @@ import { AppText, Heading } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { QueryList } from '@/components/QueryList';
+import { ReportButton } from '@/components/ReportButton';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stacks';
 import { useAdHearts } from '@/hooks/ads/useAdHearts';
 import { useFormat } from '@/hooks/useCity';
+import { useReporting } from '@/hooks/useReporting';
 import { pageItems } from '@/lib/api/paging';
 
 import { useSeller } from '../business/useSeller';
@@ -17,7 +19,10 @@ export function SellerView() {
   const { t } = useTranslation('ad');
   const hearts = useAdHearts();
   const format = useFormat();
-  const { seller, ads } = useSeller();
+  const { seller, ads, isBlocked, unblock } = useSeller();
+  const reporting = useReporting();
+  // A report is about a post, so one about the seller goes with their latest ad.
+  const latest = ads.currentData?.pages[0]?.items[0];
 
   const header = seller && (
     <Card>
@@ -30,6 +35,17 @@ export function SellerView() {
           </AppText>
         </Column>
       </Row>
+      {latest && (
+        <Row>
+          <ReportButton
+            label={t('seller.report')}
+            targetType="ad"
+            targetId={latest.id}
+            authorId={seller.id}
+            reporting={reporting}
+          />
+        </Row>
+      )}
     </Card>
   );
 
@@ -40,7 +56,16 @@ export function SellerView() {
         items={(data) => pageItems(data)}
         renderItem={(ad) => <AdListCard ad={ad} hearts={hearts} />}
         header={header}
-        empty={{ icon: 'pricetags-outline', title: t('seller.empty') }}
+        empty={
+          isBlocked
+            ? {
+                icon: 'ban-outline',
+                title: t('seller.blocked'),
+                message: t('seller.blockedHint'),
+                action: { label: t('seller.unblock'), onPress: unblock },
+              }
+            : { icon: 'pricetags-outline', title: t('seller.empty') }
+        }
       />
     </Screen>
   );

@@ -8,7 +8,6 @@ import { useFormat } from '@/hooks/useCity';
 import { useFreshness } from '@/hooks/useFreshness';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { ownAdsApi } from '@/lib/ads/own-ads.service';
-import { IF_STALE } from '@/lib/api/freshness';
 import { pageItems } from '@/lib/api/paging';
 import { describeNotice } from '@/lib/notices/describe-notice';
 import { noticesApi } from '@/lib/notices/notices.service';
@@ -45,7 +44,7 @@ function useNewNotices(signedIn: boolean) {
 
 function useExpiryReminders(signedIn: boolean) {
   const format = useFormat();
-  const options = { skip: !signedIn, ...IF_STALE };
+  const options = { skip: !signedIn };
   const ads = ownAdsApi.useOwnAdsInfiniteQuery('current', options).currentData;
   const wanted = noticesApi.useWantedNoticesQuery(undefined, options).currentData;
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const [isCrowded, setCrowded] = useState(false);
   return (
     <View role="tablist" style={[look.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, text, icon }) => {
@@ -28,6 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={route}
             role="tab"
             aria-selected={selected}
+            aria-label={t(`tabs.${text}`)}
+            onLayout={({ nativeEvent: { layout } }) => layout.y > layout.height / 2 && setCrowded(true)}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(`tabs.${text}`)}
             onPress={() => navigation.navigate(route, params)}
@@ -35,16 +39,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           >
             {selected && <View style={look.marker} />}
             <Icon name={icon} size={22} ink={ink} />
-            <AppText
-              variant="badge"
-              ink={ink}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
-              style={look.label}
-            >
-              {t(`tabs.${text}`)}
-            </AppText>
+            {(selected || !isCrowded) && (
+              <AppText
+                variant="badge"
+                ink={ink}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
+                style={look.label}
+              >
+                {t(`tabs.${text}`)}
+              </AppText>
+            )}
           </Tappable>
         );
       })}
@@ -60,7 +66,8 @@ const look = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  // A phone shrinks a large label to fit. A browser cannot, so there a tab is never narrower than its label.
+  // A phone shrinks a large label to fit. A browser cannot, so there a tab is never narrower than its label,
+  // and once that pushes one into a second row, only the chosen tab keeps its label.
   tab: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
   marker: {
     position: 'absolute',

@@ -26,6 +26,10 @@ export const ad = {
   },
   seller: {
     title: 'Seller',
+    report: 'Report or block',
+    blocked: 'You have blocked this seller',
+    blockedHint: 'Their ads, comments and reviews are hidden from you.',
+    unblock: 'Unblock',
     since: 'Member since {{date}}',
     otherAds: 'See all their ads',
     empty: 'This seller has no ads right now',

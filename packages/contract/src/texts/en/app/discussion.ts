@@ -12,6 +12,7 @@ export const discussion = {
   review: {
     title: 'Reviews',
     none: 'No reviews yet. Be the first to write one.',
+    onlyBlocked: 'Only members whom you have blocked have reviewed this.',
     write: 'Write review',
     edit: 'Edit review',
     rating: 'Your rating',
@@ -26,6 +27,7 @@ export const discussion = {
   comment: {
     title: 'Comments ({{count}})',
     none: 'No comments yet.',
+    onlyBlocked: 'Only members whom you have blocked have commented.',
     text: 'Add a comment',
     signIn: 'Sign in to comment',
     submit: 'Post comment',
