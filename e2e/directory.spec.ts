@@ -134,3 +134,34 @@ test('a heart fills before the server answers, and empties again when the save f
   await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
   expect((await client.as(member, 'GET', '/me/favourites')).items).toEqual([]);
 });
+
+test('Near me follows the phone on a search and on each return, and the map marks it', async ({
+  page,
+  context,
+  client,
+}) => {
+  async function walkTo(id) {
+    const { lat, lon } = await client.as(null, 'GET', `/organisations/sample-${id}`);
+    await context.setGeolocation({ latitude: lat + 0.0005, longitude: lon });
+  }
+  await context.grantPermissions(['geolocation']);
+  await walkTo('westend-garage');
+  await page.goto('/directory');
+  await nearMe(page).click();
+  await expect(places(page).first()).toContainText(/West End Garage.*56 m/);
+
+  await walkTo('lido');
+  await places(page).first().click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(places(page).first()).toContainText(/Lido.*56 m/);
+
+  await walkTo('lantern-bar');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(places(page).first()).toContainText(/Lantern.*56 m/);
+
+  await walkTo('picture-house');
+  await page.getByRole('searchbox').fill('cinema');
+  await expect(places(page).first()).toContainText(/Picture House.*56 m/);
+  await page.getByRole('button', { name: 'Map' }).click();
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
+});

@@ -94,3 +94,66 @@ test('a session that has started cannot be bought', async ({ page, client }) => 
   await expect(shown(page, 'no longer on sale')).toBeVisible();
   await expect(button(page, 'Continue to checkout')).toHaveCount(0);
 });
+
+test('a declined card and then a good one on the same page end as one Paid ticket', async ({
+  page,
+  client,
+  member,
+}) => {
+  const { session } = await lateSession(client);
+  await page.goto(`/checkout/${session.id}`);
+  const cinema = await openCinema(page);
+  await button(cinema, 'Fail the payment').click();
+  await expect(badge(page, 'Failed')).toBeVisible();
+  await cinema.goBack();
+  await leaveCinema(cinema, 'Pay');
+  await expect(badge(page, 'Paid')).toBeVisible();
+  expect((await client.as(member, 'GET', '/me/tickets')).items).toHaveLength(1);
+
+  await page.goto(`/checkout/${session.id}`);
+  await expect(shown(page, 'You already have a paid ticket for this session.')).toBeVisible();
+  await expect(button(page, 'Buy another ticket')).toBeVisible();
+});
+
+async function order(page, client, member, outcome) {
+  const ticket = await client.as(member, 'POST', '/tickets', {
+    sessionId: (await lateSession(client)).session.id,
+  });
+  await page.request.post(ticket.checkoutUrl, { form: { outcome } });
+  return ticket;
+}
+
+for (const [outcome, label] of [
+  ['failed', 'Try again'],
+  ['pending', 'Open checkout again'],
+]) {
+  test(`${label} opens nothing for an order that was paid after its ten minutes`, async ({
+    page,
+    client,
+    member,
+  }) => {
+    const { id, sessionId, checkoutUrl } = await order(page, client, member, outcome);
+    await client.demo('clock', { now: new Date(Date.now() + 11 * MINUTE).toISOString() });
+    await page.goto(`/checkout/${sessionId}?ticketId=${id}`, { waitUntil: 'networkidle' });
+    await page.request.post(checkoutUrl, { form: { outcome: 'paid' } });
+    await button(page, label).click();
+    await expect(badge(page, 'Paid')).toBeVisible();
+    expect(page.context().pages()).toHaveLength(1);
+    expect((await client.as(member, 'GET', '/me/tickets')).items).toHaveLength(1);
+  });
+}
+
+test('unpaid tickets come after Paid ones, and can be removed or paid', async ({ page, client, member }) => {
+  for (const outcome of ['paid', 'failed', 'pending']) await order(page, client, member, outcome);
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await page.goto('/my-tickets');
+  const cards = page.getByRole('article');
+  await expect(cards).toHaveText([/Paid/, /Pending/, /Failed/]);
+  await button(cards.last(), 'Remove').click();
+  await button(page, 'Remove order').click();
+  await expect(cards).toHaveText([/Paid/, /Pending/]);
+  await button(page, 'Open to pay').click();
+  await leaveCinema(await openCinema(page, 'Buy another ticket'), 'Pay');
+  await button(page, 'Open My tickets').click();
+  await expect(cards).toHaveText([/Paid/, /Paid/]);
+});

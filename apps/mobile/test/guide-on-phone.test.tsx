@@ -17,10 +17,16 @@ import { StoryView } from '@/pages/story';
 import './live-server';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-jest.mock('expo-router', () => ({
-  useIsFocused: () => true,
-  useRoute: () => ({ params: { id: 'sample-story-0' } }),
-}));
+jest.mock('expo-router', () => {
+  const { useState } = require('react');
+  const router = {};
+  function useRoute() {
+    const [params, setParams] = useState({ id: 'sample-story-0' });
+    Object.assign(router, { setParams });
+    return { params };
+  }
+  return { router, useRoute, useIsFocused: () => true };
+});
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('expo-location', () => ({

@@ -60,6 +60,7 @@ import { cinemaCallback } from './modules/tickets/callback';
 import { prepareTickets } from './modules/tickets/orders';
 import { ticketReturnPage } from './modules/tickets/return-page';
 import { ticketRoutes } from './modules/tickets/routes';
+import { followAllSessions, followSessions } from './modules/tickets/session-changes';
 import { forgetOldActions } from './platform/allowance';
 import type { Context } from './platform/context';
 import { embeddedUpkeep } from './platform/database/upkeep';
@@ -80,7 +81,7 @@ export const MODULES: Module[] = Object.values({
   accounts: { api: [accountRoutes(onDeletion), blockRoutes] },
   policies: { pages: [policyPages], prepare: [contactNotes] },
   notices: {
-    api: [noticeRoutes([catchUpExpiry, catchUpVacancies, announceNewMatches])],
+    api: [noticeRoutes([catchUpExpiry, catchUpVacancies, announceNewMatches, followSessions])],
     tasks: [forgetOldNotices],
   },
   signIn: {
@@ -115,7 +116,12 @@ export const MODULES: Module[] = Object.values({
     head: emergencyNumbersHead,
   },
   jobs: { api: [vacancyRoutes, resumeRoutes], tasks: [expireVacancies], prepare: [reindexJobs] },
-  tickets: { api: [ticketRoutes, cinemaCallback], pages: [ticketReturnPage], prepare: [prepareTickets] },
+  tickets: {
+    api: [ticketRoutes, cinemaCallback],
+    pages: [ticketReturnPage],
+    tasks: [followAllSessions],
+    prepare: [prepareTickets],
+  },
 
   moderation: { api: [reportRoutes, queueRoutes, adDecisionRoutes], prepare: [markEarlierOffences] },
   backOffice: { pages: [officePages, feedPage] },

@@ -1,10 +1,16 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-export type CachedImageProps = { uri: string; thumbUri?: string; label: string; fit: 'cover' | 'contain' };
+export type CachedImageProps = {
+  uri: string;
+  thumbUri?: string;
+  label: string;
+  fit: 'cover' | 'contain';
+  onError: () => void;
+};
 
 /** Fills its parent with a picture that the device keeps once it has been fetched. */
-export function CachedImage({ uri, thumbUri, label, fit }: CachedImageProps) {
+export function CachedImage({ uri, thumbUri, label, fit, onError }: CachedImageProps) {
   return (
     <Image
       source={{ uri }}
@@ -12,6 +18,7 @@ export function CachedImage({ uri, thumbUri, label, fit }: CachedImageProps) {
       placeholderContentFit={fit}
       recyclingKey={uri}
       accessibilityLabel={label}
+      onError={onError}
       contentFit={fit}
       style={StyleSheet.absoluteFill}
     />

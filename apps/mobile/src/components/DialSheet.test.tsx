@@ -12,18 +12,22 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-function open(canCall) {
+function open(canCall, phone = '+353 87 123 4567') {
   Linking.canOpenURL.mockResolvedValue(canCall);
   const onClose = jest.fn();
-  render(<DialSheet title="Seller" phone="+353 87 123 4567" onClose={onClose} />);
+  render(<DialSheet title="Seller" phone={phone} onClose={onClose} />);
   return onClose;
 }
 
-test('a phone dials the digits', async () => {
-  const onClose = open(true);
-  fireEvent.press(screen.getByText('Call +353 87 123 4567'));
+test.each([
+  ['+353 87 123 4567', 'tel:+353871234567'],
+  ['*100#', 'tel:*100%23'],
+  ['224455000,12', 'tel:224455000,12'],
+])('a phone dials %s', async (phone, address) => {
+  const onClose = open(true, phone);
+  fireEvent.press(screen.getByText(`Call ${phone}`));
   await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:+353871234567');
+  expect(Linking.openURL).toHaveBeenCalledWith(address);
 });
 
 test('a tablet offers only to copy', async () => {

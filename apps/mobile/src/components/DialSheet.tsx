@@ -12,8 +12,10 @@ import { Column } from './Stacks';
 
 type Props = {
   title: string;
+  /** One number. An extension follows a comma. */
   phone: string;
-  /** How the number reads, where that is not how it is dialled. */ phoneText?: string;
+  /** How the number reads, where that is not how it is dialled. */
+  phoneText?: string;
   note?: string;
   onClose: () => void;
 };
@@ -24,7 +26,8 @@ export function DialSheet({ title, phone, phoneText = phone, note, onClose }: Pr
   const [canCall, setCanCall] = useState(true);
   useEffect(() => void canPlaceCalls().then(setCanCall), []);
 
-  const call = () => placeCall(phone.replace(/[^\d+]/g, '')).then(onClose, () => setCanCall(false));
+  const call = () =>
+    placeCall(phone.replace(/[^\d+*#,]/g, '').replaceAll('#', '%23')).then(onClose, () => setCanCall(false));
   const copy = () =>
     setStringAsync(phone).then(() => {
       onClose();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { serverUrl } from '@/lib/server-url';
@@ -12,21 +13,24 @@ type Props = {
   /** A small copy, shown until the picture has loaded. */
   thumbUrl?: string | null;
   label?: string;
-  /** Shown when there is no picture. */
+  /** Shown when there is no picture, or it cannot be loaded. */
   icon?: IconName;
   fit?: CachedImageProps['fit'];
   style?: StyleProp<ViewStyle>;
 };
 
 export function Picture({ url, thumbUrl, label = '', icon = 'image-outline', fit = 'cover', style }: Props) {
+  const [broken, setBroken] = useState<string[]>([]);
+  const shown = url && [url, thumbUrl].find((each) => each && !broken.includes(each));
   return (
     <View style={[look.frame, style]}>
-      {url ? (
+      {shown ? (
         <CachedImage
-          uri={serverUrl(url)}
+          uri={serverUrl(shown)}
           thumbUri={thumbUrl ? serverUrl(thumbUrl) : undefined}
           label={label}
           fit={fit}
+          onError={() => setBroken([url, shown])}
         />
       ) : (
         <Icon name={icon} size={32} ink="fieldBorder" />

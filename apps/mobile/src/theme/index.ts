@@ -16,6 +16,7 @@ export const palette = {
   warningWash: '#FEF3DC',
   success: '#166534',
   successWash: '#E5F6EA',
+  position: '#1A66D9',
   scrim: 'rgba(0, 0, 0, 0.5)',
   night: '#000000',
   onDark: '#FFFFFF',

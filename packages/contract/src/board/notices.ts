@@ -20,7 +20,10 @@ export const NOTICE_SETTING_OF = {
   expiring: 'expiry',
   expired: 'expiry',
   'new-matches': 'savedSearches',
-  /** It cannot be turned off. */
+  // These cannot be turned off.
+  'session-moved': null,
+  'session-cancelled': null,
+  'session-restored': null,
   'password-link': null,
 } as const satisfies Record<string, keyof NoticeSettings | null>;
 
@@ -30,7 +33,7 @@ const noticeSchema = z.object({
   /** Later notices have higher ids. */
   id: z.number(),
   kind: z.enum(Object.keys(NOTICE_SETTING_OF) as NoticeKind[]),
-  targetType: z.enum(['ad', 'vacancy', 'resume', 'comment', 'review', 'saved-search', 'account']),
+  targetType: z.enum(['ad', 'vacancy', 'resume', 'comment', 'review', 'saved-search', 'account', 'ticket']),
   targetId: z.string(),
   /** The post's title, the name of what it is about, the saved search's query string, or the member's name. */
   subject: z.string(),

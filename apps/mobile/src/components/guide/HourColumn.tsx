@@ -1,17 +1,16 @@
-import type { ForecastDay } from '@city-guide/contract/guide/forecast';
 import { StyleSheet } from 'react-native';
 
-import { writeDegrees } from '@/lib/guide/forecast';
+import { writeDegrees, type Outlook } from '@/lib/guide/forecast';
 
 import { AppText } from '../AppText';
 import { Column } from '../Stacks';
 import { SkyIcon } from './SkyIcon';
 
-export function HourColumn({ hour }: { hour: ForecastDay['hourly'][number] }) {
+export function HourColumn({ hour }: { hour: Outlook['hours'][number] }) {
   return (
     <Column gap="xs" style={look.hour}>
       <AppText variant="caption">{hour.time}</AppText>
-      <SkyIcon condition={hour.condition} />
+      <SkyIcon condition={hour.condition} isNight={hour.isNight} />
       <AppText variant="label">{writeDegrees(hour.temp)}</AppText>
     </Column>
   );

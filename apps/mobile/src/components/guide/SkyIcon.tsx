@@ -15,11 +15,20 @@ const SKY_ICONS: Record<SkyCondition, IconName> = {
   snow: 'snow-outline',
 };
 
-export function SkyIcon({ condition, size }: { condition: string; size?: number }) {
+const NIGHT_ICONS: typeof SKY_ICONS = {
+  ...SKY_ICONS,
+  clear: 'moon-outline',
+  'partly-cloudy': 'cloudy-night-outline',
+};
+
+type Props = { condition: string; isNight?: boolean; size?: number };
+
+export function SkyIcon({ condition, isNight, size }: Props) {
+  const icons = isNight ? NIGHT_ICONS : SKY_ICONS;
   const sky = skyOf(condition);
   return (
     <View accessible role="img" aria-label={writeSky(condition)}>
-      <Icon name={sky ? SKY_ICONS[sky] : 'thermometer-outline'} size={size} />
+      <Icon name={sky ? icons[sky] : 'thermometer-outline'} size={size} />
     </View>
   );
 }

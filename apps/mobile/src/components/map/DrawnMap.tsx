@@ -1,3 +1,4 @@
+import type { GeoPoint } from '@city-guide/contract/guide/distance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { Column } from '../Stacks';
 import { clamp, lonScaleAt, pinKey, zoomed, type PinMapProps } from './area';
 import { DrawnPin } from './DrawnPin';
+import { HereMark } from './HereMark';
 import { useDrag } from './useDrag';
 
 const GRID_STEP = 40;
@@ -18,7 +20,7 @@ const gridLines = (length: number) =>
   Array.from({ length: Math.ceil(length / GRID_STEP) }, (_, n) => (n + 0.5) * GRID_STEP);
 
 /** Pins drawn by position on a plain ground, where no map service is at hand. */
-export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
+export function DrawnMap({ area, pins, here, chosenId, controls }: PinMapProps) {
   const { t } = useTranslation('directory');
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const perLat = Math.min(height / area.height, width / (area.width * lonScaleAt(area.lat)));
@@ -30,6 +32,10 @@ export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
       lon: clamp(area.lon - x / perLon, -180, 180),
     }),
   );
+  const pointOf = ({ lat, lon }: GeoPoint) => ({
+    x: width / 2 + (lon - area.lon) * perLon + offset.x,
+    y: height / 2 - (lat - area.lat) * perLat + offset.y,
+  });
 
   return (
     <View
@@ -48,13 +54,13 @@ export function DrawnMap({ area, pins, chosenId, controls }: PinMapProps) {
           <DrawnPin
             key={pinKey(pin)}
             pin={pin}
-            x={width / 2 + (pin.lon - area.lon) * perLon + offset.x}
-            y={height / 2 - (pin.lat - area.lat) * perLat + offset.y}
+            {...pointOf(pin)}
             isChosen={pin.id === chosenId}
             named={pins.length <= MOST_NAMED_PINS}
             onPress={controls?.onPinPress}
           />
         ))}
+      {width > 0 && here && <HereMark at={pointOf(here)} />}
       {controls && (
         <Column gap="sm" style={look.zoom}>
           <IconButton icon="add" label={t('pins.zoomIn')} onPress={() => controls.onMove(zoomed(area, 2))} />

@@ -6,6 +6,7 @@ import MapView, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps
 
 import { pinKey, type MapArea, type PinMapProps } from './area';
 import { DrawnMap } from './DrawnMap';
+import { HereMark } from './HereMark';
 import { PinMark } from './PinMark';
 
 const regionOf = ({ lat, lon, height, width }: MapArea): Region => ({
@@ -15,7 +16,7 @@ const regionOf = ({ lat, lon, height, width }: MapArea): Region => ({
   longitudeDelta: width,
 });
 
-function TiledMap({ area, pins, chosenId, controls }: PinMapProps) {
+function TiledMap({ area, pins, here, chosenId, controls }: PinMapProps) {
   const { t } = useTranslation('directory');
   const map = useRef<MapView>(null);
   // The map reports where it came to rest. Sending it there again would make it creep.
@@ -56,6 +57,11 @@ function TiledMap({ area, pins, chosenId, controls }: PinMapProps) {
             <PinMark count={pin.count} isChosen={pin.id === chosenId} />
           </Marker>
         ))}
+        {here && (
+          <Marker coordinate={{ latitude: here.lat, longitude: here.lon }} anchor={{ x: 0.5, y: 0.5 }}>
+            <HereMark />
+          </Marker>
+        )}
       </MapView>
     </View>
   );

@@ -7,6 +7,8 @@ export type MapArea = GeoPoint & { height: number; width: number };
 export type PinMapProps = {
   area: MapArea;
   pins: PlacePin[];
+  /** Where the phone is. */
+  here?: GeoPoint;
   chosenId?: string | null;
   /** Left out, the map is a still picture. */
   controls?: { onMove: (area: MapArea) => void; onPinPress: (pin: PlacePin) => void };

@@ -1,13 +1,16 @@
 import type { Ticket } from '@city-guide/contract/members/tickets';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/hooks/useCity';
 import type { QueryResult } from '@/hooks/useFreshness';
 import { palette, space } from '@/theme';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { Callout } from '../Callout';
 import { Card } from '../Card';
 import { Column, Row } from '../Stacks';
 import { SessionFacts } from './SessionFacts';
@@ -16,29 +19,44 @@ const TONES = { paid: 'success', pending: 'warning', failed: 'danger' } as const
 
 type Props = {
   ticket: Ticket;
-  /** Follows the order while it is pending. Its answer takes the ticket's place. */
-  query: QueryResult<Ticket>;
+  /** Follows the order until it is paid. Its answer takes the ticket's place. */
+  query: QueryResult<Ticket> & { isChecking: boolean };
+  /** What can be done with it while it is unpaid. */
+  children?: ReactNode;
 };
 
-export function TicketCard({ ticket: saved, query }: Props) {
+export function TicketCard({ ticket: saved, query, children }: Props) {
   const { t } = useTranslation('tickets');
+  const format = useFormat();
   const ticket = query.currentData ?? saved;
-  const { status, isAwaited, orderRef } = ticket;
+  const { status, isAwaited, orderRef, movedFrom, isCancelled } = ticket;
+  const isUnsure = status !== 'paid' && query.isChecking;
 
   return (
     <View role="article" aria-label={ticket.eventTitle}>
       <Card>
         <SessionFacts session={ticket} />
+        {isCancelled ? (
+          <Callout tone="warning" message={t(status === 'paid' ? 'cancelledPaid' : 'cancelled')} />
+        ) : (
+          movedFrom && <Callout tone="warning" message={t('moved', { time: format.dayAndTime(movedFrom) })} />
+        )}
         <Column gap="sm" role="status" style={look.stub}>
           <Row spread wrap>
             <AppText variant="strong" selectable>
               {t('order', { orderRef })}
             </AppText>
-            <Badge label={t(`status.${status}`)} tone={TONES[status]} />
+            {isUnsure ? (
+              <Badge label={t('checking')} />
+            ) : (
+              <Badge label={t(`status.${status}`)} tone={TONES[status]} />
+            )}
           </Row>
-          <AppText variant="meta" ink="muted">
-            {t(`notes.${isAwaited ? 'awaited' : status}`)}
-          </AppText>
+          {!isUnsure && !isCancelled && (
+            <AppText variant="meta" ink="muted">
+              {t(`notes.${isAwaited ? 'awaited' : status}`)}
+            </AppText>
+          )}
         </Column>
         {status === 'pending' && !isAwaited && (
           <ActionButton
@@ -50,6 +68,7 @@ export function TicketCard({ ticket: saved, query }: Props) {
             onPress={() => query.refetch()}
           />
         )}
+        {status !== 'paid' && children}
       </Card>
     </View>
   );

@@ -8,7 +8,7 @@ import { useCityClock } from '../useCityClock';
 export function useOutlook() {
   const forecast = useKept(lastForecast);
   const { now, timeZone } = useCityClock();
-  const isRealCity = useCity()?.isSample === false;
-  if (forecast?.isSample && isRealCity) return undefined;
-  return forecast && timeZone ? outlookOf(forecast, now, timeZone) : undefined;
+  const city = useCity();
+  if (forecast?.isSample && city?.isSample === false) return undefined;
+  return forecast && timeZone ? outlookOf(forecast, now, timeZone, city?.centre) : undefined;
 }

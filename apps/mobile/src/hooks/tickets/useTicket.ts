@@ -1,42 +1,49 @@
 import { SECOND } from '@city-guide/contract/common/durations';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { isOutage } from '@/lib/failure';
 import { store } from '@/lib/store';
 import { keptValue, useKept } from '@/lib/store/kept-value';
-import { ticketsApi } from '@/lib/tickets/tickets.service';
+import { saveOwnTickets, ticketsApi } from '@/lib/tickets/tickets.service';
 
 import { useFreshness } from '../useFreshness';
+import { useOnReturn } from '../useOnReturn';
 import { useSignedIn } from '../useSignedIn';
 
 const POLL_MS = 3 * SECOND;
 
 const watchedTicket = keptValue('member', 'watched-ticket');
 
-/** A ticket, asked for again and again during the ten minutes that the server says it is awaited. */
+/**
+ * A ticket, asked for again and again during its first ten minutes, and on each return to the app until it is paid.
+ * `isChecking` marks a saved copy that the server has yet to confirm.
+ */
 export function useTicket(id: string | undefined) {
   const target = useSignedIn() && id ? id : skipToken;
   const known = ticketsApi.endpoints.ticket.useQueryState(target);
-  const isPolled = known.currentData?.isAwaited && !known.error;
+  const isPolled = known.currentData?.isWatched && !known.error;
   const query = ticketsApi.useTicketQuery(target, {
     pollingInterval: isPolled ? POLL_MS : 0,
     refetchOnMountOrArgChange: true,
   });
   useFreshness(query, { visible: true });
-  return query;
+  const isUnpaid = query.currentData !== undefined && query.currentData.status !== 'paid';
+  useOnReturn(query.refetch, isUnpaid);
+  const [openedAt] = useState(Date.now);
+  return { ...query, isChecking: !query.error && (query.fulfilledTimeStamp ?? 0) < openedAt };
 }
 
 export const watchTicket = watchedTicket.set;
 
 /** Follows the latest order on every screen and after a restart, and saves its outcome for reading offline. */
 export function useTicketWatch() {
-  const { currentData: ticket, isFetching } = useTicket(useKept(watchedTicket));
-  const isOver = ticket?.isAwaited === false && !isFetching;
+  const { currentData: ticket, isFetching, error } = useTicket(useKept(watchedTicket));
+  const isRefused = error !== undefined && !isOutage(error);
+  const isOver = (ticket?.isWatched === false || isRefused) && !isFetching;
   useEffect(() => {
     if (!isOver) return;
     watchedTicket.set(undefined);
-    void store.dispatch(
-      ticketsApi.endpoints.ownTickets.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
+    void store.dispatch(saveOwnTickets());
   }, [isOver]);
 }

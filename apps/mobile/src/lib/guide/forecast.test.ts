@@ -20,7 +20,33 @@ test("starts from the city's present day and hour", () => {
 });
 
 test('a forecast whose days have passed is not shown as today', () => {
-  expect(outlookAt('2027-04-01T13:30+09:00')).toMatchObject({ isToday: false, day: { date: '2027-03-05' } });
+  expect(outlookAt('2027-04-01T13:30+09:00')).toMatchObject({
+    isPast: true,
+    isToday: false,
+    current: undefined,
+    hours: [],
+  });
+});
+
+test('the hours run on past midnight, and know when it is dark', () => {
+  const hourly = ['03:00', '12:00', '21:00'].map((time) => ({ time, temp: 1, condition: 'clear' }));
+  const days = forecast.days.map((each) => ({ ...each, hourly }));
+  const { hours } = outlookOf({ days }, new Date('2027-03-05T21:30+09:00'), 'Asia/Tokyo', {
+    lat: 35.7,
+    lon: 139.7,
+  });
+  expect(hours.map(({ time, isNight }) => [time, isNight])).toEqual([
+    ['21:00', true],
+    ['03:00', true],
+    ['12:00', false],
+  ]);
+});
+
+test('with no hour near, there is no present temperature', () => {
+  expect(['04:00', '19:00'].map((time) => outlookAt(`2027-03-05T${time}+09:00`).current)).toEqual([
+    undefined,
+    undefined,
+  ]);
 });
 
 test("writes no minus zero, and an unknown condition in the provider's words", () => {

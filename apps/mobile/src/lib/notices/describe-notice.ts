@@ -15,6 +15,7 @@ export const INBOX_PATH = '/inbox';
 
 function pathOf({ kind, targetType, targetId }: Subject) {
   if (targetType === 'vacancy' || targetType === 'resume') return '/my-posts';
+  if (targetType === 'ticket') return '/my-tickets';
   if (targetType === 'review') return '/my-reviews';
   if (targetType !== 'ad') return INBOX_PATH;
   if (kind === 'approved' || kind === 'edit-approved') return `/ads/${targetId}`;

@@ -74,7 +74,7 @@ export const cinemaCallback: Routes = async (api, context) => {
     const { from, to } = MOVES[type];
     await db
       .updateTable('tickets')
-      .set({ status: to, seats: to === 'paid' ? data.seats : undefined })
+      .set({ status: to, ...(to === 'paid' && { seats: data.seats, isRemoved: false }) })
       .where('id', '=', ticket.id)
       .where('status', 'in', from)
       .execute();

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@city-guide/contract/common/durations';
+import type { TicketOrder } from '@city-guide/contract/members/tickets';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { spendAllowance, type Allowance } from '../../platform/allowance';
@@ -16,10 +17,10 @@ export const PRETEND_CHECKOUT_PATH = '/sample-cinema/checkout';
 const AWAITED_MS = 10 * MINUTE;
 const ORDERS: Allowance = { kind: 'ticket', max: 30, windowMs: HOUR };
 
-export const toTicket = (row: TicketRow, now: Date) => ({
-  ...withUserId(row),
-  isAwaited: row.status === 'pending' && now < shifted(row.openedAt, AWAITED_MS),
-});
+export function toTicket(row: TicketRow, now: Date) {
+  const isWatched = row.status !== 'paid' && now < shifted(row.openedAt, AWAITED_MS);
+  return { ...withUserId(row), isWatched, isAwaited: isWatched && row.status === 'pending' };
+}
 
 /** `ticketUrl` is null once the session is not on sale. */
 export async function findSession({ db, clock }: Context, sessionId: string) {
@@ -43,10 +44,22 @@ export async function findSession({ db, clock }: Context, sessionId: string) {
 }
 
 /** Opens an order. While one for this session is pending it is reopened, so a second tap orders nothing twice. */
-export async function openOrder(context: Context, memberId: string, sessionId: string): Promise<TicketRow> {
+export async function openOrder(
+  context: Context,
+  memberId: string,
+  { sessionId, ticketId }: TicketOrder,
+): Promise<TicketRow> {
+  const paid = context.db
+    .selectFrom('tickets')
+    .selectAll()
+    .where((eb) => eb.and({ id: ticketId, memberId, sessionId, status: 'paid' }));
+  const paidMeanwhile = ticketId && (await paid.executeTakeFirst());
+  if (paidMeanwhile) return paidMeanwhile;
+
   const { ticketUrl, ...summary } = await findSession(context, sessionId);
   if (!ticketUrl) throw new Problem(409, 'not-on-sale', say('refusals:ticket.notOnSale'));
   const now = context.clock.now();
+  const opening = { ...summary, openedAt: now, movedFrom: null, isCancelled: false, isRemoved: false };
   const orderRef = randomBytes(8).toString('hex').toUpperCase();
   const checkout = new URL(ticketUrl);
   checkout.searchParams.set('orderRef', orderRef);
@@ -59,7 +72,7 @@ export async function openOrder(context: Context, memberId: string, sessionId: s
     return trx
       .insertInto('tickets')
       .values({
-        ...summary,
+        ...opening,
         id: newId(),
         memberId,
         orderRef,
@@ -67,13 +80,12 @@ export async function openOrder(context: Context, memberId: string, sessionId: s
         checkoutUrl: checkout.href,
         isPretend,
         createdAt: now,
-        openedAt: now,
       })
       .onConflict((conflict) =>
         conflict
           .columns(['memberId', 'sessionId'])
           .where((eb) => eb('status', '=', sql.lit('pending')))
-          .doUpdateSet({ ...summary, openedAt: now }),
+          .doUpdateSet(opening),
       )
       .returningAll()
       .executeTakeFirstOrThrow();

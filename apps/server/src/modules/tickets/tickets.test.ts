@@ -76,6 +76,30 @@ test('a payment after a failure counts, and later callbacks change nothing', asy
   expect(await read()).toMatchObject({ status: 'paid', seats: 'A1' });
 });
 
+test('a declined card and then a good one give one paid ticket, and trying again orders nothing', async () => {
+  const { ticket, read, token } = await ordered();
+  await visit(ticket.checkoutUrl, { outcome: 'failed' });
+  expect(await read()).toMatchObject({ status: 'failed', isWatched: true });
+  await visit(ticket.checkoutUrl, { outcome: 'paid' });
+  const body = { sessionId: ticket.sessionId, ticketId: ticket.id };
+  const paid = { id: ticket.id, status: 'paid', seats: 'Row 7, seat 12', isWatched: false };
+  expect(await server.ok('POST', '/tickets', { token, body })).toMatchObject(paid);
+  expect(await server.all('/me/tickets', token)).toMatchObject([paid]);
+  const stranger = await server.member();
+  expect((await server.ok('POST', '/tickets', { token: stranger.token, body })).status).toBe('pending');
+});
+
+test('an unpaid order can be removed by its buyer, and returns for good once it is paid', async () => {
+  const { ticket, token } = await ordered();
+  const remove = async (as) => (await server.call('DELETE', `/tickets/${ticket.id}`, { token: as })).status;
+  expect([await remove((await server.member()).token), await remove(token)]).toEqual([404, 204]);
+  await callBack('order.failed', { orderRef: ticket.orderRef });
+  expect(await server.all('/me/tickets', token)).toEqual([]);
+  await callBack('order.paid', { orderRef: ticket.orderRef });
+  expect(await remove(token)).toBe(409);
+  expect(await server.all('/me/tickets', token)).toMatchObject([{ status: 'paid' }]);
+});
+
 test('an order is awaited for ten minutes, and a later callback still settles it', async () => {
   const { ticket, read } = await ordered();
   await server.setClock(Date.now() + 11 * MINUTE);
@@ -91,6 +115,11 @@ test('taps at once share one pending order, and a settled one makes way for the 
   await callBack('order.paid', { orderRef: ticket.orderRef });
   await order();
   expect((await server.all('/me/tickets', token)).map(({ status }) => status)).toEqual(['pending', 'paid']);
+  expect(await server.all('/me/tickets?order=paid-first', token)).toMatchObject([
+    { status: 'paid' },
+    { status: 'pending' },
+  ]);
+  expect(await server.all('/me/tickets?sessionId=another', token)).toEqual([]);
 });
 
 test('a session that has started is not on sale, and its ticket outlives it', async () => {

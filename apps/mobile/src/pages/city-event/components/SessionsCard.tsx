@@ -1,6 +1,6 @@
+import { cityDate } from '@city-guide/contract/guide/city-time';
 import type { CityEvent, EventSession } from '@city-guide/contract/guide/events';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,18 +12,18 @@ import { Column, Row } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
 import { useCityClock } from '@/hooks/useCityClock';
-import { runEnd, WEEKDAY_AND_DAY, writeSessionTime } from '@/lib/guide/calendar';
+import { runEnd, WEEKDAY_AND_DAY, writeDate, writeSessionTime } from '@/lib/guide/calendar';
 import { asMember } from '@/lib/member/as-member';
 
-const FIRST_SHOWN = 6;
-const MORE_SHOWN = 20;
+import { useShownSessions } from '../business/useShownSessions';
 
 function SessionRow({ session, isCinema }: { session: EventSession; isCinema: boolean }) {
   const { t } = useTranslation('events');
   const format = useFormat();
   const { id, startsAt, price, ticketUrl } = session;
-  const hasStarted = new Date(startsAt) <= useCityClock().now;
-  const day = format.date(startsAt, WEEKDAY_AND_DAY);
+  const { now, timeZone = 'UTC' } = useCityClock();
+  const hasStarted = new Date(startsAt) <= now;
+  const day = writeDate(format, cityDate(new Date(startsAt), timeZone), WEEKDAY_AND_DAY);
   const time = writeSessionTime(format, session);
   const cost = price === null ? [] : [price === 0 ? t('free') : format.money(price)];
   const buy = () =>
@@ -56,19 +56,15 @@ function SessionRow({ session, isCinema }: { session: EventSession; isCinema: bo
 
 export function SessionsCard({ event: { sessions, category } }: { event: CityEvent }) {
   const { t } = useTranslation('events');
-  const { now } = useCityClock();
-  const [shown, setShown] = useState(FIRST_SHOWN);
-  // Those that have begun do not use up the places of those that can still be attended.
-  const limit = shown + sessions.filter(({ startsAt }) => new Date(startsAt) <= now).length;
+  const { shown, showEarlier, showLater } = useShownSessions(sessions);
   return (
     <Card title={t('sessions')}>
       {sessions.length === 0 && <AppText ink="muted">{t('noSessions')}</AppText>}
-      {sessions.slice(0, limit).map((session) => (
+      {showEarlier && <TextButton label={t('earlierSessions')} onPress={showEarlier} />}
+      {shown.map((session) => (
         <SessionRow key={session.id} session={session} isCinema={category === 'cinema'} />
       ))}
-      {sessions.length > limit && (
-        <TextButton label={t('moreSessions')} onPress={() => setShown(shown + MORE_SHOWN)} />
-      )}
+      {showLater && <TextButton label={t('moreSessions')} onPress={showLater} />}
     </Card>
   );
 }

@@ -9,8 +9,8 @@ export function useDirectory() {
   const [text, setText] = useState('');
   const [category, setCategory] = useState<string>();
   const [layout, setLayout] = useState<'list' | 'map'>('list');
-  const order = usePlaceOrder();
   const filter = { q: useDebounced(text.trim()) || undefined, category };
+  const order = usePlaceOrder(JSON.stringify([filter, layout]));
   const args = { ...filter, lat: order.origin?.lat, lon: order.origin?.lon };
   const query = usePlacesInfiniteQuery(args);
   return {

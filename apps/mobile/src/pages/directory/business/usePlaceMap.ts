@@ -1,4 +1,5 @@
 import type { PlacePin } from '@city-guide/contract/guide/directory';
+import { metresBetween } from '@city-guide/contract/guide/distance';
 import { useState } from 'react';
 
 import { useShownData } from '@/components/Loadable';
@@ -8,9 +9,12 @@ import { usePlacePinsQuery } from '../services/directory.service';
 import type { PlaceMapInput } from '../types/directory.types';
 
 const CLUSTER_ZOOM = 4;
+/** In metres. From farther away, taking in the phone would shrink the city to a dot. */
+const WITHIN_REACH = 10_000;
 
-export function usePlaceMap({ filter, listed, onStack }: PlaceMapInput) {
-  const [area, setArea] = useState(() => areaAround(listed));
+export function usePlaceMap({ filter, listed, here, onStack }: PlaceMapInput) {
+  const isNear = here && listed.some((place) => metresBetween(here, place) < WITHIN_REACH);
+  const [area, setArea] = useState(() => areaAround(isNear ? [here, ...listed] : listed));
   const [chosen, setChosen] = useState<PlacePin>();
   const query = usePlacePinsQuery({ ...filter, ...boundsOf(area) });
   const answer = useShownData(query);
@@ -27,6 +31,7 @@ export function usePlaceMap({ filter, listed, onStack }: PlaceMapInput) {
   return {
     chosen,
     area,
+    here,
     pins,
     controls: { onMove: setArea, onPinPress },
     isEmpty: answer?.items.length === 0,

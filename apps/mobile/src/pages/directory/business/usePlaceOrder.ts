@@ -1,15 +1,23 @@
-import type { GeoPoint } from '@city-guide/contract/guide/distance';
-import { useRef, useState } from 'react';
+import { metresBetween, type GeoPoint } from '@city-guide/contract/guide/distance';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useCity } from '@/hooks/useCity';
+import { useOnReturn } from '@/hooks/useOnReturn';
 import { locate, openLocationSettings } from '@/lib/location/locate';
 
 type Order = { by: 'name' | 'refused' | 'locating' | 'here' | 'centre' | 'spot'; origin?: GeoPoint };
 
 const NEAR_ME: Order['by'][] = ['locating', 'here', 'centre'];
+/** A fix wanders by this many metres, and following it would send the list back to its top. */
+const JITTER = 25;
 
-/** How the directory is sorted: by name, or by distance from the phone, the city centre or a spot on the map. */
-export function usePlaceOrder() {
+/**
+ * How the directory is sorted: by name, or by distance from the phone, the city centre or a spot on the map. The
+ * phone is located again for each new `search`, and on each return to the screen or the app.
+ */
+export function usePlaceOrder(search: string) {
+  const isFocused = useIsFocused();
   const centre = useCity()?.centre;
   const [order, setOrder] = useState<Order>({ by: 'name' });
   const lastChoice = useRef(order);
@@ -19,20 +27,38 @@ export function usePlaceOrder() {
     setOrder(next);
   }
 
-  async function setNearMe(isOn: boolean) {
-    const choice: Order = { by: isOn ? 'locating' : 'name' };
-    choose(choice);
-    if (!isOn) return;
-    const fix = await locate();
-    if (lastChoice.current !== choice) return;
+  async function takeFix(mayAsk: boolean) {
+    const asked = { ...lastChoice.current };
+    lastChoice.current = asked;
+    const fix = await locate({ mayAsk });
+    if (lastChoice.current !== asked) return;
     if (fix === 'refused') choose({ by: 'refused' });
-    else choose(fix === 'unavailable' ? { by: 'centre', origin: centre } : { by: 'here', origin: fix });
+    else if (fix === 'unavailable') choose({ by: 'centre', origin: centre });
+    else if (asked.by !== 'here' || !asked.origin || metresBetween(asked.origin, fix) > JITTER)
+      choose({ by: 'here', origin: fix });
   }
+
+  function setNearMe(isOn: boolean) {
+    choose({ by: isOn ? 'locating' : 'name' });
+    if (isOn) void takeFix(true);
+  }
+
+  function relocate() {
+    const { by } = lastChoice.current;
+    if (by === 'here' || by === 'centre') void takeFix(false);
+  }
+
+  const onArrival = useEffectEvent(relocate);
+  useEffect(() => {
+    if (isFocused) onArrival();
+  }, [isFocused, search]);
+  useOnReturn(relocate, isFocused);
 
   return {
     ...order,
     isNearMe: NEAR_ME.includes(order.by),
     setNearMe,
+    relocate,
     sortFrom: ({ lat, lon }: GeoPoint) => choose({ by: 'spot', origin: { lat, lon } }),
     openLocationSettings,
   };

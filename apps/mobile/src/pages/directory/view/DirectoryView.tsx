@@ -18,8 +18,8 @@ import { PlaceMap } from '../components/PlaceMap';
 export function DirectoryView() {
   const { t } = useTranslation('directory');
   const slots = useAdSlots();
-  const categories = usePlaceCategories();
   const { text, setText, filter, setCategory, layout, setLayout, order, query, listKey } = useDirectory();
+  const categories = usePlaceCategories(query.error, setCategory);
   const other = layout === 'list' ? 'map' : 'list';
   const listed = query.currentData ? pageItems(query.currentData) : [];
 
@@ -48,6 +48,7 @@ export function DirectoryView() {
           key={listKey}
           filter={filter}
           listed={listed}
+          here={order.by === 'here' ? order.origin : undefined}
           onStack={(pin) => {
             order.sortFrom(pin);
             setLayout('list');
@@ -57,6 +58,7 @@ export function DirectoryView() {
         <QueryList
           key={listKey}
           query={query}
+          onRefresh={order.relocate}
           items={(data) => withBannerRow(pageItems(data))}
           renderItem={(place) => (
             <BannerRow slots={slots} hasBanner={place.hasBanner}>

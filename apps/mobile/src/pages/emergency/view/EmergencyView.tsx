@@ -1,4 +1,3 @@
-import type { EmergencyNumber } from '@city-guide/contract/guide/emergency';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,16 +15,16 @@ import { useEmergencyNumbers } from '../business/useEmergencyNumbers';
 export function EmergencyView() {
   const { t } = useTranslation('guide');
   const numbers = useEmergencyNumbers();
-  const [chosen, setChosen] = useState<EmergencyNumber>();
+  const [chosen, setChosen] = useState<(typeof numbers)[number]>();
   return (
     <Screen back title={t('emergency.title')}>
       <ScrollBody>
         {numbers.map((number) => (
-          <Card key={number.id} onPress={() => setChosen(number)}>
+          <Card key={`${number.id} ${number.dial}`} onPress={() => setChosen(number)}>
             <Row gap="md">
               <Column grow>
                 <AppText variant="strong">{number.service}</AppText>
-                <AppText variant="title">{number.phone}</AppText>
+                <AppText variant="title">{number.text}</AppText>
                 {number.note !== '' && (
                   <AppText variant="meta" ink="muted">
                     {number.note}
@@ -47,7 +46,8 @@ export function EmergencyView() {
       {chosen && (
         <DialSheet
           title={chosen.service}
-          phone={chosen.phone}
+          phone={chosen.dial}
+          phoneText={chosen.text}
           note={chosen.note}
           onClose={() => setChosen(undefined)}
         />

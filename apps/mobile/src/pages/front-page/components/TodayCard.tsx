@@ -5,12 +5,19 @@ import { AppText } from '@/components/AppText';
 import { PictureCard } from '@/components/guide/PictureCard';
 import { SHELF_CARD_WIDTH } from '@/components/guide/Shelf';
 import { useFormat } from '@/hooks/useCity';
-import { writeSessionTime } from '@/lib/guide/calendar';
+import { useCityClock } from '@/hooks/useCityClock';
+import { isPast, writeSessionTime } from '@/lib/guide/calendar';
 import { showEvent } from '@/lib/guide/links';
 
 export function TodayCard({ event }: { event: EventListing }) {
   const { t } = useTranslation('events');
   const format = useFormat();
+  const { now } = useCityClock();
+  const coming = event.sessions.filter((session) => !isPast(session, now));
+  const isOver = coming.length === 0;
+  const time = (isOver ? event.sessions.slice(-1) : coming)
+    .map((session) => writeSessionTime(format, session))
+    .join(' · ');
   return (
     <PictureCard
       upright
@@ -21,8 +28,8 @@ export function TodayCard({ event }: { event: EventListing }) {
       onPress={() => showEvent(event.id)}
       style={{ width: SHELF_CARD_WIDTH }}
     >
-      <AppText variant="label" ink="link" numberOfLines={1}>
-        {event.sessions.map((session) => writeSessionTime(format, session)).join(' · ')}
+      <AppText variant="label" ink={isOver ? 'muted' : 'link'} numberOfLines={1}>
+        {isOver ? t('pastTime', { time }) : time}
       </AppText>
     </PictureCard>
   );

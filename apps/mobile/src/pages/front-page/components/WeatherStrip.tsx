@@ -23,7 +23,7 @@ export function WeatherStrip() {
   );
   const open = () => router.push('/weather');
 
-  if (!outlook) {
+  if (!outlook || outlook.isPast) {
     return (
       <Card onPress={open}>
         <AppText ink="muted">{t('unavailable')}</AppText>
@@ -35,7 +35,7 @@ export function WeatherStrip() {
     <WeatherNow outlook={outlook} onPress={open}>
       <Row gap="xs">
         {everyOtherHour.slice(0, room).map((hour) => (
-          <HourColumn key={hour.time} hour={hour} />
+          <HourColumn key={hour.key} hour={hour} />
         ))}
       </Row>
     </WeatherNow>

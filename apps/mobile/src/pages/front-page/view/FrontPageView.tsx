@@ -48,7 +48,7 @@ export function FrontPageView() {
               <WeatherStrip />
               <FrontSection
                 title={eventsTitle(date)}
-                all="/events"
+                all={{ pathname: '/events', params: { date, category: '' } }}
                 emptyText={events.length === 0 && t('home.noEvents')}
               >
                 <Shelf>

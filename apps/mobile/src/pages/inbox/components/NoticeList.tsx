@@ -22,6 +22,9 @@ const ICONS: Record<NoticeKind, IconName> = {
   'taken-down': 'ban-outline',
   expiring: 'hourglass-outline',
   expired: 'time-outline',
+  'session-moved': 'ticket-outline',
+  'session-cancelled': 'close-circle-outline',
+  'session-restored': 'ticket-outline',
   'new-matches': 'search-outline',
   'password-link': 'key-outline',
 };

@@ -19,7 +19,7 @@ export function MyTicketsView() {
         <QueryList
           query={query}
           items={(data) => pageItems(data)}
-          renderItem={(ticket) => <OwnTicket ticket={ticket} />}
+          renderItem={(ticket) => <OwnTicket key={ticket.id} ticket={ticket} />}
           empty={{ icon: 'ticket-outline', title: t('empty.title'), message: t('empty.message'), action }}
         />
       </MembersOnly>

@@ -8,9 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { areaAround } from '@/components/map/area';
 import { PinMap } from '@/components/map/PinMap';
 import { openInBrowser } from '@/lib/guide/links';
+import { phoneLines, type PhoneLine } from '@/lib/guide/phone-entries';
 import { radius } from '@/theme';
 
-type Props = { place: Organisation; onDial: (phone: string) => void };
+type Props = { place: Organisation; onDial: (line: PhoneLine) => void };
 
 export function ContactsCard({ place, onDial }: Props) {
   const { t } = useTranslation('directory');
@@ -18,13 +19,13 @@ export function ContactsCard({ place, onDial }: Props) {
   return (
     <Card>
       <Fact icon="location-outline" label={t('address')} value={place.address} />
-      {[...new Set(place.phones)].map((phone) => (
+      {phoneLines(place.phones).map((line) => (
         <ListRow
-          key={phone}
+          key={line.dial}
           icon="call-outline"
-          label={phone}
-          detail={t('phone')}
-          onPress={() => onDial(phone)}
+          label={line.text}
+          detail={line.remark ?? t('phone')}
+          onPress={() => onDial(line)}
         />
       ))}
       {website && (

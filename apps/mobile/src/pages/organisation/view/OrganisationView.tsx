@@ -11,6 +11,7 @@ import { NotLoaded, useShownData } from '@/components/Loadable';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Row } from '@/components/Stacks';
+import { phoneLines, type PhoneLine } from '@/lib/guide/phone-entries';
 
 import { useOrganisation } from '../business/useOrganisation';
 import { ContactsCard } from '../components/ContactsCard';
@@ -23,8 +24,8 @@ export function OrganisationView() {
   const { t } = useTranslation('directory');
   const query = useOrganisation();
   const place = useShownData(query);
-  const [dialling, setDialling] = useState<string>();
-  const mainPhone = place?.phones[0];
+  const [dialling, setDialling] = useState<PhoneLine>();
+  const [mainPhone] = phoneLines(place?.phones ?? []);
 
   return (
     <Screen back="/directory" actions={place && <FavouriteHeart place={place} />}>
@@ -57,7 +58,12 @@ export function OrganisationView() {
         )}
       </ScrollBody>
       {place && dialling && (
-        <DialSheet title={place.name} phone={dialling} onClose={() => setDialling(undefined)} />
+        <DialSheet
+          title={place.name}
+          phone={dialling.dial}
+          phoneText={dialling.text}
+          onClose={() => setDialling(undefined)}
+        />
       )}
     </Screen>
   );

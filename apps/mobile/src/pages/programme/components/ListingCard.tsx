@@ -6,29 +6,51 @@ import { Heading } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { PictureCard } from '@/components/guide/PictureCard';
 import { RatingNote } from '@/components/guide/Stars';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stacks';
+import { Tappable } from '@/components/Tappable';
 import { useFormat } from '@/hooks/useCity';
-import { writeSessionTime } from '@/lib/guide/calendar';
-import { showEvent } from '@/lib/guide/links';
+import { useCityClock } from '@/hooks/useCityClock';
+import { isPast, writeSessionTime } from '@/lib/guide/calendar';
+import { showEvent, showPlace } from '@/lib/guide/links';
 import { space } from '@/theme';
 
-export function ListingCard({ event, opensVenue }: { event: EventListing; opensVenue: boolean }) {
+function VenueHeading({ venue }: Pick<EventListing, 'venue'>) {
+  const { t } = useTranslation('events');
+  if (!venue) return <Heading>{t('noVenue')}</Heading>;
+  return (
+    <Tappable role="link" onPress={() => showPlace(venue.id)} style={look.venue}>
+      <Heading style={look.name}>{venue.name}</Heading>
+      <Icon name="chevron-forward" size={16} ink="link" />
+    </Tappable>
+  );
+}
+
+type Props = { event: EventListing; date: string | undefined; opensVenue: boolean };
+
+export function ListingCard({ event, date, opensVenue }: Props) {
   const { t } = useTranslation('events');
   const format = useFormat();
+  const { now } = useCityClock();
   return (
-    <Column gap="sm">
-      {opensVenue && <Heading style={look.venue}>{event.venue?.name ?? t('noVenue')}</Heading>}
+    <Column gap="xs">
+      {opensVenue && <VenueHeading venue={event.venue} />}
       <PictureCard
         url={event.posterUrl}
         icon="calendar-outline"
         title={event.title}
         detail={t(`kinds.${event.category}`)}
-        onPress={() => showEvent(event.id)}
+        onPress={() => showEvent(event.id, date)}
       >
         <Row wrap gap="xs">
-          {event.sessions.map((session) => (
-            <Badge key={session.id} tone="success" label={writeSessionTime(format, session)} />
-          ))}
+          {event.sessions.map((session) => {
+            const time = writeSessionTime(format, session);
+            return isPast(session, now) ? (
+              <Badge key={session.id} label={t('pastTime', { time })} />
+            ) : (
+              <Badge key={session.id} tone="success" label={time} />
+            );
+          })}
           <RatingNote {...event} />
         </Row>
       </PictureCard>
@@ -36,4 +58,7 @@ export function ListingCard({ event, opensVenue }: { event: EventListing; opensV
   );
 }
 
-const look = StyleSheet.create({ venue: { marginTop: space.xs } });
+const look = StyleSheet.create({
+  venue: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+});

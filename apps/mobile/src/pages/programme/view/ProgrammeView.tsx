@@ -57,7 +57,7 @@ export function ProgrammeView() {
         items={(data) => withBannerRow(groupedByVenue(data))}
         renderItem={(event) => (
           <BannerRow slots={slots} hasBanner={event.hasBanner}>
-            <ListingCard event={event} opensVenue={event.opensVenue} />
+            <ListingCard event={event} date={date} opensVenue={event.opensVenue} />
           </BannerRow>
         )}
         empty={{ icon: 'calendar-outline', title: t('empty'), message: t('emptyHint') }}

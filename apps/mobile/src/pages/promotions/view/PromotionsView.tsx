@@ -16,8 +16,8 @@ import { usePromotions } from '../business/usePromotions';
 export function PromotionsView() {
   const { t } = useTranslation('guide');
   const slots = useAdSlots();
-  const categories = usePlaceCategories();
   const { query, category, setCategory } = usePromotions();
+  const categories = usePlaceCategories(query.error, setCategory);
   return (
     <Screen
       back="/more"

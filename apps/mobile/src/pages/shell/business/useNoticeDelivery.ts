@@ -14,6 +14,7 @@ import { noticesApi } from '@/lib/notices/notices.service';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { useAppDispatch } from '@/lib/store';
 import { keptValue } from '@/lib/store/kept-value';
+import { saveOwnTickets } from '@/lib/tickets/tickets.service';
 
 const POLL_MS = MINUTE;
 const MOST_AT_ONCE = 3;
@@ -39,6 +40,7 @@ function useNewNotices(signedIn: boolean) {
     const fresh = since === null ? [] : notices.filter(({ id, isRead }) => id > since && !isRead);
     for (const notice of fresh.slice(0, MOST_AT_ONCE)) void pushGateway.raise(describeNotice(notice, format));
     if (fresh.length > 0) dispatch(ownAdsApi.util.invalidateTags(['OwnAds', 'SavedSearches']));
+    if (fresh.some(({ targetType }) => targetType === 'ticket')) void dispatch(saveOwnTickets());
   }, [notices, format, dispatch]);
 }
 

@@ -9,11 +9,11 @@ import { useFormat } from '@/hooks/useCity';
 import { WEEKDAY_AND_DAY, writeDate } from '@/lib/guide/calendar';
 import { writeDegrees, writeRange, writeSky, type Outlook } from '@/lib/guide/forecast';
 
-export function WeekCard({ outlook: { days, isToday } }: { outlook: Outlook }) {
+export function WeekCard({ outlook: { days, isToday, isPast } }: { outlook: Outlook }) {
   const { t } = useTranslation('weather');
   const format = useFormat();
   return (
-    <Card title={t('week')}>
+    <Card title={isPast ? t('past') : t('week', { count: days.length })}>
       <Column role="list" gap="md">
         {days.map((day, index) => (
           <Row key={day.date} role="listitem" gap="md">

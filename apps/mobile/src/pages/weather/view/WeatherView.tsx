@@ -29,7 +29,7 @@ export function WeatherView() {
             <AppText variant="meta" ink={hasFailed ? 'warning' : 'muted'}>
               {t(hasFailed ? 'saved' : 'updated', { time: format.dayAndTime(outlook.updatedAt) })}
             </AppText>
-            <WeatherNow outlook={outlook} />
+            {!outlook.isPast && <WeatherNow outlook={outlook} />}
             {outlook.hours.length > 0 && (
               <Card title={t('hourly')}>
                 <ScrollView
@@ -39,7 +39,7 @@ export function WeatherView() {
                   contentContainerStyle={look.hours}
                 >
                   {outlook.hours.map((hour) => (
-                    <HourColumn key={hour.time} hour={hour} />
+                    <HourColumn key={hour.key} hour={hour} />
                   ))}
                 </ScrollView>
               </Card>

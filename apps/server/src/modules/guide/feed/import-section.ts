@@ -9,7 +9,10 @@ import type { Batch } from './reading/prepare';
 import { REFERENCES, SECTION_TABLES } from './reading/sections';
 import { mergeTwins } from './story-twins';
 
-async function checkReferences(db: Db, section: FeedSection, batch: Batch): Promise<Batch> {
+/** For each section that has been written, the ids that the import will remove at its end. */
+export type Leaving = Map<FeedSection, Set<string>>;
+
+async function checkReferences(db: Db, section: FeedSection, batch: Batch, leaving: Leaving): Promise<Batch> {
   const reference = REFERENCES[section];
   if (!reference) return batch;
   const wanted = batch.flatMap((record) => ('fault' in record ? [] : (record.refersTo ?? [])));
@@ -17,18 +20,24 @@ async function checkReferences(db: Db, section: FeedSection, batch: Batch): Prom
   return batch.map((record) => {
     if ('fault' in record) return record;
     const { position, id, refersTo = '' } = record;
-    if (known.has(refersTo)) return record;
+    if (known.has(refersTo) && !leaving.get(reference.section)?.has(refersTo)) return record;
     return { position, id, fault: say('feed:record.unknownId', { ...reference, id: refersTo }) };
   });
 }
 
 /** Writes a section's sound records batch by batch, and lists the faults in the feed's order. */
-export async function importSection(db: Db, kind: FeedKind, section: FeedSection, batches: Batch[]) {
+export async function importSection(
+  db: Db,
+  kind: FeedKind,
+  section: FeedSection,
+  batches: Batch[],
+  leaving: Leaving,
+) {
   const skipped: SkippedRecord[] = [];
   const dropped: SkippedRecord[] = [];
   let imported = 0;
   for (const unchecked of batches) {
-    const batch = await checkReferences(db, section, unchecked);
+    const batch = await checkReferences(db, section, unchecked, leaving);
     for (const record of batch) {
       const place = { path: `${section}[${record.position}]`, id: record.id };
       if ('fault' in record) skipped.push({ ...place, reason: record.fault });

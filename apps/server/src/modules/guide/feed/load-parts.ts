@@ -4,7 +4,7 @@ import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import type { FeedKind } from '../../../schema/guide';
 import { removeRows } from './content-store';
-import { importSection } from './import-section';
+import { importSection, type Leaving } from './import-section';
 import type { Batch, FeedPart } from './reading/prepare';
 import { SECTION_TABLES } from './reading/sections';
 import { planRemoval } from './removals';
@@ -46,7 +46,6 @@ export async function loadParts(
   const sections = sectionsOf(parts);
   const isEmpty = [...sections.values()].every(([first]) => first?.length === 0);
 
-  // Removals are planned before anything is written, since removing an event takes its sessions along.
   const removals = new Map<FeedSection, string[]>();
   const held: HeldSection[] = [];
   for (const [section, batches] of sections) {
@@ -59,6 +58,7 @@ export async function loadParts(
     else removals.set(section, ids);
   }
   for (const { section } of held) sections.delete(section);
+  // Removing an event would take its sessions along.
   if (held.some(({ section }) => section === 'sessions')) removals.delete('events');
   if (isEmpty && !allowRemoval) sections.clear();
 
@@ -72,16 +72,17 @@ export async function loadParts(
     })),
     ...parts.flatMap((part) => ('skipped' in part ? part.skipped : [])),
   ];
-  const loaded: FeedSection[] = [];
+  const leaving: Leaving = new Map();
   for (const [section, batches] of sections) {
-    const result = await importSection(context.db, kind, section, batches);
+    const result = await importSection(context.db, kind, section, batches, leaving);
     imported += result.imported;
     skipped = skipped.concat(result.skipped);
     dropped = dropped.concat(result.dropped);
     // A section in which every record is faulty is a broken export, not a wish to remove everything.
     if (result.imported === 0 && result.skipped.length > 0) continue;
-    await removeRows(context.db, SECTION_TABLES[section], removals.get(section) ?? []);
-    loaded.push(section);
+    leaving.set(section, new Set(removals.get(section)));
   }
-  return { report: reportOf(imported, skipped, dropped, held), held, loaded };
+  // Last, or a session that passes from a removed event to another would be missing meanwhile, and look cancelled.
+  for (const [section, ids] of leaving) await removeRows(context.db, SECTION_TABLES[section], [...ids]);
+  return { report: reportOf(imported, skipped, dropped, held), held, loaded: [...leaving.keys()] };
 }

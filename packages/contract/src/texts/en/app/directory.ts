@@ -3,6 +3,7 @@ export const directory = {
   search: 'Search places',
   all: 'All',
   up: 'All categories',
+  categoryGone: 'That category has been removed. Showing all.',
   list: 'List',
   map: 'Map',
   nearMe: 'Near me',
@@ -33,6 +34,7 @@ export const directory = {
   noFavouritesHint: 'Tap the heart on a place to keep it here.',
   pins: {
     cluster: '{{count}} places',
+    here: 'You are here',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     none: 'No places in this part of the map.',

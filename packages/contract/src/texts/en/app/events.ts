@@ -13,8 +13,10 @@ export const events = {
   free: 'Free',
   sessions: 'Sessions',
   noSessions: 'No more sessions are planned.',
+  earlierSessions: 'Show earlier sessions',
   moreSessions: 'Show later sessions',
   started: 'Started',
+  pastTime: '{{time}}, started',
   buy: 'Buy ticket',
   buyFor: 'Buy ticket, {{time}}',
 } as const;

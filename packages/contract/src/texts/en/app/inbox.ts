@@ -12,6 +12,9 @@ export const inbox = {
     'taken-down': 'Taken down',
     expiring: 'About to expire',
     expired: 'Expired',
+    'session-moved': 'Your session has moved',
+    'session-cancelled': 'Your session was cancelled',
+    'session-restored': 'Your session is back on',
     'password-link': 'A moderator issued a password link',
   },
   about: {
@@ -20,6 +23,7 @@ export const inbox = {
     resume: 'Your résumé “{{subject}}”',
     comment: 'Your comment on “{{subject}}”',
     review: 'Your review of “{{subject}}”',
+    ticket: 'Your ticket for “{{subject}}”',
     account: 'It can set a new password for your account. If you did not ask for it, contact us.',
   },
   matches_one: '{{count}} new match',

@@ -6,9 +6,12 @@ export const weather = {
   saved: 'Saved forecast from {{time}}',
   degrees: '{{value}}°',
   range: 'High {{high}} · Low {{low}}',
+  span: '{{low}} to {{high}}',
   today: 'Today',
   hourly: 'Hourly',
-  week: 'Next 7 days',
+  week_one: 'One day’s forecast',
+  week_other: 'Next {{count}} days',
+  past: 'These days have passed',
   sky: {
     clear: 'Clear',
     'partly-cloudy': 'Partly cloudy',
