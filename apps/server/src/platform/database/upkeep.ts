@@ -1,6 +1,7 @@
 import { MINUTE } from '@city-guide/contract/common/durations';
 import { sql } from 'kysely';
 import type { Db } from '../../schema/tables';
+import { isUnderWay } from '../locks';
 import type { TimedTask } from '../scheduler';
 
 /**
@@ -24,5 +25,6 @@ export async function tidyEmbedded(db: Db) {
 export const embeddedUpkeep: TimedTask = {
   name: 'embedded-upkeep',
   everyMs: MINUTE / 3,
-  run: async ({ db, settings }) => settings.DATABASE_URL ?? tidyEmbedded(db),
+  // During an import it would vacuum the same growing tables again and again, and hold up requests each time.
+  run: async ({ db, settings }) => settings.DATABASE_URL ?? (isUnderWay(db, 'import') || tidyEmbedded(db)),
 };

@@ -261,6 +261,7 @@ test.each([
     /not valid UTF-8, first on line 2.*Windows-1252/,
     Buffer.from('{"version":1,\n"news":[{"id":1,"title":"Café"}]}', 'latin1'),
   ],
+  [/20000 records.*news\[0\]: id: /, `{"version":1,"news":[${'{},'.repeat(20_000)}{}]}`],
   [/256 levels/, `{"version":1,"news":${'['.repeat(100_000)}`],
   [/1000000 elements/, `{"version":1,"news":[${'{},'.repeat(1_000_000)}{}]}`],
   [/4000000 values/, `{"version":1,"news":[${'1,'.repeat(4_000_000)}1]}`],

@@ -11,6 +11,8 @@ export const feed = {
     tooManyItems: 'The feed holds more than {{max}} items.',
     tooManyParts: 'The feed holds more than {{max}} elements, objects or lists.',
     tooManyValues: 'The feed holds more than {{max}} values.',
+    tooFaulty:
+      'More than {{max}} records of one section are faulty, such as {{section}}[{{position}}]: {{cause}}',
     tooSlow: 'The feed could not be read within {{seconds}} s.',
     tooHeavy: 'The feed could not be read within {{megabytes}} MB of memory.',
     nothingImported: 'Nothing was imported: every record was skipped.',

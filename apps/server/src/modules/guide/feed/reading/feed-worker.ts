@@ -1,6 +1,6 @@
-// A thread that reads one feed, so that parsing and cleaning it hold up no request.
+// A thread that reads feeds, so that parsing and cleaning them hold up no request.
 import type { City } from '@city-guide/contract/common/city';
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { Problem } from '../../../../platform/problem';
 import type { FeedKind } from '../../../../schema/guide';
 import { prepareDocument, type FeedPart } from './prepare';
@@ -26,9 +26,11 @@ function read({ bytes, contentType, kind: statedKind, city, at }: ReaderTask) {
   tell('done');
 }
 
-try {
-  read(workerData);
-} catch (error) {
-  if (!(error instanceof Problem)) throw error;
-  tell({ refusal: error.message });
-}
+parentPort?.on('message', (task: ReaderTask) => {
+  try {
+    read(task);
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    tell({ refusal: error.message });
+  }
+});

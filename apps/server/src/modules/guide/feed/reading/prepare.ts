@@ -14,13 +14,14 @@ import { shifted } from '../../../../platform/clock';
 import { createSearchLanguage } from '../../../../platform/language/language';
 import { say } from '../../../../platform/texts';
 import { checkRecord } from './check-record';
-import { orFault, RecordFault } from './limits';
+import { orFault, RecordFault, unreadable } from './limits';
 import type { FeedDocument } from './read-feed';
 import { REFERENCES, SECTION_RULES, type Surroundings } from './sections';
 
 const EDITORS_LEEWAY = 10 * MINUTE;
 const KNOWN_KEYS = new Set<string>(['$schema', 'version', ...FEED_SECTIONS]);
 const MAX_UNKNOWN_KEYS = 100;
+const MAX_FAULTY = 20_000;
 const MAX_ROW_LENGTH = 1_500_000;
 
 /** What one statement writes. The embedded database has one connection, and requests get it between statements. */
@@ -103,7 +104,7 @@ function* batchesOf(section: FeedSection, values: unknown[], city: City, stamp: 
   const firstPositions = new Map(entries.map(({ id, position }) => [id, position]));
 
   let batch: Batch = [];
-  let characters = 0;
+  let [characters, faulty] = [0, 0];
   for (const { value, position, id } of entries) {
     if (batch.length === BATCH.records || characters > BATCH.characters) {
       yield { section, batch };
@@ -114,8 +115,13 @@ function* batchesOf(section: FeedSection, values: unknown[], city: City, stamp: 
       id && first !== position
         ? new RecordFault(say('feed:record.repeatedId', { record: `${section}[${first}]` }))
         : orFault(() => read(value, position));
-    if (record instanceof RecordFault) batch.push({ position, id, fault: record.message });
-    else {
+    if (record instanceof RecordFault) {
+      if (++faulty > MAX_FAULTY)
+        throw unreadable(
+          say('feed:file.tooFaulty', { section, max: MAX_FAULTY, position, cause: record.message }),
+        );
+      batch.push({ position, id, fault: record.message });
+    } else {
       batch.push(record);
       characters += record.columns.length;
     }
