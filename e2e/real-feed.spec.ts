@@ -187,7 +187,10 @@ test('a category that a feed has removed gives way to all', async ({ page, clien
 
 test('a broken picture gives way to the icon of a missing one', async ({ page, client, server }) => {
   await publish(client, {
-    organisations: [kino, { ...kino, id: 'broken', imageUrl: `${server.url}/photos/gone.jpg` }],
+    organisations: [
+      { ...kino, id: 'plain' },
+      { ...kino, id: 'broken', imageUrl: `${server.url}/photos/gone.jpg` },
+    ],
   });
   const refused = page.waitForResponse('**/gone.jpg');
   await page.goto('/directory');
