@@ -83,7 +83,9 @@ test('the map can be dragged, parts a cluster, and leads to a place whose phone 
     page.getByRole('button', { name: /Café|Bakery|Park|Market|Museum|Cinema|Hall|Bar/ }).first(),
   ).toBeVisible();
 
+  const narrowed = page.waitForResponse(/organisation-pins\?q=anchor/);
   await typeInto(page.getByRole('searchbox'), 'anchor');
+  await narrowed;
   await expect(page.getByText('Anchor Café')).toBeVisible();
   await expect(
     page.getByRole('button', { name: /Bakery|Park|Market|Museum|Cinema|Hall|Bar|places/ }),
@@ -160,7 +162,7 @@ test('Near me follows the phone on a search and on each return, and the map mark
   await expect(places(page).first()).toContainText(/Lantern.*56 m/);
 
   await walkTo('picture-house');
-  await page.getByRole('searchbox').fill('cinema');
+  await typeInto(page.getByRole('searchbox'), 'cinema');
   await expect(places(page).first()).toContainText(/Picture House.*56 m/);
   await page.getByRole('button', { name: 'Map' }).click();
   await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();

@@ -3,6 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, shown } from './support/board';
 import { expect, test } from './support/fixtures';
 import { enterBackOffice } from './support/office';
+import { typeInto } from './support/typing';
 
 const SECRET = `whsec_${Buffer.alloc(32).toString('base64')}`;
 
@@ -120,7 +121,7 @@ test('the review form names its minimum length, and reviews a place of any id', 
   await button(page, 'Write review').click();
   await expect(shown(page, /at least 10 characters/)).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).click();
-  await page.getByLabel('Your review').fill('A fine old cinema.');
+  await typeInto(page.getByLabel('Your review'), 'A fine old cinema.');
   await button(page, 'Submit review').click();
   await expect(button(page, 'Edit review')).toBeVisible();
 });
@@ -249,7 +250,7 @@ test('a moderator hides a story, and lets a held feed through', async ({ page, c
   await enterBackOffice(page, server);
   await link(page, 'Stories').click();
   await page.getByText('Hide…').click();
-  await page.getByLabel('Reason').fill('It is untrue');
+  await typeInto(page.getByLabel('Reason'), 'It is untrue');
   await expectAccessible(page);
   await button(page, 'Hide this story').click();
   await expect(page.getByRole('listitem')).toContainText('Hidden');

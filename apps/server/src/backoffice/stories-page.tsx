@@ -33,13 +33,13 @@ function StoryEntry({ story, city }: { story: ListedStory; city: City }) {
           {story.isHidden && <span class="badge danger">{say('office:news.hidden')}</span>}
         </p>
       </div>
-      <details>
+      <details class="stack">
         <summary class="button plain">{say(`office:news.${change}.open`)}</summary>
         <OfficeForm class="stack">
           <input type="hidden" name="id" value={story.id} />
           <input type="hidden" name="change" value={change} />
           <label class="field">
-            {say('office:news.reason')}
+            <strong class="small">{say('office:news.reason')}</strong>
             <input type="text" name="reason" maxlength={500} required={!story.isHidden} />
           </label>
           <button class="button">{say(`office:news.${change}.action`)}</button>

@@ -5,7 +5,7 @@ export const ticketsApi = defineEndpoints(({ read, list }) => ({
   ticket: read((id: string) => call('GET /tickets/:id', { id }), {
     providesTags: (_, __, id) => [{ type: 'Ticket', id }],
   }),
-  ownTickets: list(() => call('GET /me/tickets', { query: { order: 'paid-first' } }), { keepsPages: true }),
+  ownTickets: list(() => call('GET /me/tickets', { query: { order: 'paid-first' } })),
 }));
 
 /** Fetches the list even while no screen shows it, so that it is right offline. */
