@@ -11,6 +11,7 @@ import { seedSampleJobs } from './demo/sample-jobs';
 import { catchUpExpiry, expireAds } from './modules/board/ads/expiry';
 import { adLinkPreview } from './modules/board/ads/link-preview';
 import { ownerAdRoutes } from './modules/board/ads/owner-routes';
+import { lapseEarlierPrices } from './modules/board/ads/prices';
 import { publicAdRoutes } from './modules/board/ads/public-routes';
 import { forgetSeller } from './modules/board/ads/seller-changes';
 import { compareEarlierPhotos } from './modules/board/photos/likeness';
@@ -92,7 +93,7 @@ export const MODULES: Module[] = Object.values({
 
   photos: { api: [photoUploadRoute], pages: [photoFiles], tasks: [sweepPhotos, compareEarlierPhotos] },
   search: { api: [searchRoutes], tasks: [forgetOldChanges], prepare: [loadIndex] },
-  ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds], head: adLinkPreview },
+  ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds, lapseEarlierPrices], head: adLinkPreview },
   saved: { api: [savedAdRoutes, savedSearchRoutes] },
 
   feed: { api: [feedRoutes], tasks: PULL_TASKS, prepare: [pullSoon] },

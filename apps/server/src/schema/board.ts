@@ -1,8 +1,12 @@
-import type { AdContent } from '@city-guide/contract/board/ad-input';
+import type { AdContent, AdPrice } from '@city-guide/contract/board/ad-input';
 import type { AdMove, AdStatus, PriceType } from '@city-guide/contract/board/states';
 import type { Generated } from 'kysely';
+import type { Keyed } from './keyed';
 
-export type AdRow = {
+/** For each price that an offer has had, the time in milliseconds until which it was public. */
+type EarlierPrices = Record<string, number>;
+
+export type AdRow = Keyed & {
   id: string;
   memberId: string;
   /** As last recorded. Read it through `statusAt`, which allows for an expiry that no job has seen yet. */
@@ -11,10 +15,16 @@ export type AdRow = {
   content: AdContent;
   price: number | null;
   priceType: PriceType;
+  earlierPrices: EarlierPrices;
   previousPrice: number | null;
+  previousPriceLapsesAt: Date | null;
   /** A change to a live ad, which only the owner and moderators see. */
   edit: AdContent | null;
   editStatus: 'pending' | 'rejected' | null;
+  /** The price of an edit that makes another offer of the ad. It waits with the edit. */
+  editPrice: AdPrice | null;
+  /** What a rejection brings back, where a new price has applied ahead of its edit. */
+  priceBeforeEdit: (AdPrice & { earlierPrices: EarlierPrices }) | null;
   rejectionReason: string | null;
   /** Set while the ad, or its edit, waits for a moderator. */
   waitingSince: Date | null;
@@ -26,8 +36,6 @@ export type AdRow = {
   /** The place in the list, where higher is newer. A renewal gives a new one. */
   position: number | null;
   firstPosition: number | null;
-  idempotencyKey: string | null;
-  requestDigest: string | null;
 };
 
 export type AdEvent = AdMove | 'edit' | 'approve-edit' | 'reject-edit' | 'delete';

@@ -10,6 +10,7 @@ import type { OpeningSpan } from '@city-guide/contract/guide/opening-hours';
 import type { GuidePost } from '@city-guide/contract/guide/posts';
 import type { MemberReview } from '@city-guide/contract/guide/reviews';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { Keyed } from './keyed';
 
 /** The provider's content, as an import writes it. Dates without a time are `YYYY-MM-DD`. */
 export type ContentRows = {
@@ -96,6 +97,6 @@ export type GuideTables = { [Table in ContentTable]: ContentRows[Table] & Import
   reviews: Omit<Post, 'status'> &
     ReviewTarget &
     Pick<MemberReview, 'status' | 'rating'> & { revision: Generated<number>; updatedAt: Date };
-  comments: Post & CommentTarget;
+  comments: Post & CommentTarget & Keyed;
   favourites: { memberId: string; organisationId: string; createdAt: Date };
 };

@@ -1,11 +1,13 @@
 import type { Resume, Vacancy } from '@city-guide/contract/members/jobs';
 import type { Generated } from 'kysely';
+import type { Keyed } from './keyed';
 
-type JobPost = {
+type JobPost = Keyed & {
   id: string;
   memberId: string;
   phone: string;
   terms: string;
+  revision: Generated<number>;
   rejectionReason: string | null;
   createdAt: Date;
   updatedAt: Date;
@@ -19,7 +21,6 @@ export type JobTables = {
     salaryTo: number | null;
     description: string;
     status: Vacancy['status'];
-    revision: Generated<number>;
     publishedAt: Date | null;
     expiresAt: Date | null;
   };

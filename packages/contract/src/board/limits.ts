@@ -19,6 +19,8 @@ export const BOARD_LIMITS = {
   /** An active ad can be renewed in its last days. */
   renewalDays: 7,
   reminderDays: 3,
+  /** How long an earlier price counts toward "was". */
+  priceMemoryDays: 30,
 } as const;
 
 export const PHOTO_LIMITS = {

@@ -17,7 +17,7 @@ export const adCardSchema = z.object({
   title: z.string(),
   price: z.number(),
   priceType: z.enum(PRICE_TYPES),
-  /** The price before a drop. */
+  /** The lowest earlier price of this offer in the last 30 days, where the present one is lower still. */
   previousPrice: z.number().nullable(),
   vehicle: values.optional(),
   attributes: values,
@@ -67,7 +67,14 @@ export const ownAdSchema = publicAdSchema.extend({
   /** Why the ad, or its last change, was refused. */
   rejectionReason: z.string().nullable(),
   /** A change to a live ad, which others do not see. The form starts from it where there is one. */
-  edit: contentSchema.extend({ status: z.enum(['pending', 'rejected']) }).nullable(),
+  edit: contentSchema
+    .extend({
+      status: z.enum(['pending', 'rejected']),
+      /** There when the edit makes another offer of the ad, whose price then waits with it. */
+      price: z.number().nullable().optional(),
+      priceType: z.enum(PRICE_TYPES).optional(),
+    })
+    .nullable(),
   daysLeft: z.number().nullable(),
   actions: z.array(z.enum(OWNER_ACTIONS)),
 });

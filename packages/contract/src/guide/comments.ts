@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
 import { pageQuerySchema } from '../common/paging';
+import { postKeySchema } from '../common/repeats';
 import { COMMENT_TARGETS } from './kinds';
 import { guidePostSchema, targetIdSchema } from './posts';
 
@@ -11,7 +12,11 @@ export const commentInputSchema = commentTargetSchema.extend({
 });
 export type CommentInput = z.infer<typeof commentInputSchema>;
 
-export const commentsQuerySchema = commentTargetSchema.extend(pageQuerySchema.shape);
+/** With `key`, only the comment that the reader posted with it. */
+export const commentsQuerySchema = commentTargetSchema.extend({
+  ...pageQuerySchema.shape,
+  key: postKeySchema,
+});
 
 export const commentSchema = guidePostSchema.extend({ targetType: z.enum(COMMENT_TARGETS) });
 export type MemberComment = z.input<typeof commentSchema>;

@@ -64,6 +64,7 @@ export const vacancySchema = vacancyCardSchema.extend({
   phone: z.string(),
   phoneText: z.string(),
   status: z.enum(VACANCY_STATUSES),
+  revision: z.number(),
   expiresAt: momentSchema.nullable(),
   /** Why a moderator closed it. */
   rejectionReason: z.string().nullable(),
@@ -85,6 +86,7 @@ export const resumeSchema = resumeCardSchema.extend({
   phone: z.string(),
   phoneText: z.string(),
   status: z.enum(RESUME_STATUSES),
+  revision: z.number(),
   /** Why a moderator hid it. Its owner can then only delete it. */
   rejectionReason: z.string().nullable(),
 });

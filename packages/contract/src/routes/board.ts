@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { adInputSchema } from '../board/ad-input';
+import { AD_STATUSES } from '../board/states';
 import {
   adCardSchema,
   ownAdSchema,
@@ -10,10 +11,14 @@ import {
 } from '../board/views';
 import type { City } from '../common/city';
 import { pageOf, pageQuerySchema } from '../common/paging';
+import { keyHeadersSchema, ownPostsQuerySchema, seenQuerySchema } from '../common/repeats';
 import type { Routes } from './route';
 
 /** Describes an ad of any subcategory. The server reads each by the rules of its own. */
 const anyAd = (city: City) => adInputSchema({ city, currentYear: new Date().getFullYear() });
+
+/** A draft that is submitted unchanged keeps its revision, so a caller can name the status too. */
+const seenAd = seenQuerySchema.extend({ status: z.enum(AD_STATUSES).optional() });
 
 export const boardRoutes = {
   'GET /ads/:id': { summary: 'An ad; its owner sees more', reply: z.union([ownAdSchema, publicAdSchema]) },
@@ -26,22 +31,22 @@ export const boardRoutes = {
   },
   'POST /ads': {
     summary: 'Post an ad, or save a draft',
-    headers: z.looseObject({ 'idempotency-key': z.string().max(200).optional() }),
+    headers: keyHeadersSchema,
     body: anyAd,
     reply: ownAdSchema,
     creates: true,
   },
-  'PUT /ads/:id': { summary: 'Edit an ad', body: anyAd, reply: ownAdSchema },
+  'PUT /ads/:id': { summary: 'Edit an ad', query: seenAd, body: anyAd, reply: ownAdSchema },
   'POST /ads/:id/submit': {
     summary: 'Send a draft, a rejected ad or an expired one for review',
     reply: ownAdSchema,
   },
   'POST /ads/:id/renew': { summary: 'Renew an ad for 30 days', reply: ownAdSchema },
   'POST /ads/:id/sold': { summary: 'Mark an ad sold', reply: ownAdSchema },
-  'DELETE /ads/:id': { summary: 'Delete an ad and its photos' },
+  'DELETE /ads/:id': { summary: 'Delete an ad and its photos', query: seenAd },
   'GET /me/ads': {
     summary: "The member's own ads",
-    query: pageQuerySchema.extend({ group: z.enum(['current', 'drafts', 'ended']).optional() }),
+    query: ownPostsQuerySchema.extend({ group: z.enum(['current', 'drafts', 'ended']).optional() }),
     reply: pageOf(ownAdSchema),
   },
   'GET /me/ads/summary': { summary: 'Places used, and counts of own ads', reply: ownAdsSummarySchema },

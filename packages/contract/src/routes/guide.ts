@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { citySchema } from '../common/city';
 import { pageOf, pageQuerySchema } from '../common/paging';
+import { keyHeadersSchema, seenQuerySchema } from '../common/repeats';
 import { adSlotSchema } from '../guide/banners';
 import { commentInputSchema, commentSchema, commentsQuerySchema } from '../guide/comments';
 import {
@@ -89,6 +90,7 @@ export const guideRoutes = {
   },
   'POST /comments': {
     summary: 'Post a comment',
+    headers: keyHeadersSchema,
     body: commentInputSchema,
     reply: commentSchema,
     creates: true,
@@ -104,7 +106,12 @@ export const guideRoutes = {
     query: ownReviewsQuerySchema,
     reply: pageOf(ownReviewSchema),
   },
-  'PUT /reviews': { summary: 'Write or replace a review', body: reviewInputSchema, reply: reviewSchema },
+  'PUT /reviews': {
+    summary: 'Write or replace a review',
+    query: seenQuerySchema,
+    body: reviewInputSchema,
+    reply: reviewSchema,
+  },
   'DELETE /reviews/:id': { summary: 'Delete an own review' },
   'GET /me/favourites': { summary: 'Favourite places', reply: pageOf(organisationSummarySchema) },
   'PUT /me/favourites/:id': { summary: 'Add a favourite place' },

@@ -1,4 +1,5 @@
-import { pageOf, pageQuerySchema } from '../common/paging';
+import { pageOf } from '../common/paging';
+import { keyHeadersSchema, ownPostsQuerySchema, seenQuerySchema } from '../common/repeats';
 import {
   resumeCardSchema,
   resumeInputSchema,
@@ -20,16 +21,22 @@ export const jobRoutes = {
   'GET /vacancies/:id': { summary: 'A vacancy', reply: vacancySchema },
   'GET /me/vacancies': {
     summary: "The member's own vacancies",
-    query: pageQuerySchema,
+    query: ownPostsQuerySchema,
     reply: pageOf(vacancySchema),
   },
   'POST /vacancies': {
     summary: 'Post a vacancy',
+    headers: keyHeadersSchema,
     body: vacancyInputSchema,
     reply: vacancySchema,
     creates: true,
   },
-  'PUT /vacancies/:id': { summary: 'Edit a vacancy', body: vacancyInputSchema, reply: vacancySchema },
+  'PUT /vacancies/:id': {
+    summary: 'Edit a vacancy',
+    query: seenQuerySchema,
+    body: vacancyInputSchema,
+    reply: vacancySchema,
+  },
   'POST /vacancies/:id/close': { summary: 'Close a vacancy', reply: vacancySchema },
   'DELETE /vacancies/:id': { summary: 'Delete a vacancy' },
 
@@ -41,11 +48,22 @@ export const jobRoutes = {
   'GET /resumes/:id': { summary: 'A résumé', reply: resumeSchema },
   'GET /me/resumes': {
     summary: "The member's own résumés",
-    query: pageQuerySchema,
+    query: ownPostsQuerySchema,
     reply: pageOf(resumeSchema),
   },
-  'POST /resumes': { summary: 'Post a résumé', body: resumeInputSchema, reply: resumeSchema, creates: true },
-  'PUT /resumes/:id': { summary: 'Edit a résumé', body: resumeInputSchema, reply: resumeSchema },
+  'POST /resumes': {
+    summary: 'Post a résumé',
+    headers: keyHeadersSchema,
+    body: resumeInputSchema,
+    reply: resumeSchema,
+    creates: true,
+  },
+  'PUT /resumes/:id': {
+    summary: 'Edit a résumé',
+    query: seenQuerySchema,
+    body: resumeInputSchema,
+    reply: resumeSchema,
+  },
   'POST /resumes/:id/hide': { summary: 'Hide a résumé', reply: resumeSchema },
   'POST /resumes/:id/show': { summary: 'Show a hidden résumé', reply: resumeSchema },
   'DELETE /resumes/:id': { summary: 'Delete a résumé' },

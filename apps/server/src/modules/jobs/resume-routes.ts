@@ -7,7 +7,8 @@ import { mapPage, pageByTime } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../members/accounts/access';
 import { authorNameColumn, deleteOwnPost, hasWelcomeAuthor, withUserId } from '../members/posts/authors';
-import { moveOwnResume, saveResume } from './resumes';
+import { attemptOf, ownPostsFilter, revisionOf } from '../members/posts/repeats';
+import { moveOwnResume, editResume, postResume } from './resumes';
 import { jobPostView, matchesSearch, requireEmployer } from './shared';
 
 const READS: Allowance = { kind: 'resume-read', max: 50, windowMs: DAY };
@@ -45,16 +46,16 @@ export const resumeRoutes: Routes = (api, context) => {
   });
 
   route(api, 'GET /me/resumes', { access: 'member' }, async (request) => {
-    const own = resumes.selectAll().where('memberId', '=', memberOf(request).id);
+    const own = resumes.selectAll().where((eb) => eb.and(ownPostsFilter(request)));
     return mapPage(await pageByTime(own, request.query.cursor), (row) => jobPostView(row, city));
   });
 
   route(api, 'POST /resumes', { access: 'poster' }, async (request) =>
-    jobPostView(await saveResume(context, memberOf(request).id, request.body), city),
+    jobPostView(await postResume(context, attemptOf(request, request.body)), city),
   );
 
   route(api, 'PUT /resumes/:id', { access: 'poster' }, async (request) =>
-    jobPostView(await saveResume(context, memberOf(request).id, request.body, request.params.id), city),
+    jobPostView(await editResume(context, revisionOf(request, request.body)), city),
   );
 
   route(api, 'POST /resumes/:id/hide', { access: 'member' }, async (request) =>

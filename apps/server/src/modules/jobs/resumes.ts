@@ -3,13 +3,13 @@ import { jobStateOf, RESUME_MOVES } from '@city-guide/contract/members/job-state
 import type { ResumeInput } from '@city-guide/contract/members/jobs';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
-import { newId } from '../../platform/ids';
 import { textVector } from '../../platform/language/text-vector';
 import { atLimit, illegalMove, notFound, Problem } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Db, Trx } from '../../schema/tables';
 import { authorNameColumn } from '../members/posts/authors';
+import { createOnce, requireSeen, type Attempt, type Revision } from '../members/posts/repeats';
 import { spendSave } from './shared';
 
 const MAX_RESUMES = 5;
@@ -21,7 +21,7 @@ export const resumeTerms = ({ language }: Context, post: Pick<ResumeInput, 'posi
 const lockResume = (trx: Trx, id: string, memberId?: string) =>
   trx
     .selectFrom('resumes')
-    .select(['status', 'rejectionReason'])
+    .select(['status', 'revision', 'rejectionReason'])
     .where((eb) => eb.and({ id, memberId }))
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound('resume'));
@@ -51,29 +51,42 @@ export async function takeDownResume(trx: Trx, { id, reason }: { id: string; rea
   return updateResume(trx, id, { status: move.to, rejectionReason: reason });
 }
 
-/** Posts a résumé, or with `id` changes one. */
-export function saveResume(context: Context, memberId: string, input: ResumeInput, id?: string) {
-  const now = context.clock.now();
-  const fields = {
-    ...input,
-    salaryWanted: input.salaryWanted ?? null,
-    terms: resumeTerms(context, input),
-    updatedAt: now,
-  };
+const columnsOf = (context: Context, input: ResumeInput, now: Date) => ({
+  ...input,
+  salaryWanted: input.salaryWanted ?? null,
+  terms: resumeTerms(context, input),
+  updatedAt: now,
+});
 
+export function postResume(context: Context, attempt: Attempt<ResumeInput>) {
+  const { memberId, input } = attempt;
+  const now = context.clock.now();
+  return context.db.transaction().execute(async (trx) => {
+    const id = await createOnce(trx, 'resumes', attempt, async (stamp) => {
+      await spendSave(trx, memberId, now);
+      const own = await trx.selectFrom('resumes').select('id').where('memberId', '=', memberId).execute();
+      if (own.length >= MAX_RESUMES) throw atLimit('resume', MAX_RESUMES);
+      await trx
+        .insertInto('resumes')
+        .values({ ...columnsOf(context, input, now), ...stamp, status: 'active', createdAt: now })
+        .execute();
+    });
+    return trx
+      .selectFrom('resumes')
+      .selectAll()
+      .select(authorNameColumn)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export function editResume(context: Context, { memberId, input, id, revision }: Revision<ResumeInput>) {
+  const now = context.clock.now();
   return context.db.transaction().execute(async (trx) => {
     await spendSave(trx, memberId, now);
-    if (id !== undefined) {
-      if (jobStateOf(await lockResume(trx, id, memberId)) === 'refused') throw takenDown();
-      return updateResume(trx, id, fields);
-    }
-    const own = await trx.selectFrom('resumes').select('id').where('memberId', '=', memberId).execute();
-    if (own.length >= MAX_RESUMES) throw atLimit('resume', MAX_RESUMES);
-    return trx
-      .insertInto('resumes')
-      .values({ ...fields, id: newId(), memberId, status: 'active', createdAt: now })
-      .returningAll()
-      .returning(authorNameColumn)
-      .executeTakeFirstOrThrow();
+    const before = await lockResume(trx, id, memberId);
+    if (jobStateOf(before) === 'refused') throw takenDown();
+    requireSeen(before.revision, revision);
+    return updateResume(trx, id, { ...columnsOf(context, input, now), revision: before.revision + 1 });
   });
 }

@@ -2,13 +2,14 @@ import { startsFrom, statusAt } from '@city-guide/contract/common/moves';
 import { jobStateOf, VACANCY_MOVES } from '@city-guide/contract/members/job-states';
 import type { VacancyInput } from '@city-guide/contract/members/jobs';
 import type { Selectable } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../platform/context';
-import { newId } from '../../platform/ids';
 import { textVector } from '../../platform/language/text-vector';
 import { atLimit, illegalMove, notFound } from '../../platform/problem';
 import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Trx } from '../../schema/tables';
+import { createOnce, requireSeen, type Attempt, type Revision } from '../members/posts/repeats';
 import { spendSave } from './shared';
 
 const MAX_OPEN = 20;
@@ -57,46 +58,59 @@ async function requireFreePlace(trx: Trx, memberId: string, now: Date) {
   if (open.length >= MAX_OPEN) throw atLimit('vacancy', MAX_OPEN);
 }
 
-/** Posts a vacancy, or with `id` changes one. Any change goes to review; a live one keeps its dates. */
-export function saveVacancy(
+const contentOf = (input: VacancyInput) => ({
+  ...input,
+  salaryFrom: input.salaryFrom ?? null,
+  salaryTo: input.salaryTo ?? null,
+});
+
+const submitted = (context: Context, input: VacancyInput, now: Date) => ({
+  ...contentOf(input),
+  terms: vacancyTerms(context, input),
+  status: VACANCY_MOVES.submit.to,
+  rejectionReason: null,
+  updatedAt: now,
+});
+
+export function postVacancy(context: Context, attempt: Attempt<VacancyInput>): Promise<VacancyRow> {
+  const { memberId, input } = attempt;
+  const now = context.clock.now();
+  return context.db.transaction().execute(async (trx) => {
+    const id = await createOnce(trx, 'vacancies', attempt, async (stamp) => {
+      await spendSave(trx, memberId, now);
+      await requireFreePlace(trx, memberId, now);
+      await trx
+        .insertInto('vacancies')
+        .values({ ...submitted(context, input, now), ...stamp, createdAt: now })
+        .execute();
+    });
+    return lockVacancy(trx, id);
+  });
+}
+
+/** Any change goes to review; a live vacancy keeps its dates. */
+export function editVacancy(
   context: Context,
-  memberId: string,
-  input: VacancyInput,
-  id?: string,
+  { memberId, input, id, revision }: Revision<VacancyInput>,
 ): Promise<VacancyRow> {
   const now = context.clock.now();
-  const content = { ...input, salaryFrom: input.salaryFrom ?? null, salaryTo: input.salaryTo ?? null };
-  const fields = {
-    ...content,
-    terms: vacancyTerms(context, input),
-    status: VACANCY_MOVES.submit.to,
-    rejectionReason: null,
-    updatedAt: now,
-  } as const;
-
   return context.db.transaction().execute(async (trx) => {
     await spendSave(trx, memberId, now);
-    const before = id === undefined ? undefined : await lockVacancy(trx, id, memberId);
-    const wasOpen = before && isOpen(before, now);
-    if (wasOpen && Object.entries(content).every(([key, value]) => before[key as keyof VacancyRow] === value))
-      return before;
+    const before = await lockVacancy(trx, id, memberId);
+    requireSeen(before.revision, revision);
+    const wasOpen = isOpen(before, now);
+    if (wasOpen && isDeepStrictEqual({ ...before, ...contentOf(input) }, before)) return before;
     if (!wasOpen) await requireFreePlace(trx, memberId, now);
-
-    const write = before
-      ? trx
-          .updateTable('vacancies')
-          .set({
-            ...fields,
-            revision: before.revision + 1,
-            ...(!wasOpen && { publishedAt: null, expiresAt: null }),
-          })
-          .where('id', '=', before.id)
-          .returningAll()
-      : trx
-          .insertInto('vacancies')
-          .values({ ...fields, id: newId(), memberId, createdAt: now })
-          .returningAll();
-    return write.executeTakeFirstOrThrow();
+    return trx
+      .updateTable('vacancies')
+      .set({
+        ...submitted(context, input, now),
+        revision: before.revision + 1,
+        ...(!wasOpen && { publishedAt: null, expiresAt: null }),
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
   });
 }
 

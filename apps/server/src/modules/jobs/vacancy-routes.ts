@@ -6,8 +6,9 @@ import { mapPage, pageByTime } from '../../platform/paging';
 import { notFound } from '../../platform/problem';
 import { memberOf } from '../members/accounts/access';
 import { deleteOwnPost, hasWelcomeAuthor, withUserId } from '../members/posts/authors';
+import { attemptOf, ownPostsFilter, revisionOf } from '../members/posts/repeats';
 import { jobPostView, matchesSearch, requireEmployer } from './shared';
-import { closeVacancy, saveVacancy, type VacancyRow } from './vacancies';
+import { closeVacancy, editVacancy, postVacancy, type VacancyRow } from './vacancies';
 
 export const vacancyRoutes: Routes = (api, context) => {
   const { db, clock, language, settings } = context;
@@ -42,16 +43,19 @@ export const vacancyRoutes: Routes = (api, context) => {
   });
 
   route(api, 'GET /me/vacancies', { access: 'member' }, async (request) => {
-    const own = db.selectFrom('vacancies').selectAll().where('memberId', '=', memberOf(request).id);
+    const own = db
+      .selectFrom('vacancies')
+      .selectAll()
+      .where((eb) => eb.and(ownPostsFilter(request)));
     return mapPage(await pageByTime(own, request.query.cursor), shown);
   });
 
   route(api, 'POST /vacancies', asEmployer, async (request) =>
-    shown(await saveVacancy(context, memberOf(request).id, request.body)),
+    shown(await postVacancy(context, attemptOf(request, request.body))),
   );
 
   route(api, 'PUT /vacancies/:id', asEmployer, async (request) =>
-    shown(await saveVacancy(context, memberOf(request).id, request.body, request.params.id)),
+    shown(await editVacancy(context, revisionOf(request, request.body))),
   );
 
   route(api, 'POST /vacancies/:id/close', { access: 'member' }, async (request) =>

@@ -18,6 +18,8 @@ import decisions from './0610-decisions';
 import flags from './0620-flags';
 import feedSafeguards from './0700-feed-safeguards';
 import ticketChanges from './0710-ticket-changes';
+import truePrices from './0800-true-prices';
+import repeats from './0810-repeats';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -41,4 +43,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0620-flags': flags,
   '0700-feed-safeguards': feedSafeguards,
   '0710-ticket-changes': ticketChanges,
+  '0800-true-prices': truePrices,
+  '0810-repeats': repeats,
 };

@@ -26,7 +26,14 @@ export function moved(ad: AdRow, move: AdMove, now: Date): AdRow {
   return { ...ad, status: AD_MOVES[move].to };
 }
 
-export const NOTHING_WAITING = { edit: null, editStatus: null, waitingSince: null, rejectionReason: null };
+export const NOTHING_WAITING = {
+  edit: null,
+  editStatus: null,
+  editPrice: null,
+  priceBeforeEdit: null,
+  waitingSince: null,
+  rejectionReason: null,
+};
 
 export async function recordEvent(change: Change, move: AdEvent, before: AdRow, after?: AdRow) {
   if (move === 'edit') {

@@ -10,6 +10,7 @@ import { withholdPhotos } from '../photos/withholding';
 import { loadAd, moved, NOTHING_WAITING, saveAd, type Change } from './ad-store';
 import { published } from './lifecycle';
 import { takePositions } from './positions';
+import { withApprovedEdit, withPriceTakenBack } from './prices';
 import { refiled } from './refiling';
 
 type Outcome = [event: AdEvent, notice: NoticeKind, ad: AdRow, remark?: string];
@@ -40,7 +41,7 @@ async function settle(
 /** Approves a pending ad, or the waiting edit of a live one, which keeps its place, its expiry and its price. */
 async function approval({ trx, now }: Change, ad: AdRow): Promise<Outcome> {
   if (ad.edit && ad.editStatus === 'pending') {
-    return ['approve-edit', 'edit-approved', { ...ad, ...NOTHING_WAITING, content: ad.edit }];
+    return ['approve-edit', 'edit-approved', { ...withApprovedEdit(ad, ad.edit, now), ...NOTHING_WAITING }];
   }
   const active = { ...moved(ad, 'approve', now), ...NOTHING_WAITING };
   return ['approve', 'approved', published(active, await takePositions(trx, 1), now)];
@@ -66,7 +67,11 @@ export const rejectAd = (
   settle(context, trx, decision, ({ now }, ad) => {
     const refusal = { waitingSince: null, rejectionReason: decision.reason };
     return ad.editStatus === 'pending'
-      ? ['reject-edit', 'edit-rejected', { ...ad, ...refusal, editStatus: 'rejected' }]
+      ? [
+          'reject-edit',
+          'edit-rejected',
+          { ...withPriceTakenBack(ad, now), ...refusal, editStatus: 'rejected' },
+        ]
       : ['reject', 'rejected', { ...moved(ad, 'reject', now), ...refusal }];
   });
 

@@ -1,14 +1,14 @@
-import type { AdContent, AdPrice } from '@city-guide/contract/board/ad-input';
-import { API_PREFIX } from '@city-guide/contract/routes/route';
-import { createHash } from 'node:crypto';
+import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { isDeepStrictEqual } from 'node:util';
 import { newId } from '../../../platform/ids';
-import { illegalMove, Problem } from '../../../platform/problem';
+import { illegalMove } from '../../../platform/problem';
 import { say } from '../../../platform/texts';
 import type { AdRow } from '../../../schema/board';
+import { createOnce, type Attempt } from '../../members/posts/repeats';
 import { linkPhotos, requireOwnPhotos } from '../photos/attachment';
-import { moved, NOTHING_WAITING, recordEvent, saveAd, type Change } from './ad-store';
+import { loadAd, moved, NOTHING_WAITING, recordEvent, saveAd, type Change } from './ad-store';
 import { countSubmission, requireFreeDraft, requireFreePlace } from './places';
+import { pricedLive, pricedOffBoard } from './prices';
 import { readAdInput, type AdSubmission } from './read-input';
 
 export function newDraft(memberId: string, { content, price, priceType }: AdSubmission, now: Date): AdRow {
@@ -21,7 +21,9 @@ export function newDraft(memberId: string, { content, price, priceType }: AdSubm
     content,
     price,
     priceType,
+    earlierPrices: {},
     previousPrice: null,
+    previousPriceLapsesAt: null,
     createdAt: now,
     updatedAt: now,
     publishedAt: null,
@@ -42,46 +44,18 @@ async function intoReview(change: Change, ad: AdRow): Promise<AdRow> {
   return pending;
 }
 
-/** The ad that an earlier try with this key made, if there is one. */
-async function findEarlierTry({ trx }: Change, memberId: string, key: string, digest: string) {
-  const ad = await trx
-    .selectFrom('ads')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .where('idempotencyKey', '=', key)
-    .executeTakeFirst();
-  if (!ad || ad.requestDigest === digest) return ad;
-  const problem = new Problem(422, 'idempotency-conflict', say('refusals:ad.keyInUse'));
-  throw Object.assign(problem, { instance: `${API_PREFIX}/ads/${ad.id}` });
-}
-
-export async function postAd(change: Change, memberId: string, input: AdSubmission, idempotencyKey?: string) {
-  const requestDigest = createHash('sha256').update(JSON.stringify(input)).digest('base64url');
-  const earlier = idempotencyKey && (await findEarlierTry(change, memberId, idempotencyKey, requestDigest));
-  if (earlier) return earlier;
-
-  await requireOwnPhotos(change.trx, memberId, input.content.photoIds);
-  const draft = {
-    ...newDraft(memberId, input, change.now),
-    ...(idempotencyKey && { idempotencyKey, requestDigest }),
-  };
-  if (input.isDraft) await requireFreeDraft(change, memberId);
-  const ad = input.isDraft ? draft : await intoReview(change, draft);
-  await change.trx.insertInto('ads').values(ad).execute();
-  await linkPhotos(change.trx, ad.id, [], ad.content.photoIds);
-  if (!input.isDraft) await recordEvent(change, 'submit', draft, ad);
-  return ad;
-}
-
-/** A drop keeps the earlier price, to be shown as "was". Any other new price forgets it. */
-function repriced(ad: AdRow, { price, priceType }: AdPrice): AdRow {
-  const isDrop = ad.publishedAt && priceType !== 'on-request' && (price ?? 0) < (ad.price ?? 0);
-  return {
-    ...ad,
-    price,
-    priceType,
-    previousPrice: price === ad.price ? ad.previousPrice : isDrop ? ad.price : null,
-  };
+export async function postAd(change: Change, attempt: Attempt<AdSubmission>) {
+  const { memberId, input } = attempt;
+  const id = await createOnce(change.trx, 'ads', attempt, async (stamp) => {
+    await requireOwnPhotos(change.trx, memberId, input.content.photoIds);
+    const draft = { ...newDraft(memberId, input, change.now), ...stamp };
+    if (input.isDraft) await requireFreeDraft(change, memberId);
+    const ad = input.isDraft ? draft : await intoReview(change, draft);
+    await change.trx.insertInto('ads').values(ad).execute();
+    await linkPhotos(change.trx, ad.id, [], ad.content.photoIds);
+    if (!input.isDraft) await recordEvent(change, 'submit', draft, ad);
+  });
+  return loadAd(change, id);
 }
 
 /** The approved content stays live, and the change waits beside it. Going back to that content withdraws it. */
@@ -98,11 +72,10 @@ export async function editAd(change: Change, before: AdRow, input: AdSubmission)
   if (input.isDraft && before.status !== 'draft') throw illegalMove(say('refusals:ad.notDraft'));
   await requireOwnPhotos(change.trx, before.memberId, input.content.photoIds);
 
-  const priced = repriced(before, input);
   const isLive = before.status === 'active';
   const edited = isLive
-    ? await withLiveEdit(change, priced, input.content)
-    : { ...priced, content: input.content };
+    ? pricedLive(await withLiveEdit(change, before, input.content), input, change.now)
+    : { ...pricedOffBoard(before, input, change.now), content: input.content };
   const isEdit = !isDeepStrictEqual(edited, before);
   const ad = { ...edited, revision: before.revision + Number(isEdit) };
   if (isLive || input.isDraft || before.status === 'pending') {
@@ -114,6 +87,6 @@ export async function editAd(change: Change, before: AdRow, input: AdSubmission)
 /** Submits what is stored, which must by now be complete. */
 export function submitAd(change: Change, ad: AdRow): Promise<AdRow> {
   moved(ad, 'submit', change.now);
-  const { price, priceType } = ad;
+  const { price, priceType } = ad.editPrice ?? ad;
   return editAd(change, ad, readAdInput(change.context, { ...(ad.edit ?? ad.content), price, priceType }));
 }

@@ -64,10 +64,13 @@ export const findPublicSeller = (db: Db, id: string, viewerId: string | undefine
 export async function listOwnAds(
   context: Context,
   memberId: string,
-  query: { group?: OwnAdGroup; cursor?: string },
+  query: { group?: OwnAdGroup; cursor?: string; id?: string; key?: string },
 ) {
   const { db, clock } = context;
-  let select = db.selectFrom('ads').selectAll().where('memberId', '=', memberId);
+  let select = db
+    .selectFrom('ads')
+    .selectAll()
+    .where((eb) => eb.and({ memberId, id: query.id, idempotencyKey: query.key }));
   if (query.group) select = select.where(statusInSql(clock.now()), 'in', OWN_AD_GROUPS[query.group]);
   const page = await pageByTime(select, query.cursor);
   const seller = await loadSeller(db, memberId);

@@ -77,7 +77,8 @@ export function ownView(
     ...detailOf(context, ad, seller, showPhoto),
     revision: ad.revision,
     rejectionReason: ad.rejectionReason,
-    edit: ad.edit && ad.editStatus && { ...contentView(ad.edit, showPhoto), status: ad.editStatus },
+    edit: ad.edit &&
+      ad.editStatus && { ...contentView(ad.edit, showPhoto), ...ad.editPrice, status: ad.editStatus },
     daysLeft: daysLeftAt(ad, now),
     actions: ownerActionsAt(ad, now),
   };

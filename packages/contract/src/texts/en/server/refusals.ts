@@ -8,6 +8,8 @@ export const refusals = {
     foreignCursor: 'This cursor is not from this list. Start from the first page',
     nullCharacter: 'The request holds a null character.',
     gone: 'This was deleted a moment ago.',
+    keyInUse: 'This key has already made a different post.',
+    stale: 'This has changed since you opened it. Look at it again first.',
     flood_one: 'Too many requests. Try again in {{count}} second.',
     flood_other: 'Too many requests. Try again in {{count}} seconds.',
     notJson: 'The body is not JSON.',
@@ -45,7 +47,6 @@ export const refusals = {
   },
   ad: {
     staleRevision: 'The seller has changed this ad since you opened it. Read it again.',
-    keyInUse: 'This key has already posted a different ad.',
     editsSold: 'A sold ad cannot be edited.',
     notDraft: 'Only a draft can be saved as a draft.',
   },
