@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { serverUrl } from '@/lib/server-url';
+import { useAppSelector } from '@/lib/store';
 import { palette, radius } from '@/theme';
 
 import { CachedImage, type CachedImageProps } from './CachedImage';
@@ -20,7 +21,10 @@ type Props = {
 };
 
 export function Picture({ url, thumbUrl, label = '', icon = 'image-outline', fit = 'cover', style }: Props) {
-  const [broken, setBroken] = useState<string[]>([]);
+  // What failed is tried again when the connection is back.
+  const recoveries = useAppSelector((state) => state.outages.recoveries);
+  const [failure, setFailure] = useState({ urls: [] as string[], recoveries });
+  const broken = failure.recoveries === recoveries ? failure.urls : [];
   const shown = url && [url, thumbUrl].find((each) => each && !broken.includes(each));
   return (
     <View style={[look.frame, style]}>
@@ -30,7 +34,7 @@ export function Picture({ url, thumbUrl, label = '', icon = 'image-outline', fit
           thumbUri={thumbUrl ? serverUrl(thumbUrl) : undefined}
           label={label}
           fit={fit}
-          onError={() => setBroken([url, shown])}
+          onError={() => setFailure({ urls: [url, shown], recoveries })}
         />
       ) : (
         <Icon name={icon} size={32} ink="fieldBorder" />

@@ -25,6 +25,7 @@ export const NOTICE_SETTING_OF = {
   'session-cancelled': null,
   'session-restored': null,
   'password-link': null,
+  'saved-ad-gone': null,
 } as const satisfies Record<string, keyof NoticeSettings | null>;
 
 export type NoticeKind = keyof typeof NOTICE_SETTING_OF;

@@ -18,6 +18,7 @@ function pathOf({ kind, targetType, targetId }: Subject) {
   if (targetType === 'ticket') return '/my-tickets';
   if (targetType === 'review') return '/my-reviews';
   if (targetType !== 'ad') return INBOX_PATH;
+  if (kind === 'saved-ad-gone') return '/saved';
   if (kind === 'approved' || kind === 'edit-approved') return `/ads/${targetId}`;
   return kind === 'expired' ? '/my-ads?tab=ended' : '/my-ads';
 }

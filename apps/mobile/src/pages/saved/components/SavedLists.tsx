@@ -15,16 +15,19 @@ import { parseSearch } from '@/lib/ads/search';
 import { describeSearch } from '@/lib/ads/search-chips';
 import { pageItems } from '@/lib/api/paging';
 
-import { useSavedAds, useSavedSearches } from '../business/useSavedThings';
+import { useGoneAds, useSavedAds, useSavedSearches } from '../business/useSavedThings';
+import { GoneAds } from './GoneAds';
 
 const browse = () => router.dismissTo('/classifieds');
 
 export function SavedAds() {
   const { t } = useTranslation('saved');
   const hearts = useAdHearts();
+  const gone = useGoneAds();
   return (
     <QueryList
       query={useSavedAds()}
+      header={gone.length > 0 && <GoneAds titles={gone} />}
       items={(data) => pageItems(data)}
       renderItem={(ad) => <AdListCard ad={ad} hearts={hearts} />}
       empty={{

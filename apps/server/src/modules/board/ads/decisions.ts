@@ -12,6 +12,7 @@ import { published } from './lifecycle';
 import { takePositions } from './positions';
 import { withApprovedEdit, withPriceTakenBack } from './prices';
 import { refiled } from './refiling';
+import { tellSavers } from './savers';
 
 type Outcome = [event: AdEvent, notice: NoticeKind, ad: AdRow, remark?: string];
 
@@ -83,5 +84,6 @@ export const takeDownAd = (
   settle(context, trx, { id, moderatorId }, async ({ now }, ad): Promise<Outcome> => {
     const removed = { ...moved(ad, 'take-down', now), ...NOTHING_WAITING, rejectionReason: reason };
     await withholdPhotos(trx, ad.content.photoIds);
+    await tellSavers(trx, { id }, now);
     return ['take-down', 'taken-down', removed];
   });

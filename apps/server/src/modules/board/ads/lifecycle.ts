@@ -7,6 +7,7 @@ import { linkPhotos } from '../photos/attachment';
 import { moved, NOTHING_WAITING, photoIdsOf, recordEvent, saveAd, type Change } from './ad-store';
 import { requireFreePlace } from './places';
 import { takePositions } from './positions';
+import { tellSavers } from './savers';
 
 /** At the given place in the list, with its 30 days starting now. */
 export const published = (ad: AdRow, position: number, now: Date): AdRow => ({
@@ -29,6 +30,7 @@ export const markSold = (change: Change, ad: AdRow) =>
 
 export async function deleteAd(change: Change, ad: AdRow) {
   await linkPhotos(change.trx, ad.id, photoIdsOf(ad), []);
+  await tellSavers(change.trx, { id: ad.id }, change.now);
   await change.trx.deleteFrom('ads').where('id', '=', ad.id).execute();
   if (ad.status !== 'draft') await recordEvent(change, 'delete', ad);
 }

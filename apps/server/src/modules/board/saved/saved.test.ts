@@ -18,6 +18,9 @@ it('keeps a saved ad with its status once it ends, but not once it is taken down
   await board.act(seller.token, sold, 'sold');
   await board.decide(removed, 'take-down', { reason: 'Stolen' });
   expect(await server.all('/me/saved-ads', token)).toMatchObject([{ id: sold.id, status: 'sold' }]);
+  expect(await server.all('/me/notices', token)).toMatchObject([
+    { kind: 'saved-ad-gone', subject: removed.title },
+  ]);
   await server.ok('DELETE', `/me/saved-ads/${sold.id}`, { token });
   expect(await server.get('/me/saved-ads/ids', token)).toEqual({ ids: [] });
 });

@@ -8,17 +8,17 @@ import { refuseLastModerator, revokeAllAccess } from './members';
 /** What a module does about a deleted account, beyond what follows by foreign key. */
 export type DeletionStep = {
   /** Runs in the deletion's transaction, while the member still exists. */
-  before?: (trx: Trx, memberId: string) => Promise<unknown>;
+  before?: (trx: Trx, memberId: string, now: Date) => Promise<unknown>;
   /** Runs once the deletion is committed. */
   after?: (context: Context) => Promise<unknown>;
 };
 
 /** Removes a member and all that is theirs in one transaction. */
 export async function deleteAccount(context: Context, memberId: string, steps: DeletionStep[]) {
-  await changePosts(context, async (trx) => {
+  await changePosts(context, async (trx, now) => {
     await refuseLastModerator(trx, memberId);
     await keepBan(context, trx, memberId);
-    for (const { before } of steps) await before?.(trx, memberId);
+    for (const { before } of steps) await before?.(trx, memberId, now);
     await anonymiseTrail(trx, memberId);
     await revokeAllAccess(trx, memberId);
     await trx.deleteFrom('members').where('id', '=', memberId).execute();

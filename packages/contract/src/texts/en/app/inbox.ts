@@ -15,6 +15,7 @@ export const inbox = {
     'session-moved': 'Your session has moved',
     'session-cancelled': 'Your session was cancelled',
     'session-restored': 'Your session is back on',
+    'saved-ad-gone': 'An ad that you saved was removed',
     'password-link': 'A moderator issued a password link',
   },
   about: {

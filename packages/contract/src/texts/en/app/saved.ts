@@ -4,6 +4,8 @@ export const saved = {
   browse: 'Browse ads',
   noAds: 'No saved ads yet',
   noAdsHint: 'Tap the heart on an ad to keep it here.',
+  gone: '“{{title}}” was removed from the board.',
+  sellerLeft: 'An ad was removed when its seller left.',
   noSearches: 'No saved searches yet',
   noSearchesHint: 'Save a search and we’ll count its new matches.',
   new: '{{count}} new',

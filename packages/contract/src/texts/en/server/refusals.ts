@@ -47,6 +47,7 @@ export const refusals = {
   },
   ad: {
     staleRevision: 'The seller has changed this ad since you opened it. Read it again.',
+    sellerBlocked: 'You have blocked this seller. You can unblock them under More.',
     editsSold: 'A sold ad cannot be edited.',
     notDraft: 'Only a draft can be saved as a draft.',
   },
