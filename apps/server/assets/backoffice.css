@@ -67,6 +67,16 @@
   box-shadow: inset 0 -2px var(--olive);
 }
 
+@media (max-width: 28rem) {
+  .sections {
+    padding-inline: 10px;
+  }
+  .sections a {
+    padding: 0 5px;
+    font-size: 0.8125rem;
+  }
+}
+
 .columns {
   display: grid;
   gap: 12px;
@@ -265,6 +275,9 @@ kbd {
   overflow-y: auto;
   padding: 10px 12px 10px 16px;
   box-shadow: 0 4px 24px #1c21261f;
+}
+.dock:has([open]) > .row .button {
+  display: none;
 }
 .dock summary {
   align-content: center;

@@ -77,7 +77,6 @@ function Dock({ items, filter, isRejecting }: Pick<QueueViewProps, 'items' | 'fi
         )}
         <button class="button plain">{say('office:queue.approveSelected')}</button>
       </div>
-      {!waiting.every(isClean) && <p class="quiet small">{say('office:queue.tickByHand')}</p>}
       <details open={isRejecting}>
         <summary>{say('office:verdict.reject')}</summary>
         <div class="stack">
@@ -138,6 +137,9 @@ export function QueueView({ items, countOf, oldest, filter, now, isRejecting }: 
               {say('office:queue.review')} <kbd aria-hidden>R</kbd>
             </a>
           </div>
+          {items.some((item) => item.post.waiting && !isClean(item)) && (
+            <p class="quiet small">{say('office:queue.tickByHand')}</p>
+          )}
           <ul class="entries">
             {items.map((item) => (
               <QueueRow key={item.id} item={item} filter={filter} now={now} />

@@ -47,7 +47,7 @@ test('the data folder of release 0.1.0 opens whole', async () => {
   for (const [path, stored] of Object.entries({
     [`/posts/${queue[0]}`]: /Scam.*Sample nuisance.*Asks for a deposit first/,
     '/audit': /A mistake.*Repeated spam.*Abusive review/,
-    [`/audit${olderEntries}`]: /Wrong photos.*The edit misleads.*By the one-time link/,
+    [`/audit${olderEntries}`]: /Wrong photos.*Rejected an edit of.*The edit misleads.*By the one-time link/,
     '/words': /wire transfer\nzaliczka/,
     '/feed': /organisations\[2\].*cannot be read as RSS/,
   }))

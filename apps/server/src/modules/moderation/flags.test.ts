@@ -59,6 +59,11 @@ describe('the same text', () => {
     expect(await codesOf(other, lorry('DAF CF tipper', 3000))).toEqual(['same-text']);
   });
 
+  test('is not a footer that many sellers put under different vehicles', async () => {
+    for (const n of [1, 2, 3]) await board.post((await server.member()).token, lorry(`DAF XF ${n}`, n));
+    expect(await codesOf(seller, lorry('DAF XF 4', 4))).toEqual([]);
+  });
+
   test('is another seller’s description, also with other case, punctuation and a new ending', async () => {
     await board.publish(seller.token, lorry('DAF XF tractor', 1000));
     const reworded = `${description.toUpperCase().replaceAll('.', ' !')} Deposit first.`;

@@ -2,7 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../platform/database/bulk';
 import type { Db } from '../../../schema/tables';
 
-const MOST_COMPARED = 50;
+const MOST_COMPARED = 20;
+const TELLING_LENGTH = 40;
+const THINGS_UNDER_A_FOOTER = 4;
 
 const proposed = sql`(case when ads.edit_status = 'pending' then ads.edit else ads.content end)`;
 
@@ -15,18 +17,28 @@ const whose = (others: RawBuilder<unknown>) => sql<'ownCopy' | 'othersCopy' | nu
     limit ${sql.lit(MOST_COMPARED)}
   ) as twins)`;
 
-/** The same title, details and start of the description. */
-const sameOffer = sql`select * from ads as other where ad_offer_key(other.content) = ad_offer_key(${proposed})`;
+/** The same title, details and start of the description. A few words of another seller's need the same price too. */
+const sameOffer = sql`
+  select * from ads as other where ad_offer_key(other.content) = ad_offer_key(${proposed}) and (
+    other.member_id = ads.member_id or other.price = ads.price
+    or length(concat(other.content->>'title', other.content->>'description')) >= ${sql.lit(TELLING_LENGTH)})`;
 
-/** Another seller's description, unless the first to use it puts it under several titles, as a dealer does a footer. */
+/**
+ * Another seller's description, unless it is a dealer's footer: the first to use it has it under several titles, or it
+ * stands under many different things.
+ */
 const sameDescription = sql`
-  with users as (
-    select id, member_id, status, created_at, content->>'title' as title from ads as other
+  with uses as (
+    select id, member_id, status, created_at, content->>'title' as title,
+      concat(content->>'vehicle', content->>'attributes') as details
+    from ads as other
     where ad_text_key(other.content) = ad_text_key(${proposed}) and status <> 'draft'
     order by created_at limit ${sql.lit(MOST_COMPARED)}
   )
-  select * from users where member_id <> ads.member_id and 1 = (
-    select count(distinct title) from users where member_id = (select member_id from users order by created_at limit 1))`;
+  select * from uses where member_id <> ads.member_id and (
+    select count(distinct title) filter (where member_id = (select member_id from uses order by created_at limit 1)) = 1
+      and count(distinct details) < ${sql.lit(THINGS_UNDER_A_FOOTER)}
+    from uses)`;
 
 // `offset 0` keeps the planner to the order written, which follows indexes whatever the statistics say.
 const samePhoto = sql`

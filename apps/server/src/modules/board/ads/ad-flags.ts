@@ -17,7 +17,8 @@ async function priceFlags(context: Context, ad: AdRow): Promise<Flag[]> {
   const [low, median, high] = [0.25, 0.5, 0.75].map((share) => similar[Math.floor(similar.length * share)]);
   if (!low || !median || !high || similar.length < FEWEST_TO_COMPARE) return [];
   const factor = Math.max(LEAST_FACTOR, (high / low) ** 2);
-  if (price > median / factor && price < median * factor) return [];
+  // A low price is bait. A high one harms nobody, and is worth a look only as a slip of the finger.
+  if (price > median / factor && price < median * factor * 2) return [];
   const amount = formatAmount(median, context.settings.city);
   return [
     {

@@ -15,6 +15,7 @@ const SIMILAR_SHOWN = 8;
 const PRICE_NEIGHBOURS = 80;
 const PRICE_SAMPLE = 300;
 const SIMILAR_YEARS = 3;
+const SIMILAR_AREA = 1.5;
 
 function firstCards(
   board: BoardView,
@@ -47,7 +48,7 @@ export const similarCards = (context: Context, { id, content, price }: AdRow, vi
       .map((card) => adCardSchema.parse(card));
   });
 
-/** What other recent ads ask, lowest first: those of the same subcategory and deal, and for a vehicle of about its year. */
+/** What other recent ads ask, lowest first: those of the same subcategory and deal, and of about its year or area. */
 export const similarPrices = (
   context: Context,
   adId: string,
@@ -55,9 +56,11 @@ export const similarPrices = (
 ) =>
   viewBoard(context, undefined, (board) => {
     const year = Number(vehicle?.year);
+    const area = Number(attributes.area);
     const ranges = {
       price: { min: 1 },
       ...(year > 0 && { year: { min: year - SIMILAR_YEARS, max: year + SIMILAR_YEARS } }),
+      ...(area > 0 && { area: { min: area / SIMILAR_AREA, max: area * SIMILAR_AREA } }),
     };
     const choices = { ...(attributes.deal !== undefined && { deal: [String(attributes.deal)] }) };
     return firstCards(board, { category, subcategory, ranges, choices }, PRICE_SAMPLE)

@@ -36,7 +36,7 @@ export const office = {
     longestWait: 'Longest wait: {{duration}}',
     behind: '{{count}} more behind these.',
     partlySorted: 'Flagged and Clean cover the first {{count}} posts.',
-    tickByHand: 'Flagged and reported posts are ticked one by one.',
+    tickByHand: 'Tick flagged and reported posts one by one.',
     reason: 'Reason',
     note: 'Note to each author',
     rejectSelected: 'Reject selected',
