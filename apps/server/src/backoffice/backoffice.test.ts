@@ -156,6 +156,26 @@ describe('the queue', () => {
     expect(await wordsOn('/audit')).toContain(reason);
   });
 
+  test.each([{ title: 'Gold sofa' }, { subcategory: 'kids' }])(
+    'shows the price that came with the edit %o, and a rejection leaves the earlier one',
+    async (change) => {
+      const ad = await board.publish(seller.token, sofa({ price: 100 }));
+      const { revision } = await board.edit(seller.token, ad, sofa({ ...change, price: 5 }));
+      for (const path of ['', pageOf(ad)])
+        expect((await office.open(path)).text).toContain('Price</th><td>€100</td><td><ins>€5</ins>');
+      await office.send(pageOf(ad), {
+        action: 'reject',
+        revision,
+        preset: 'The price or the details are misleading.',
+      });
+      expect(await server.get(`/ads/${ad.id}`)).toMatchObject({
+        title: 'Green sofa',
+        price: 100,
+        previousPrice: null,
+      });
+    },
+  );
+
   test('records a verdict on an edit as one on the edit', async () => {
     const ad = await board.publish(seller.token, sofa());
     await board.decide(await board.edit(seller.token, ad, sofa({ title: 'Gold sofa' })), 'reject', {

@@ -53,7 +53,7 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <div class="stack">
           {waiting?.edit && (
             <Panel title={say('office:post.edit')}>
-              <ChangeTable before={post} after={waiting.edit} />
+              <ChangeTable {...waiting.edit} />
             </Panel>
           )}
           <article class="card stack roomy">

@@ -47,7 +47,7 @@ function QueueRow({ item, filter, now }: { item: QueueItem } & Pick<QueueViewPro
           <span class="quiet">{say('office:queue.waiting', { duration: formatDuration(since, now) })}</span>
         </p>
         {edit ? (
-          <ChangeTable before={post} after={edit} />
+          <ChangeTable {...edit} />
         ) : (
           <>
             <p class="quiet small">{factLine(post)}</p>

@@ -25,7 +25,7 @@ export async function findInOrder(context: Context, kind: PostKind, ids: string[
 }
 
 /** What an approval would publish. */
-export const proposedVersion = (post: Post): PostContent => post.waiting?.edit ?? post;
+export const proposedVersion = (post: Post): PostContent => post.waiting?.edit?.after ?? post;
 
 /** The phones on posts of every kind. */
 export function allPhones(db: Db) {

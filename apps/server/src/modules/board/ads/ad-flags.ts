@@ -11,9 +11,10 @@ const LEAST_FACTOR = 3;
 
 /** Compares with the median of similar ads. The more their prices differ, the further off this one must be. */
 async function priceFlags(context: Context, ad: AdRow): Promise<Flag[]> {
-  const { id, price } = ad;
+  const { id, price, content } =
+    ad.edit && ad.editStatus === 'pending' ? { ...ad, ...ad.editPrice, content: ad.edit } : ad;
   if (!price) return [];
-  const similar = await similarPrices(context, id, (ad.editStatus === 'pending' && ad.edit) || ad.content);
+  const similar = await similarPrices(context, id, content);
   const [low, median, high] = [0.25, 0.5, 0.75].map((share) => similar[Math.floor(similar.length * share)]);
   if (!low || !median || !high || similar.length < FEWEST_TO_COMPARE) return [];
   const factor = Math.max(LEAST_FACTOR, (high / low) ** 2);

@@ -1,4 +1,4 @@
-import type { AdContent } from '@city-guide/contract/board/ad-input';
+import type { AdContent, AdPrice } from '@city-guide/contract/board/ad-input';
 import { factsOf, formatPrice } from '@city-guide/contract/board/facts';
 import { PUBLIC_STATUSES } from '@city-guide/contract/board/states';
 import { statusAt } from '@city-guide/contract/common/moves';
@@ -18,7 +18,7 @@ import { kindLabel, otherSubcategories } from './refiling';
 
 function describe(
   { settings: { city } }: Context,
-  { price, priceType }: AdRow,
+  { price, priceType }: AdPrice,
   content: AdContent,
   showPhoto: typeof photoView,
 ): PostContent {
@@ -42,7 +42,13 @@ function describe(
 
 function toPost(context: Context, ad: AdRow, showPhoto: typeof photoView): Post {
   const status = statusAt(ad, context.clock.now());
-  const edit = ad.edit ? describe(context, ad, ad.edit, showPhoto) : undefined;
+  // A new price may have gone live ahead of its edit, or may wait with it.
+  const edit = ad.edit
+    ? {
+        before: describe(context, ad.priceBeforeEdit ?? ad, ad.content, showPhoto),
+        after: describe(context, ad.editPrice ?? ad, ad.edit, showPhoto),
+      }
+    : undefined;
   return {
     ...describe(context, ad, ad.content, showPhoto),
     id: ad.id,

@@ -24,8 +24,8 @@ export type Post = PostContent & {
   status: AdStatus | 'closed' | 'visible' | 'hidden';
   /** Whether other members can open it, and so report it. */
   isPublic: boolean;
-  /** Set while a decision is due. `edit` is the proposed version of a post that stays live meanwhile. */
-  waiting?: { edit?: PostContent };
+  /** Set while a decision is due. `edit` is a proposed change to a post that stays live meanwhile. */
+  waiting?: { edit?: { before: PostContent; after: PostContent } };
 };
 
 /** `moderatorId` is null for the back-office key. */
