@@ -17,15 +17,18 @@ const PRICE_SAMPLE = 300;
 const SIMILAR_YEARS = 3;
 const SIMILAR_AREA = 1.5;
 
-function firstCards(
+function firstSlots(
   board: BoardView,
   filters: Partial<AdFilters>,
   count: number,
   keyOf?: (slot: number) => number,
 ) {
   const { matches } = select(board, { ...NO_FILTERS, ...filters });
-  return firstOf(board.index, matches, count, { keyOf }).map(({ slot }) => board.index.cardAt(slot));
+  return firstOf(board.index, matches, count, { keyOf }).map(({ slot }) => slot);
 }
+
+const firstCards = (...[board, ...choice]: Parameters<typeof firstSlots>) =>
+  firstSlots(board, ...choice).map((slot) => board.index.cardAt(slot));
 
 /** The newest ads on the board that a buyer would find with these words. */
 export const listedAdIds = (context: Context, q: string, limit: number) =>
@@ -63,8 +66,10 @@ export const similarPrices = (
       ...(area > 0 && { area: { min: area / SIMILAR_AREA, max: area * SIMILAR_AREA } }),
     };
     const choices = { ...(attributes.deal !== undefined && { deal: [String(attributes.deal)] }) };
-    return firstCards(board, { category, subcategory, ranges, choices }, PRICE_SAMPLE)
-      .flatMap((card) => (card.id === adId ? [] : card.price))
+    const [prices, own] = [board.index.numbers('price'), board.index.slots.slotOf(adId)];
+    return firstSlots(board, { category, subcategory, ranges, choices }, PRICE_SAMPLE)
+      .filter((slot) => slot !== own)
+      .map((slot) => prices.at(slot))
       .sort((a, b) => a - b);
   });
 

@@ -14,7 +14,7 @@ const server = serverForTests();
 const OPEN = [
   /^GET \/api\/v1\/(openapi\.json|city|home|forecast|ad-slots|emergency-numbers|leisure-collections|promotions)$/,
   /^GET \/api\/v1\/(ads|news|events|organisations|photo-reports|vacancies|sessions|sellers)(\/:id)?$/,
-  /^GET \/api\/v1\/(ads\/facets|ads\/:id\/similar|organisation-categories|organisation-pins|comments|reviews|feed\/schema\.json)$/,
+  /^GET \/api\/v1\/(ads\/(facets|suggestions)|ads\/:id\/similar|organisation-categories|organisation-pins|comments|reviews|feed\/schema\.json)$/,
   /^GET (\/health|\/terms|\/contact|\/tickets\/return|\/photos\/:key|\/sample-city\/.*|\*)$/,
   /^\w+ \/(account|api\/auth\/oauth2|demo|sample-cinema)\//,
 ];

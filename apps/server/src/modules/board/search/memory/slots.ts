@@ -41,6 +41,10 @@ export class Slots<Group> {
     return this.ofAd.size;
   }
 
+  slotOf(adId: string) {
+    return this.ofAd.get(adId);
+  }
+
   /** The first `group` that is given under a key stands for all with that key. */
   take(adId: string, position: number, key: string, group: Group): number {
     const next = this.nextOfGroup.get(key) ?? { number: this.groups.push(group) - 1, slot: 0 };
