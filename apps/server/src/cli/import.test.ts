@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { BERLIN } from '../test/cities';
 import { CONFIGURED_CITY, placeRecord } from '../test/feed';
 import { runCommand, spawnServer } from '../test/process';
-import { storageForTest } from '../test/server';
+import { startTestServer, storageForTest } from '../test/server';
 
 test('the command fails when nothing loads, and removes a whole section only with its flag', async () => {
   const env = { ...(await storageForTest('')), ...CONFIGURED_CITY };
@@ -20,4 +21,15 @@ test('the command fails when nothing loads, and removes a whole section only wit
   expect(await run(placeRecord('b'), '--allow-removal')).toEqual(ended(0, /Imported 1 /));
   expect(await server.all('/organisations')).toMatchObject([{ id: 'b' }]);
   await server.kill('SIGTERM');
+});
+
+test("with no server running, the command reads a story's date in the city's zone", async () => {
+  const env = { ...(await storageForTest('')), ...BERLIN };
+  const item = '<item><title>Brücke</title><pubDate>Tue, 15 Dec 2026 10:00:00</pubDate></item>';
+  await writeFile(join(env.DATA_DIR, 'news.xml'), `<rss version="2.0"><channel>${item}</channel></rss>`);
+  expect((await runCommand(['import', 'news.xml'], env)).code).toBe(0);
+  const server = await startTestServer({ mode: 'start', env });
+  expect(await server.all('/news').finally(server.stop)).toMatchObject([
+    { publishedAt: '2026-12-15T09:00:00.000Z' },
+  ]);
 });

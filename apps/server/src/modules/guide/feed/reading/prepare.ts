@@ -37,7 +37,7 @@ export type ReadyRecord = {
   refersTo?: string;
   dropped: string[];
 };
-export type FaultyRecord = { position: number; id: string | null; fault: string };
+type FaultyRecord = { position: number; id: string | null; fault: string };
 export type Batch = (ReadyRecord | FaultyRecord)[];
 
 /** A section comes as one batch or more, last record first. */
