@@ -48,3 +48,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(140),
   };
 });
+// Under the preset, this module's subscription has no `remove`.
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
