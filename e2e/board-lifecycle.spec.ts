@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { approve, button, field, ownAds, publish, shown, truck } from './support/board';
 import { expect, test } from './support/fixtures';
-import { typeInto } from './support/typing';
+import { doubleTap, typeInto } from './support/typing';
 
 // The clock moves by a month here, which would end the ads of other files.
 test.use({ settings: { SUITE: 'lifecycle' } });
@@ -99,4 +99,31 @@ test('an unsent change comes back, and can be discarded', async ({ page, client,
   await expect(field(page, 'Description')).toHaveValue('Second thoughts');
   await button(page, 'Discard them').click();
   await expect(field(page, 'Description')).toHaveValue('One owner.');
+});
+
+test('an expired ad is not called live, and is renewed on its page or by a double tap', async ({
+  page,
+  client,
+  member,
+}) => {
+  const inDays = (days) =>
+    client.demo('clock', { now: new Date(Date.now() + days * 86_400_000).toISOString() });
+  const { id } = await publish(client, member, truck());
+  await client.as(member, 'PUT', `/ads/${id}`, truck({ title: 'Another title' }));
+  await inDays(31);
+  await page.goto('/my-ads?tab=ended');
+  await expect(shown(page, /^Your change is in review.$/)).toBeVisible();
+  await button(page, 'Mark sold').click();
+  await expect(page.getByRole('dialog')).toContainText('can then no longer be renewed');
+  await page.goto(`/ads/${id}`);
+  await expect(shown(page, 'This ad has expired.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Renew').click();
+  await expect(shown(page, 'This ad has expired.')).toHaveCount(0);
+
+  await inDays(58);
+  await page.goto('/my-ads');
+  await doubleTap(button(page, 'Renew'));
+  await expect(page.getByRole('article')).toContainText('30 days left');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -168,7 +168,7 @@ test('a retry after a lost answer posts once, with the latest text', async ({ pa
   expect(await ownAds(client, member)).toHaveLength(1);
 });
 
-test('a draft survives a restart, and a 401 leads to sign-in and on to the post', async ({
+test('a draft survives a restart, and is not posted for another member who signs in at the prompt', async ({
   page,
   client,
   member,
@@ -185,8 +185,12 @@ test('a draft survives a restart, and a 401 leads to sign-in and on to the post'
   await client.as(member, 'POST', '/me/sign-out');
   await button(page, 'Post ad').click();
   await expect(shown(page, 'Sign in to continue')).toBeVisible();
+  await expect(shown(page, 'The sign-in of Sample member has ended')).toBeVisible();
+  await expectAccessible(page);
   await signUp(page);
-  await expect(page.getByRole('article', { name: 'Volvo FH 500, 2015' })).toContainText('Pending review');
+  await expect(shown(page, 'Step 1 of 4')).toBeVisible();
+  await page.goto('/my-ads');
+  await expect(page.getByRole('tab')).toHaveText(['Current (0)', 'Drafts (0)', 'Ended (0)']);
 });
 
 test('a similar ad starts from a copy, and a new one from the last phone', async ({

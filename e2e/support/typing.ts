@@ -12,3 +12,11 @@ export async function typeInto(field: Locator, text: string) {
   await field.page().waitForTimeout(HESITATION_MS);
   await (text ? field.page().keyboard.type(keys.slice(-1).join('')) : field.press('Backspace'));
 }
+
+/** Two taps on one spot, 175 ms apart, whatever lies there by the second. */
+export async function doubleTap(control: Locator) {
+  await control.hover();
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const tap = () => control.page().mouse.click(x + width / 2, y + height / 2);
+  await Promise.all([tap(), new Promise((resolve) => setTimeout(resolve, 175)).then(tap)]);
+}

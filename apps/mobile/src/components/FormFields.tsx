@@ -31,27 +31,39 @@ export function FormText<Values extends FieldValues, Output>({
   );
 }
 
+export type ChoiceFieldProps = FieldProps & { options: Choice<string>[] };
+
 /** One of several, as pills. A second tap clears an optional choice to the empty string. */
-export function FormChoice<Values extends FieldValues, Output>({
-  control,
-  name,
+export function ChoiceField({
   options,
+  value: chosen,
+  onChange,
   ...rest
-}: Bound<Values, Output> & FieldProps & { options: Choice<string>[] }) {
-  const { field, fieldState } = useController({ control, name });
+}: ChoiceFieldProps & { value: string; onChange: (value: string) => void }) {
   return (
-    <Field error={fieldState.error?.message} {...rest}>
+    <Field {...rest}>
       <PillRow wrap label={rest.label}>
         {options.map(({ value, label }) => (
           <Pill
             key={value}
             label={label}
-            selected={field.value === value}
-            onPress={() => field.onChange(rest.optional && field.value === value ? '' : value)}
+            selected={chosen === value}
+            onPress={() => onChange(rest.optional && chosen === value ? '' : value)}
           />
         ))}
       </PillRow>
     </Field>
+  );
+}
+
+export function FormChoice<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & ChoiceFieldProps) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <ChoiceField value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />
   );
 }
 

@@ -1,7 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { palette, radius, space, typeScale } from '@/theme';
+
+import { Locked } from './Locked';
 
 export type InputBoxProps = TextInputProps & {
   invalid?: boolean;
@@ -13,11 +15,13 @@ export type InputBoxProps = TextInputProps & {
 /** The outlined box of every text input. The box, not the input, shows focus. */
 export function InputBox({ invalid, before, after, onFocus, onBlur, ...rest }: InputBoxProps) {
   const [focused, setFocused] = useState(false);
+  const isLocked = use(Locked);
   const emphasis = invalid ? palette.danger : focused && palette.text;
   return (
     <View style={[look.box, emphasis && { borderColor: emphasis, boxShadow: `inset 0 0 0 1px ${emphasis}` }]}>
       {before}
       <TextInput
+        readOnly={isLocked}
         aria-invalid={invalid}
         placeholderTextColor={palette.muted}
         style={[look.input, rest.multiline && look.multiline]}

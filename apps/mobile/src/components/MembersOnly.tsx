@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { useTurn } from '@/lib/member/turn';
 import { askToSignIn } from '@/lib/session/prompt';
 
 import { EmptyState } from './EmptyState';
 
-/** Mounts its children for a member. A guest who came by a link is offered Sign-in. */
+/** Mounts its children afresh for each member. A guest who came by a link is offered Sign-in. */
 export function MembersOnly({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  if (useSignedIn()) return children;
+  const turn = useTurn();
+  if (useSignedIn()) return <Fragment key={turn}>{children}</Fragment>;
   return (
     <EmptyState
       icon="lock-closed-outline"

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTurnEnd } from '@/hooks/useTurnEnd';
+import { admitTap } from '@/lib/second-tap';
 import { COLUMN_WIDTH, palette, radius, space } from '@/theme';
 
 import { Heading } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { Locked } from './Locked';
 import { Row } from './Stacks';
 
 const ABOVE_FOOTER = 128;
@@ -17,7 +20,7 @@ type Props = {
   visible?: boolean;
   title: string;
   onClose: () => void;
-  /** Refuses to close, while something is being saved. */
+  /** Refuses input and closing, while something is being saved. */
   locked?: boolean;
   /** Keeps its full height, so that it does not jump while its content is searched. */
   tall?: boolean;
@@ -25,12 +28,13 @@ type Props = {
   children: ReactNode;
 };
 
-export function Sheet({ visible = true, title, onClose, locked, tall, footer, children }: Props) {
+export function Sheet({ visible = true, title, onClose, locked = false, tall, footer, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   // A modal would cover a screen opened over its own, such as Sign-in after a 401.
   const inFront = useIsFocused();
   const close = () => !locked && onClose();
+  useTurnEnd(() => visible && onClose());
 
   if (!visible || !inFront) return null;
   return (
@@ -43,7 +47,12 @@ export function Sheet({ visible = true, title, onClose, locked, tall, footer, ch
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={[look.scrim, { paddingTop: top + space.sheet }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => admitTap(event) && close()}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[look.sheet, tall && look.tall, { paddingBottom: bottom + space.gutter }]}>
           <Row style={look.header}>
             <Heading variant="title" style={look.tall}>
@@ -57,7 +66,7 @@ export function Sheet({ visible = true, title, onClose, locked, tall, footer, ch
             tabIndex={0}
             contentContainerStyle={look.content}
           >
-            {children}
+            <Locked value={locked}>{children}</Locked>
           </KeyboardAwareScrollView>
           {footer ? (
             <Row gap="md" wrap style={look.footer}>

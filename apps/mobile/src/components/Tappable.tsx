@@ -1,15 +1,26 @@
+import { use } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { admitTap } from '@/lib/second-tap';
 import { TOUCH_TARGET } from '@/theme';
 
-export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+import { Locked } from './Locked';
 
-/** The base of every control: a role, a thumb-sized target and a visible press. */
-export function Tappable({ style, disabled, ...rest }: TappableProps) {
+export type TappableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** It stays in its place and may be tapped in quick succession, as a switch or a checkbox may. */
+  repeats?: boolean;
+};
+
+/** The base of every control: a role, a thumb-sized target, a visible press, and one act for a double tap. */
+export function Tappable({ style, disabled: isOff, repeats, onPress, ...rest }: TappableProps) {
+  const disabled = use(Locked) || isOff;
+  const mayRepeat = repeats ?? (rest.role === 'switch' || rest.role === 'checkbox');
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => admitTap(event, mayRepeat) && onPress?.(event)}
       style={({ pressed }) => [
         look.target,
         style,

@@ -33,6 +33,14 @@ export function toFailure(error: unknown): Failure {
   };
 }
 
+/** For something that a look-up did not find. */
+export const goneFailure = (): Failure => ({
+  status: 404,
+  code: 'not-found',
+  message: i18n.t('failure.deleted'),
+  fields: [],
+});
+
 /** An outage may pass, so saved data stays on screen. A refusal is the server's answer. */
 export function isOutage(error: unknown) {
   if (!error) return false;

@@ -38,6 +38,9 @@ export const radius = {
 export const space = { xs: 4, sm: 8, md: 12, gutter: 16, field: 20, sheet: 24 } as const;
 
 /** The smallest side of anything that can be tapped. */
+/** Two taps this close in time and place are one. */
+export const DOUBLE_TAP = { ms: 300, reach: 20 };
+
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 640;
 export const FLOATING_SHADOW = '0 6px 16px rgba(28, 33, 38, 0.18)';

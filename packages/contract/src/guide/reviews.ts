@@ -29,6 +29,7 @@ export const reviewSchema = guidePostSchema.extend({
   /** A review that replaces a hidden one is `pending` until a moderator has read it. */
   status: z.enum(['visible', 'hidden', 'pending']),
   rating: z.number(),
+  revision: z.number(),
   updatedAt: momentSchema,
 });
 export type MemberReview = z.input<typeof reviewSchema>;

@@ -30,7 +30,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
   const price = usePriceText(ad);
   const facts = keyFactsOf(ad, format.locale);
   const ended = ad.status !== 'active';
-  const drop = ad.previousPrice && ad.price ? format.money(ad.previousPrice - ad.price) : undefined;
+  const drop = ad.previousPrice ? format.money(ad.previousPrice - (ad.price ?? 0)) : undefined;
 
   return (
     <Row gap="md" style={look.summary}>

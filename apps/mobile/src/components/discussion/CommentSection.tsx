@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Comments } from '@/hooks/discussion/discussion.types';
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { useTurn } from '@/lib/member/turn';
 import { askToSignIn } from '@/lib/session/prompt';
 
 import { ActionButton } from '../ActionButton';
@@ -12,10 +13,11 @@ import { Thread } from './Thread';
 export function CommentSection({ comments, count }: { comments: Comments; count: number }) {
   const { t } = useTranslation('discussion');
   const isSignedIn = useSignedIn();
+  const turn = useTurn();
   return (
     <Card title={t('comment.title', { count })}>
       {isSignedIn ? (
-        <CommentBox comments={comments} />
+        <CommentBox key={turn} comments={comments} />
       ) : (
         <ActionButton small kind="secondary" label={t('comment.signIn')} onPress={() => askToSignIn()} />
       )}

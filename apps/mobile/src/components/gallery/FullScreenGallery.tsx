@@ -65,6 +65,7 @@ export function FullScreenGallery({ urls, index, onIndexChange, onClose }: Props
           <IconButton
             bare
             ink="onDark"
+            repeats
             icon="chevron-back"
             label={t('gallery.previous')}
             disabled={index === 0}
@@ -76,6 +77,7 @@ export function FullScreenGallery({ urls, index, onIndexChange, onClose }: Props
           <IconButton
             bare
             ink="onDark"
+            repeats
             icon="chevron-forward"
             label={t('gallery.next')}
             disabled={index === total - 1}

@@ -1,8 +1,9 @@
 import type { Page } from '@city-guide/contract/common/paging';
-import type { CommentInput } from '@city-guide/contract/guide/comments';
+import type { CommentInput, MemberComment } from '@city-guide/contract/guide/comments';
 import type { CommentTarget, ReviewTarget } from '@city-guide/contract/guide/kinds';
 
 import type { ThreadPost } from '@/lib/discussion/thread-post';
+import type { FormSpec } from '@/lib/forms/open-form';
 import type { Reporting } from '@/lib/member/member.types';
 
 import type { QueryResult } from '../useFreshness';
@@ -19,10 +20,7 @@ export type Discussion = {
   actions: PostActions;
 };
 
-export type Comments = Discussion & {
-  target: CommentTarget;
-  add: (comment: CommentInput) => Promise<{ error?: unknown }>;
-  isAdding: boolean;
-};
+export type Comments = Discussion &
+  Pick<FormSpec<CommentInput, MemberComment>, 'find' | 'send'> & { target: CommentTarget };
 
 export type Reviews = Discussion & { target: ReviewTarget; hasOwn: boolean };

@@ -1,26 +1,21 @@
-import type { CommentInput } from '@city-guide/contract/guide/comments';
-import { useForm } from 'react-hook-form';
+import { openForm } from '@/lib/forms/open-form';
+import { loadRules } from '@/lib/rules';
 
-import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
-import { showServerErrors } from '@/lib/forms/form-errors';
-import { useRules } from '@/lib/rules';
-
+import { useOpening } from '../useOpening';
 import type { Comments } from './discussion.types';
 
-export function useCommentForm({ target, add }: Comments) {
-  const { commentInputSchema, zodResolver } = useRules();
-  const key = `comment ${target.targetType} ${target.targetId}`;
-  const form = useForm({
-    resolver: zodResolver(commentInputSchema),
-    defaultValues: { ...target, text: readFormDraft<CommentInput>(key)?.text ?? '' },
-  });
-  const dropDraft = useFormDraft(key, form.subscribe);
+export const useCommentForm = ({ target, find, send }: Comments) =>
+  useOpening(async () =>
+    openForm({
+      slot: `comment ${target.targetType} ${target.targetId}`,
+      exists: 'no',
+      blank: { text: '' },
+      schema: (await loadRules()).commentInputSchema,
+      toInput: (fields) => ({ ...target, ...fields }),
+      fieldsOf: ({ text }) => ({ text }),
+      find,
+      send,
+    }),
+  );
 
-  const submit = form.handleSubmit(async (comment) => {
-    const { error } = await add(comment);
-    if (error) return showServerErrors(form, error);
-    form.reset({ ...target, text: '' });
-    dropDraft();
-  });
-  return { control: form.control, submit };
-}
+export type CommentForm = NonNullable<ReturnType<typeof useCommentForm>['currentData']>;

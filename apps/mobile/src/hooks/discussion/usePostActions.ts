@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteOwnPostMutation } from '@/lib/discussion/discussion.service';
-import { kindOfPost, type ThreadPost } from '@/lib/discussion/thread-post';
+import { kindOfPost, reviewSlot, type ThreadPost } from '@/lib/discussion/thread-post';
+import { dropFormDraft } from '@/lib/forms/form-drafts';
 import { showToast } from '@/lib/toast';
 
 import { useMember } from '../useMember';
@@ -13,6 +14,7 @@ export function usePostDeletion() {
   const [deletePost] = useDeleteOwnPostMutation();
   return async (post: ThreadPost) => {
     await deletePost(post).unwrap();
+    if ('rating' in post) dropFormDraft(reviewSlot(post));
     showToast(t(`${kindOfPost(post)}.deleted`));
   };
 }

@@ -1,5 +1,6 @@
 import type { AdInput } from '@city-guide/contract/board/ad-input';
 import type { OwnAdGroup } from '@city-guide/contract/board/states';
+import type { OwnAd } from '@city-guide/contract/board/views';
 
 import { call } from '../api/call';
 import { defineEndpoints } from '../api/endpoints';
@@ -7,8 +8,16 @@ import type { Tag } from '../api/tags';
 import { isOutage } from '../failure';
 
 /** A refusal may mean that the ad has moved on, so it refreshes too. An outage must not cost the saved lists. */
-export const tagsChangedByAd = (error: unknown, id?: string): Tag[] =>
+const tagsChangedByAd = (error: unknown, id?: string): Tag[] =>
   isOutage(error) ? [] : ['OwnAds', 'Ads', ...(id ? [{ type: 'Ad', id } as const] : [])];
+
+export type SeenAd = Pick<OwnAd, 'id' | 'status'> & { revision?: number };
+
+/** An ad may be approved or expire while it is being changed, but what was seen as a draft must still be one. */
+const asSeen = ({ id, status, revision = 0 }: SeenAd) => ({
+  id,
+  query: { revision, ...(status === 'draft' && { status }) },
+});
 
 export const ownAdsApi = defineEndpoints(({ read, list, write }) => ({
   ownAds: list((group: OwnAdGroup) => call('GET /me/ads', { query: { group } }), {
@@ -21,9 +30,18 @@ export const ownAdsApi = defineEndpoints(({ read, list, write }) => ({
     { invalidatesTags: (_, error) => tagsChangedByAd(error) },
   ),
   replaceAd: write(
-    ({ id, data }: { id: string; data: AdInput }) => call('PUT /ads/:id', { id, body: data }),
+    ({ ad, data }: { ad: SeenAd; data: AdInput }) => call('PUT /ads/:id', { ...asSeen(ad), body: data }),
     {
-      invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id),
+      invalidatesTags: (_, error, { ad }) => tagsChangedByAd(error, ad.id),
     },
   ),
+  moveAd: write(
+    ({ id, move }: { id: string; move: 'renew' | 'sold' }) => call(`POST /ads/:id/${move}`, { id }),
+    { invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id) },
+  ),
+  deleteAd: write((ad: SeenAd) => call('DELETE /ads/:id', asSeen(ad)), {
+    invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id),
+  }),
+  /** A `write`, so that no saved answer can stand in for it. */
+  findOwnAd: write((query: { id: string } | { key: string }) => call('GET /me/ads', { query })),
 }));

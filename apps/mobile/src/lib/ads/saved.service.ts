@@ -7,6 +7,9 @@ import type { HeartTap } from '../member/hearts';
 export const savedApi = defineEndpoints(({ read, write }) => ({
   savedAdIds: read(() => call('GET /me/saved-ads/ids'), { providesTags: ['SavedAds', 'Blocks'] }),
   savedSearches: read(() => call('GET /me/saved-searches'), { providesTags: ['SavedSearches'] }),
+  saveSearch: write((query: string) => call('POST /me/saved-searches', { body: { query } }), {
+    invalidatesTags: onSuccess(['SavedSearches']),
+  }),
   markSearchSeen: write((id: string) => call('POST /me/saved-searches/:id/seen', { id }), {
     // The board may be on this very search, with a list from before its new matches.
     invalidatesTags: ['SavedSearches', 'Ads'],

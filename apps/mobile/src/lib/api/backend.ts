@@ -6,6 +6,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { create } from 'axios';
 
 import { toFailure, type Failure } from '../failure';
+import { i18n } from '../i18n';
 import { serverUrl } from '../server-url';
 import { askToSignIn } from '../session/prompt';
 import { sessionEnded, sessionSlice, type SessionState } from '../session/slice';
@@ -27,30 +28,40 @@ export const zoneHeard = createAction<string>('backend/zoneHeard');
 export type SendRequest = BaseQueryFn<Call, unknown, Failure, { anonymous?: boolean }>;
 
 const sendRequest: SendRequest = async (config, { getState, dispatch, signal, type }, options) => {
-  const currentToken = () => sessionSlice.selectSlice(getState() as { session: SessionState }).token;
+  const session = () => sessionSlice.selectSlice(getState() as { session: SessionState });
+  const asker = session();
+  const isAskerHere = () => !asker.token || session().turn === asker.turn;
 
   async function attempt() {
-    const token = currentToken();
-    const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    const { token } = session();
+    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
     try {
       const reply = await http.request<unknown>({ ...config, headers, signal });
       const zone: unknown = reply.headers[ZONE_HEADER];
       if (typeof zone === 'string') dispatch(zoneHeard(zone));
       return { data: reply.data };
     } catch (error) {
-      return { error: toFailure(error) };
+      const failure = toFailure(error);
+      // An earlier try has arrived, although its answer did not.
+      return config.method === 'DELETE' && failure.code === 'not-found' ? { data: null } : { error: failure };
     }
   }
 
-  const sentWith = currentToken();
-  const result = await attempt();
-  if (result.error?.status !== 401 || options?.anonymous) return result;
-  // A late refusal of a token that has since been replaced or dropped is no reason to ask again.
-  if (currentToken() !== sentWith) return attempt();
-  if (!sentWith && type === 'query') return result;
-  if (await askToSignIn()) return attempt();
-  if (currentToken()) dispatch(sessionEnded('expired'));
-  return result;
+  async function signInAgain() {
+    // A late refusal of a token that has since been replaced or dropped is no reason to ask again.
+    if (session().token !== asker.token) return true;
+    if (!asker.token && type === 'query') return false;
+    const hasSignedIn = await askToSignIn();
+    if (!hasSignedIn && session().token) dispatch(sessionEnded('expired'));
+    return hasSignedIn;
+  }
+
+  let result = await attempt();
+  if (options?.anonymous) return result;
+  if (result.error?.status === 401 && (await signInAgain()) && isAskerHere()) result = await attempt();
+  // One member's call is never repeated for another, and its answer never reaches them.
+  if (isAskerHere()) return result;
+  return { error: { status: 401, code: 'sign-in', message: i18n.t('failure.signInEnded'), fields: [] } };
 };
 
 /** The one API. Each service adds its endpoints with `defineEndpoints`. */

@@ -16,11 +16,30 @@ export const onReply =
       () => {},
     );
 
-/** For `onQueryStarted`: shows a change at once through `updateQueryData`, and takes it back if it fails. */
-export const optimistically =
-  <Arg>(patch: (arg: Arg) => ThunkAction<{ undo: () => void }, State, unknown, UnknownAction>) =>
-  (arg: Arg, { dispatch, queryFulfilled }: Lifecycle<unknown>) =>
-    void queryFulfilled.catch(dispatch(patch(arg)).undo);
+/**
+ * For `onQueryStarted`: shows a change at once through `updateQueryData`, and takes it back if it fails. Changes
+ * made on top of it are lifted off first and then made again, so that each is undone from the state that it made.
+ */
+export function optimistically<Arg>(
+  patch: (arg: Arg) => ThunkAction<{ undo: () => void }, State, unknown, UnknownAction>,
+) {
+  const shown: { arg: Arg; undo: () => void; isSaved?: boolean }[] = [];
+  return async (arg: Arg, { dispatch, queryFulfilled }: Lifecycle<unknown>) => {
+    const change: (typeof shown)[number] = { arg, undo: dispatch(patch(arg)).undo };
+    shown.push(change);
+    const [{ status }] = await Promise.allSettled([queryFulfilled]);
+    change.isSaved = status === 'fulfilled';
+    if (!change.isSaved) {
+      const lifted = shown.splice(shown.indexOf(change));
+      for (const each of [...lifted].reverse()) each.undo();
+      for (const later of lifted.slice(1)) {
+        later.undo = dispatch(patch(later.arg)).undo;
+        shown.push(later);
+      }
+    }
+    while (shown[0]?.isSaved) shown.shift();
+  };
+}
 
 /** For a read's `onQueryStarted`: outdates other replies when this one differs from the one before it. */
 export const onChangedReply =

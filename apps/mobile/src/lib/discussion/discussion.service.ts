@@ -12,8 +12,8 @@ export const {
   useCommentThreadInfiniteQuery,
   useReviewThreadInfiniteQuery,
   useOwnReviewsInfiniteQuery,
-  useAddCommentMutation,
   useDeleteOwnPostMutation,
+  endpoints: { addComment, findOwnComment },
 } = defineEndpoints(({ list, write }) => ({
   commentThread: list((query: CommentTarget) => call('GET /comments', { query }), {
     providesTags: tagsOfThread,
@@ -26,9 +26,18 @@ export const {
   ownReviews: list((query: Partial<ReviewTarget>) => call('GET /me/reviews', { query }), {
     providesTags: ['OwnReviews'],
   }),
-  addComment: write((body: CommentInput) => call('POST /comments', { body }), {
-    invalidatesTags: tagsChangedByPost,
+  findOwnComment: write((query: CommentTarget & { key?: string }) => call('GET /comments', { query }), {
+    // One that turns up was posted without the thread hearing of it.
+    invalidatesTags: (found, error, target) =>
+      found?.items.length ? tagsChangedByPost(found, error, target) : [],
   }),
+  addComment: write(
+    ({ key, ...body }: CommentInput & { key: string }) =>
+      call('POST /comments', { body, headers: { 'idempotency-key': key } }),
+    {
+      invalidatesTags: tagsChangedByPost,
+    },
+  ),
   deleteOwnPost: write((post: ThreadPost) => call(DELETIONS[kindOfPost(post)], { id: post.id }), {
     invalidatesTags: tagsChangedByPost,
   }),

@@ -1,7 +1,7 @@
 import type { AdInput } from '@city-guide/contract/board/ad-input';
 import { attributesWithin, KINDS, type Scope } from '@city-guide/contract/board/scope';
 
-import type { DraftValues } from './drafts';
+import type { DraftValues } from './draft';
 
 export const hasAmount = ({ priceType }: Pick<DraftValues, 'priceType'>) =>
   priceType === 'fixed' || priceType === 'negotiable';

@@ -1,36 +1,73 @@
+import type { OwnAd } from '@city-guide/contract/board/views';
+
 import { ownAdsApi } from '../ads/own-ads.service';
-import { toFailure } from '../failure';
-import { store } from '../store';
+import { goneFailure, isOutage, toFailure, type Failure } from '../failure';
+import { isOutdated, withSent } from '../forms/edit';
+import { send } from '../store/send';
+import { checkDraft, storedHolder, type DraftHolder } from './check-draft';
+import { editOf, fieldsOf, hasChanges, isUnsent, withEdit, type Draft } from './draft';
 import { toAdInput } from './draft-input';
-import { dropDraft, keptDrafts, updateDraft, type Draft } from './drafts';
 
 const { createAd, replaceAd } = ownAdsApi.endpoints;
-const UNTRACKED = { track: false };
 
-export const isUnsent = ({ ad }: Draft) => !ad || ad.status === 'draft';
+/** `stopped` says what has happened to the ad elsewhere, which its owner must see before anything is saved. */
+export type Sent = { ad: OwnAd } | { failure: Failure } | { stopped: 'changed' | 'deleted' | 'posted' };
 
-/** Takes a draft to the server. However often it is called for one draft, there is one ad. */
-export async function sendDraft({ key, ad, values, photos }: Draft, asDraft: boolean) {
-  const photoIds = photos.flatMap(({ uploaded }) => uploaded?.id ?? []);
-  const data = { ...toAdInput(values), photoIds, draft: asDraft };
-  const replace = (id: string) => store.dispatch(replaceAd.initiate({ id, data }, UNTRACKED));
-  if (ad) {
-    const replaced = await replace(ad.id);
-    // A draft that was deleted on another device is posted afresh, so that nothing typed is lost.
-    if (!replaced.error || toFailure(replaced.error).status !== 404) return replaced;
-  }
-  const created = await store.dispatch(createAd.initiate({ key, data }, UNTRACKED));
-  // An earlier try arrived although its answer did not, and the form has changed since.
-  const earlierId = created.error && toFailure(created.error).instance?.split('/').at(-1);
-  return earlierId ? replace(earlierId) : created;
+type Intention = {
+  asDraft?: boolean;
+  /** The same form has tried to post before and got no answer, so an ad that turns up is its own to correct. */
+  isRetry?: boolean;
+};
+
+async function request(holder: DraftHolder, draft: Draft, asDraft: boolean) {
+  const { key, ad, values, mayBePosted } = draft;
+  const photos = draft.photos.filter((photo) => photo.uploaded);
+  const data = {
+    ...toAdInput(values),
+    photoIds: photos.flatMap(({ uploaded }) => uploaded?.id ?? []),
+    draft: asDraft,
+  };
+  // Noted first, because the app may be closed before the answer comes.
+  const noted = withEdit(draft, withSent(editOf(draft), fieldsOf({ values, photos })));
+  holder.put({ draft: { ...noted, mayBePosted: mayBePosted || (!asDraft && isUnsent(draft)) } });
+
+  const reply = await (ad ? send(replaceAd, { ad, data }) : send(createAd, { key, data }));
+  const refused = reply.error && !isOutage(reply.error) && holder.current();
+  if (refused) holder.put({ draft: { ...refused, mayBePosted } });
+  return reply;
 }
 
-/** Copies a draft to the member's account. The device keeps it unless the server now has all of it. */
-export async function saveToAccount(draft: Draft) {
-  if (!isUnsent(draft)) return;
-  const { data: ad } = await sendDraft(draft, true);
-  if (!ad) return;
-  const isUnchanged = keptDrafts.get().find(({ key }) => key === draft.key)?.updatedAt === draft.updatedAt;
-  if (isUnchanged && draft.photos.every((photo) => photo.uploaded)) dropDraft(draft.key);
-  else updateDraft(draft.key, () => ({ ad: { id: ad.id, status: ad.status } }));
+/** Takes a draft to the server. However often it is called for one draft, there is one ad. */
+export async function sendDraft(holder: DraftHolder, intention: Intention, mayRepeat = true): Promise<Sent> {
+  const { asDraft = false, isRetry } = intention;
+  const draft = holder.current();
+  if (!draft) return { failure: goneFailure() };
+  const { data, error } = await request(holder, draft, asDraft);
+  if (data && asDraft) await checkDraft(holder, data);
+  if (data) return { ad: data };
+  if (!mayRepeat || !isOutdated(toFailure(error))) return { failure: toFailure(error) };
+
+  const { ad, elsewhere = [], failure } = await checkDraft(holder);
+  if (failure) return { failure };
+  if (!ad) return { stopped: 'deleted' };
+  const rebased = holder.current();
+  const wouldOverwrite = asDraft || (!isRetry && rebased && hasChanges(rebased));
+  if (isUnsent(draft) && ad.status !== 'draft' && wouldOverwrite) return { stopped: 'posted' };
+  // With nobody else's change in it, the server's copy is an earlier try of this draft.
+  return elsewhere.length > 0 ? { stopped: 'changed' } : sendDraft(holder, intention, false);
+}
+
+/** Copies a stored draft to the member's account where it can, and says what the draft now is. */
+export async function saveToAccount(key: string) {
+  const holder = storedHolder(key);
+  const before = holder.current();
+  if (!before) return undefined;
+  const { ad, failure } = await checkDraft(holder);
+  if (isUnsent(before) && ad && ad.status !== 'draft') return 'posted';
+  const draft = holder.current();
+  if (!draft) return undefined;
+  if (!isUnsent(draft)) return 'edit';
+  if (draft.mayBePosted) return 'unsure';
+  if (!failure && hasChanges(draft)) await sendDraft(holder, { asDraft: true }, false);
+  return 'draft';
 }

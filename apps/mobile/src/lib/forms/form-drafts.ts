@@ -1,28 +1,21 @@
-import { useEffect } from 'react';
-import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
-
 import { keptValue } from '../store/kept-value';
+import { changedFields, changesOf, type Edit } from './edit';
 
 const drafts = keptValue('member', 'form-drafts');
 
-export const readFormDraft = <Values extends FieldValues>(key: string) =>
-  drafts.get()[key] as Partial<Values> | undefined;
+export const readFormDraft = (slot: string) => drafts.get()[slot];
 
 /** How many forms hold text that was never sent. */
 export const countFormDrafts = () =>
-  Object.values(drafts.get()).filter((values) => values.text !== '').length;
+  Object.values(drafts.get()).filter(({ fields }) => fields.text !== '').length;
 
-function keep(key: string, values?: FieldValues) {
-  const { [key]: _earlier, ...others } = drafts.get();
-  drafts.set(values ? { ...others, [key]: { ...values } } : others);
+export function dropFormDraft(slot: string) {
+  const { [slot]: dropped, ...others } = drafts.get();
+  if (dropped) drafts.set(others);
 }
 
-/** Keeps what is typed in a form on the device, until the returned function says that it was sent. */
-export function useFormDraft<Values extends FieldValues>(key: string, subscribe: UseFormSubscribe<Values>) {
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ name, values }) => name && keep(key, values) }),
-    [key, subscribe],
-  );
-  return () => keep(key);
+/** Keeps the changed fields, with the key that would post them and the revision that they were made on. */
+export function keepFormDraft(slot: string, edit: Edit, basis: { key: string; revision?: number }) {
+  if (changesOf(edit).length === 0) return dropFormDraft(slot);
+  drafts.set({ ...drafts.get(), [slot]: { ...basis, fields: changedFields(edit), replaced: edit.replaced } });
 }

@@ -1,12 +1,21 @@
-import { call } from '../api/call';
+import { call, type Call } from '../api/call';
 import { defineEndpoints } from '../api/endpoints';
 import { onReply } from '../api/lifecycle';
-import { memberRecognised } from '../store/kept';
+import { admitMember } from './turn';
+
+const withToken = <Reply>(request: Call<Reply>, token: string): Call<Reply> => ({
+  ...request,
+  headers: { Authorization: `Bearer ${token}` },
+});
+
+const UNPROMPTED = { extraOptions: { anonymous: true } };
 
 export const memberApi = defineEndpoints(({ read, write }) => ({
   me: read(() => call('GET /me'), {
     providesTags: ['Me'],
-    onQueryStarted: onReply(({ id }, dispatch) => dispatch(memberRecognised(id))),
+    onQueryStarted: onReply((member) => admitMember(member)),
   }),
-  revokeSession: write(() => call('POST /me/sign-out'), { extraOptions: { anonymous: true } }),
+  holderOf: write((token: string) => withToken(call('GET /me'), token), UNPROMPTED),
+  revokeToken: write((token: string) => withToken(call('POST /me/sign-out'), token), UNPROMPTED),
+  deleteMe: write(() => call('DELETE /me')),
 }));

@@ -13,6 +13,14 @@ const t = i18n.getFixedT(null, 'inbox');
 /** Where a notice leads when there is nothing more to open. */
 export const INBOX_PATH = '/inbox';
 
+const TONES: Partial<Record<Notice['kind'], PushMessage['tone']>> = {
+  approved: 'success',
+  'edit-approved': 'success',
+  rejected: 'error',
+  'edit-rejected': 'error',
+  'taken-down': 'error',
+};
+
 function pathOf({ kind, targetType, targetId }: Subject) {
   if (targetType === 'vacancy' || targetType === 'resume') return '/my-posts';
   if (targetType === 'ticket') return '/my-tickets';
@@ -32,6 +40,7 @@ export function describeNotice(notice: Subject, format: CityFormat): PushMessage
       id,
       title: t(`kinds.${kind}`),
       body: t(`about.${targetType}`, { subject }),
+      tone: TONES[kind],
       path: pathOf(notice),
     };
   const { name, filters } = describeSearch(parseSearch(subject), format);

@@ -1,8 +1,12 @@
+import type { ToastKind } from '../toast';
+
 export type PushMessage = {
   /** A later message with the same id replaces this one. */
   id: string;
   title: string;
   body: string;
+  /** Good news or bad, where it is either. */
+  tone?: ToastKind;
   /** The screen that a tap opens. */
   path: string;
 };

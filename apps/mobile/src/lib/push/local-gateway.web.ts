@@ -6,6 +6,6 @@ export const pushGateway: LocalPushGateway = {
   register: async () => true,
   onMessage: () => () => {},
   unregister: async () => {},
-  raise: async ({ title }) => showToast(title),
+  raise: async ({ title, body, tone = 'info' }) => showToast(title, tone, { detail: body }),
   remind: async () => {},
 };

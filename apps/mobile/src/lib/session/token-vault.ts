@@ -1,17 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session-token';
-// The iOS keychain outlives a reinstall and the app's own storage does not, so a token counts only with this mark.
-const MARK = 'has-session';
+// The iOS keychain outlives a reinstall and the app's own storage does not, so a secret counts only with its mark.
+const MARKS = { 'session-token': 'has-session', 'retired-tokens': 'has-retired-tokens' };
 
-export const readVault = async () =>
-  (await AsyncStorage.getItem(MARK)) ? SecureStore.getItemAsync(KEY) : null;
+type Secret = keyof typeof MARKS;
 
-export async function writeVault(token: string | null) {
-  await Promise.all(
-    token
-      ? [SecureStore.setItemAsync(KEY, token), AsyncStorage.setItem(MARK, 'yes')]
-      : [SecureStore.deleteItemAsync(KEY), AsyncStorage.removeItem(MARK)],
-  );
+// One member's sign-out may be followed at once by another's sign-in, and the two must not change places.
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+export async function readVault(name: Secret = 'session-token') {
+  await Promise.allSettled([lastWrite]);
+  return (await AsyncStorage.getItem(MARKS[name])) ? SecureStore.getItemAsync(name) : null;
+}
+
+export async function writeVault(value: string | null, name: Secret = 'session-token') {
+  const write = () =>
+    Promise.all(
+      value
+        ? [SecureStore.setItemAsync(name, value), AsyncStorage.setItem(MARKS[name], 'yes')]
+        : [SecureStore.deleteItemAsync(name), AsyncStorage.removeItem(MARKS[name])],
+    );
+  await (lastWrite = lastWrite.then(write, write));
 }

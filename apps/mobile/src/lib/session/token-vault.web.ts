@@ -1,8 +1,6 @@
-const KEY = 'session-token';
+export const readVault = async (name = 'session-token') => localStorage.getItem(name);
 
-export const readVault = async () => localStorage.getItem(KEY);
-
-export async function writeVault(token: string | null) {
-  if (token) localStorage.setItem(KEY, token);
-  else localStorage.removeItem(KEY);
+export async function writeVault(value: string | null, name = 'session-token') {
+  if (value) localStorage.setItem(name, value);
+  else localStorage.removeItem(name);
 }

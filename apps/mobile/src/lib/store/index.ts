@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineReducers, configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  isFulfilled,
+} from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore, type PersistedState } from 'redux-persist';
 
@@ -24,6 +30,10 @@ sessionEffects.startListening({
     await writeVault(store.getState().session.token);
   },
 });
+
+/** Calls the listener after each call that succeeds, and returns the way to stop. */
+export const onAnyAnswer = (listener: () => Promise<void>) =>
+  sessionEffects.startListening({ matcher: isFulfilled, effect: listener });
 
 // With redux-persist's default timeout, a slow read would start empty and then overwrite what was stored.
 const onDevice = { storage: AsyncStorage, timeout: 0 };

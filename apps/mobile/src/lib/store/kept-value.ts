@@ -8,16 +8,25 @@ export type KeptValue<Value> = {
   set: (value: Value) => void;
 };
 
+/** What a member left when their sign-in ended waits for them, out of a guest's reach. */
+const isOwnerAway = ({ session, kept }: AppState) => !session.token && kept.ownerId !== null;
+
 /** One of the values that survive a restart. `stored.ts` declares them. */
 export function keptValue<Scope extends KeptScope, Name extends keyof Kept[Scope] & string>(
   scope: Scope,
   name: Name,
 ): KeptValue<Kept[Scope][Name]> {
-  const select = ({ kept }: { kept: Kept }) => kept[scope][name];
+  const select = (state: AppState) => {
+    const kept: Kept = isOwnerAway(state) ? { ...state.kept, member: state.kept.guest } : state.kept;
+    return kept[scope][name];
+  };
   return {
     select,
     get: () => select(store.getState()),
-    set: (value) => void store.dispatch(valueKept({ scope, name, value })),
+    set(value) {
+      const isGuests = scope === 'member' && isOwnerAway(store.getState());
+      store.dispatch(valueKept({ scope: isGuests ? 'guest' : scope, name, value }));
+    },
   };
 }
 

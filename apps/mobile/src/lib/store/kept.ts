@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { zoneHeard } from '../api/backend';
-import { sessionEnded } from '../session/slice';
+import { sessionEnded, sessionStarted } from '../session/slice';
 import { storedSchema } from './stored';
 
 export type KeptScope = 'device' | 'member';
@@ -12,18 +12,24 @@ export const keptSlice = createSlice({
   name: 'kept',
   initialState,
   reducers: {
-    valueKept(state, { payload }: PayloadAction<{ scope: KeptScope; name: string; value: unknown }>) {
+    valueKept(
+      state,
+      { payload }: PayloadAction<{ scope: KeptScope | 'guest'; name: string; value: unknown }>,
+    ) {
       Object.assign(state[payload.scope], { [payload.name]: payload.value });
     },
-    memberRecognised(state, { payload: id }: PayloadAction<string>) {
-      if (state.ownerId && state.ownerId !== id) state.member = initialState.member;
-      state.ownerId = id;
+    memberRecognised(state, { payload }: PayloadAction<{ id: string; displayName: string }>) {
+      state.ownerId = payload.id;
+      state.ownerName = payload.displayName;
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(zoneHeard, (state, { payload: zone }) => {
         state.device['time-zone'] = zone;
+      })
+      .addCase(sessionStarted, (state) => {
+        state.guest = initialState.guest;
       })
       .addCase(sessionEnded, (state, { payload: cause }) =>
         cause === 'signed-out' ? { ...initialState, device: state.device } : state,

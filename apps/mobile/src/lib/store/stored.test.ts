@@ -33,7 +33,11 @@ test('so do the values that its fixture lacks', () => {
       'watched-ticket': 't',
     },
   };
-  expect(storedSchema.kept.parse(stored)).toMatchObject(stored);
+  const review = { fields: { rating: '4', text: 'Half typed' }, replaced: { rating: [''], text: [''] } };
+  expect(storedSchema.kept.parse(stored)).toMatchObject({
+    ...stored,
+    member: { ...stored.member, 'form-drafts': { 'review event 1': review } },
+  });
 });
 
 test('a draft outlives any fault beside it', () => {

@@ -65,33 +65,66 @@ const adPhoto = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string()
 
 const typed = z.string().catch('');
 
+/** The fields of an ad's form, exactly as typed. */
+const draftValues = z.object({
+  category: typed,
+  subcategory: typed,
+  title: typed,
+  description: typed,
+  price: typed,
+  priceType: z.enum(PRICE_TYPES).catch('fixed'),
+  phone: typed,
+  vehicle: soundEntries(z.string()),
+  attributes: soundEntries(z.string()),
+});
+
+/** See `Edit` in lib/forms. */
+const replaced = z.record(z.array(z.string()).min(1));
+
+const revision = z.number().optional().catch(undefined);
+
 const draft = z.object({
   /** Also the idempotency key of its first save. */
   key: z.string(),
-  /** The ad on the server that it continues or changes. */
-  ad: z.object({ id: z.string(), status: z.enum(AD_STATUSES) }).optional(),
+  /** The ad on the server that it continues or changes, as it was when the changes were made. */
+  ad: z.object({ id: z.string(), status: z.enum(AD_STATUSES), revision, title: typed.optional() }).optional(),
   step: z.number().int().nonnegative().catch(0),
-  /** The form's fields, exactly as typed. */
-  values: z.object({
-    category: typed,
-    subcategory: typed,
-    title: typed,
-    description: typed,
-    price: typed,
-    priceType: z.enum(PRICE_TYPES).catch('fixed'),
-    phone: typed,
-    vehicle: soundEntries(z.string()),
-    attributes: soundEntries(z.string()),
-  }),
+  /** Of a change to a posted ad, only the changed ones are stored. */
+  values: draftValues,
   photos: soundItems(z.object({ key: z.string(), uploaded: adPhoto.optional().catch(undefined) })),
+  /** Without it, every field counts as changed. */
+  replaced: replaced.optional().catch(undefined),
+  /** It was sent for review, and no answer came. */
+  mayBePosted: z.boolean().optional().catch(undefined),
   updatedAt: z.number().catch(0),
 });
+
+/** The unsent changes of any other form. Release 0.1.0 stored the bare values, which all count as changed. */
+const formDraft = z
+  .object({ key: z.string().optional(), revision, fields: z.record(z.string()), replaced })
+  .or(
+    z.record(z.string().or(z.number().transform(String))).transform((fields) => ({
+      key: undefined,
+      revision: undefined,
+      fields,
+      replaced: Object.fromEntries(Object.keys(fields).map((name) => [name, ['']])),
+    })),
+  );
 
 /** Reads what is missing, or is no object, as an empty one. */
 const section = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.record(z.unknown()).catch({}).pipe(z.object(shape));
 
+const personal = section({
+  drafts: soundItems(draft),
+  'form-drafts': soundEntries(formDraft),
+  'recent-searches': soundItems(z.string()),
+  'last-raised-notice': z.number().nullable().catch(null),
+  'watched-ticket': z.string().optional().catch(undefined),
+});
+
 export const storedSchema = {
+  draftValues,
   kept: section({
     /** Stays, whoever signs in or out. */
     device: section({
@@ -101,14 +134,11 @@ export const storedSchema = {
       'emergency-numbers': numberSet.catch({ numbers: [], takenAt: 0 }),
     }),
     /** Goes when its owner signs out or somebody else signs in. */
-    member: section({
-      drafts: soundItems(draft),
-      'form-drafts': soundEntries(z.record(z.unknown())),
-      'recent-searches': soundItems(z.string()),
-      'last-raised-notice': z.number().nullable().catch(null),
-      'watched-ticket': z.string().optional().catch(undefined),
-    }),
+    member: personal,
+    /** Stands in for `member` from the end of a sign-in until the next one. */
+    guest: personal,
     ownerId: z.string().nullable().catch(null),
+    ownerName: z.string().nullable().catch(null),
   }),
   /** The server's replies. `CACHE_VERSION` vouches for what is inside each. */
   cache: section({

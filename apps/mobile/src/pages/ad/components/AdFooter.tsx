@@ -7,13 +7,15 @@ import { AppText } from '@/components/AppText';
 import { DialSheet } from '@/components/DialSheet';
 import { Column } from '@/components/Stacks';
 import { usePriceText } from '@/hooks/ads/usePriceText';
+import { useRenewal } from '@/hooks/ads/useRenewal';
 import { useFormat } from '@/hooks/useCity';
+import { showFailure } from '@/lib/toast';
 
 import type { AdOutline } from '../types/ad.types';
 
-/** The price, and the main action: a buyer calls, and the owner edits. */
+/** The price, and the main action: a buyer calls, and the owner edits or renews. */
 export function AdFooter({ ad }: { ad: AdOutline }) {
-  const { t } = useTranslation(['ad', 'common']);
+  const { t } = useTranslation(['ad', 'common', 'myAds']);
   const format = useFormat();
   const [dialling, setDialling] = useState(false);
   const price = usePriceText(ad);
@@ -22,6 +24,8 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
     ad.priceType === 'negotiable' && t('negotiable'),
   ].filter(Boolean);
   const isOwn = 'revision' in ad;
+  const { renew, renewingId } = useRenewal();
+  const mayRenew = isOwn && ad.actions.includes('renew');
 
   return (
     <>
@@ -35,9 +39,16 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
       </Column>
       {isOwn && ad.actions.includes('edit') && (
         <ActionButton
-          icon="create-outline"
+          {...(mayRenew ? { kind: 'secondary' } : { icon: 'create-outline' })}
           label={t('common:edit')}
           onPress={() => router.push(`/post?edit=${ad.id}`)}
+        />
+      )}
+      {mayRenew && (
+        <ActionButton
+          label={t('myAds:actions.renew')}
+          busy={renewingId === ad.id}
+          onPress={() => renew(ad.id).catch(showFailure)}
         />
       )}
       {!isOwn && 'phone' in ad && ad.phone && (

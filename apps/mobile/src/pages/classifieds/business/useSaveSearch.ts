@@ -8,14 +8,12 @@ import { asMember } from '@/lib/member/as-member';
 import { pushGateway } from '@/lib/push/local-gateway';
 import { showFailure, showToast } from '@/lib/toast';
 
-import { useSaveSearchMutation } from '../services/classifieds.service';
-
 const unsorted = (search: Search) => toQuery({ ...search, sort: [] });
 
 export function useSaveSearch(search: Search) {
   const { t } = useTranslation('board');
   const { currentData } = savedApi.useSavedSearchesQuery(undefined, { skip: !useSignedIn() });
-  const [saveSearch] = useSaveSearchMutation();
+  const [saveSearch] = savedApi.useSaveSearchMutation();
   const query = unsorted(search);
   const isSaved = currentData?.items.some((saved) => unsorted(parseSearch(saved.query)) === query);
 

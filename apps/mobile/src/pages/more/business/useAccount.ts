@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '@/hooks/useMember';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { asMember } from '@/lib/member/as-member';
-import { forgetSession } from '@/lib/member/sign-out';
+import { deleteAccount } from '@/lib/member/sign-out';
 import { showFailure, showToast } from '@/lib/toast';
 
-import { useChangeMeMutation, useDeleteMeMutation } from '../services/more.service';
+import { useChangeMeMutation } from '../services/more.service';
 
 export function useAccount() {
   const { t } = useTranslation('account');
   const member = useMember();
   const [changeMe, change] = useChangeMeMutation();
-  const [deleteMe] = useDeleteMeMutation();
 
   return {
     member,
@@ -21,8 +20,7 @@ export function useAccount() {
     setEmployer: (isEmployer: boolean) =>
       asMember(() => changeMe({ isEmployer }).unwrap().catch(showFailure)),
     async deleteAccount() {
-      await deleteMe().unwrap();
-      forgetSession();
+      await deleteAccount();
       showToast(t('deletion.done'));
     },
   };

@@ -7,7 +7,7 @@ import { onSuccess } from '@/lib/api/tags';
 import { memberApi } from '@/lib/member/member.service';
 import { readsForgotten } from '@/lib/store/cache-rules';
 
-export const { useChangeMeMutation, useDeleteMeMutation } = defineEndpoints(({ write }) => ({
+export const { useChangeMeMutation } = defineEndpoints(({ write }) => ({
   changeMe: write((body: MeChanges) => call('PATCH /me', { body }), {
     onQueryStarted: onReply((me, dispatch) => {
       // Someone who stops being an employer keeps no résumés on the device.
@@ -16,6 +16,4 @@ export const { useChangeMeMutation, useDeleteMeMutation } = defineEndpoints(({ w
     }),
     invalidatesTags: onSuccess(['resume']),
   }),
-  // After a 401 the call is not repeated, since the next sign-in may be to another account.
-  deleteMe: write(() => call('DELETE /me'), { extraOptions: { anonymous: true } }),
 }));

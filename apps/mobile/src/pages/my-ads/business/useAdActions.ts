@@ -1,41 +1,51 @@
-import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dropDraft, keptDrafts } from '@/lib/drafts/drafts';
+import { useRenewal } from '@/hooks/ads/useRenewal';
+import { ownAdsApi } from '@/lib/ads/own-ads.service';
+import { deleteDraft } from '@/lib/drafts/check-draft';
+import { dropDraft, findDraftOfAd } from '@/lib/drafts/drafts';
 import { toFailure } from '@/lib/failure';
+import { useAppDispatch } from '@/lib/store';
+import { send } from '@/lib/store/send';
 import { showToast } from '@/lib/toast';
 
-import { useDeleteAdMutation, useMoveAdMutation } from '../services/my-ads.service';
-import type { Question, Target } from '../types/my-ads.types';
+import type { Question } from '../types/my-ads.types';
+
+const { deleteAd, moveAd } = ownAdsApi.endpoints;
 
 export function useAdActions() {
   const { t } = useTranslation('myAds');
-  const [moveAd, move] = useMoveAdMutation();
-  const [deleteAd] = useDeleteAdMutation();
+  const dispatch = useAppDispatch();
+  const { renew, renewingId } = useRenewal();
   const [question, ask] = useState<Question>();
   const [refusal, setRefusal] = useState<{ id: string; message: string }>();
 
-  async function renew(id: string) {
-    const { error } = await moveAd({ id, move: 'renew' });
-    setRefusal(error && { id, message: toFailure(error).message });
-    if (!error) showToast(t('renewed', { days: BOARD_LIMITS.activeDays }));
-  }
-
-  async function confirm(about: 'sold' | 'delete', { id, draftKey }: Target) {
-    if (id) await (about === 'sold' ? moveAd({ id, move: 'sold' }) : deleteAd(id)).unwrap();
-    const key = draftKey ?? keptDrafts.get().find(({ ad }) => ad?.id === id)?.key;
-    if (key) dropDraft(key);
-    showToast(t(`confirm.${about}.done`));
+  async function confirm(asked: Question) {
+    if ('draft' in asked) {
+      const staying = await deleteDraft(asked.draft);
+      if (!staying) return showToast(t('confirm.delete.done'));
+      dispatch(ownAdsApi.util.invalidateTags(['OwnAds']));
+      return showToast(t(staying.status === 'draft' ? 'leftover.continued' : 'leftover.posted'), 'info');
+    }
+    const { about, ad } = asked;
+    await (about === 'sold' ? send(moveAd, { id: ad.id, move: 'sold' }) : send(deleteAd, ad)).unwrap();
+    const unsent = findDraftOfAd(ad.id);
+    if (unsent) dropDraft(unsent.key);
+    showToast(t(about === 'sold' ? 'confirm.sold.done' : 'confirm.delete.done'));
   }
 
   return {
     question,
     ask,
     confirm,
-    renew,
+    renew: (id: string) =>
+      renew(id).then(
+        () => setRefusal(undefined),
+        (error: unknown) => setRefusal({ id, message: toFailure(error).message }),
+      ),
     refusal,
-    movingId: move.isLoading ? move.originalArgs?.id : undefined,
+    renewingId,
   };
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { Row } from '@/components/Stacks';
 import { scopePath } from '@/lib/ads/search-chips';
-import type { Draft } from '@/lib/drafts/drafts';
+import type { Draft } from '@/lib/drafts/draft';
 
 import type { AdActions } from '../business/useAdActions';
 import { OwnCard } from './OwnCard';
@@ -17,7 +17,11 @@ export function DeviceDraftCard({ draft, actions }: { draft: Draft; actions: AdA
     <OwnCard
       title={title}
       thumbUrl={draft.photos[0]?.uploaded?.thumbUrl}
-      status={{ label: t('onDevice'), tone: 'neutral' }}
+      status={
+        draft.mayBePosted
+          ? { label: t('mayBePosted'), tone: 'warning' }
+          : { label: t('onDevice'), tone: 'neutral' }
+      }
       onOpen={resume}
     >
       <Row wrap>
@@ -26,7 +30,7 @@ export function DeviceDraftCard({ draft, actions }: { draft: Draft; actions: AdA
           small
           kind="secondary"
           label={t('actions.delete')}
-          onPress={() => actions.ask({ about: 'delete', title, id: draft.ad?.id, draftKey: draft.key })}
+          onPress={() => actions.ask({ about: 'delete', title, draft })}
         />
       </Row>
     </OwnCard>

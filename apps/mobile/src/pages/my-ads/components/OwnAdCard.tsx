@@ -22,8 +22,10 @@ const TONES = {
   sold: 'dark',
 } as const;
 
+type Props = { ad: OwnAd; hasUnsent: boolean; actions: AdActions; isBanned: boolean };
+
 /** An ad with its state, and only the actions that the server allows for it. */
-export function OwnAdCard({ ad, actions, isBanned }: { ad: OwnAd; actions: AdActions; isBanned: boolean }) {
+export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
   const { t } = useTranslation(['myAds', 'ad', 'posts']);
   const { id, status, daysLeft, edit, rejectionReason } = ad;
   const title = ad.title || scopePath(ad) || t('ad:untitled');
@@ -51,7 +53,10 @@ export function OwnAdCard({ ad, actions, isBanned }: { ad: OwnAd; actions: AdAct
       {edit?.status === 'rejected' && (
         <Callout message={t('editRejected', { reason: rejectionReason ?? '' })} />
       )}
-      {edit?.status === 'pending' && <Callout tone="warning" message={t('editPending')} />}
+      {edit?.status === 'pending' && (
+        <Callout tone="warning" message={t(status === 'active' ? 'editPending' : 'editPendingOffBoard')} />
+      )}
+      {hasUnsent && <Callout tone="neutral" message={t('unsent')} />}
       {actions.refusal?.id === id && <Callout message={actions.refusal.message} />}
       <Row style={{ alignItems: 'flex-end' }}>
         <Row wrap grow>
@@ -66,21 +71,21 @@ export function OwnAdCard({ ad, actions, isBanned }: { ad: OwnAd; actions: AdAct
             <ActionButton
               small
               label={t('actions.renew')}
-              busy={actions.movingId === id}
+              busy={actions.renewingId === id}
               onPress={() => actions.renew(id)}
             />
           )}
-          {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', id, title }))}
+          {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', ad, title }))}
           {ad.actions.includes('edit') && !needsWork && !isBanned && button('edit', openForm)}
           {status === 'sold' && button('copy', () => router.push(`/post?copy=${id}`))}
-          {needsWork && button('delete', () => actions.ask({ about: 'delete', id, title }))}
+          {needsWork && button('delete', () => actions.ask({ about: 'delete', ad, title }))}
         </Row>
         {!needsWork && (
           <IconButton
             bare
             icon="ellipsis-horizontal"
             label={t('actions.more', { title })}
-            onPress={() => actions.ask({ about: 'more', id, title })}
+            onPress={() => actions.ask({ about: 'more', ad, title })}
           />
         )}
       </Row>

@@ -10,16 +10,15 @@ import type { Question } from '../types/my-ads.types';
 /** One sheet for every question, because iOS refuses to present a modal while another is closing. */
 export function QuestionSheet({ question, actions }: { question: Question; actions: AdActions }) {
   const { t } = useTranslation('myAds');
-  const { about, title, id } = question;
+  const { title } = question;
   const close = () => actions.ask(undefined);
 
-  if (about === 'more') {
+  if (question.about === 'more') {
     return (
       <ConfirmSheet
         title={title}
-
         confirmLabel={t('actions.copy')}
-        onConfirm={() => router.push(`/post?copy=${id}`)}
+        onConfirm={() => router.push(`/post?copy=${question.ad.id}`)}
         onClose={close}
       >
         <ActionButton
@@ -31,13 +30,15 @@ export function QuestionSheet({ question, actions }: { question: Question; actio
       </ConfirmSheet>
     );
   }
+  const { about } = question;
+  const isOffBoard = question.about === 'sold' && question.ad.status === 'expired';
   return (
     <ConfirmSheet
       title={t(`confirm.${about}.title`)}
-      message={t(`confirm.${about}.message`, { title })}
+      message={t(isOffBoard ? 'confirm.sold.whenExpired' : `confirm.${about}.message`, { title })}
       confirmLabel={t(`actions.${about}`)}
       danger={about === 'delete'}
-      onConfirm={() => actions.confirm(about, question)}
+      onConfirm={() => actions.confirm(question)}
       onClose={close}
     />
   );

@@ -1,10 +1,9 @@
 import type { OwnAd } from '@city-guide/contract/board/views';
 
-import type { Draft } from '@/lib/drafts/drafts';
+import type { Draft } from '@/lib/drafts/draft';
 
-export type OwnRow = { id: string } & ({ ad: OwnAd } | { draft: Draft });
+export type OwnRow = { id: string } & ({ ad: OwnAd; hasUnsent: boolean } | { draft: Draft });
 
-/** A draft on the device has a key, an ad on the server has an id, and one thing may have both. */
-export type Target = { title: string; id?: string; draftKey?: string };
-
-export type Question = Target & { about: 'sold' | 'delete' | 'more' };
+export type Question = { title: string } & (
+  { about: 'sold' | 'delete' | 'more'; ad: OwnAd } | { about: 'delete'; draft: Draft }
+);

@@ -28,7 +28,12 @@ function OwnAds() {
         items={mine.rows}
         renderItem={(row) =>
           'ad' in row ? (
-            <OwnAdCard ad={row.ad} actions={actions} isBanned={Boolean(mine.banReason)} />
+            <OwnAdCard
+              ad={row.ad}
+              hasUnsent={row.hasUnsent}
+              actions={actions}
+              isBanned={Boolean(mine.banReason)}
+            />
           ) : (
             <DeviceDraftCard draft={row.draft} actions={actions} />
           )

@@ -1,6 +1,8 @@
 import { useMember } from '@/hooks/useMember';
 import { useRouteTab } from '@/hooks/useRouteTab';
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { dropFormDraft } from '@/lib/forms/form-drafts';
+import { jobSlot } from '@/lib/jobs/job-slot';
 import type { JobKind } from '@/lib/jobs/jobs.types';
 
 import { useMoveJobPostMutation, useOwnJobPostsInfiniteQuery } from '../services/my-posts.service';
@@ -19,7 +21,10 @@ export function useOwnPosts() {
 export function usePostMoves(kind: JobKind, id: string) {
   const [send, { isLoading }] = useMoveJobPostMutation();
   return {
-    move: (move: JobMove) => send({ kind, id, move }).unwrap(),
+    async move(move: JobMove) {
+      await send({ kind, id, move }).unwrap();
+      if (move === 'delete') dropFormDraft(jobSlot(kind, id));
+    },
     isMoving: isLoading,
   };
 }

@@ -1,38 +1,44 @@
-import type { ResumeInput, VacancyInput } from '@city-guide/contract/members/jobs';
+import type { City } from '@city-guide/contract/common/city';
 import { router } from 'expo-router';
-import { useForm, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
-import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
-import { showServerErrors } from '@/lib/forms/form-errors';
+import { useKeptForm } from '@/hooks/useKeptForm';
+import { useOpening } from '@/hooks/useOpening';
+import { openForm } from '@/lib/forms/open-form';
+import { jobSlot } from '@/lib/jobs/job-slot';
+import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
 import { useRules } from '@/lib/rules';
+import { send } from '@/lib/store/send';
 import { showToast } from '@/lib/toast';
 
-import { useSaveJobPostMutation } from '../services/post-job.service';
-import type { JobFormProps } from '../types/post-job.types';
+import { findOwnJobPost, saveJobPost } from '../services/post-job.service';
+import type { JobFormProps, JobInput } from '../types/post-job.types';
 import { JOB_FIELDS } from './job-fields';
 
-export function useJobForm({ kind, city, post }: JobFormProps) {
-  const { t } = useTranslation('jobs');
-  const { resumeInputSchema, vacancyInputSchema, zodResolver } = useRules();
-  const [save, { isLoading }] = useSaveJobPostMutation();
-  const key = `${kind} ${post?.id ?? 'new'}`;
-  const start: FieldValues = { ...post, phone: post?.phoneText, ...readFormDraft(key) };
-  const schema: z.ZodType<VacancyInput | ResumeInput, FieldValues> =
-    kind === 'vacancy' ? vacancyInputSchema(city) : resumeInputSchema(city);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: Object.fromEntries(JOB_FIELDS[kind].map(([name]) => [name, start[name] ?? ''])),
-  });
-  const dropDraft = useFormDraft(key, form.subscribe);
+export function useJobOpening(kind: JobKind, id: string | undefined, city: City) {
+  const { displayPhone, resumeInputSchema, vacancyInputSchema } = useRules();
+  const asFields = (content: Record<string, unknown>) =>
+    Object.fromEntries(JOB_FIELDS[kind].map(([name]) => [name, String(content[name] ?? '')]));
 
-  const submit = form.handleSubmit(async (data) => {
-    const { error } = await save({ kind, id: post?.id, data });
-    if (error) return showServerErrors(form, error);
-    dropDraft();
+  return useOpening(() =>
+    openForm<JobInput, JobPost>({
+      slot: jobSlot(kind, id),
+      slotOf: (post) => jobSlot(kind, post.id),
+      exists: id ? 'yes' : 'no',
+      id,
+      blank: asFields({}),
+      schema: kind === 'vacancy' ? vacancyInputSchema(city) : resumeInputSchema(city),
+      fieldsOf: (content) => asFields({ ...content, phone: displayPhone(content.phone, city.phoneRegion) }),
+      find: (by) => send(findOwnJobPost, { kind, ...by }).unwrap(),
+      send: (body, key, saved) => send(saveJobPost, { kind, body, key, saved }).unwrap(),
+    }),
+  );
+}
+
+export function useJobForm({ kind, opened }: JobFormProps) {
+  const { t } = useTranslation('jobs');
+  return useKeptForm(opened, () => {
     showToast(t(`${kind}.saved`));
     router.dismissTo({ pathname: '/my-posts', params: { tab: kind } });
   });
-  return { control: form.control, submit, isSaving: isLoading };
 }

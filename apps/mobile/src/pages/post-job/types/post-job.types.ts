@@ -1,5 +1,8 @@
-import type { City } from '@city-guide/contract/common/city';
+import type { ResumeInput, VacancyInput } from '@city-guide/contract/members/jobs';
 
+import type { OpenForm } from '@/lib/forms/open-form';
 import type { JobKind, JobPost } from '@/lib/jobs/jobs.types';
 
-export type JobFormProps = { kind: JobKind; city: City; post?: JobPost };
+export type JobInput = VacancyInput | ResumeInput;
+
+export type JobFormProps = { kind: JobKind; opened: OpenForm<JobInput, JobPost> };

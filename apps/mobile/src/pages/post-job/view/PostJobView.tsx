@@ -1,3 +1,4 @@
+import type { City } from '@city-guide/contract/common/city';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -6,30 +7,36 @@ import { NotLoaded } from '@/components/Loadable';
 import { MembersOnly } from '@/components/MembersOnly';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { useJobPost } from '@/hooks/jobs/useJobPost';
+import { Skeleton } from '@/components/Skeleton';
 import { useCity } from '@/hooks/useCity';
 import { useMember } from '@/hooks/useMember';
 import type { JobKind } from '@/lib/jobs/jobs.types';
 
+import { useJobOpening } from '../business/useJobForm';
 import { JobForm } from '../components/JobForm';
 
-function FormWhenReady({ kind }: { kind: JobKind }) {
+type Props = { kind: JobKind; id?: string };
+
+function FormWhenOpen({ kind, id, city }: Props & { city: City }) {
+  const opening = useJobOpening(kind, id, city);
+  if (opening.currentData) return <JobForm kind={kind} opened={opening.currentData} />;
+  return (
+    <ScrollBody>
+      <NotLoaded query={opening} />
+    </ScrollBody>
+  );
+}
+
+function FormWhenReady({ kind, id }: Props) {
   const { t } = useTranslation('jobs', { keyPrefix: 'employersOnly' });
   const city = useCity();
   const member = useMember();
-  const query = useJobPost(kind);
 
   if (kind === 'vacancy' && member?.isEmployer === false) {
     const action = { label: t('action'), onPress: () => router.dismissTo('/more') };
     return <EmptyState icon="briefcase-outline" title={t('title')} message={t('message')} action={action} />;
   }
-  if (city && (query.isUninitialized || query.currentData))
-    return <JobForm kind={kind} city={city} post={query.currentData} />;
-  return (
-    <ScrollBody>
-      <NotLoaded query={query} />
-    </ScrollBody>
-  );
+  return city ? <FormWhenOpen kind={kind} id={id} city={city} /> : <Skeleton />;
 }
 
 export function PostJobView() {
@@ -39,7 +46,7 @@ export function PostJobView() {
   return (
     <Screen back="/my-posts" title={t(`${kind}.${params.id ? 'edit' : 'post'}`)}>
       <MembersOnly>
-        <FormWhenReady kind={kind} />
+        <FormWhenReady kind={kind} id={params.id} />
       </MembersOnly>
     </Screen>
   );

@@ -1,29 +1,29 @@
-import type { OwnAd } from '@city-guide/contract/board/views';
+import { isUnsent } from '@/lib/drafts/draft';
+import { sendDraft, type Sent } from '@/lib/drafts/send-draft';
 
-import { saveToAccount, sendDraft } from '@/lib/drafts/send-draft';
-import { toFailure, type Failure } from '@/lib/failure';
+import type { PhotoWork } from './photo-work';
+import type { PostingStore } from './posting-store';
 
-import type { DraftHandle } from './useDraft';
-import type { Photos } from './usePhotos';
-
-type Outcome = { ad: OwnAd } | { failure: Failure } | { photoFailure: string };
+export type Outcome = Sent | { photoFailure: string };
 
 /** Uploads what is left and posts the ad. Photos that the server has swept are uploaded once more. */
-export async function submitDraft(handle: DraftHandle, photos: Photos, mayRetry = true): Promise<Outcome> {
+export async function submitDraft(
+  form: PostingStore,
+  photos: PhotoWork,
+  isRetry: boolean,
+  mayRepeat = true,
+): Promise<Outcome> {
   const photoFailure = await photos.uploadRest();
-  const draft = handle.current();
   if (photoFailure) {
-    void saveToAccount(draft);
-    return { photoFailure };
+    const saved = isUnsent(form.getState().draft) && (await sendDraft(form, { asDraft: true }));
+    return saved && 'stopped' in saved ? saved : { photoFailure };
   }
-  const { data: ad, error } = await sendDraft(draft, false);
-  if (ad) return { ad };
-
-  const failure = toFailure(error);
-  const isSwept = (index: number) => failure.fields.some(({ path }) => path === `photoIds.${index}`);
-  if (!mayRetry || !draft.photos.some((_, index) => isSwept(index))) return { failure };
-  handle.change({
-    photos: draft.photos.map((photo, index) => (isSwept(index) ? { key: photo.key } : photo)),
-  });
-  return submitDraft(handle, photos, false);
+  const sent = await sendDraft(form, { isRetry });
+  const faults = 'failure' in sent ? sent.failure.fields : [];
+  const swept = form
+    .getState()
+    .draft.photos.filter((_, index) => faults.some(({ path }) => path === `photoIds.${index}`));
+  if (!mayRepeat || swept.length === 0) return sent;
+  for (const { key } of swept) form.dispatch({ type: 'photoStored', photo: { key } });
+  return submitDraft(form, photos, isRetry, false);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { DraftPhoto } from '@/lib/drafts/drafts';
+import type { DraftPhoto } from '@/lib/drafts/draft';
 import { photoShelf } from '@/lib/drafts/photo-shelf';
 
 /** A photo's thumbnail, or its copy on the device until it has been uploaded. */

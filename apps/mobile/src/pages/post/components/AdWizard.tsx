@@ -1,40 +1,46 @@
 import type { City } from '@city-guide/contract/common/city';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText, Heading } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { IconButton } from '@/components/IconButton';
+import { Locked } from '@/components/Locked';
 import { Meter } from '@/components/Meter';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { Column, Row } from '@/components/Stacks';
+import { Column } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
+import { UnsentChanges } from '@/components/UnsentChanges';
+import { useFormat } from '@/hooks/useCity';
 import { scopePath } from '@/lib/ads/search-chips';
+import { isUnsent, type Draft } from '@/lib/drafts/draft';
 import { kindOf } from '@/lib/drafts/draft-input';
-import type { Draft } from '@/lib/drafts/drafts';
-import { isUnsent } from '@/lib/drafts/send-draft';
 
-import { STEPS } from '../business/draft-values';
-import { useWizardSteps } from '../business/useWizardSteps';
+import { fieldLabel, fieldWords } from '../business/field-words';
+import { STEPS } from '../business/steps';
+import { useWizard } from '../business/useWizard';
+import type { Start } from '../types/post.types';
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';
 import { PhotosStep } from './PhotosStep';
 import { PriceStep } from './PriceStep';
 
-type Props = { start: Draft; city: City; onResume: (draft: Draft) => void; onDiscard: () => void };
+type Props = {
+  start: Start;
+  city: City;
+  onResume: (draft: Draft) => void;
+  onDiscard: (draft: Draft) => void;
+};
 
 export function AdWizard({ start, city, onResume, onDiscard }: Props) {
   const { t } = useTranslation(['post', 'common']);
-  const wizard = useWizardSteps(start, city);
-  const { step, index, busy } = wizard;
-  const [category, subcategory] = useWatch({
-    control: wizard.form.control,
-    name: ['category', 'subcategory'],
-  });
-  const kind = kindOf({ category, subcategory });
-  const isEdit = !isUnsent(start);
+  const format = useFormat();
+  const wizard = useWizard(start, city);
+  const { step, draft, isSending: busy } = wizard;
+  const index = STEPS.indexOf(step);
+  const kind = kindOf(draft.values);
+  const isEdit = !isUnsent(draft);
   const progress = t('step', { step: index + 1, total: STEPS.length });
   const quiet = (text: string) => (
     <AppText variant="meta" ink="muted" style={{ flexShrink: 1 }}>
@@ -44,14 +50,7 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
 
   const footer = (
     <>
-      {index > 0 && (
-        <ActionButton
-          kind="secondary"
-          label={t('common:back')}
-          disabled={busy}
-          onPress={() => wizard.goTo(index - 1)}
-        />
-      )}
+      {index > 0 && <ActionButton kind="secondary" label={t('common:back')} onPress={wizard.back} />}
       <ActionButton
         grow
         label={t(isEdit && step === 'price' ? 'saveChanges' : `steps.${step}.next`)}
@@ -62,45 +61,50 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
   );
 
   return (
-    <Screen
-      leading={
-        <>
-          <IconButton icon="close" label={t('common:close')} disabled={busy} onPress={wizard.close} />
-          {quiet(progress)}
-        </>
-      }
-      actions={
-        isEdit
-          ? step !== 'price' && (
-              <TextButton label={t('saveChanges')} disabled={busy} onPress={wizard.submit} />
-            )
-          : wizard.isKept && quiet(t('draftSaved'))
-      }
-      toolbar={
-        <>
-          <Meter share={(index + 1) / STEPS.length} label={progress} />
-          <Callout message={wizard.refusal} />
-        </>
-      }
-    >
-      <ScrollBody key={step} gap="field" footer={kind && footer}>
-        <Column gap="xs" style={{ marginTop: 8 }}>
-          <Heading variant="display">{t(`steps.${step}.title`)}</Heading>
-          <AppText ink="muted">
-            {t(`steps.${step}.hint`, { scope: scopePath({ category, subcategory }) })}
-          </AppText>
-          {isEdit && start.updatedAt > 0 && (
-            <Row wrap>
-              {quiet(t('restored'))}
-              <TextButton label={t('discard')} onPress={onDiscard} />
-            </Row>
+    <Locked value={busy}>
+      <Screen
+        leading={
+          <>
+            <IconButton icon="close" label={t('common:close')} onPress={wizard.close} />
+            {quiet(progress)}
+          </>
+        }
+        actions={
+          isEdit
+            ? step !== 'price' && <TextButton label={t('saveChanges')} onPress={wizard.submit} />
+            : wizard.isKept && quiet(t('draftSaved'))
+        }
+        toolbar={
+          <>
+            <Meter share={(index + 1) / STEPS.length} label={progress} />
+            <Callout message={wizard.refusal} />
+          </>
+        }
+      >
+        {/* Each step starts at its top, and so does a list of somebody else's changes. */}
+        <ScrollBody key={step + JSON.stringify(wizard.elsewhere)} gap="field" footer={kind && footer}>
+          <Column gap="xs" style={{ marginTop: 8 }}>
+            <Heading variant="display">{t(`steps.${step}.title`)}</Heading>
+            <AppText ink="muted">{t(`steps.${step}.hint`, { scope: scopePath(draft.values) })}</AppText>
+          </Column>
+          {start.wasPosted && isEdit && <Callout tone="warning" message={t('stopped.posted')} />}
+          <UnsentChanges
+            restored={wizard.restored}
+            elsewhere={wizard.elsewhere}
+            isEdit={isEdit}
+            isOnOlder={start.isOnOlder ?? false}
+            onDiscard={() => onDiscard(draft)}
+            labelOf={fieldLabel}
+            show={(path, value) => fieldWords(path, value, format)}
+          />
+          {step === 'category' && <CategoryStep wizard={wizard} onResume={onResume} />}
+          {step === 'details' && kind && <DetailsStep wizard={wizard} kind={kind} />}
+          {step === 'photos' && <PhotosStep wizard={wizard} />}
+          {step === 'price' && (
+            <PriceStep wizard={wizard} live={draft.ad?.status === 'active' ? start.ad : undefined} />
           )}
-        </Column>
-        {step === 'category' && <CategoryStep wizard={wizard} onResume={onResume} />}
-        {step === 'details' && kind && <DetailsStep wizard={wizard} kind={kind} />}
-        {step === 'photos' && <PhotosStep wizard={wizard} />}
-        {step === 'price' && <PriceStep wizard={wizard} city={city} isLive={start.ad?.status === 'active'} />}
-      </ScrollBody>
-    </Screen>
+        </ScrollBody>
+      </Screen>
+    </Locked>
   );
 }

@@ -1,37 +1,35 @@
 import type { Attribute, Subcategory } from '@city-guide/contract/board/catalogue';
 import { attributeLabel, optionLabel, unitLabel } from '@city-guide/contract/board/labels';
 import { attributePath } from '@city-guide/contract/board/scope';
-import type { Control } from 'react-hook-form';
 
-import { FormChoice, FormText } from '@/components/FormFields';
-import type { DraftValues } from '@/lib/drafts/drafts';
-
+import type { Wizard } from '../business/useWizard';
+import { DraftChoice, DraftText } from './DraftFields';
 import { MakeInput } from './MakeInput';
 
-type Props = { control: Control<DraftValues>; attribute: Attribute; subcategory: Subcategory };
+type Props = { wizard: Wizard; attribute: Attribute; subcategory: Subcategory };
 
-export function AttributeInput({ control, attribute, subcategory }: Props) {
+export function AttributeInput({ wizard, attribute, subcategory }: Props) {
   const field = {
-    control,
+    wizard,
     name: attributePath(attribute),
     label: attributeLabel(attribute),
     optional: !attribute.isRequired,
   };
   switch (attribute.type) {
     case 'make':
-      return <MakeInput control={control} label={field.label} subcategory={subcategory} />;
+      return <MakeInput wizard={wizard} label={field.label} subcategory={subcategory} />;
     case 'choice':
       return (
-        <FormChoice
+        <DraftChoice
           {...field}
           options={attribute.options.map((value) => ({ value, label: optionLabel(attribute, value) }))}
         />
       );
     case 'text':
-      return <FormText {...field} autoCorrect={false} />;
+      return <DraftText {...field} autoCorrect={false} />;
     case 'year':
-      return <FormText {...field} inputMode="numeric" />;
+      return <DraftText {...field} inputMode="numeric" />;
     case 'number':
-      return <FormText {...field} inputMode="numeric" unit={attribute.unit && unitLabel(attribute.unit)} />;
+      return <DraftText {...field} inputMode="numeric" unit={attribute.unit && unitLabel(attribute.unit)} />;
   }
 }

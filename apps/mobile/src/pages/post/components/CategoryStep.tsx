@@ -1,7 +1,6 @@
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { kindsWithin, type Kind } from '@city-guide/contract/board/scope';
-import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Heading } from '@/components/AppText';
@@ -11,11 +10,11 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Pill, PillRow } from '@/components/Pill';
 import { Column, Row } from '@/components/Stacks';
+import { useCheckedDrafts } from '@/hooks/ads/useCheckedDrafts';
 import { scopePath } from '@/lib/ads/search-chips';
-import { keptDrafts, type Draft } from '@/lib/drafts/drafts';
-import { useKept } from '@/lib/store/kept-value';
+import { isUnsent, type Draft } from '@/lib/drafts/draft';
 
-import type { Wizard } from '../business/useWizardSteps';
+import type { Wizard } from '../business/useWizard';
 
 const ICONS = {
   transport: 'car-outline',
@@ -24,38 +23,36 @@ const ICONS = {
   services: 'construct-outline',
 } as const;
 
-export function CategoryStep({
-  wizard: { form, goTo },
-  onResume,
-}: {
-  wizard: Wizard;
-  onResume: (draft: Draft) => void;
-}) {
-  const { t } = useTranslation('post');
-  const { control } = form;
-  const [chosenCategory, chosenSubcategory] = useWatch({ control, name: ['category', 'subcategory'] });
-  const { errors } = useFormState({ control });
-  const unfinished = useKept(keptDrafts).find((draft) => !draft.ad);
+type Props = { wizard: Wizard; onResume: (draft: Draft) => void };
 
-  function choose({ category, subcategory }: Kind) {
-    form.setValue('category', category);
-    form.setValue('subcategory', subcategory);
-    goTo('details');
+function LatestDraft({ onResume }: Pick<Props, 'onResume'>) {
+  const { t } = useTranslation('post');
+  const draft = useCheckedDrafts()?.find(isUnsent);
+  if (!draft) return null;
+  return (
+    <Card>
+      <ListRow
+        icon="document-text-outline"
+        label={t('resume')}
+        detail={draft.values.title || scopePath(draft.values)}
+        onPress={() => onResume(draft)}
+      />
+    </Card>
+  );
+}
+
+export function CategoryStep({ wizard, onResume }: Props) {
+  const { category: chosenCategory, subcategory: chosenSubcategory } = wizard.draft.values;
+
+  function choose(kind: Kind) {
+    wizard.type(kind);
+    wizard.goTo('details');
   }
 
   return (
     <Column gap="md">
-      <Callout message={errors.category?.message} />
-      {unfinished && !chosenCategory && (
-        <Card>
-          <ListRow
-            icon="document-text-outline"
-            label={t('resume')}
-            detail={unfinished.values.title || scopePath(unfinished.values)}
-            onPress={() => onResume(unfinished)}
-          />
-        </Card>
-      )}
+      <Callout message={wizard.errorOf('category')} />
+      {!chosenCategory && !wizard.isKept && <LatestDraft onResume={onResume} />}
       {CATEGORIES.map((category) => (
         <Card key={category}>
           <Row gap="md">

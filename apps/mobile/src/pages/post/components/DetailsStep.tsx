@@ -4,32 +4,31 @@ import { attributesWithin, attributeValue, type Kind } from '@city-guide/contrac
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormText } from '@/components/FormFields';
 import { TextButton } from '@/components/TextButton';
 
-import type { Wizard } from '../business/useWizardSteps';
+import type { Wizard } from '../business/useWizard';
 import { AttributeInput } from './AttributeInput';
+import { DraftText } from './DraftFields';
 
 const showsAtFirst = ({ isRequired, isProminent }: Attribute) => isRequired ?? isProminent;
 
-export function DetailsStep({ wizard: { form }, kind }: { wizard: Wizard; kind: Kind }) {
+export function DetailsStep({ wizard, kind }: { wizard: Wizard; kind: Kind }) {
   const { t } = useTranslation('post');
-  const { control } = form;
   const attributes = attributesWithin(kind);
   const further = attributes.filter((attribute) => !showsAtFirst(attribute));
   const [expanded, setExpanded] = useState(() =>
-    further.some((attribute) => attributeValue(form.getValues(), attribute)),
+    further.some((attribute) => attributeValue(wizard.draft.values, attribute)),
   );
 
   const input = (attribute: Attribute) => (
     <AttributeInput
       key={attribute.key}
-      control={control}
+      wizard={wizard}
       attribute={attribute}
       subcategory={kind.subcategory}
     />
   );
-  const title = <FormText control={control} name="title" label={t('fields.title')} />;
+  const title = <DraftText wizard={wizard} name="title" label={t('fields.title')} />;
   // A vehicle's title is suggested from its attributes, so there it comes after them.
   const isVehicle = kind.category === 'transport';
   const teaser = further.slice(0, 3).map((attribute) => attributeLabel(attribute).toLowerCase());
@@ -39,8 +38,8 @@ export function DetailsStep({ wizard: { form }, kind }: { wizard: Wizard; kind: 
       {!isVehicle && title}
       {attributes.filter(showsAtFirst).map(input)}
       {isVehicle && title}
-      <FormText
-        control={control}
+      <DraftText
+        wizard={wizard}
         name="description"
         label={t('fields.description')}
         placeholder={t('fields.descriptionHint')}

@@ -1,30 +1,29 @@
 import type { Subcategory } from '@city-guide/contract/board/catalogue';
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { canonicalMake, suggestMakes } from '@city-guide/contract/board/makes';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { FormText } from '@/components/FormFields';
 import { Pill, PillRow } from '@/components/Pill';
 import { Column } from '@/components/Stacks';
-import type { DraftValues } from '@/lib/drafts/drafts';
 import { TOUCH_TARGET } from '@/theme';
 
-type Props = { control: Control<DraftValues>; label: string; subcategory: Subcategory };
+import type { Wizard } from '../business/useWizard';
+import { DraftText } from './DraftFields';
+
+type Props = { wizard: Wizard; label: string; subcategory: Subcategory };
 
 /** A text field over the subcategory's common makes, which narrow as the seller types. */
-export function MakeInput({ control, label, subcategory }: Props) {
+export function MakeInput({ wizard, label, subcategory }: Props) {
   const { t } = useTranslation('post');
-  const { field } = useController({ control, name: 'vehicle.make' });
-  const typed = field.value ?? '';
+  const typed = wizard.draft.values.vehicle.make ?? '';
   const makes = suggestMakes(subcategory, typed);
 
   return (
     <Column gap="xs">
-      <FormText
-        control={control}
+      <DraftText
+        wizard={wizard}
         name="vehicle.make"
         label={label}
         autoCorrect={false}
@@ -38,7 +37,7 @@ export function MakeInput({ control, label, subcategory }: Props) {
               key={make}
               label={make}
               selected={make === canonicalMake(typed)}
-              onPress={() => field.onChange(make === typed ? '' : make)}
+              onPress={() => wizard.type({ 'vehicle.make': make === typed ? '' : make })}
             />
           ))}
         </PillRow>

@@ -9,30 +9,28 @@ import { Meter } from '@/components/Meter';
 import { Picture } from '@/components/Picture';
 import { Row } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
-import type { DraftPhoto } from '@/lib/drafts/drafts';
+import type { DraftPhoto } from '@/lib/drafts/draft';
 import { palette, radius, space } from '@/theme';
 
 import { usePhotoAddress } from '../business/usePhotoAddress';
-import type { Photos } from '../business/usePhotos';
+import type { Wizard } from '../business/useWizard';
 
-export function PhotoTile({ photo, index, set }: { photo: DraftPhoto; index: number; set: Photos }) {
+export function PhotoTile({ photo, index, wizard }: { photo: DraftPhoto; index: number; wizard: Wizard }) {
   const { t } = useTranslation(['post', 'common']);
-  const { progress = 0, failure } = set.transfers[photo.key] ?? {};
+  const { progress = 0, failure } = wizard.transfers[photo.key] ?? {};
+  const { retry, remove, move } = wizard.photoWork;
+  const total = wizard.draft.photos.length;
   const address = usePhotoAddress(photo, progress > 0);
   const position = index + 1;
 
   return (
     <>
       <View style={look.frame}>
-        <Picture
-          url={address}
-          label={t('common:gallery.photo', { position, total: set.photos.length })}
-          style={look.photo}
-        />
+        <Picture url={address} label={t('common:gallery.photo', { position, total })} style={look.photo} />
         {!photo.uploaded && failure && (
           <Tappable
             aria-label={t('photos.retry', { position })}
-            onPress={() => set.retry(photo.key)}
+            onPress={() => retry(photo.key)}
             style={[StyleSheet.absoluteFill, look.failed]}
           >
             <Icon name="refresh" ink="danger" />
@@ -49,7 +47,7 @@ export function PhotoTile({ photo, index, set }: { photo: DraftPhoto; index: num
         </View>
         <Tappable
           aria-label={t('photos.remove', { position })}
-          onPress={() => set.remove(photo.key)}
+          onPress={() => remove(photo.key)}
           style={look.remove}
         >
           <View style={look.disc}>
@@ -63,14 +61,14 @@ export function PhotoTile({ photo, index, set }: { photo: DraftPhoto; index: num
           icon="chevron-back"
           label={t('photos.earlier', { position })}
           disabled={index === 0}
-          onPress={() => set.move(index, index - 1)}
+          onPress={() => move(index, index - 1)}
         />
         <IconButton
           bare
           icon="chevron-forward"
           label={t('photos.later', { position })}
-          disabled={position === set.photos.length}
-          onPress={() => set.move(index, index + 1)}
+          disabled={position === total}
+          onPress={() => move(index, index + 1)}
         />
       </Row>
     </>

@@ -11,7 +11,7 @@ import { Column, Pair } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
 import { palette, radius, space, TOUCH_TARGET } from '@/theme';
 
-import type { Wizard } from '../business/useWizardSteps';
+import type { Wizard } from '../business/useWizard';
 import { Draggable } from './Draggable';
 import { PhotoTile } from './PhotoTile';
 
@@ -24,17 +24,19 @@ const SOURCES = [
 
 const within = (value: number, most: number) => Math.max(0, Math.min(most, value));
 
-export function PhotosStep({ wizard: { photos: set, refusal } }: { wizard: Wizard }) {
+export function PhotosStep({ wizard }: { wizard: Wizard }) {
   const { t } = useTranslation('post');
   const [width, setWidth] = useState(0);
-  const { photos } = set;
+  const { photos } = wizard.draft;
   const side = Math.floor((width - space.sm * (COLUMNS - 1)) / COLUMNS);
-  const failure = photos.map(({ key, uploaded }) => !uploaded && set.transfers[key]?.failure).find(Boolean);
+  const failure = photos
+    .map(({ key, uploaded }) => !uploaded && wizard.transfers[key]?.failure)
+    .find(Boolean);
 
   function drop(from: number, x: number, y: number) {
     const column = within((from % COLUMNS) + Math.round(x / (side + space.sm)), COLUMNS - 1);
     const row = Math.floor(from / COLUMNS) + Math.round(y / (side + TOUCH_TARGET));
-    set.move(from, within(row * COLUMNS + column, photos.length - 1));
+    wizard.photoWork.move(from, within(row * COLUMNS + column, photos.length - 1));
   }
 
   return (
@@ -44,7 +46,7 @@ export function PhotosStep({ wizard: { photos: set, refusal } }: { wizard: Wizar
           <Tappable
             key={source}
             disabled={photos.length >= PHOTO_LIMITS.perAd}
-            onPress={() => set.add(source)}
+            onPress={() => wizard.photoWork.add(source)}
             style={look.add}
           >
             <Icon name={icon} size={26} ink="link" />
@@ -57,13 +59,13 @@ export function PhotosStep({ wizard: { photos: set, refusal } }: { wizard: Wizar
       <AppText variant="label" ink="muted">
         {t('photos.count', { count: photos.length, max: PHOTO_LIMITS.perAd })}
       </AppText>
-      <Callout tone="warning" message={set.notice} />
-      {failure && !refusal ? <Callout message={t('photos.failed', { cause: failure })} /> : null}
+      <Callout tone="warning" message={wizard.photoNotice} />
+      {failure && !wizard.refusal ? <Callout message={wizard.photoFailure(failure)} /> : null}
       <GestureHandlerRootView style={look.grid}>
         {side > 0 &&
           photos.map((photo, index) => (
             <Draggable key={photo.key} width={side} onDrop={(x, y) => drop(index, x, y)}>
-              <PhotoTile photo={photo} index={index} set={set} />
+              <PhotoTile photo={photo} index={index} wizard={wizard} />
             </Draggable>
           ))}
       </GestureHandlerRootView>

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { NotLoaded } from '@/components/Loadable';
 import { Column } from '@/components/Stacks';
 import { TextButton } from '@/components/TextButton';
+import { isUnsent } from '@/lib/drafts/draft';
 
 import { useStartingDraft } from '../business/useStartingDraft';
 import { AdWizard } from './AdWizard';
@@ -13,39 +14,25 @@ import { PostNotice } from './PostNotice';
 
 /** Opens the form, unless the member first needs to know that they have no place left. */
 export function PostGate({ city }: { city: City }) {
-  const { t } = useTranslation(['post', 'myAds', 'common']);
-  const { start, source, isForeign, open, discardChanges } = useStartingDraft(city);
+  const { t } = useTranslation('post');
+  const { opening, start, limit, ignoreLimit, resume, discard } = useStartingDraft(city);
 
-  if (start && !start.limit) {
-    return (
-      <AdWizard
-        key={start.draft.key}
-        start={start.draft}
-        city={city}
-        onResume={open}
-        onDiscard={discardChanges}
-      />
-    );
-  }
+  if (start && !limit) return <AdWizard start={start} city={city} onResume={resume} onDiscard={discard} />;
   return (
     <PostNotice>
-      {start?.limit !== undefined && (
+      {start && limit ? (
         <Column style={{ alignItems: 'center' }}>
           <EmptyState
             icon="albums-outline"
-            title={t('limit.title', { max: start.limit })}
+            title={t('limit.title', { max: limit })}
             message={t('limit.message')}
             action={{ label: t('limit.manage'), onPress: () => router.dismissTo('/my-ads') }}
           />
-          <TextButton label={t('limit.draft')} onPress={() => open(start.draft)} />
+          <TextButton label={t(isUnsent(start.draft) ? 'limit.draft' : 'limit.edit')} onPress={ignoreLimit} />
         </Column>
+      ) : (
+        <NotLoaded query={opening} />
       )}
-      {!start &&
-        (isForeign ? (
-          <EmptyState icon="lock-closed-outline" title={t('notYours')} />
-        ) : (
-          <NotLoaded query={source} />
-        ))}
     </PostNotice>
   );
 }

@@ -5,8 +5,9 @@ import * as ImagePicker from 'expo-image-picker';
 import type { PhotoSource } from '../types/post.types';
 
 const LONG_EDGE = PHOTO_LIMITS.longEdge;
-// A PNG of this size stays under the upload limit whatever it shows.
-const MOST_PNG_PIXELS = 1_000_000;
+// A PNG with this long edge stays under the upload limit whatever it shows.
+const SAFE_PNG_EDGE = 1100;
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif|svg/;
 
 /** What the member picked, or null when they refuse the camera. */
 export async function pickPhotos(source: PhotoSource, selectionLimit: number) {
@@ -22,21 +23,32 @@ export async function pickPhotos(source: PhotoSource, selectionLimit: number) {
 }
 
 /** Converts any picture that the device can read, HEIC too, and shrinks it to 1600 px. It never enlarges. */
-export async function shrinkPhoto({ uri, mimeType }: ImagePicker.ImagePickerAsset) {
+export async function shrinkPhoto({ uri, mimeType = '' }: ImagePicker.ImagePickerAsset) {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height ignore a camera's rotation on some Android phones.
   const original = await context.renderAsync();
   const { width, height } = original;
-  const isLarge = Math.max(width, height) > LONG_EDGE;
-  const image = isLarge
-    ? await context.resize(width > height ? { width: LONG_EDGE } : { height: LONG_EDGE }).renderAsync()
-    : original;
-  // JPEG would turn a transparent ground black.
-  const staysPng = mimeType === 'image/png' && width * height <= MOST_PNG_PIXELS;
-  const saved = await image.saveAsync({
-    format: staysPng ? SaveFormat.PNG : SaveFormat.JPEG,
-    compress: 0.82,
-  });
-  for (const held of new Set([original, image, context])) held.release();
+  // JPEG would turn a transparent ground black. The server puts a PNG on white.
+  const isPng = MAY_BE_TRANSPARENT.test(mimeType);
+
+  async function saveWithin(edge: number) {
+    const isLarge = Math.max(width, height) > edge;
+    const image = isLarge
+      ? await context.resize(width > height ? { width: edge } : { height: edge }).renderAsync()
+      : original;
+    const saved = await image.saveAsync({
+      format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: 0.82,
+      base64: isPng,
+    });
+    if (isLarge) image.release();
+    return saved;
+  }
+
+  const fitted = await saveWithin(LONG_EDGE);
+  const bytes = ((fitted.base64?.length ?? 0) * 3) / 4;
+  const saved = bytes > PHOTO_LIMITS.bytes ? await saveWithin(SAFE_PNG_EDGE) : fitted;
+  original.release();
+  context.release();
   return saved.uri;
 }

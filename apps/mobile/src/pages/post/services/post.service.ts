@@ -6,7 +6,7 @@ import { defineEndpoints } from '@/lib/api/endpoints';
 // A photo on a weak connection takes far longer than the usual limit for a call.
 const UPLOAD_TIMEOUT_MS = 90 * SECOND;
 
-export const { useUploadPhotoMutation } = defineEndpoints(({ write }) => ({
+export const { uploadPhoto } = defineEndpoints(({ write }) => ({
   uploadPhoto: write(({ file, onProgress }: { file: Blob; onProgress: (share: number) => void }) => {
     const data = new FormData();
     data.append('file', file);
@@ -19,4 +19,4 @@ export const { useUploadPhotoMutation } = defineEndpoints(({ write }) => ({
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),
     };
   }),
-}));
+})).endpoints;

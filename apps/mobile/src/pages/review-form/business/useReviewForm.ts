@@ -1,18 +1,20 @@
 import type { ReviewTarget } from '@city-guide/contract/guide/kinds';
-import type { OwnReview, ReviewInput } from '@city-guide/contract/guide/reviews';
-import { useForm } from 'react-hook-form';
+import type { MemberReview, ReviewInput } from '@city-guide/contract/guide/reviews';
 import { useTranslation } from 'react-i18next';
 
+import { useKeptForm } from '@/hooks/useKeptForm';
+import { useOpening } from '@/hooks/useOpening';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { useOwnReviewsInfiniteQuery } from '@/lib/discussion/discussion.service';
-import { readFormDraft, useFormDraft } from '@/lib/forms/form-drafts';
-import { showServerErrors } from '@/lib/forms/form-errors';
+import { reviewSlot } from '@/lib/discussion/thread-post';
+import { openForm, type OpenForm } from '@/lib/forms/open-form';
 import { goBack } from '@/lib/navigation';
-import { useRules } from '@/lib/rules';
+import { loadRules } from '@/lib/rules';
+import { send } from '@/lib/store/send';
 import { showToast } from '@/lib/toast';
 
-import { useSaveReviewMutation } from '../services/review-form.service';
+import { findOwnReview, saveReview } from '../services/review-form.service';
 
 /** What the address asks to review, and the member's present review of it. */
 export function useReviewSubject() {
@@ -21,24 +23,27 @@ export function useReviewSubject() {
   return { target, name, query: useOwnReviewsInfiniteQuery(target, { skip: !useSignedIn() }) };
 }
 
-export function useReviewForm(target: ReviewTarget, present: OwnReview | undefined) {
-  const { t } = useTranslation('discussion');
-  const { reviewInputSchema, zodResolver } = useRules();
-  const key = `review ${target.targetType} ${target.targetId}`;
-  const [saveReview, { isLoading }] = useSaveReviewMutation();
-  const { rating = 0, text = '' } = readFormDraft<ReviewInput>(key) ?? present ?? {};
-  const form = useForm({
-    resolver: zodResolver(reviewInputSchema),
-    defaultValues: { ...target, rating, text },
-  });
-  const dropDraft = useFormDraft(key, form.subscribe);
+export type ReviewForm = OpenForm<ReviewInput, MemberReview>;
 
-  const submit = form.handleSubmit(async (review) => {
-    const { data, error } = await saveReview(review);
-    if (error) return showServerErrors(form, error);
-    dropDraft();
-    showToast(t(data.status === 'pending' ? 'review.held' : 'review.saved'));
+export const useReviewOpening = (target: ReviewTarget, isKnown: boolean) =>
+  useOpening(async () =>
+    openForm<ReviewInput, MemberReview>({
+      slot: reviewSlot(target),
+      slotOf: reviewSlot,
+      exists: isKnown ? 'yes' : 'perhaps',
+      blank: { rating: '', text: '' },
+      schema: (await loadRules()).reviewInputSchema,
+      toInput: ({ rating, text }) => ({ ...target, rating: Number(rating), text }),
+      fieldsOf: ({ rating, text }) => ({ rating: String(rating), text }),
+      find: () => send(findOwnReview, target).unwrap(),
+      send: (review, _key, saved) => send(saveReview, { ...review, revision: saved?.revision ?? 0 }).unwrap(),
+    }),
+  );
+
+export function useReviewForm(opened: ReviewForm) {
+  const { t } = useTranslation('discussion');
+  return useKeptForm(opened, ({ status }) => {
+    showToast(t(status === 'pending' ? 'review.held' : 'review.saved'));
     goBack('/my-reviews');
   });
-  return { control: form.control, submit, isSaving: isLoading };
 }

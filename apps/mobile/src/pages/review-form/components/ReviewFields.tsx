@@ -7,33 +7,56 @@ import { ActionButton } from '@/components/ActionButton';
 import { Heading } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { FormError, FormText } from '@/components/FormFields';
+import { NotLoaded } from '@/components/Loadable';
+import { Locked } from '@/components/Locked';
 import { ScrollBody } from '@/components/ScrollBody';
+import { UnsentChanges } from '@/components/UnsentChanges';
 
-import { useReviewForm } from '../business/useReviewForm';
+import { useReviewForm, useReviewOpening, type ReviewForm } from '../business/useReviewForm';
 import { StarPicker } from './StarPicker';
 
-type Props = { target: ReviewTarget; name?: string; present?: OwnReview };
+type Props = { name?: string; present?: OwnReview };
 
-export function ReviewFields({ target, name, present }: Props) {
+function OpenFields({ opened, name, present }: Props & { opened: ReviewForm }) {
   const { t } = useTranslation('discussion');
-  const { control, submit, isSaving } = useReviewForm(target, present);
+  const { control, submit, isSending, unsent } = useReviewForm(opened);
   const { field, fieldState } = useController({ control, name: 'rating' });
   return (
-    <ScrollBody
-      gap="field"
-      footer={<ActionButton grow label={t('review.submit')} busy={isSaving} onPress={submit} />}
-    >
-      {name ? <Heading variant="title">{name}</Heading> : null}
-      {present?.status === 'hidden' && <Callout tone="warning" message={t('mine.hidden')} />}
-      <StarPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-      <FormText
-        multiline
-        control={control}
-        name="text"
-        label={t('review.text')}
-        hint={t('review.hint', REVIEW_LENGTH)}
-      />
-      <FormError control={control} />
-    </ScrollBody>
+    <Locked value={isSending}>
+      <ScrollBody
+        gap="field"
+        footer={<ActionButton grow label={t('review.submit')} busy={isSending} onPress={submit} />}
+      >
+        {name ? <Heading variant="title">{name}</Heading> : null}
+        {present?.status === 'hidden' && <Callout tone="warning" message={t('mine.hidden')} />}
+        <UnsentChanges
+          {...unsent}
+          labelOf={(changed) => t(changed === 'rating' ? 'review.rating' : 'review.text')}
+          show={(changed, value) => (changed === 'rating' ? t('stars', { count: Number(value) }) : value)}
+        />
+        <StarPicker
+          value={Number(field.value)}
+          onChange={(stars) => field.onChange(String(stars))}
+          error={fieldState.error?.message}
+        />
+        <FormText
+          multiline
+          control={control}
+          name="text"
+          label={t('review.text')}
+          hint={t('review.hint', REVIEW_LENGTH)}
+        />
+        <FormError control={control} />
+      </ScrollBody>
+    </Locked>
+  );
+}
+
+export function ReviewFields({ target, ...rest }: Props & { target: ReviewTarget }) {
+  const opening = useReviewOpening(target, rest.present !== undefined);
+  return opening.currentData ? (
+    <OpenFields opened={opening.currentData} {...rest} />
+  ) : (
+    <NotLoaded query={opening} />
   );
 }

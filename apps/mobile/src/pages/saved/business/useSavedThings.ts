@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { savedApi } from '@/lib/ads/saved.service';
 import { noticesApi } from '@/lib/notices/notices.service';
-import { showFailure, showToast } from '@/lib/toast';
+import { offerUndo } from '@/lib/member/undo';
+import { showFailure } from '@/lib/toast';
 
 import { useDeleteSearchMutation, useSavedAdsInfiniteQuery } from '../services/saved.service';
 
@@ -30,6 +31,7 @@ export function useGoneAds() {
 export function useSavedSearches() {
   const { t } = useTranslation('saved');
   const [markSeen] = savedApi.useMarkSearchSeenMutation();
+  const [saveSearch] = savedApi.useSaveSearchMutation();
   const [deleteSearch] = useDeleteSearchMutation();
   return {
     searches: savedApi.useSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: true }),
@@ -37,9 +39,9 @@ export function useSavedSearches() {
       void markSeen(id);
       router.dismissTo(`/classifieds?${query}`);
     },
-    remove: ({ id }: SavedSearch) =>
+    remove: ({ id, query }: SavedSearch) =>
       deleteSearch(id)
         .unwrap()
-        .then(() => showToast(t('deleted')), showFailure),
+        .then(() => offerUndo(t('deleted'), () => saveSearch(query).unwrap()), showFailure),
   };
 }

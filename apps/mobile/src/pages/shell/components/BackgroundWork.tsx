@@ -8,6 +8,7 @@ import { useCityRefresh } from '../business/useCityRefresh';
 import { useDraftPhotoSweep } from '../business/useDraftPhotoSweep';
 import { useMemberRefresh } from '../business/useMemberRefresh';
 import { useNoticeDelivery } from '../business/useNoticeDelivery';
+import { useTokenRevocation } from '../business/useTokenRevocation';
 
 /** What the app keeps up to date on every screen. It draws nothing. */
 export function BackgroundWork() {
@@ -18,5 +19,6 @@ export function BackgroundWork() {
   useNoticeDelivery();
   useTicketWatch();
   useDraftPhotoSweep();
+  useTokenRevocation();
   return null;
 }

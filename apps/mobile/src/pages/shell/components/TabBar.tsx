@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useTurnEnd } from '@/hooks/useTurnEnd';
 import { palette, space } from '@/theme';
 
 export const TABS = [
@@ -19,6 +20,10 @@ export const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const [isCrowded, setCrowded] = useState(false);
+  // The tabs start afresh, without the searches that they hold.
+  useTurnEnd(() =>
+    navigation.reset({ index: state.index, routes: state.routes.map(({ name }) => ({ name })) }),
+  );
   return (
     <View role="tablist" style={[look.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, text, icon }) => {

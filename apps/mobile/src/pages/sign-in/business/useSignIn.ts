@@ -8,11 +8,11 @@ import {
 import { exchangeCodeAsync, makeRedirectUri, useAuthRequest } from 'expo-auth-session';
 import { useEffect, useRef, useState } from 'react';
 
+import { signInWith } from '@/lib/member/sign-in';
 import { goBack } from '@/lib/navigation';
 import { serverUrl } from '@/lib/server-url';
 import { settleSignIn } from '@/lib/session/prompt';
-import { sessionStarted } from '@/lib/session/slice';
-import { useAppDispatch } from '@/lib/store';
+import { store } from '@/lib/store';
 
 const client = {
   clientId: oauthClientId,
@@ -25,7 +25,8 @@ const discovery = {
 };
 
 export function useSignIn() {
-  const dispatch = useAppDispatch();
+  // As it stood on arrival, since signing in changes it before the screen has gone.
+  const [{ ownerId, ownerName }] = useState(() => store.getState().kept);
   const [request, , prompt] = useAuthRequest(client, discovery);
   const [phase, setPhase] = useState<'idle' | 'busy' | 'failed'>('idle');
   const signedIn = useRef(false);
@@ -45,7 +46,7 @@ export function useSignIn() {
       },
       discovery,
     );
-    dispatch(sessionStarted({ token: accessToken, startedAt: Date.now() }));
+    await signInWith(accessToken);
     signedIn.current = true;
     goBack();
   }
@@ -53,6 +54,8 @@ export function useSignIn() {
   return {
     ready: request !== null,
     phase,
+    /** The member whose sign-in ended without their signing out. Release 0.1.0 did not keep the name. */
+    ended: ownerId === null ? undefined : { name: ownerName },
     signIn() {
       setPhase('busy');
       authorise().catch(() => setPhase('failed'));

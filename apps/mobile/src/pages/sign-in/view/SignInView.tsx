@@ -19,7 +19,7 @@ const BENEFITS = [
 
 export function SignInView() {
   const { t } = useTranslation();
-  const { ready, phase, signIn } = useSignIn();
+  const { ready, phase, ended, signIn } = useSignIn();
   return (
     <Screen back>
       <ScrollBody
@@ -38,6 +38,12 @@ export function SignInView() {
           <Heading variant="display">{t('signIn.title')}</Heading>
           <AppText ink="muted">{t('signIn.message')}</AppText>
         </Column>
+        {ended && (
+          <Callout
+            tone="warning"
+            message={ended.name ? t('signIn.endedFor', { name: ended.name }) : t('signIn.ended')}
+          />
+        )}
         <Card>
           <Column gap="gutter">
             {BENEFITS.map(({ icon, text }) => (

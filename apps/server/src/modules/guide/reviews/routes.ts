@@ -7,6 +7,7 @@ import type { Routes } from '../../../platform/module';
 import { mapPage, pageByTime } from '../../../platform/paging';
 import { memberOf } from '../../members/accounts/access';
 import { authorNameColumn, deleteOwnPost, withUserId } from '../../members/posts/authors';
+import { requireSeen } from '../../members/posts/repeats';
 import { isShownOn, requireTarget, targetNameColumn } from '../posts/posts';
 
 const REVIEWING: Allowance = { kind: 'review', max: 30, windowMs: HOUR };
@@ -33,6 +34,12 @@ export const reviewRoutes: Routes = (api, { db, clock }) => {
     await requireTarget(db, request.body);
     const review = await changePosts({ db, clock }, async (trx, now) => {
       await spendAllowance(trx, author.id, REVIEWING, now);
+      const before = await trx
+        .selectFrom('reviews')
+        .select('revision')
+        .where((eb) => eb.and(own))
+        .executeTakeFirst();
+      requireSeen(before?.revision ?? 0, request.query.revision);
       const isHeld = await trx
         .selectFrom('heldReviews')
         .selectAll()

@@ -51,6 +51,7 @@ it.each([
   ['/ads', sofa, 'description'],
   ['/resumes', resume, 'experience'],
   ['/vacancies', vacancy, 'description'],
+  ['/reviews', review, 'text'],
 ])('PUT %s refuses a stale revision, and needs none', async (path, make, field) => {
   const isReview = path === '/reviews';
   const { body: first } = await (isReview

@@ -6,6 +6,7 @@ export const common = {
   delete: 'Delete',
   edit: 'Edit',
   save: 'Save',
+  undo: 'Undo',
   retry: 'Retry',
   seeAll: 'See all',
   loading: 'Loading',
@@ -23,6 +24,8 @@ export const common = {
     gone: 'This is no longer here',
     closed: 'This isn’t open to your account',
     unreachable: 'The server can’t be reached. Check your connection and try again.',
+    deleted: 'It was deleted, or belongs to another account.',
+    signInEnded: 'The sign-in ended before this was done.',
     unexpected: 'Something went wrong. Try again in a moment.',
   },
   crash: { title: 'Something went wrong', message: 'Your drafts and saved things are safe.' },
@@ -52,7 +55,25 @@ export const common = {
     action: 'Sign in or create an account',
     short: 'Sign in',
     needed: 'Sign in to see this',
+    ended:
+      'Your sign-in has ended. Sign in to the same account to carry on. Another account removes your unsent work from this device.',
+    endedFor:
+      'The sign-in of {{name}} has ended. Sign in to that account to carry on. Another account removes its unsent work from this device.',
     failed: 'Signing in didn’t finish. Check your connection, allow pop-ups and try again.',
+  },
+  unsent: {
+    restored: 'Your unsent changes are back.',
+    restoredOnOlder: 'Your unsent changes are back. You made them on an earlier version.',
+    discard: 'Discard them',
+    discarded: 'Changes discarded',
+    elsewhere: 'Changed since you opened it',
+    change: '{{from}} → {{to}}',
+    empty: '(empty)',
+    changed:
+      'This was changed elsewhere, so nothing was saved yet. What you typed is still here. Check the changes, then send it again.',
+    deleted: 'This was deleted elsewhere. What you typed is still here, and sending it posts it anew.',
+    posted: 'Your earlier version was posted after all. Sending this one adds it as well.',
+    arrived: 'What you sent earlier was posted.',
   },
   report: {
     title: 'Report',

@@ -14,7 +14,14 @@ export const myAds = {
   daysLeft_one: 'Active · {{count}} day left',
   daysLeft_other: 'Active · {{count}} days left',
   onDevice: 'Draft on this device',
+  mayBePosted: 'May have been posted',
+  unsent: 'This device has changes that you haven’t saved. Edit the ad to save or discard them.',
+  leftover: {
+    posted: 'That draft had been posted. The ad stays, and only this device’s copy is gone.',
+    continued: 'That draft was continued elsewhere. It stays, and only this device’s copy is gone.',
+  },
   editPending: 'Your change is in review. The earlier version stays live.',
+  editPendingOffBoard: 'Your change is in review.',
   editRejected: 'Your change was rejected: {{reason}}',
   actions: {
     continue: 'Continue',
@@ -31,6 +38,7 @@ export const myAds = {
     sold: {
       title: 'Mark as sold?',
       message: '“{{title}}” leaves the board and frees a place. This can’t be undone.',
+      whenExpired: '“{{title}}” can then no longer be renewed. This can’t be undone.',
       done: 'Marked as sold',
     },
     delete: {

@@ -2,9 +2,17 @@ export const post = {
   title: 'Post an ad',
   step: 'Step {{step}} of {{total}}',
   draftSaved: 'Draft saved',
-  keptAsDraft: 'Kept in My ads as a draft',
-  restored: 'Your unsent changes are back.',
-  discard: 'Discard them',
+  closed: {
+    draft: 'Kept in My ads as a draft',
+    edit: 'Your changes are kept on this device until you save them.',
+    posted: 'This ad was posted. Find it in My ads.',
+    unsure: 'Your ad may have been posted. My ads will tell once you are back online.',
+  },
+  stopped: {
+    deleted:
+      'This ad was deleted elsewhere. What you see here is now a draft, which you can post as a new ad.',
+    posted: 'This draft has been posted. Saving now changes that ad.',
+  },
   steps: {
     category: {
       title: 'What are you posting?',
@@ -26,6 +34,9 @@ export const post = {
   moreDetails: 'More details: {{fields}}',
   suggestedTitle: '{{name}}, {{year}}',
   fields: {
+    category: 'Category',
+    subcategory: 'Subcategory',
+    photoIds: 'Photos',
     title: 'Title',
     description: 'Description',
     descriptionHint: 'Condition, history, what is included…',
@@ -39,12 +50,18 @@ export const post = {
   priceTypes: { fixed: 'Fixed', negotiable: 'Negotiable', free: 'Free', 'on-request': 'On request' },
   preview: 'Preview',
   reviewNote: 'A moderator checks every ad. It then stays live for {{days}} days.',
-  liveNote: 'A new price applies at once. Other changes are reviewed while your ad stays live.',
+  liveNote:
+    'A new price applies at once. Other changes are reviewed while your ad stays live, and if they are rejected the earlier price returns.',
+  otherOfferNote:
+    'This is another kind of offer, so its price is reviewed with it. Until then your ad stays live as it is.',
   saved: 'Changes saved',
   photos: {
     add: 'Add photos',
     camera: 'Take a photo',
     count: '{{count}}/{{max}}',
+    counted_one: '{{count}} photo',
+    counted_other: '{{count}} photos',
+    removed: 'Photo removed',
     cover: 'Cover',
     uploading: 'Uploading photo {{position}}',
     retry: 'Retry photo {{position}}',
@@ -57,13 +74,14 @@ export const post = {
       'The camera isn’t available. Allow it for this app in Settings, or add photos from your library.',
     lost: 'It is no longer on this device. Remove it and add it again.',
     failed: 'A photo didn’t upload, so your ad is kept as a draft. {{cause}}',
+    failedInEdit: 'A photo didn’t upload, so your changes aren’t saved yet. {{cause}}',
   },
   limit: {
     title: 'You’ve reached the limit of {{max}} ads',
     message: 'Mark one as sold or delete one to free a place.',
     manage: 'Go to My ads',
     draft: 'Write a draft for later',
+    edit: 'Prepare your changes for later',
   },
-  notYours: 'Only its seller can change this ad',
   banned: 'Your account can’t post',
 } as const;

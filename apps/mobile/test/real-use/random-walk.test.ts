@@ -1,0 +1,264 @@
+// Two members share two phones, on a network that loses replies. Everything that they type is unique, so each
+// value on the server or on a screen tells who typed it.
+import fc from 'fast-check';
+
+import { phoneOf, switchPhonesOff } from './phone';
+import { api, commentsOf, decide, listOf, newMember, RESUME, SOFA } from './server';
+
+const SEED = Number(process.env.WALK_SEED ?? 13);
+const STEPS = Number(process.env.WALK_STEPS ?? 260);
+
+/** A post's `name` is typed once and tells it from every other. Its other two fields change. */
+const KINDS = {
+  ad: { blank: SOFA, name: 'title', fields: ['description', 'price'] },
+  resume: { blank: RESUME, name: 'position', fields: ['experience', 'salaryWanted'] },
+  comment: { blank: {}, name: 'text', fields: [] },
+};
+
+const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: STEPS * 12 });
+const pick = (options) => options[dice.pop() % options.length];
+const weighted = (weights) =>
+  pick(Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
+
+const VALUE = /\b7\d{5}\b/g;
+/** Who typed each value, and on which phone. */
+const origins = new Map();
+const everStored = new Set();
+/** Values that must be on their phone until they have reached the server. */
+let owed = [];
+const met = new Set();
+let members;
+
+const memberOn = (phone) =>
+  phone.token && members.find(({ id }) => id === phone.app.store.getState().kept.ownerId);
+const forgive = (isForgiven) => (owed = owed.filter((debt) => !isForgiven(debt)));
+
+function freshValue(phone) {
+  const value = String(700_000 + origins.size);
+  origins.set(value, { phone, member: memberOn(phone) });
+  return value;
+}
+
+async function readServer() {
+  const read = async (member) => {
+    const [ads, drafts, resumes, comments] = await Promise.all([
+      listOf(member, '/me/ads?group=current'),
+      listOf(member, '/me/ads?group=drafts'),
+      listOf(member, '/me/resumes'),
+      commentsOf(member),
+    ]);
+    return Object.entries({ ad: [...ads, ...drafts], resume: resumes, comment: comments }).flatMap(
+      ([kind, posts]) =>
+        posts.map((post) => {
+          const { name, fields } = KINDS[kind];
+          const latest = { ...post, ...post.edit };
+          return {
+            member,
+            kind,
+            post,
+            name: latest[name],
+            values: fields.map((field) => String(latest[field] ?? '')),
+          };
+        }),
+    );
+  };
+  return (await Promise.all(members.map(read))).flat();
+}
+
+/** Notes all that an open form shows, and checks that it is the member's own. */
+function look(phone) {
+  const { form } = phone;
+  const { fields, restored = [], elsewhere = [], refusal, isSending } = form?.state() ?? {};
+  const shown = JSON.stringify([fields, restored, elsewhere]).match(VALUE) ?? [];
+  const reachable = JSON.stringify([
+    phone.kept('drafts').get(),
+    phone.kept('form-drafts').get(),
+    phone.kept('recent-searches').get(),
+  ]);
+  for (const value of [...shown, ...(reachable.match(VALUE) ?? [])])
+    expect(origins.get(value).member?.id).toBe(memberOn(phone)?.id);
+  if (!form) return;
+  expect(isSending).toBe(false);
+  for (const value of shown) form.seen.add(value);
+  for (const { to } of restored) form.meant.add(to);
+  if (restored.length > 0) met.add('restored');
+  if (refusal && elsewhere.length > 0) met.add('stale');
+}
+
+async function type(phone, field) {
+  const { form } = phone;
+  const name = form.state().fields[KINDS[form.kind].name];
+  const value = freshValue(phone);
+  forgive((debt) => debt.phone === phone && debt.name === name && debt.field === field);
+  owed.push({ phone, name: name || value, field, value });
+  form.meant.add(value);
+  await form.type({ [field]: value });
+}
+
+async function open(phone, kind, opening) {
+  const form = await opening;
+  if (!form) return;
+  Object.assign(form, { kind, seen: new Set(), meant: new Set() });
+  look(phone);
+  const { blank, name, fields } = KINDS[kind];
+  if (!form.state().fields[name]) {
+    await type(phone, name);
+    await form.type({ ...blank, [name]: form.state().fields[name] });
+  }
+  if (fields.length > 0) await type(phone, pick(fields));
+}
+
+async function pickRow(phone) {
+  const list = await phone.myAds(pick(['drafts', 'current', 'current']));
+  return { ...list, row: pick(list.rows.slice(0, 2)) };
+}
+
+/** Each returns what it allows to change on the server. */
+const MOVES = {
+  newAd: (phone) => open(phone, 'ad', phone.adForm()),
+  comment: (phone) => open(phone, 'comment', phone.commentForm()),
+  async openAd(phone) {
+    const { row } = await pickRow(phone);
+    if (row && phone.screens.length > 0)
+      await open(phone, 'ad', phone.adForm(row.ad ? { edit: row.id } : { draft: row.id }));
+  },
+  resume(phone, stored) {
+    const own = stored.filter(({ kind, member }) => kind === 'resume' && member === memberOn(phone));
+    return open(phone, 'resume', phone.jobForm('resume', pick([own[0], own[0], own[0], undefined])?.post.id));
+  },
+  async deleteAd(phone) {
+    const { row, remove } = await pickRow(phone);
+    if (!row || phone.screens.length === 0) return undefined;
+    const name = (row.ad ?? row.draft.values).title;
+    forgive((debt) => debt.name === name);
+    await remove(row).catch(() => {});
+    return { deleted: name, asDraft: !row.ad || row.ad.status === 'draft' };
+  },
+  search: (phone) => phone.do(() => phone.kept('recent-searches').set([freshValue(phone)])),
+
+  type: (phone) => phone.form.kind !== 'comment' && type(phone, pick(KINDS[phone.form.kind].fields)),
+  async submit({ form }) {
+    const sent = form.state().fields;
+    await Promise.all(pick([[1], [1, 2]]).map(form.submit));
+    return { form, sent };
+  },
+  close: async ({ form }) => (await form.close(), { form }),
+  async discard(phone) {
+    const { fields, restored } = phone.form.state();
+    if (restored.length === 0) return;
+    forgive((debt) => debt.phone === phone && debt.name === fields[KINDS[phone.form.kind].name]);
+    await phone.form.discard();
+  },
+
+  restart: async (phone) => void (await phone.restart()),
+  endSignIn: (phone) => phone.endSignIn().catch(() => {}),
+  signIn: (phone) => phone.signIn(phone.atPrompt ?? members[0]).catch(() => {}),
+  async signOut(phone) {
+    forgive((debt) => debt.phone === phone);
+    await phone.signOut();
+  },
+  async moderate(_, stored) {
+    const waiting = stored.find(
+      ({ kind, post }) => kind === 'ad' && (post.edit ?? post).status === 'pending',
+    );
+    if (waiting) await decide(waiting.post, pick(['approve', 'approve', 'reject']));
+    return { decided: waiting?.name };
+  },
+};
+
+function chooseMove(phone) {
+  if (!phone.token) return weighted({ signIn: 4, restart: 1 });
+  const anywhere = { restart: 2, endSignIn: 2, moderate: 2 };
+  return phone.form
+    ? weighted({ ...anywhere, type: 5, submit: 12, close: 5, discard: 2 })
+    : weighted({
+        ...anywhere,
+        newAd: 4,
+        openAd: 14,
+        resume: 8,
+        comment: 2,
+        deleteAd: 2,
+        search: 1,
+        signOut: 1,
+      });
+}
+
+function checkServer(phone, before, after, { form, sent, deleted, asDraft, decided }) {
+  // Nothing is doubled.
+  expect(new Set(after.map(({ name }) => name)).size).toBe(after.length);
+  // Nothing goes but what was deleted, and a posted ad never goes as a draft.
+  for (const old of before.filter(({ name }) => !after.some((each) => each.name === name)))
+    expect([old.name, old.post.status === 'draft']).toEqual([deleted, asDraft]);
+
+  for (const { member, kind, post, name, values } of after) {
+    for (const value of [name, ...values].filter((each) => origins.has(each))) {
+      expect(origins.get(value).member.id).toBe(member.id);
+      everStored.add(value);
+    }
+    const old = before.find((each) => each.name === name);
+    if (name === decided || (old?.post.revision === post.revision && old?.post.status === post.status))
+      continue;
+    // Only what was on the screen is published.
+    if (post.status !== 'draft')
+      expect([name, ...values]).toEqual(
+        [KINDS[kind].name, ...KINDS[kind].fields].map((field) => sent?.[field]),
+      );
+    values.forEach((value, index) => {
+      const replaced = old?.values[index];
+      if (!old || replaced === value) return;
+      // Another phone's value is replaced only by someone who has seen it, and only by one that they typed or were told of.
+      if (origins.has(replaced) && origins.get(replaced).phone !== phone)
+        expect(form.seen).toContain(replaced);
+      if (old.post.status !== 'draft') expect(form.meant).toContain(value);
+      met.add(`changed ${kind}`);
+    });
+    met.add(`stored ${kind}`);
+  }
+}
+
+function checkNothingIsLost() {
+  // Another member's sign-in clears the phone, as its prompt warns.
+  forgive(
+    ({ phone, value }) =>
+      everStored.has(value) || phone.app.store.getState().kept.ownerId !== origins.get(value).member.id,
+  );
+  for (const { phone, value } of owed)
+    expect(phone.storage.get('persist:kept').match(VALUE) ?? []).toContain(value);
+}
+
+afterAll(switchPhonesOff);
+
+test('no ad, text or price is lost, doubled, published unseen or shown to the wrong person', async () => {
+  members = [await newMember(Math.min(200, STEPS >> 2)), await newMember(Math.min(200, STEPS >> 3))];
+  const phones = [await phoneOf(members[0]), await phoneOf(members[0])];
+  const trail = [];
+  let stored = [];
+
+  for (let step = 0; step < STEPS; step++) {
+    const phone = pick(phones);
+    const move = chooseMove(phone);
+    const holder = memberOn(phone);
+    phone.network = weighted({ fine: 13, 'loses a reply': 4, 'breaks down': 2, offline: 1 });
+    phone.atPrompt = pick([members[0], members[0], members[0], members[1], undefined]);
+    trail.push(`${step}: phone ${phones.indexOf(phone)}, ${move}, network ${phone.network}`);
+    try {
+      const allowed = await MOVES[move](phone, stored);
+      const before = stored;
+      stored = await readServer();
+      checkServer(phone, before, stored, allowed || {});
+      look(phone);
+      checkNothingIsLost();
+      if (holder && memberOn(phone) && memberOn(phone) !== holder) {
+        expect((await api(phone, 'GET', '/me')).id).toBe(memberOn(phone).id);
+        met.add('handed over');
+      }
+    } catch (error) {
+      throw new Error(
+        `Seed ${SEED}, after:\n${trail.slice(-25).join('\n')}\n${error.stack ?? JSON.stringify(error)}`,
+      );
+    }
+  }
+
+  const hardCases = ['stored comment', 'changed ad', 'changed resume', 'restored', 'stale', 'handed over'];
+  expect([...met]).toEqual(expect.arrayContaining(hardCases));
+});
