@@ -62,6 +62,8 @@ function standIns(phone, run) {
 
   async function transmit(config) {
     if (!run.isOn || phone.network === 'offline') return unreachable();
+    // As XMLHttpRequest does on a phone.
+    if (config.data === undefined) config.headers.setContentType(null);
     if (phone.network === 'fine' || config.method === 'get') return overHttp(config);
     phone.network = phone.network === 'loses a reply' ? 'fine' : 'offline';
     return overHttp(config).then(unreachable, unreachable);
@@ -70,6 +72,7 @@ function standIns(phone, run) {
   async function answerPrompt() {
     const { signInWith, settleSignIn } = phone.app;
     phone.prompts++;
+    await pause(0);
     const token = phone.atPrompt?.spareTokens.pop();
     settleSignIn(
       token !== undefined &&
