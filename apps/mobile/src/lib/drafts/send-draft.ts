@@ -3,6 +3,7 @@ import type { OwnAd } from '@city-guide/contract/board/views';
 import { ownAdsApi } from '../ads/own-ads.service';
 import { goneFailure, isOutage, toFailure, type Failure } from '../failure';
 import { isOutdated, withSent } from '../forms/edit';
+import { store } from '../store';
 import { send } from '../store/send';
 import { checkDraft, storedHolder, type DraftHolder } from './check-draft';
 import { editOf, fieldsOf, hasChanges, isUnsent, withEdit, type Draft } from './draft';
@@ -63,7 +64,10 @@ export async function saveToAccount(key: string) {
   const before = holder.current();
   if (!before) return undefined;
   const { ad, failure } = await checkDraft(holder);
-  if (isUnsent(before) && ad && ad.status !== 'draft') return 'posted';
+  if (isUnsent(before) && ad && ad.status !== 'draft') {
+    store.dispatch(ownAdsApi.util.invalidateTags(['OwnAds']));
+    return 'posted';
+  }
   const draft = holder.current();
   if (!draft) return undefined;
   if (!isUnsent(draft)) return 'edit';

@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { parseSearch, toQuery, withWords } from '@/lib/ads/search';
+import { i18n } from '@/lib/i18n';
+import { offerUndo } from '@/lib/member/undo';
 import { keptValue, useKept } from '@/lib/store/kept-value';
 
 import type { Board } from './useBoard';
@@ -75,7 +77,10 @@ export function useSearchWords({ search, setSearch }: Board) {
       setSearch(suggested);
     },
     rememberApplied: () => remember(applied),
-    forgetAll: () => recentSearches.set([]),
+    forgetAll() {
+      recentSearches.set([]);
+      offerUndo(i18n.t('board:recentCleared'), () => recentSearches.set(recent));
+    },
   };
 }
 

@@ -6,6 +6,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useCity } from '@/hooks/useCity';
 import { useMember } from '@/hooks/useMember';
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { useTurn } from '@/lib/member/turn';
 
 import { PostGate } from '../components/PostGate';
 import { PostNotice } from '../components/PostNotice';
@@ -14,9 +15,10 @@ export function PostView() {
   const { t } = useTranslation('post');
   const city = useCity();
   const signedIn = useSignedIn();
+  const turn = useTurn();
   const banReason = useMember()?.banReason;
 
-  if (signedIn && city && !banReason) return <PostGate city={city} />;
+  if (signedIn && city && !banReason) return <PostGate key={turn} city={city} />;
   return (
     <PostNotice>
       <MembersOnly>

@@ -23,6 +23,7 @@ export const board = {
   },
   saveSearch: 'Save search',
   searchIsSaved: 'Search saved',
+  recentCleared: 'Recent searches cleared',
   searchSaved: 'Saved. New matches will come to your inbox.',
   filters: {
     title: 'Filters',
