@@ -199,13 +199,13 @@ test('a saved search counts new matches until it is opened', async ({ page, clie
 
   await button(page, 'Saved').click();
   await page.getByRole('tab', { name: 'Searches' }).click();
-  await expect(shown(page, '1 new')).toBeVisible();
+  await expect(shown(page, /^1 new$/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('link', { name: /Buses.*Setra/ }).click();
   await expect(cards(page)).toHaveText([/Setra coach/]);
   await button(page, 'Search saved').click();
   await expect(page.getByRole('link', { name: /Buses.*Setra/ })).toBeVisible();
-  await expect(shown(page, '1 new')).toHaveCount(0);
+  await expect(shown(page, /^1 new$/)).toHaveCount(0);
 });
 
 test('shows a seller’s ads, then reports and blocks the seller', async ({

@@ -63,9 +63,13 @@ test('offline, a list keeps its banner and paces its retries, and is fresh again
   page,
   client,
 }) => {
-  await page.goto('/classifieds?q=crate', { waitUntil: 'networkidle' });
-  await setOffline(page, true);
+  await page.goto('/classifieds?q=crate');
+  await tab(page, 'More').click();
+  await expect(shown(page, /^Promotions$/)).toBeVisible();
+  await tab(page, 'Classifieds').click();
   await open(page, 'Crate carrier 59');
+  await expect(button(page, 'Call seller')).toBeVisible();
+  await setOffline(page, true);
   await button(page, 'Back').click();
   await expect(shown(page, OFFLINE)).toBeVisible();
 

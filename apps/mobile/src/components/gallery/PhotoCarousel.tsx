@@ -25,13 +25,17 @@ export function PhotoCarousel({ urls, thumbUrl }: { urls: string[]; thumbUrl?: s
         onIndexChange={setIndex}
         style={look.frame}
         renderPage={(url, page) => (
-          <Tappable
-            aria-label={t('gallery.open', { position: page + 1, total })}
-            onPress={() => setOpen(true)}
-            style={look.page}
-          >
+          <>
             <Picture url={url} thumbUrl={page === 0 ? thumbUrl : null} style={look.page} />
-          </Tappable>
+            {/* Only on this page: a browser would scroll back to the button that opened the gallery. */}
+            {page === index && (
+              <Tappable
+                aria-label={t('gallery.open', { position: page + 1, total })}
+                onPress={() => setOpen(true)}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </>
         )}
       />
       {total > 1 && (
