@@ -18,6 +18,7 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: () => mockParams,
+  useRoute: () => ({ params: mockParams }),
   router: { setParams: (params) => Object.assign(mockParams, params) },
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));

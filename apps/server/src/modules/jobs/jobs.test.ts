@@ -74,7 +74,7 @@ describe('a vacancy', () => {
     expect((await decide(live.id)).status).toBe(409);
     expect(await titles()).toEqual([]);
     await decide(live.id, { revision: '2' });
-    expect(await server.get(`/vacancies/${live.id}`)).toEqual({ ...live, title: 'Bus driver' });
+    expect(await server.get(`/vacancies/${live.id}`)).toEqual({ ...live, title: 'Bus driver', revision: 2 });
   });
 
   test('expires after 30 days with no job having run, and can be posted again', async () => {
