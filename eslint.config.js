@@ -39,7 +39,7 @@ const NOT_FOR_USERS = [
 ];
 const OPERATORS_CODE = [
   `${SERVER}/{cli,backup,schema,platform/database}/**`,
-  `${SERVER}/platform/*settings.ts`,
+  `${SERVER}/platform/{*settings,texts-file}.ts`,
 ];
 const SAMPLES = [`${SERVER}/demo/**`, `${CONTRACT}/**/sample-*`];
 const strayTexts = [
@@ -110,7 +110,7 @@ export default defineConfig(
   },
   {
     files: [`${APP}/**`, `${CONTRACT}/**`],
-    ignores: [`${CONTRACT}/texts/*/server.ts`],
+    ignores: [`${CONTRACT}/texts/{languages,*/server,*/all}.ts`],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [serverTexts] }] },
   },
   {

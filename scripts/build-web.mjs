@@ -7,7 +7,8 @@ export default function buildWeb() {
   console.error('Building the web app…');
   npm(['exec', '--', 'expo', 'export', '--platform', 'web', '--output-dir', '../../dist/web'], {
     cwd: 'apps/mobile',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    // One web build serves any language.
+    env: { CITY_LOCALE: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
   // The server sends these as they are, and compresses nothing for each visitor.
   for (const name of readdirSync('dist/web', { recursive: true }).filter((file) =>

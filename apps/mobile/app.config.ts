@@ -1,9 +1,12 @@
 // Expo compiles only this file. This lets it import TypeScript.
 import 'tsx/cjs';
 
-import { permissions } from '@city-guide/contract/texts/en/app/permissions';
+import { english, partForApp, shippedTexts } from '@city-guide/contract/texts/languages';
+import type { Wording } from '@city-guide/contract/texts/translator';
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+
+import { takenFrom } from './scripts/emergency-numbers.cjs';
 
 const ACCENT = '#C8F763';
 const CANVAS = '#F5F7F5';
@@ -11,6 +14,12 @@ const CANVAS = '#F5F7F5';
 const appId = process.env.APP_ID ?? 'org.cityguide.app';
 const server = process.env.EXPO_PUBLIC_API_URL;
 const mapsKey = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
+
+// The texts that were taken from the city's server, or else those that ship for its locale.
+const locale = process.env.CITY_LOCALE;
+const wording: Wording | undefined =
+  takenFrom(server)?.wording ?? (locale ? { locale, texts: partForApp(shippedTexts(locale)) } : undefined);
+const permissions = { ...english.permissions, ...wording?.texts.permissions };
 
 // A shared ad opens in the app only from an https address.
 const linkHost = server?.startsWith('https://') ? new URL(server).host : undefined;
@@ -37,7 +46,7 @@ const withoutRemotePush: ConfigPlugin = (config) =>
   });
 
 const app: ExpoConfig = {
-  name: process.env.APP_NAME ?? 'City Guide',
+  name: process.env.APP_NAME ?? process.env.SITE_NAME ?? 'City Guide',
   slug: 'city-guide',
   scheme: 'cityguide',
   icon: './assets/icon.png',
@@ -46,7 +55,12 @@ const app: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
-    infoPlist: { LSApplicationQueriesSchemes: ['tel'], ITSAppUsesNonExemptEncryption: false },
+    infoPlist: {
+      // The system's own buttons, as in a permission prompt, follow this.
+      CFBundleDevelopmentRegion: wording?.texts.common ? new Intl.Locale(wording.locale).language : 'en',
+      LSApplicationQueriesSchemes: ['tel'],
+      ITSAppUsesNonExemptEncryption: false,
+    },
   },
   android: {
     package: appId,
@@ -95,7 +109,7 @@ const app: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey.android, iosGoogleMapsApiKey: mapsKey.ios }],
   ],
-  extra: { hasMapsKey: { android: Boolean(mapsKey.android), ios: Boolean(mapsKey.ios) } },
+  extra: { wording, hasMapsKey: { android: Boolean(mapsKey.android), ios: Boolean(mapsKey.ios) } },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

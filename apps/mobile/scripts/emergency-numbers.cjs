@@ -1,4 +1,4 @@
-// Bundles a city's emergency numbers into the phone app. Run as a command, it takes them from the server at
+// Bundles a city's emergency numbers and texts into the phone app. Run as a command, it takes them from the server at
 // EXPO_PUBLIC_API_URL. Metro then uses `resolveEmergencyNumbers` to put them in place of the sample's.
 const { existsSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
@@ -13,21 +13,27 @@ async function fetchJson(url) {
 
 async function takeNumbers(server, file = FILE) {
   if (!server) throw new Error("Set EXPO_PUBLIC_API_URL to the address of the city's server.");
-  const [city, { items }] = await Promise.all(
-    ['city', 'emergency-numbers'].map((path) => fetchJson(new URL(`/api/v1/${path}`, server))),
+  const [city, { items }, wording] = await Promise.all(
+    ['city', 'emergency-numbers', 'texts'].map((path) => fetchJson(new URL(`/api/v1/${path}`, server))),
   );
   if (items.length === 0)
     throw new Error(`${city.name} has no emergency numbers. Import a feed that has them.`);
   const bundledNumbers = { numbers: items, takenAt: Date.now(), isSample: city.isSample };
   mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, JSON.stringify({ server, bundledNumbers }));
-  return `Bundled ${items.length} emergency numbers of ${city.name}.`;
+  writeFileSync(file, JSON.stringify({ server, bundledNumbers, wording }));
+  return `Bundled ${items.length} emergency numbers and the texts of ${city.name}.`;
+}
+
+/** What was taken from this very server, if anything. */
+function takenFrom(server, file = FILE) {
+  const taken = existsSync(file) && JSON.parse(readFileSync(file, 'utf8'));
+  return taken && taken.server === server ? taken : undefined;
 }
 
 /** The file with this build's own numbers, or undefined where the sample's will do: in development alone. */
 function ownNumbersFile({ EXPO_PUBLIC_API_URL: server, CITY_NAME }, file = FILE) {
-  const taken = existsSync(file) && JSON.parse(readFileSync(file, 'utf8'));
-  if (taken && taken.server === server && !(CITY_NAME && taken.bundledNumbers.isSample)) return file;
+  const taken = takenFrom(server, file);
+  if (taken && !(CITY_NAME && taken.bundledNumbers.isSample)) return file;
   if (!CITY_NAME && !server?.startsWith('https:')) return undefined;
   throw new Error(
     "A real city's app must bundle its own emergency numbers. With EXPO_PUBLIC_API_URL set to its server, " +
@@ -40,7 +46,7 @@ function resolveEmergencyNumbers(context, name, platform) {
   return filePath ? { type: 'sourceFile', filePath } : context.resolveRequest(context, name, platform);
 }
 
-module.exports = { takeNumbers, ownNumbersFile, resolveEmergencyNumbers };
+module.exports = { takeNumbers, takenFrom, ownNumbersFile, resolveEmergencyNumbers };
 
 if (require.main === module) {
   takeNumbers(process.env.EXPO_PUBLIC_API_URL).then(console.log, (error) => {

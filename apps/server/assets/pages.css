@@ -92,7 +92,11 @@ a {
   font-size: 1rem;
   color: var(--ink);
 }
-.brand img {
+.brand .logo {
+  max-width: 40%;
+  object-fit: contain;
+}
+.brand .mark {
   border-radius: 14px;
 }
 .card {

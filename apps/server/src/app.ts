@@ -22,7 +22,7 @@ import { savedSearchRoutes } from './modules/board/saved/search-routes';
 import { announceNewMatches } from './modules/board/saved/searches';
 import { forgetOldChanges, loadIndex, searchRoutes } from './modules/board/search/index';
 import { bannerRoutes } from './modules/guide/banners/routes';
-import { cityRoutes } from './modules/guide/city/routes';
+import { cityRoutes, textsHead } from './modules/guide/city/routes';
 import { commentRoutes } from './modules/guide/comments/routes';
 import { reindexPlaces } from './modules/guide/directory/place-words';
 import { directoryRoutes } from './modules/guide/directory/routes';
@@ -96,10 +96,10 @@ export const MODULES: Module[] = Object.values({
   ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds, lapseEarlierPrices], head: adLinkPreview },
   saved: { api: [savedAdRoutes, savedSearchRoutes] },
 
+  city: { api: [cityRoutes], head: textsHead },
   feed: { api: [feedRoutes], tasks: PULL_TASKS, prepare: [pullSoon] },
   guide: {
     api: [
-      cityRoutes,
       homeRoutes,
       newsRoutes,
       eventRoutes,

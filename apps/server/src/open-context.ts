@@ -1,3 +1,4 @@
+import { speak } from '@city-guide/contract/texts/translator';
 import { createClock } from './platform/clock';
 import type { Context } from './platform/context';
 import { migrate } from './platform/database/migrate';
@@ -7,16 +8,20 @@ import { openPhotoStore } from './platform/photo-store/open';
 import { OperatorError } from './platform/problem';
 import { createSearchLanguage } from './platform/language/language';
 import type { Settings } from './platform/settings';
+import { openSite } from './platform/site';
 import { storeValueOnce } from './platform/stored-values';
 import { MIGRATIONS } from './schema/migrations/all';
 
 /** Opens the database and the photo store, for the server or for a single command. */
 export async function openContext(settings: Settings, localUrl: string) {
+  speak({ locale: settings.city.locale, texts: settings.texts });
+  const site = await openSite(settings);
   const log = createLogger(settings.LOG_LEVEL);
   const database = await openDatabase(settings, log);
   const context: Context = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? localUrl,
+    site,
     db: database.db,
     dbVersion: database.version,
     clock: createClock(),

@@ -1,3 +1,4 @@
+import type { Site } from '@city-guide/contract/common/city';
 import type { FastifyReply } from 'fastify';
 import { findByToken } from '../modules/members/accounts/access';
 import { hashToken } from '../modules/members/accounts/members';
@@ -13,7 +14,7 @@ import { say } from '../platform/texts';
 const OUTCOME_COOKIE = 'outcome';
 
 type OfficeVisit = {
-  site: string;
+  site: Site;
   moderatorId: string;
   /** Every form sends this back. It derives from the session's token, which no other site can read. */
   csrf: string;
@@ -30,7 +31,7 @@ declare module 'fastify' {
 
 /** Makes every route of a scope a page for moderators, and every post prove that it came from such a page. */
 export async function serveOffice(app: App, context: Context) {
-  const site = context.settings.city.name;
+  const { site } = context;
   await servePages(app, context, { home: OFFICE_PATH });
   app.decorateRequest('office');
 

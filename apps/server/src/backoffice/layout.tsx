@@ -57,7 +57,7 @@ export function OfficePage({
         <div class="office stack roomy">
           <header class="stack">
             <div class="row spread">
-              <Brand name={office.site} />
+              <Brand site={office.site} />
               <OfficeForm action="/backoffice/sign-out">
                 <button class="button plain">{say('office:signOut')}</button>
               </OfficeForm>

@@ -1,8 +1,9 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { OperatorError, Problem } from '../platform/problem';
 import { readSettings } from '../platform/settings';
+import { writeTexts } from '../platform/texts-file';
 import { runTask } from './run-task';
 import { serve } from './serve';
 
@@ -14,6 +15,7 @@ const USAGE = `Usage: city-guide <command>
                   With --allow-removal, even one that removes most of a section
   backup <file>   Write the database and the photos to one file, also while the server runs
   restore <file>  Read a backup into a new DATA_DIR, or into an empty database at DATABASE_URL
+  texts <file>    Write out all texts and search words in the city's language, to translate for TEXTS_FILE
 
 Settings come from the environment and, except for the demo, from ./.env. The package's .env.example lists them.`;
 
@@ -29,6 +31,12 @@ async function run([command, ...words]: string[]) {
     return console.log(
       await runTask(readSettings('start', process.env), { task: command, file: resolve(file), allowRemoval }),
     );
+  }
+  if (command === 'texts' && file && rest.length === 0) {
+    const { city, texts } = readSettings('start', process.env);
+    // Never over a translation that is already there.
+    writeFileSync(file, writeTexts(city.locale, texts), { flag: 'wx' });
+    return console.log(`Wrote ${file}. Translate it, and name it in TEXTS_FILE.`);
   }
   throw new OperatorError(USAGE);
 }

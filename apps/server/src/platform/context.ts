@@ -3,6 +3,7 @@ import type { Db } from '../schema/tables';
 import type { Clock } from './clock';
 import type { SearchLanguage } from './language/language';
 import type { Settings } from './settings';
+import type { Publisher } from './site';
 
 /** Keys are file names: letters, digits, `-`, `_` and an extension. */
 export type PhotoStore = {
@@ -18,6 +19,7 @@ export type Context = {
   settings: Settings;
   /** `PUBLIC_URL`, or else the address that the server listens on. It has no trailing slash. */
   publicUrl: string;
+  site: Publisher;
   db: Db;
   /** A number that stays the same only while the database is known not to have changed. */
   dbVersion(): number;

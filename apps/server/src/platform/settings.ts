@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { citySettingsSchema, SAMPLE_CITY } from './city-settings';
 import { OperatorError } from './problem';
+import { readTexts } from './texts-file';
 
 export type Mode = 'start' | 'demo';
 
@@ -58,6 +59,9 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
   CONTACT_EMAIL: z.email('must be an email address').optional(),
+  SITE_NAME: z.string().max(60, 'must be at most 60 characters').optional(),
+  SITE_LOGO: readableFile.optional(),
+  TEXTS_FILE: z.string().optional(),
   TERMS_FILE: readableFile.optional(),
   CONTACT_FILE: readableFile.optional(),
   CINEMA_SECRET: z
@@ -91,9 +95,13 @@ export function readSettings(mode: Mode, environment: Record<string, string | un
   );
   const general = environmentSchema.safeParse(env);
   const city = env.CITY_NAME ? citySettingsSchema.safeParse(env) : undefined;
+  const wording = readTexts((city?.data ?? SAMPLE_CITY).locale, city?.error ? undefined : env.TEXTS_FILE);
   const faults = [...(general.error?.issues ?? []), ...(city?.error?.issues ?? [])]
     .map((issue) => `${String(issue.path[0])}: ${issue.message}`)
-    .concat(crossFaults(env, mode));
+    .concat(
+      crossFaults(env, mode),
+      wording.faults.map((fault) => `TEXTS_FILE: ${fault}`),
+    );
   if (!general.success || faults.length > 0) {
     throw new OperatorError(['These settings are wrong:', ...new Set(faults)].join('\n  '));
   }
@@ -102,6 +110,7 @@ export function readSettings(mode: Mode, environment: Record<string, string | un
     ...general.data,
     DATA_DIR: resolve(general.data.DATA_DIR ?? (isDemo ? 'demo-data' : 'data')),
     isDemo,
+    texts: wording.texts,
     city: city?.data ?? SAMPLE_CITY,
   };
 }

@@ -1,4 +1,5 @@
 import { NO_FILTERS } from '@city-guide/contract/board/filters';
+import { shippedTexts } from '@city-guide/contract/texts/languages';
 import { AdIndex } from '../modules/board/search/memory/ad-index';
 import { pageOf } from '../modules/board/search/page';
 import { createLexicon } from '../modules/board/search/reader/lexicon';
@@ -7,7 +8,12 @@ import { createSearchLanguage } from '../platform/language/language';
 
 /** The search index of some ads, without a server: for the many cases of what a query means. */
 export function boardInMemory(locale: string, ads) {
-  const index = new AdIndex(createLexicon(createSearchLanguage(locale), { locale, currency: 'EUR' }));
+  const index = new AdIndex(
+    createLexicon(createSearchLanguage(locale), {
+      city: { locale, currency: 'EUR' },
+      texts: shippedTexts(locale),
+    }),
+  );
   ads.forEach(({ price, ...content }, position) =>
     index.add({
       id: `ad${position}`,

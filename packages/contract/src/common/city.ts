@@ -1,5 +1,13 @@
 import { z } from 'zod';
 
+const siteSchema = z.object({
+  name: z.string(),
+  /** Its address is relative to the server. */
+  logo: z.object({ url: z.string(), aspectRatio: z.number() }).optional(),
+});
+
+export type Site = z.input<typeof siteSchema>;
+
 export const citySchema = z.object({
   name: z.string(),
   isSample: z.boolean(),
@@ -8,6 +16,8 @@ export const citySchema = z.object({
   currency: z.string(),
   locale: z.string(),
   phoneRegion: z.string(),
+  /** The publisher, where it has a name or a logo of its own. */
+  site: siteSchema.optional(),
 });
 
 export type City = z.input<typeof citySchema>;

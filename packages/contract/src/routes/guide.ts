@@ -39,6 +39,10 @@ import type { Routes } from './route';
 
 export const guideRoutes = {
   'GET /city': { summary: "The city's name, time zone, currency and locale", reply: citySchema },
+  'GET /texts': {
+    summary: "The app's texts, where they differ from the English that it carries",
+    reply: z.object({ locale: z.string(), texts: z.record(z.string(), z.looseObject({})) }),
+  },
   'GET /home': { summary: 'All that Home shows', reply: frontPageSchema },
   'GET /news': {
     summary: 'Stories, latest first',

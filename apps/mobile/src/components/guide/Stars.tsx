@@ -2,13 +2,16 @@ import type { Rating } from '@city-guide/contract/guide/reviews';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '@/lib/i18n';
+
 import { AppText } from '../AppText';
 import { Row } from '../Stacks';
 import { StarShape } from './StarShape';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
-export const writeRating = (value: number) => value.toFixed(1);
+export const writeRating = (value: number) =>
+  value.toLocaleString(i18n.language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 /** `fill` runs from 0 to 1. */
 export function Star({ fill, size }: { fill: number; size: number }) {

@@ -35,6 +35,9 @@ const city = z.object({
   currency: z.string(),
   locale: z.string(),
   phoneRegion: z.string(),
+  site: z
+    .object({ name: z.string(), logo: z.object({ url: z.string(), aspectRatio: z.number() }).optional() })
+    .optional(),
 }) satisfies Reads<City>;
 
 const forecast = z.object({

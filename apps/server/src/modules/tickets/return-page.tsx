@@ -11,7 +11,7 @@ export const ticketReturnPage: Routes = async (app, context) => {
     sendPage(
       reply,
       <NarrowPage
-        site={context.settings.city.name}
+        site={context.site}
         title={say('pages:ticketReturn.title')}
         lead={say('pages:ticketReturn.lead')}
       />,

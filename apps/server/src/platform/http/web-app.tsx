@@ -1,3 +1,4 @@
+import { translator } from '@city-guide/contract/texts/translator';
 import fastifyStatic from '@fastify/static';
 import { readFile } from 'node:fs/promises';
 import { render } from 'preact-render-to-string';
@@ -11,6 +12,7 @@ const HASHED_FILE = /[.-][0-9a-f]{32}/;
 
 /** Serves the app's web build. Every address that is not a file or a route is one of its screens. */
 export async function serveWebApp(app: App, context: Context, modules: Module[]) {
+  const { site, publicUrl } = context;
   const root = packagePath('dist', 'web');
   await app.register(fastifyStatic, {
     root,
@@ -32,16 +34,22 @@ export async function serveWebApp(app: App, context: Context, modules: Module[])
       readFile(`${root}/index.html`, 'utf8'),
       ...modules.map((module) => module.head?.(context, path)),
     ]);
-    // A document's title is its first, so a module's own wins over the city's name.
+    // The first title and picture count, so a module's own win over the site's.
     const head = render(
       <>
         {extras}
-        <title>{context.settings.city.name}</title>
+        <title>{site.name}</title>
+        <meta property="og:site_name" content={site.name} />
+        {site.logo && <meta property="og:image" content={publicUrl + site.logo.url} />}
       </>,
     );
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .send(page.replace(/<title>.*?<\/title>/, () => head));
+      .send(
+        page
+          .replace('lang="en"', `lang="${translator.resolvedLanguage}"`)
+          .replace(/<title>.*?<\/title>/, () => head),
+      );
   });
 }

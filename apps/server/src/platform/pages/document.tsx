@@ -1,3 +1,4 @@
+import type { Site } from '@city-guide/contract/common/city';
 import { translator } from '@city-guide/contract/texts/translator';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
@@ -31,23 +32,29 @@ export function HtmlDocument({ title, head, children }: DocumentProps) {
   );
 }
 
-export function Brand({ name }: { name: string }) {
+export function Brand({ site: { name, logo } }: { site: Site }) {
   return (
     <p class="brand">
-      <img src={`${ASSETS_PATH}/mark.svg`} alt="" width={40} height={40} />
+      <img
+        class={logo ? 'logo' : 'mark'}
+        src={logo?.url ?? `${ASSETS_PATH}/mark.svg`}
+        alt=""
+        width={Math.round(40 * (logo?.aspectRatio ?? 1))}
+        height={40}
+      />
       {name}
     </p>
   );
 }
 
-type NarrowPageProps = { site: string; title: string; lead?: string; children?: ComponentChildren };
+type NarrowPageProps = { site: Site; title: string; lead?: string; children?: ComponentChildren };
 
 /** A single column for one short job, such as signing in. */
 export function NarrowPage({ site, title, lead, children }: NarrowPageProps) {
   return (
-    <HtmlDocument title={`${title} · ${site}`}>
+    <HtmlDocument title={`${title} · ${site.name}`}>
       <main class="narrow stack roomy">
-        <Brand name={site} />
+        <Brand site={site} />
         <div class="stack">
           <h1>{title}</h1>
           {lead && <p class="quiet">{lead}</p>}

@@ -46,7 +46,7 @@ export async function servePages(
       request.log.error({ err: failure }, `${request.method} ${request.routeOptions.url} failed`);
     const page = (
       <NarrowPage
-        site={settings.city.name}
+        site={site}
         title={status === 404 ? say('pages:error.notFound') : say('pages:error.failed')}
         lead={message}
       >

@@ -14,6 +14,7 @@ import { writeDate } from '@/lib/guide/calendar';
 
 import { useFrontPage } from '../business/useFrontPage';
 import { FrontSection } from '../components/FrontSection';
+import { SiteLogo } from '../components/SiteLogo';
 import { TodayCard } from '../components/TodayCard';
 import { WeatherStrip } from '../components/WeatherStrip';
 
@@ -26,7 +27,8 @@ export function FrontPageView() {
 
   return (
     <Screen
-      title={city?.name ?? t('common:tabs.home')}
+      leading={city?.site?.logo && <SiteLogo {...city.site.logo} />}
+      title={city?.site?.name ?? city?.name ?? t('common:tabs.home')}
       actions={
         <IconButton
           icon="medkit-outline"

@@ -26,6 +26,7 @@ const ICONS: Record<NoticeKind, IconName> = {
   'session-cancelled': 'close-circle-outline',
   'session-restored': 'ticket-outline',
   'new-matches': 'search-outline',
+  'saved-ad-gone': 'heart-dislike-outline',
   'password-link': 'key-outline',
 };
 

@@ -8,11 +8,13 @@ import { useCityRefresh } from '../business/useCityRefresh';
 import { useDraftPhotoSweep } from '../business/useDraftPhotoSweep';
 import { useMemberRefresh } from '../business/useMemberRefresh';
 import { useNoticeDelivery } from '../business/useNoticeDelivery';
+import { useTextsRefresh } from '../business/useTextsRefresh';
 import { useTokenRevocation } from '../business/useTokenRevocation';
 
 /** What the app keeps up to date on every screen. It draws nothing. */
 export function BackgroundWork() {
   useCityRefresh();
+  useTextsRefresh();
   useEmergencyRefresh();
   useEffect(() => void preloadScreens().catch(() => {}), []);
   useMemberRefresh();

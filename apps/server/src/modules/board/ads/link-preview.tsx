@@ -15,7 +15,6 @@ export async function adLinkPreview(context: Context, path: string) {
     <>
       <title>{ad.title}</title>
       <meta property="og:type" content="website" />
-      <meta property="og:site_name" content={city.name} />
       <meta property="og:url" content={context.publicUrl + path} />
       <meta property="og:title" content={ad.title} />
       <meta property="og:description" content={summary} />

@@ -61,7 +61,7 @@ class Follower {
   /** What changes while the ads are read is in the log after `seen`, and is read again. */
   private async load(): Promise<Copy> {
     const { db, language, settings } = this.context;
-    const copy = { index: new AdIndex(createLexicon(language, settings.city)), seen: await lastChange(db) };
+    const copy = { index: new AdIndex(createLexicon(language, settings)), seen: await lastChange(db) };
     const progress = showProgress();
     for (let ads = await listedAfter(db, 0); ads.length > 0;) {
       // The database reads the next batch while this one is indexed.

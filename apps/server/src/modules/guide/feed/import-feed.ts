@@ -45,6 +45,7 @@ const taskFor = ({ settings, clock }: Context, file: FeedFile, kind?: FeedKind) 
   ...file,
   kind,
   city: settings.city,
+  texts: settings.texts,
   at: clock.now(),
 });
 

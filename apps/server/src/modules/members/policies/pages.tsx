@@ -29,13 +29,13 @@ export const contactNotes = ({ settings: { city, CONTACT_EMAIL, CONTACT_FILE } }
 
 /** The terms and the operator's contact. Their files are read on each request, so an edit needs no restart. */
 export const policyPages: Routes = async (app, context) => {
-  const { city, TERMS_FILE, CONTACT_FILE, CONTACT_EMAIL } = context.settings;
+  const { TERMS_FILE, CONTACT_FILE, CONTACT_EMAIL } = context.settings;
   await servePages(app, context);
 
   app.get('/terms', async (_request, reply) =>
     sendPage(
       reply,
-      <NarrowPage site={city.name} title={say('pages:terms.title')}>
+      <NarrowPage site={context.site} title={say('pages:terms.title')}>
         <div class="card stack">
           {paragraphsOf(TERMS_FILE ? await readFile(TERMS_FILE, 'utf8') : say('pages:terms.text'))}
         </div>
@@ -50,7 +50,7 @@ export const policyPages: Routes = async (app, context) => {
   app.get('/contact', async (_request, reply) =>
     sendPage(
       reply,
-      <NarrowPage site={city.name} title={say('pages:contact.title')}>
+      <NarrowPage site={context.site} title={say('pages:contact.title')}>
         <div class="card stack">
           {CONTACT_FILE && paragraphsOf(await readFile(CONTACT_FILE, 'utf8'))}
           {CONTACT_EMAIL && (

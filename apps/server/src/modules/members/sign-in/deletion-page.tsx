@@ -16,7 +16,7 @@ const PATH = '/account/delete';
 export const deletionPage =
   (onDeletion: DeletionStep[]): Routes =>
   async (app, context) => {
-    const site = context.settings.city.name;
+    const { site } = context;
     await servePages(app, context);
 
     const page = () => (

@@ -27,7 +27,7 @@ function leadFor({ client_id, invitation }: Purpose) {
 }
 
 export const entryPages: Routes = async (app, context) => {
-  const site = context.settings.city.name;
+  const { site } = context;
   const schema = { querystring: purposeSchema };
   await servePages(app, context, {
     formTargets: [new URL(appReturnAddress).protocol, ...webOrigins(context.publicUrl)],

@@ -15,12 +15,12 @@ import { mailResetLink } from './reset-mail';
 import { AccountForm, EmailInput, FORGOT_PATH, NewPasswordInput, SignInLink } from './views';
 
 export const resetPages: Routes = async (app, context) => {
-  const { city, SMTP_URL } = context.settings;
+  const { SMTP_URL } = context.settings;
   await servePages(app, context);
 
   const forgotPage = (query: URLSearchParams) => (
     <NarrowPage
-      site={city.name}
+      site={context.site}
       title={say('signIn:forgot.title')}
       lead={SMTP_URL && say('signIn:forgot.lead')}
     >
@@ -59,7 +59,7 @@ export const resetPages: Routes = async (app, context) => {
           return sendPage(
             reply,
             <NarrowPage
-              site={city.name}
+              site={context.site}
               title={say('signIn:forgot.sentTitle')}
               lead={say('signIn:forgot.sentLead', { email })}
             >
@@ -72,7 +72,7 @@ export const resetPages: Routes = async (app, context) => {
   }
 
   const resetPage = () => (
-    <NarrowPage site={city.name} title={say('signIn:reset.title')} lead={say('signIn:reset.lead')}>
+    <NarrowPage site={context.site} title={say('signIn:reset.title')} lead={say('signIn:reset.lead')}>
       <AccountForm action={say('signIn:reset.action')}>
         <NewPasswordInput label={say('signIn:reset.password')} />
       </AccountForm>
@@ -80,7 +80,11 @@ export const resetPages: Routes = async (app, context) => {
   );
 
   const deadLinkPage = () => (
-    <NarrowPage site={city.name} title={say('signIn:reset.deadTitle')} lead={say('signIn:refusal.usedLink')}>
+    <NarrowPage
+      site={context.site}
+      title={say('signIn:reset.deadTitle')}
+      lead={say('signIn:refusal.usedLink')}
+    >
       <a class="button" href={FORGOT_PATH}>
         {say('signIn:reset.askAgain')}
       </a>
@@ -107,7 +111,7 @@ export const resetPages: Routes = async (app, context) => {
       return sendPage(
         reply,
         <NarrowPage
-          site={city.name}
+          site={context.site}
           title={say('signIn:reset.doneTitle')}
           lead={say('signIn:reset.doneLead')}
         >

@@ -1,3 +1,4 @@
+import type { Site } from '@city-guide/contract/common/city';
 import type { ComponentChildren } from 'preact';
 import { NarrowPage } from '../../../platform/pages/document';
 import { LabelledInput, RefusalNote, TickBox } from '../../../platform/pages/forms';
@@ -10,7 +11,7 @@ import { SIGN_UP_PATH } from './first-moderator';
 export const FORGOT_PATH = '/account/forgot';
 
 /** `query` carries what the visitor came for from page to page. */
-export type Visit = { site: string; query: string; lead: string; offersSignUp: boolean };
+export type Visit = { site: Site; query: string; lead: string; offersSignUp: boolean };
 
 /** Posts to the page's own address, query included. */
 export function AccountForm({

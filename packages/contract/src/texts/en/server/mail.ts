@@ -1,4 +1,3 @@
-/** Mail is plain text. */
 export const mail = {
   reset: {
     subject: 'Choose a new password',

@@ -1,10 +1,11 @@
 import { ATTRIBUTES, CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { LISTED_MAKES, MAKE_ALIASES } from '@city-guide/contract/board/makes';
 import { isRange, KINDS, parameterOf } from '@city-guide/contract/board/scope';
-import type { City } from '@city-guide/contract/common/city';
 import { currencyUnit } from '@city-guide/contract/common/whole-number';
+import { english } from '@city-guide/contract/texts/languages';
 import type { SearchLanguage } from '../../../../platform/language/language';
-import { textsIn } from '../../../../platform/texts';
+import type { Settings } from '../../../../platform/settings';
+import { flatten } from '../../../../platform/texts-file';
 import { tagOf, type Criterion } from './criteria';
 import { entriesOf, Phrases } from './phrases';
 
@@ -26,8 +27,9 @@ const is = (name: string, value: string): Criterion => ({ tag: tagOf(name, value
 const FOR_SALE: Criterion = { anyOf: [is('deal', 'sale'), { not: is('category', 'real-estate') }] };
 
 /** All the words that the reader knows in one language: the catalogue's labels, and the lists in the texts. */
-export function createLexicon(language: SearchLanguage, city: Pick<City, 'currency' | 'locale'>) {
-  const text = textsIn(language.code);
+export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Settings, 'city' | 'texts'>) {
+  const all = flatten(english, texts);
+  const text = (namespace: string, key: string) => all.get(`${namespace}.${key}`)?.toString();
   const listed = (key: string) => entriesOf(text('words', key));
   const named = (key: string) => [text('catalogue', key) ?? '', ...listed(key)];
 

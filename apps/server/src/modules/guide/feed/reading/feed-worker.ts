@@ -1,5 +1,6 @@
 // A thread that reads feeds, so that parsing and cleaning them hold up no request.
 import type { City } from '@city-guide/contract/common/city';
+import { speak, type Texts } from '@city-guide/contract/texts/translator';
 import { parentPort } from 'node:worker_threads';
 import { Problem } from '../../../../platform/problem';
 import type { FeedKind } from '../../../../schema/guide';
@@ -11,13 +12,15 @@ export type ReaderTask = {
   contentType?: string | null;
   kind?: FeedKind;
   city: City;
+  texts: Texts;
   at: Date;
 };
 export type ReaderMessage = { kind: FeedKind } | { part: FeedPart } | { refusal: string } | 'done';
 
 const tell = (message: ReaderMessage) => parentPort?.postMessage(message);
 
-function read({ bytes, contentType, kind: statedKind, city, at }: ReaderTask) {
+function read({ bytes, contentType, kind: statedKind, city, texts, at }: ReaderTask) {
+  speak({ locale: city.locale, texts });
   const file = { bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), contentType };
   const kind = statedKind ?? kindOfFeed(file);
   tell({ kind });
