@@ -107,7 +107,7 @@ test('a partial Polish file, a name and a logo reach the API, search, pages and 
   }
 
   const account = newAccount();
-  await codeFlow(server.url).signUp(account);
+  await codeFlow(server.url).token('sign-up', account);
   await visit(`${server.url}/account/forgot`, { email: account.email });
   await vi.waitFor(() => expect(mails).toHaveLength(1), 20_000);
   for (const part of ['From: "Miasto <Online>"', 'Subject: Nowe haslo', 'Content-ID: <logo>'])

@@ -22,11 +22,7 @@ type PageOptions = {
  * Makes a scope serve HTML pages: form bodies, cookies, a strict content security policy, errors as pages, and
  * no posts from other sites.
  */
-export async function servePages(
-  app: App,
-  { settings }: Context,
-  { formTargets = [], home }: PageOptions = {},
-) {
+export async function servePages(app: App, { site }: Context, { formTargets = [], home }: PageOptions = {}) {
   await app.register(formbody);
   await app.register(cookie);
   const policy = `${POLICY}; form-action ${["'self'", ...formTargets].join(' ')}`;
@@ -35,8 +31,8 @@ export async function servePages(
     reply.header('content-security-policy', policy).header('cache-control', 'no-store');
     if (request.method !== 'POST') return;
     // Browsers send Sec-Fetch-Site only to https and loopback addresses.
-    const { 'sec-fetch-site': site, origin, host } = request.headers;
-    const isOurs = site ? site === 'same-origin' : !origin || origin.replace(/^https?:\/\//, '') === host;
+    const { 'sec-fetch-site': sender, origin, host } = request.headers;
+    const isOurs = sender ? sender === 'same-origin' : !origin || origin.replace(/^https?:\/\//, '') === host;
     if (!isOurs) throw new Problem(403, 'cross-site', say('pages:error.crossSite'));
   });
 
