@@ -45,7 +45,7 @@ const APP = [
   '@/pages/shell/services/shell.service',
   '@/pages/shell/business/useTokenRevocation',
   '@/pages/post/business/useStartingDraft',
-  '@/pages/post/business/useWizard',
+  '@/pages/post/business/useAdWizard',
   '@/pages/my-ads/business/useMyAds',
   '@/pages/my-ads/business/useAdActions',
   '@/pages/post-job/business/useJobForm',
@@ -127,7 +127,7 @@ function standIns(phone, run) {
   };
 }
 
-export class Phone {
+class Phone {
   storage = new Map();
   keychain = new Map();
   /** Or 'offline'. 'loses a reply' and 'breaks down' let one change arrive unanswered; the second then is offline. */
@@ -232,13 +232,13 @@ export class Phone {
 
   /** Each of these gives the open form, or nothing when it would not open. */
   async adForm(params = {}) {
-    const { useStartingDraft, useWizard } = this.app;
+    const { useStartingDraft, useAdWizard } = this.app;
     const city = this.shell.result.current;
     this.goTo(params);
     const gate = await this.show(() => useStartingDraft(city));
     const { start } = gate.current;
     if (!start || this.screens.length === 0) return undefined;
-    const wizard = await this.show(() => useWizard(start, city));
+    const wizard = await this.show(() => useAdWizard(start, city));
     return (this.form = {
       state: () => wizard.current,
       type: (fields) => this.do(() => wizard.current.type(fields)),

@@ -6,7 +6,7 @@ import { phoneOf, switchPhonesOff } from './phone';
 import { api, commentsOf, decide, listOf, newMember, RESUME, SOFA } from './server';
 
 const SEED = Number(process.env.WALK_SEED ?? 13);
-const STEPS = Number(process.env.WALK_STEPS ?? 260);
+const STEPS = Number(process.env.WALK_STEPS ?? 300);
 
 /** A post's `name` is typed once and tells it from every other. Its other two fields change. */
 const KINDS = {
@@ -27,7 +27,9 @@ const everStored = new Set();
 /** Values that must be on their phone until they have reached the server. */
 let owed = [];
 const met = new Set();
-let members;
+/** Phones that have one post open, and are about to send it one after the other. */
+let racing = [];
+let members, phones;
 
 const memberOn = (phone) =>
   phone.token && members.find(({ id }) => id === phone.app.store.getState().kept.ownerId);
@@ -35,7 +37,7 @@ const forgive = (isForgiven) => (owed = owed.filter((debt) => !isForgiven(debt))
 
 function freshValue(phone) {
   const value = String(700_000 + origins.size);
-  origins.set(value, { phone, member: memberOn(phone) });
+  origins.set(value, { phone, member: memberOn(phone), seenOn: new Set([phone]) });
   return value;
 }
 
@@ -79,10 +81,10 @@ function look(phone) {
     expect(origins.get(value).member?.id).toBe(memberOn(phone)?.id);
   if (!form) return;
   expect(isSending).toBe(false);
-  for (const value of shown) form.seen.add(value);
+  for (const value of shown) origins.get(value).seenOn.add(phone);
   for (const { to } of restored) form.meant.add(to);
   if (restored.length > 0) met.add('restored');
-  if (refusal && elsewhere.length > 0) met.add('stale');
+  if (refusal && elsewhere.length > 0) met.add(`stale ${form.kind}`);
 }
 
 async function type(phone, field) {
@@ -98,7 +100,7 @@ async function type(phone, field) {
 async function open(phone, kind, opening) {
   const form = await opening;
   if (!form) return;
-  Object.assign(form, { kind, seen: new Set(), meant: new Set() });
+  Object.assign(form, { kind, meant: new Set() });
   look(phone);
   const { blank, name, fields } = KINDS[kind];
   if (!form.state().fields[name]) {
@@ -125,6 +127,15 @@ const MOVES = {
   resume(phone, stored) {
     const own = stored.filter(({ kind, member }) => kind === 'resume' && member === memberOn(phone));
     return open(phone, 'resume', phone.jobForm('resume', pick([own[0], own[0], own[0], undefined])?.post.id));
+  },
+  /** Opens what the other phone has open, which chance alone would seldom do. */
+  openSame(phone, stored) {
+    const { form } = phones.find((other) => other !== phone);
+    const same = stored.find(({ name }) => name === form?.state().fields[KINDS[form.kind].name]);
+    if (!same || same.kind === 'comment') return MOVES.openAd(phone);
+    const { kind, post } = same;
+    racing = pick([[...phones], [...phones].reverse(), []]);
+    return open(phone, kind, kind === 'ad' ? phone.adForm({ edit: post.id }) : phone.jobForm(kind, post.id));
   },
   async deleteAd(phone) {
     const { row, remove } = await pickRow(phone);
@@ -174,7 +185,8 @@ function chooseMove(phone) {
     : weighted({
         ...anywhere,
         newAd: 4,
-        openAd: 14,
+        openAd: 4,
+        openSame: 14,
         resume: 8,
         comment: 2,
         deleteAd: 2,
@@ -206,9 +218,8 @@ function checkServer(phone, before, after, { form, sent, deleted, asDraft, decid
     values.forEach((value, index) => {
       const replaced = old?.values[index];
       if (!old || replaced === value) return;
-      // Another phone's value is replaced only by someone who has seen it, and only by one that they typed or were told of.
-      if (origins.has(replaced) && origins.get(replaced).phone !== phone)
-        expect(form.seen).toContain(replaced);
+      // A value is replaced only on a phone that has shown it, and only by one that was just typed or listed.
+      if (origins.has(replaced)) expect(origins.get(replaced).seenOn.has(phone)).toBe(true);
       if (old.post.status !== 'draft') expect(form.meant).toContain(value);
       met.add(`changed ${kind}`);
     });
@@ -230,13 +241,14 @@ afterAll(switchPhonesOff);
 
 test('no ad, text or price is lost, doubled, published unseen or shown to the wrong person', async () => {
   members = [await newMember(Math.min(200, STEPS >> 2)), await newMember(Math.min(200, STEPS >> 3))];
-  const phones = [await phoneOf(members[0]), await phoneOf(members[0])];
+  phones = [await phoneOf(members[0]), await phoneOf(members[0])];
   const trail = [];
   let stored = [];
 
   for (let step = 0; step < STEPS; step++) {
-    const phone = pick(phones);
-    const move = chooseMove(phone);
+    const racer = racing.pop();
+    const phone = racer ?? pick(phones);
+    const move = racer?.form ? 'submit' : chooseMove(phone);
     const holder = memberOn(phone);
     phone.network = weighted({ fine: 13, 'loses a reply': 4, 'breaks down': 2, offline: 1 });
     phone.atPrompt = pick([members[0], members[0], members[0], members[1], undefined]);
@@ -259,6 +271,14 @@ test('no ad, text or price is lost, doubled, published unseen or shown to the wr
     }
   }
 
-  const hardCases = ['stored comment', 'changed ad', 'changed resume', 'restored', 'stale', 'handed over'];
+  const hardCases = [
+    'stored comment',
+    'changed ad',
+    'changed resume',
+    'restored',
+    'stale ad',
+    'stale resume',
+    'handed over',
+  ];
   expect([...met]).toEqual(expect.arrayContaining(hardCases));
 });

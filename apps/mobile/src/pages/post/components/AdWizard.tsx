@@ -19,7 +19,7 @@ import { kindOf } from '@/lib/drafts/draft-input';
 
 import { fieldLabel, fieldWords } from '../business/field-words';
 import { STEPS } from '../business/steps';
-import { useWizard } from '../business/useWizard';
+import { useAdWizard } from '../business/useAdWizard';
 import type { Start } from '../types/post.types';
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';
@@ -36,7 +36,7 @@ type Props = {
 export function AdWizard({ start, city, onResume, onDiscard }: Props) {
   const { t } = useTranslation(['post', 'common']);
   const format = useFormat();
-  const wizard = useWizard(start, city);
+  const wizard = useAdWizard(start, city);
   const { step, draft, isSending: busy } = wizard;
   const index = STEPS.indexOf(step);
   const kind = kindOf(draft.values);

@@ -2,7 +2,7 @@ import type { Attribute, Subcategory } from '@city-guide/contract/board/catalogu
 import { attributeLabel, optionLabel, unitLabel } from '@city-guide/contract/board/labels';
 import { attributePath } from '@city-guide/contract/board/scope';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 import { DraftChoice, DraftText } from './DraftFields';
 import { MakeInput } from './MakeInput';
 

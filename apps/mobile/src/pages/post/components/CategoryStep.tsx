@@ -14,7 +14,7 @@ import { useCheckedDrafts } from '@/hooks/ads/useCheckedDrafts';
 import { scopePath } from '@/lib/ads/search-chips';
 import { isUnsent, type Draft } from '@/lib/drafts/draft';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 
 const ICONS = {
   transport: 'car-outline',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/TextButton';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 import { AttributeInput } from './AttributeInput';
 import { DraftText } from './DraftFields';
 

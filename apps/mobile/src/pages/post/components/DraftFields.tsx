@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '@/components/Field';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/FormFields';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 
 /** `name` is the field's path, as in `vehicle.year`. */
 type Bound = { wizard: Wizard; name: string };

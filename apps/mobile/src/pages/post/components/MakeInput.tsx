@@ -9,7 +9,7 @@ import { Pill, PillRow } from '@/components/Pill';
 import { Column } from '@/components/Stacks';
 import { TOUCH_TARGET } from '@/theme';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 import { DraftText } from './DraftFields';
 
 type Props = { wizard: Wizard; label: string; subcategory: Subcategory };

@@ -13,7 +13,7 @@ import type { DraftPhoto } from '@/lib/drafts/draft';
 import { palette, radius, space } from '@/theme';
 
 import { usePhotoAddress } from '../business/usePhotoAddress';
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 
 export function PhotoTile({ photo, index, wizard }: { photo: DraftPhoto; index: number; wizard: Wizard }) {
   const { t } = useTranslation(['post', 'common']);

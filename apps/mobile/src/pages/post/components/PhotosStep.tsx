@@ -11,7 +11,7 @@ import { Column, Pair } from '@/components/Stacks';
 import { Tappable } from '@/components/Tappable';
 import { palette, radius, space, TOUCH_TARGET } from '@/theme';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 import { Draggable } from './Draggable';
 import { PhotoTile } from './PhotoTile';
 

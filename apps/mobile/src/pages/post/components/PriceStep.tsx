@@ -11,7 +11,7 @@ import { Field } from '@/components/Field';
 import { useFormat } from '@/hooks/useCity';
 import { hasAmount } from '@/lib/drafts/draft-input';
 
-import type { Wizard } from '../business/useWizard';
+import type { Wizard } from '../business/useAdWizard';
 import { DraftChoice, DraftText } from './DraftFields';
 
 /** `live` is what buyers see now, where the ad is on the board. */

@@ -25,7 +25,7 @@ import { stepOf, STEPS, type StepName } from './steps';
 import { submitDraft, type Outcome } from './submit-draft';
 
 /** The ad form's state, and all that its screens can do. */
-export function useWizard(start: Start, city: City) {
+export function useAdWizard(start: Start, city: City) {
   const { t } = useTranslation(['post', 'common']);
   const { read } = adTranslator(useRules(), city);
   const isMounted = useIsMounted();
@@ -128,4 +128,4 @@ export function useWizard(start: Start, city: City) {
   };
 }
 
-export type Wizard = ReturnType<typeof useWizard>;
+export type Wizard = ReturnType<typeof useAdWizard>;
