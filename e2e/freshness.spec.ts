@@ -223,7 +223,9 @@ test('a picture that failed offline comes on reconnecting, and the gallery close
 
   await open(page, 'Volvo');
   await button(page, 'Open photo 1 of 2').click();
+  await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeInViewport();
   await button(page, 'Next photo').click();
+  await expect(page.getByRole('img', { name: 'Photo 2 of 2' })).toBeInViewport();
   await button(page, 'Close').click();
   await expect(shown(page, '2 / 2')).toHaveCount(1);
   await expect(button(page, 'Open photo 2 of 2')).toBeInViewport({ ratio: 0.9 });
