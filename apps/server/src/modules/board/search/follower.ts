@@ -22,8 +22,7 @@ class Follower {
   constructor(private readonly context: Context) {}
 
   /** Requests share a look at the log, but only one that starts after they have arrived. */
-  current(): AdIndex | Promise<AdIndex> {
-    if (this.copy && this.version === this.context.dbVersion()) return this.copy.index;
+  current(): Promise<AdIndex> {
     return (this.waiting ??= this.lookNext());
   }
 
@@ -40,6 +39,7 @@ class Follower {
     const { db, dbVersion } = this.context;
     const version = dbVersion();
     const copy = (this.copy ??= await this.load());
+    if (version === this.version) return copy.index;
     const changes = await changesFrom(db, copy.seen);
     if (changes[0]?.number !== copy.seen) this.copy = undefined;
     else if (changes.length > 1) await this.apply(copy, changes.slice(1));
