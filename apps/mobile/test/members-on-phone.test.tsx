@@ -43,7 +43,9 @@ test("checkout opens the cinema in the in-app browser, and shows Paid only after
   const { data } = await axios.get(serverUrl(`/api/v1/events?category=cinema&date=${date}`));
   mockParams.sessionId = data.items[0].sessions[0].id;
   open(<CheckoutView />);
-  fireEvent.press(await find('Continue to checkout'));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Continue to checkout', busy: false }, PATIENTLY),
+  );
   await find('Pending');
   await waitFor(
     () => expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringContaining('orderRef=')),
