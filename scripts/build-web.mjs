@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { npm } from './npm.mjs';
 
 export default function buildWeb() {
-  console.error('Building the web app…');
+  console.error('Building the web app, which takes a minute or two the first time…');
   npm(['exec', '--', 'expo', 'export', '--platform', 'web', '--output-dir', '../../dist/web'], {
     cwd: 'apps/mobile',
     // One web build serves any language.

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -35,9 +35,9 @@ async function check(folder) {
     try {
       const [output] = await Promise.race([once(server.stdout, 'data'), exited]);
       const url = /running on (\S+)/.exec(output)[1];
-      await look(async (path) => {
+      await look(async (path, status = 200) => {
         const reply = await fetch(url + path);
-        assert.equal(reply.status, 200, path);
+        assert.equal(reply.status, status, path);
         return reply.text();
       });
     } finally {
@@ -49,14 +49,23 @@ async function check(folder) {
   assert.equal(existsSync(join(folder, 'node_modules/expo')), false);
   assert.match(run(['--help']), /restore <file>/);
   await whileServing('demo', { DEMO_ADS: '5' }, async (get) => {
-    assert.equal(JSON.parse(await get('/api/v1/ads')).items.length, 5);
+    const { items } = JSON.parse(await get('/api/v1/ads'));
+    assert.equal(items.length, 5);
+    assert.match(await get(`/ads/${items[0].id}`), /og:title/);
+    assert.match(await get('/ads/missing', 404), /<script src="\/_expo/);
     for (const page of ['/', '/backoffice']) {
       const files = [...(await get(page)).matchAll(/(?:src|href)="(\/[^"]+\.(?:js|css)[^"]*)"/g)];
       assert.notEqual(files.length, 0, page);
       for (const [, file] of files) await get(file);
     }
   });
-  await whileServing('start', {}, async () => {
+
+  // From here on it is the manual's own German city.
+  const manual = readFileSync(join(folder, 'node_modules/city-guide/docs/running.md'), 'utf8');
+  writeFileSync(join(folder, '.env'), /```dotenv\n(.*?)```/s.exec(manual)[1]);
+  await whileServing('start', {}, async (get) => {
+    for (const page of ['/', '/account/sign-in']) assert.match(await get(page), /lang="de.*Stadtblatt/s);
+    assert.deepEqual(JSON.parse(await get('/api/v1/emergency-numbers')).items, []);
     assert.match(run(['import', 'node_modules/city-guide/docs/feed.example.json']), /skipped 0/);
     assert.match(run(['backup', 'city.backup']), /Backed up/);
   });

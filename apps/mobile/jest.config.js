@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const COMPILED = [
   'react-native',
   '@react-native',
@@ -34,5 +36,5 @@ module.exports = {
   globalSetup: '<rootDir>/test/start-server.js',
   globalTeardown: '<rootDir>/test/stop-server.js',
   testTimeout: 180_000,
-  maxWorkers: 2,
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
 };

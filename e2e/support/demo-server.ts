@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -9,12 +9,14 @@ export const BACKOFFICE_KEY = 'a-back-office-key-for-the-browser-tests';
 
 export type DemoServer = { url: string; output: string[]; stop: () => Promise<void> };
 
-/** Starts the built demo on a free port and an empty folder. */
+/** Starts the built demo on a free port and an empty database. */
 export async function startDemoServer(
   settings: Record<string, string> = {},
   root = '.',
 ): Promise<DemoServer> {
   const folder = await mkdtemp(join(tmpdir(), 'city-guide-e2e-'));
+  const template = process.env.TEST_MIGRATED_TEMPLATE;
+  if (template) await cp(template, join(folder, 'database'), { recursive: true });
   const server = spawn(process.execPath, ['dist/cli.js', 'demo'], {
     cwd: root,
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: folder, DEMO_ADS: '0', BACKOFFICE_KEY, ...settings },

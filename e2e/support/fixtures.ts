@@ -1,17 +1,31 @@
 import { test as base, expect } from '@playwright/test';
 import { createApiClient, type ApiClient, type Member } from './api';
 import { startDemoServer, type DemoServer } from './demo-server';
+import { withServices } from './services';
 
 type TestFixtures = { client: ApiClient; member: Member };
-type WorkerFixtures = { settings: Record<string, string>; server: DemoServer };
+type WorkerFixtures = {
+  settings: Record<string, string>;
+  onServices: boolean;
+  storage: Record<string, string>;
+  server: DemoServer;
+};
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   /** The server's environment. A file that sets it with `test.use` gets a server of its own. */
   settings: [{}, { scope: 'worker', option: true }],
 
+  /** Whether the server runs on PostgreSQL and an S3 store. */
+  onServices: [false, { scope: 'worker', option: true }],
+
+  storage: [
+    ({ onServices }, provide) => (onServices ? withServices(provide) : provide({})),
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
   server: [
-    async ({ settings }, provide) => {
-      const server = await startDemoServer(settings);
+    async ({ settings, storage }, provide) => {
+      const server = await startDemoServer({ ...storage, ...settings });
       await provide(server);
       await server.stop();
     },

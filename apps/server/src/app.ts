@@ -67,8 +67,10 @@ import type { Context } from './platform/context';
 import { embeddedUpkeep } from './platform/database/upkeep';
 import { createApp } from './platform/http/create-app';
 import { protectApi, protectPages } from './platform/http/protection';
+import { siteFiles } from './platform/http/site-files';
 import { serveWebApp } from './platform/http/web-app';
 import { loadHashKey } from './platform/keyed-hash';
+import { sweepLeftovers, sweepSoon } from './platform/leftovers';
 import type { App, Module } from './platform/module';
 import { pageAssets } from './platform/pages/assets';
 import type { Scheduler } from './platform/scheduler';
@@ -77,7 +79,11 @@ const onDeletion: DeletionStep[] = [{ before: forgetSeller, after: removeDiscard
 
 /** All that the server is made of, in the order in which it is prepared. */
 export const MODULES: Module[] = Object.values({
-  platform: { pages: [pageAssets], prepare: [loadHashKey], tasks: [embeddedUpkeep, forgetOldActions] },
+  platform: {
+    pages: [pageAssets, siteFiles],
+    prepare: [loadHashKey, sweepSoon],
+    tasks: [embeddedUpkeep, forgetOldActions, sweepLeftovers],
+  },
 
   accounts: { api: [accountRoutes(onDeletion), blockRoutes] },
   policies: { pages: [policyPages], prepare: [contactNotes] },

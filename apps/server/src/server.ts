@@ -4,6 +4,7 @@ import { openListener } from './platform/http/listener';
 import { inTurn } from './platform/locks';
 import { createScheduler } from './platform/scheduler';
 import type { Settings } from './platform/settings';
+import { rememberCity } from './platform/stored-city';
 
 export async function startServer(settings: Settings) {
   const listener = await openListener(settings);
@@ -19,6 +20,7 @@ export async function startServer(settings: Settings) {
     const notes: string[] = [];
     await inTurn(context, 'start', async () => {
       await adoptDatabase(context);
+      await rememberCity(context);
       for (const prepare of MODULES.flatMap((module) => module.prepare ?? []))
         notes.push(...((await prepare(context)) ?? []));
     });

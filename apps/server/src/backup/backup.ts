@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { basename, dirname } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -6,7 +7,7 @@ import { pack } from 'tar-stream';
 import { photoKeys } from '../modules/board/photos/addresses';
 import { holdingPhotos } from '../modules/board/photos/removal';
 import type { Context } from '../platform/context';
-import { writeDurably } from '../platform/durable-files';
+import { removePartials, writeDurably } from '../platform/durable-files';
 import { OperatorError } from '../platform/problem';
 import type { Db } from '../schema/tables';
 import { MANIFEST_ENTRY, photoEntry, tableEntry, type Manifest } from './archive';
@@ -76,6 +77,7 @@ async function addEverything({ db, photos }: Context, add: AddEntry): Promise<st
 export async function backUp(context: Context, file: string): Promise<string> {
   if (!(await isInUse(context.db)))
     throw new OperatorError('There is no city here to back up. Check DATA_DIR and DATABASE_URL.');
+  await removePartials(dirname(file), { before: Date.now(), prefix: `${basename(file)}.` });
   const archive = pack();
   const add: AddEntry = (name, content) =>
     new Promise((resolve, reject) =>

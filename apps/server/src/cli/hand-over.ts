@@ -8,7 +8,7 @@ import { json, text } from 'node:stream/consumers';
 import type { Context } from '../platform/context';
 import { writeDurably } from '../platform/durable-files';
 import { newId } from '../platform/ids';
-import { OperatorError } from '../platform/problem';
+import { OperatorError, withCauses } from '../platform/problem';
 import { performTask, type TaskRequest } from './tasks';
 
 /** Holds a loopback address with a secret path. Only the server's own user can read it. */
@@ -22,7 +22,7 @@ export async function acceptTasks(context: Context) {
     try {
       reply.end(await performTask(context, (await json(incoming)) as TaskRequest));
     } catch (error) {
-      reply.writeHead(500).end((error as Error).message);
+      reply.writeHead(500).end(withCauses(error as Error));
     }
   });
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');

@@ -1,7 +1,9 @@
 #!/usr/bin/env node
+import { populate } from 'dotenv';
 import { existsSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { OperatorError, Problem } from '../platform/problem';
+import { readEnvFile } from '../platform/env-file';
+import { OperatorError, Problem, withCauses } from '../platform/problem';
 import { readSettings } from '../platform/settings';
 import { writeTexts } from '../platform/texts-file';
 import { runTask } from './run-task';
@@ -25,7 +27,7 @@ async function run([command, ...words]: string[]) {
   const allowRemoval = command === 'import' && words.includes(ALLOW_REMOVAL);
   const [file, ...rest] = allowRemoval ? words.filter((word) => word !== ALLOW_REMOVAL) : words;
   if ([command, file].some((word) => word === '--help' || word === '-h')) return console.log(USAGE);
-  if (command !== 'demo' && existsSync('.env')) process.loadEnvFile();
+  if (command !== 'demo' && existsSync('.env')) populate(process.env, readEnvFile('.env'));
   if ((command === 'start' || command === 'demo') && !file) return serve(readSettings(command, process.env));
   if ((command === 'import' || command === 'backup' || command === 'restore') && file && rest.length === 0) {
     return console.log(
@@ -48,6 +50,6 @@ try {
     error instanceof OperatorError ||
     error instanceof Problem ||
     (error instanceof Error && 'syscall' in error);
-  console.error(isExplained ? error.message : error);
+  console.error(isExplained ? withCauses(error) : error);
   process.exit(1);
 }

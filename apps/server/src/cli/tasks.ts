@@ -6,13 +6,17 @@ import { importFeed } from '../modules/guide/feed/import-feed';
 import { adoptDatabase } from '../open-context';
 import type { Context } from '../platform/context';
 import { OperatorError } from '../platform/problem';
+import { inStoredCity, rememberCity } from '../platform/stored-city';
 
 export type TaskRequest = { task: 'import' | 'backup' | 'restore'; file: string; allowRemoval?: boolean };
 
-async function importFile(context: Context, { file, allowRemoval }: TaskRequest): Promise<string> {
+async function importFile(opened: Context, { file, allowRemoval }: TaskRequest): Promise<string> {
   const bytes = await readFile(file);
-  await adoptDatabase(context);
-  await settleSampleCity(context);
+  await adoptDatabase(opened);
+  const context = await inStoredCity(opened);
+  await rememberCity(context);
+  // Only a server loads the sample, whose pictures are at its own address.
+  if (!context.settings.city.isSample) await settleSampleCity(context);
   const report = await importFeed(context, { source: 'command', allowRemoval }, () => ({ bytes }));
   const { imported, skipped, skippedCount, dropped = [], failure } = report;
   const lines = [

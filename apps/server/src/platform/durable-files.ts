@@ -1,6 +1,15 @@
-import { open, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { newId } from './ids';
+
+// A file of `writeDurably`, or the folder of an embedded database in the making.
+const PARTIAL = /\.[\w-]+\.partial$|^database\.partial-\w+$/;
+
+/** For `catch`: a file that is not there gives undefined. */
+export function unlessMissing(error: NodeJS.ErrnoException) {
+  if (error.code === 'ENOENT') return undefined;
+  throw error;
+}
 
 /** Makes a file's content, or a folder's entries, survive a power cut. */
 export async function flushPath(path: string) {
@@ -20,4 +29,17 @@ export async function writeDurably(path: string, content: Parameters<typeof writ
     await rm(partial, { force: true });
   }
   await flushPath(dirname(path));
+}
+
+/** Removes a folder's unfinished files that were last written to before a moment. */
+export async function removePartials(
+  folder: string,
+  { before, prefix = '' }: { before: number; prefix?: string },
+) {
+  const names = (await readdir(folder).catch(unlessMissing)) ?? [];
+  for (const name of names.filter((each) => each.startsWith(prefix) && PARTIAL.test(each))) {
+    const path = join(folder, name);
+    const found = await stat(path).catch(unlessMissing);
+    if (found && found.mtimeMs < before) await rm(path, { recursive: true, force: true });
+  }
 }

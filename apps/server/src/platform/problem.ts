@@ -42,3 +42,7 @@ export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: u
 
 /** Stops a command with this message and no stack trace. */
 export class OperatorError extends Error {}
+
+/** An error's message and those of its causes, which an operator needs and a user is not shown. */
+export const withCauses = ({ message, cause }: Error): string =>
+  cause instanceof Error ? `${message}\n  ${withCauses(cause)}` : message;

@@ -6,10 +6,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { packagePath } from '../platform/paths';
+import { readStoredValue } from '../platform/stored-values';
 import { boardOf, sofa } from '../test/board';
 import { codeFlow, visit } from '../test/browser';
 import { WARSAW } from '../test/cities';
 import { officeOf } from '../test/office';
+import { runCommand } from '../test/process';
 import { startTestServer } from '../test/server';
 import { MIGRATIONS } from './migrations/all';
 
@@ -29,8 +32,14 @@ test('the data folder of release 0.1.0 opens whole', async () => {
   const { DATA_DIR, madeAt, answers, photos, queue, moderatorToken, resetToken } = unpackRelease();
   vi.useFakeTimers({ toFake: ['Date'], now: new Date(madeAt), shouldAdvanceTime: true });
   onTestFinished(() => vi.useRealTimers());
+  // As from cron, before the new release has been told the city.
+  expect(await runCommand(['import', packagePath('docs', 'feed.example.json')], { DATA_DIR })).toEqual({
+    code: 1,
+    output: expect.stringContaining('belongs to a real city'),
+  });
   const server = await startTestServer({ mode: 'start', env: { DATA_DIR, ...WARSAW } });
   onTestFinished(server.stop);
+  expect(await readStoredValue(server.db, 'currency')).toBe('PLN');
 
   expect(answers).toHaveLength(132);
   for (const { path, token, ...answer } of answers)

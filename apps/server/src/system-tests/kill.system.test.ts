@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { createDice } from '../demo/sample-ads/dice';
@@ -31,6 +32,9 @@ it('keeps every acknowledged ad and photo through 30 rounds of kill -9', async (
   }
 
   const server = await spawnServer(env);
+  const partials = () =>
+    readdirSync(env.DATA_DIR, { recursive: true }).filter((name) => name.includes('.partial'));
+  await expect.poll(partials, { timeout: 30_000 }).toEqual([]);
   const listed = await server.all('/ads');
   expect(listed.map((ad) => ad.id)).toEqual(expect.arrayContaining(ads.map((ad) => ad.id)));
   expect((await server.get('/ads/facets')).total).toBe(listed.length);

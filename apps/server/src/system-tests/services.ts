@@ -91,6 +91,7 @@ export async function startS3() {
   }
   return {
     env: { S3_URL: bucket, S3_ACCESS_KEY_ID: keys.accessKey, S3_SECRET_ACCESS_KEY: keys.secretKey },
+    listing: async () => (await client.fetch(bucket)).text(),
     async remove() {
       weed.kill('SIGKILL');
       await once(weed, 'exit');

@@ -1,6 +1,8 @@
 import { DAY } from '@city-guide/contract/common/durations';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
+import { openPhotoStore } from '../platform/photo-store/open';
+import { readSettings } from '../platform/settings';
 import { boardOf, truck } from '../test/board';
 import { codeFlow, newAccount } from '../test/browser';
 import { runCommand, spawnServer } from '../test/process';
@@ -76,6 +78,13 @@ it('shares photos through an S3 store, and backs them up from it', async () => {
 
   const [file, onDisk] = [join(envs[0].DATA_DIR, 'city.backup'), await storageForTest()];
   expect((await runCommand(['backup', file], envs[0])).code).toBe(0);
+  expect(
+    await runCommand(['backup', 'lost.backup'], { ...envs[0], S3_URL: `${s3.env.S3_URL}-mistyped` }),
+  ).toEqual({
+    code: 1,
+    output: expect.stringContaining('NoSuchBucket'),
+  });
+  expect(await openPhotoStore(readSettings('start', s3.env)).get('missing.jpg')).toBeUndefined();
   expect((await runCommand(['restore', file], onDisk)).code).toBe(0);
   await b.ok('DELETE', `/ads/${ad.id}`, { token });
   expect([await statusAt(a.url), await statusAt((await spawnServer(onDisk)).url)]).toEqual([404, 200]);

@@ -43,6 +43,7 @@ export function codeFlow(url: string, overrides: Record<string, string> = {}) {
   }
 
   return {
+    query,
     start: () => visit(`${url}/api/auth/oauth2/authorize?${query}`),
     submit,
     exchange,

@@ -1,4 +1,4 @@
-export const BACKOFFICE_KEY = 'key-for-tests';
+export const BACKOFFICE_KEY = 'a-back-office-key-for-the-server-tests';
 
 type CallOptions = { token?: string; body?: unknown; headers?: Record<string, string> };
 

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { freshStorage, startTestServer, type Options, type TestServer } from './start';
+import { startTestServer, type Options, type TestServer } from './start';
+import { freshStorage } from './storage';
 
-export { freshStorage, startTestServer, type TestServer } from './start';
+export { freshStorage, startTestServer, type TestServer };
 
 /** One server for all the tests of a file. Its properties are there once the first test starts. */
 export function serverForTests(options?: Options): TestServer {

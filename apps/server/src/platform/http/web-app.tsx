@@ -7,8 +7,12 @@ import type { App, Module } from '../module';
 import { packagePath } from '../paths';
 import { notFound } from '../problem';
 
-const NOT_SCREENS = /^\/(api|demo|backoffice|photos|_expo|assets)(\/|$)/;
+// No screen has a dot in its first part, as /sitemap.xml and /.well-known do.
+const NOT_SCREENS = /^\/((api|demo|backoffice|photos|_expo|assets)(\/|$)|[^/.]*\.)/;
 const HASHED_FILE = /[.-][0-9a-f]{32}/;
+
+/** A module's `head` for a screen whose subject is not there. The app still opens, under status 404, and says so. */
+export const MISSING = <meta name="robots" content="noindex" />;
 
 /** Serves the app's web build. Every address that is not a file or a route is one of its screens. */
 export async function serveWebApp(app: App, context: Context, modules: Module[]) {
@@ -44,6 +48,7 @@ export async function serveWebApp(app: App, context: Context, modules: Module[])
       </>,
     );
     return reply
+      .code(extras.includes(MISSING) ? 404 : 200)
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
       .send(

@@ -1,7 +1,7 @@
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoStore } from '../context';
-import { flushPath, writeDurably } from '../durable-files';
+import { flushPath, unlessMissing, writeDurably } from '../durable-files';
 
 export function createDiskStore(root: string): PhotoStore {
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);
@@ -11,11 +11,7 @@ export function createDiskStore(root: string): PhotoStore {
       if (created) await Promise.all([flushPath(root), flushPath(dirname(root))]);
       await writeDurably(pathOf(key), bytes);
     },
-    get: (key) =>
-      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return undefined;
-        throw error;
-      }),
+    get: (key) => readFile(pathOf(key)).catch(unlessMissing),
     remove: (key) => rm(pathOf(key), { force: true }),
   };
 }

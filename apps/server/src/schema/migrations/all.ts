@@ -20,6 +20,7 @@ import feedSafeguards from './0700-feed-safeguards';
 import ticketChanges from './0710-ticket-changes';
 import truePrices from './0800-true-prices';
 import repeats from './0810-repeats';
+import storedCity from './0950-stored-city';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0710-ticket-changes': ticketChanges,
   '0800-true-prices': truePrices,
   '0810-repeats': repeats,
+  '0950-stored-city': storedCity,
 };

@@ -1,13 +1,15 @@
 import { formatPrice, keyFactsOf } from '@city-guide/contract/board/facts';
 import type { Context } from '../../../platform/context';
+import { MISSING } from '../../../platform/http/web-app';
 import { publicView } from '../views/ad-views';
 import { findAd } from './reading';
 
 /** The title and picture that a messenger shows for a shared ad. */
 export async function adLinkPreview(context: Context, path: string) {
-  const id = /^\/ads\/([\w-]+)$/.exec(path)?.[1];
-  const found = id && (await findAd(context.db, id));
-  if (!found) return null;
+  const id = /^\/ads\/([^/]+)\/?$/.exec(path)?.[1];
+  if (!id) return null;
+  const found = await findAd(context.db, id);
+  if (!found) return MISSING;
   const { city } = context.settings;
   const ad = publicView(context, found.ad, found.seller);
   const summary = [formatPrice(ad, city), keyFactsOf(ad, city.locale)].filter(Boolean).join(' · ');
