@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { HERMES_GAPS } from './apps/mobile/scripts/hermes-gaps.cjs';
 
 const APP = 'apps/mobile/src';
 const SERVER = 'apps/server/src';
@@ -112,6 +113,16 @@ export default defineConfig(
     files: [`${APP}/**`, `${CONTRACT}/**`],
     ignores: [`${CONTRACT}/texts/{languages,*/server,*/all}.ts`],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [serverTexts] }] },
+  },
+  {
+    files: [`${APP}/**`, `${CONTRACT}/**`],
+    ignores: [...TESTS, '**/*.web.*', `${CONTRACT}/texts/languages.ts`],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_GAPS.map((gap) => ({ ...gap, message: "The phones' engine, Hermes, lacks it." })),
+      ],
+    },
   },
   {
     files: [`${APP}/theme/**`, `${SERVER}/**`, `${CONTRACT}/**`],

@@ -7,6 +7,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 import { takenFrom } from './scripts/emergency-numbers.cjs';
+import { hasMapsKey } from './scripts/maps-key.cjs';
 
 const ACCENT = '#C8F763';
 const CANVAS = '#F5F7F5';
@@ -22,7 +23,7 @@ const wording: Wording | undefined =
 const permissions = { ...english.permissions, ...wording?.texts.permissions };
 
 // A shared ad opens in the app only from an https address.
-const linkHost = server?.startsWith('https://') ? new URL(server).host : undefined;
+const linkHost = server?.startsWith('https://') ? new URL(server).hostname : undefined;
 
 /** Since Android 11 an app sees a dialler only if its manifest says that it looks for one. */
 const withDiallerQuery: ConfigPlugin = (config) =>
@@ -50,6 +51,8 @@ const app: ExpoConfig = {
   slug: 'city-guide',
   scheme: 'cityguide',
   icon: './assets/icon.png',
+  orientation: 'portrait',
+  // On Android this takes effect only through expo-system-ui.
   userInterfaceStyle: 'light',
   ios: {
     bundleIdentifier: appId,
@@ -87,6 +90,8 @@ const app: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: CANVAS },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    // Without scenes, a build with the iOS 27 SDK crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png' }],
@@ -104,12 +109,16 @@ const app: ExpoConfig = {
         locationWhenInUsePermission: permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The library always links CoreMotion, and the App Store refuses an upload that gives no purpose for it.
+        motionUsagePermission: permissions.motion,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey.android, iosGoogleMapsApiKey: mapsKey.ios }],
   ],
-  extra: { wording, hasMapsKey: { android: Boolean(mapsKey.android), ios: Boolean(mapsKey.ios) } },
+  extra: {
+    wording,
+    hasMapsKey: { android: hasMapsKey('android', mapsKey.android), ios: hasMapsKey('ios', mapsKey.ios) },
+  },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -10,7 +10,6 @@ const COMPILED = [
   'react-redux',
   '@reduxjs',
   '@shopify/flash-list',
-  '@formatjs',
 ];
 
 const onPhone = (platform) => ({

@@ -109,6 +109,7 @@ test.each([true, false])("with a Maps key: %s, the map is Google's only then", a
   fireEvent.press(screen.getByText('Map'));
   expect(screen.UNSAFE_queryAllByType('MapView')).toHaveLength(hasKey ? 1 : 0);
   if (!hasKey) return;
+  expect(screen.UNSAFE_getByType('MapView').props.userInterfaceStyle).toBe('light');
   const marker = await waitFor(
     () => screen.UNSAFE_getByProps({ accessibilityLabel: 'Anchor Café' }),
     PATIENTLY,

@@ -1,44 +1,84 @@
+// Reads the native project that `expo prebuild` writes. It works on a copy, so a developer's own project stays.
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Platform } from 'react-native';
 
 const settings = {
-  EXPO_PUBLIC_API_URL: 'https://guide.example.org',
+  PATH: process.env.PATH,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_PUBLIC_API_URL: 'https://guide.example.org:8443',
   GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
   GOOGLE_MAPS_IOS_KEY: 'ios-maps-key',
 };
 
-const output = execFileSync(
-  process.execPath,
-  [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-  {
-    env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+const project = mkdtempSync(join(tmpdir(), 'city-guide-native-'));
+const read = (path) => readFileSync(join(project, Platform.OS, path), 'utf8');
+const npm = (command, env) =>
+  execFileSync('npm', command.split(' '), {
+    cwd: project,
+    env: { ...settings, ...env },
     encoding: 'utf8',
-  },
-);
-const { ios, android } = JSON.parse(output)._internal.modResults;
+    stdio: 'pipe',
+  });
+
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'scripts'])
+    cpSync(join(__dirname, '..', name), join(project, name), { recursive: true });
+  symlinkSync(join(__dirname, '../../../node_modules'), join(project, 'node_modules'));
+  // The step that npm runs before `npm run ios` and `npm run android`.
+  npm(`run pre${Platform.OS}`);
+});
+afterAll(() => rmSync(project, { recursive: true }));
+
+test("uses Google's map only with the key that the native project was made with", () => {
+  const hasKey = (env) => JSON.parse(npm('exec -- expo config --json', env)).extra.hasMapsKey[Platform.OS];
+  expect(hasKey()).toBe(true);
+  expect(hasKey({ GOOGLE_MAPS_ANDROID_KEY: 'added-later', GOOGLE_MAPS_IOS_KEY: 'added-later' })).toBe(false);
+});
 
 if (Platform.OS === 'ios') {
-  test('asks for the camera, photos and location in use, and nothing else', () => {
-    const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const info = () => plist.parse(read('CityGuide/Info.plist'));
+
+  test('gives a purpose for each protected service that it links, and no other', () => {
+    const asked = Object.keys(info()).filter((key) => key.endsWith('UsageDescription'));
     // The development client adds the local network, and a build phase of its own removes it from releases.
     expect(asked.filter((key) => key !== 'NSLocalNetworkUsageDescription').sort()).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
-    expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
-    expect(ios.entitlements).toEqual({
+    expect(info().NSMotionUsageDescription).toContain('does not read');
+    expect(info().UIBackgroundModes).toBeUndefined();
+    expect(plist.parse(read('CityGuide/CityGuide.entitlements'))).toEqual({
       'com.apple.developer.associated-domains': ['applinks:guide.example.org'],
     });
   });
 
+  test('starts through a scene, in portrait and light', () => {
+    expect(JSON.stringify(info().UIApplicationSceneManifest)).toContain('ExpoAppSceneDelegate');
+    expect(read('CityGuide/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(read('CityGuide/AppDelegate.swift')).not.toContain('startReactNative');
+    expect(info().UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+    expect(info().UIUserInterfaceStyle).toBe('Light');
+  });
+
   test('can find the dialler, return from sign-in and show a map', () => {
-    expect(ios.infoPlist.LSApplicationQueriesSchemes).toContain('tel');
-    expect(ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('cityguide');
-    expect(ios.infoPlist.GMSApiKey).toBe('ios-maps-key');
+    expect(info().LSApplicationQueriesSchemes).toContain('tel');
+    expect(info().CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('cityguide');
+    expect(read('CityGuide/AppDelegate.swift')).toContain('GMSServices.provideAPIKey("ios-maps-key")');
   });
 } else {
-  const { manifest } = android.manifest;
+  let manifest;
+  beforeAll(async () => {
+    const path = join(project, 'android/app/src/main/AndroidManifest.xml');
+    ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(path));
+  });
 
   test('asks only for the permissions that it uses', () => {
     const asked = manifest['uses-permission']
@@ -52,6 +92,13 @@ if (Platform.OS === 'ios') {
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('stays in portrait and light', () => {
+    expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
+    expect(read('app/src/main/res/values/strings.xml')).toMatch(
+      /expo_system_ui_user_interface_style[^>]*>light</,
+    );
   });
 
   test('can find the dialler, return from sign-in, open shared ads and show a map', () => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTurnEnd } from '@/hooks/useTurnEnd';
@@ -10,6 +10,7 @@ import { COLUMN_WIDTH, palette, radius, space } from '@/theme';
 
 import { Heading } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { Locked } from './Locked';
 import { Row } from './Stacks';
@@ -38,14 +39,7 @@ export function Sheet({ visible = true, title, onClose, locked = false, tall, fo
 
   if (!visible || !inFront) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay transparent aria-label={title} onRequestClose={close}>
       <KeyboardAvoidingView behavior="padding" style={[look.scrim, { paddingTop: top + space.sheet }]}>
         <Pressable
           aria-hidden
@@ -75,7 +69,7 @@ export function Sheet({ visible = true, title, onClose, locked = false, tall, fo
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -3,7 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from './i18n';
-import { SystemDateFormat } from './intl/system';
 
 type Moment = string | number | Date;
 type Conventions = { locale?: string; timeZone?: string; currency?: string };
@@ -24,7 +23,7 @@ export function createFormat({ locale, timeZone, currency }: Conventions) {
   const formatters = new Map<string, Intl.DateTimeFormat>();
   function date(moment: Moment, options: Intl.DateTimeFormatOptions) {
     const key = JSON.stringify(options);
-    const formatter = formatters.get(key) ?? new SystemDateFormat(locale, { timeZone, ...options });
+    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, { timeZone, ...options });
     formatters.set(key, formatter);
     return formatter.format(new Date(moment));
   }

@@ -1,7 +1,4 @@
-import Constants from 'expo-constants';
+// The demo listens on loopback, which the iOS simulator shares and `adb reverse` lends to Android.
+const DEMO = 'http://127.0.0.1:4000';
 
-// A development build with no setting talks to the machine that serves its bundle.
-const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-
-export const serverOrigin = new URL(process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:4000`)
-  .origin;
+export const serverOrigin = new URL(process.env.EXPO_PUBLIC_API_URL ?? DEMO).origin;

@@ -1,6 +1,10 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
-/** Reached only when no sign-in is waiting for this address. */
-export default function StrayCallback() {
-  return <Redirect href="/" />;
+import { useSignedIn } from '@/hooks/useSignedIn';
+
+/** Reached only when no sign-in is waiting for this address, as after Android ended the app behind the browser. */
+export default function UnawaitedReturn() {
+  const { code, state } = useLocalSearchParams<{ code?: string; state?: string }>();
+  const signedIn = useSignedIn();
+  return <Redirect href={state && !signedIn ? { pathname: '/sign-in', params: { code, state } } : '/'} />;
 }

@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '@/theme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Overlay } from '../Overlay';
 import { Row } from '../Stacks';
 import { Pager } from './Pager';
 import { Zoomable } from './Zoomable';
@@ -27,13 +28,7 @@ export function FullScreenGallery({ urls, index, onIndexChange, onClose }: Props
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('gallery.title')}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={t('gallery.title')} onRequestClose={onClose}>
       <StatusBar style="light" />
       <View style={[look.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
         <Row spread style={look.bar}>
@@ -85,7 +80,7 @@ export function FullScreenGallery({ urls, index, onIndexChange, onClose }: Props
           />
         </Row>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -44,6 +44,7 @@ function TiledMap({ area, pins, here, chosenId, controls }: PinMapProps) {
         onRegionChangeComplete={report}
         moveOnMarkerPress={false}
         toolbarEnabled={false}
+        userInterfaceStyle="light"
         style={look.map}
       >
         {pins.map((pin) => (

@@ -4,7 +4,8 @@ import { locate } from './locate';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  getForegroundPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
   getCurrentPositionAsync: jest.fn(),
 }));
 jest.useFakeTimers();
@@ -27,4 +28,21 @@ test.each([
 test('location switched off is unavailable, not refused', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
   expect(await locate()).toBe('unavailable');
+});
+
+test.each([true, false])('a refusal, with canAskAgain %s, asks for no position', async (canAskAgain) => {
+  jest.clearAllMocks();
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain,
+  });
+  expect(await locate()).toBe('refused');
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test('a look that the member did not ask for shows no prompt', async () => {
+  jest.clearAllMocks();
+  expect(await locate({ mayAsk: false })).toBe('refused');
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

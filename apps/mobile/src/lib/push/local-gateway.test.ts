@@ -31,3 +31,19 @@ test('a listener hears the tap that started the app, then later ones', () => {
   Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](tap('/my-ads'));
   expect(listener.mock.calls).toEqual([[{ path: '/ads/1' }], [{ path: '/my-ads' }]]);
 });
+
+test.each([
+  [{ status: 'granted', granted: true }, true],
+  [{ status: 'denied', granted: false, canAskAgain: false }, false],
+])('registering makes the channel before it asks, and %j gives %s', async (answer, isAllowed) => {
+  const { requestPermissionsAsync: ask, setNotificationChannelAsync: makeChannel } = Notifications;
+  ask.mockResolvedValue(answer);
+  expect(await pushGateway.register()).toBe(isAllowed);
+  expect(makeChannel.mock.invocationCallOrder[0]).toBeLessThan(ask.mock.invocationCallOrder[0]);
+});
+
+test('signing out takes away both the waiting and the shown notifications', async () => {
+  await pushGateway.unregister();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});

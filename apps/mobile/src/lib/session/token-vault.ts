@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 // The iOS keychain outlives a reinstall and the app's own storage does not, so a secret counts only with its mark.
-const MARKS = { 'session-token': 'has-session', 'retired-tokens': 'has-retired-tokens' };
+const MARKS = {
+  'session-token': 'has-session',
+  'retired-tokens': 'has-retired-tokens',
+  'sign-in-request': 'has-sign-in-request',
+};
 
 type Secret = keyof typeof MARKS;
 

@@ -1,7 +1,9 @@
 import { PHOTO_LIMITS } from '@city-guide/contract/board/limits';
 import { nanoid } from '@reduxjs/toolkit';
+import type { ImagePickerAsset } from 'expo-image-picker';
 
 import { photoShelf } from '@/lib/drafts/photo-shelf';
+import { notePickingFor, takeStrandedPhotos } from '@/lib/drafts/stranded-photos';
 import { toFailure } from '@/lib/failure';
 import { i18n } from '@/lib/i18n';
 import { offerUndo } from '@/lib/member/undo';
@@ -53,10 +55,18 @@ export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
     return t('unreadable');
   }
 
+  const roomLeft = () => PHOTO_LIMITS.perAd - photos().length;
+
   async function add(source: PhotoSource) {
-    const room = PHOTO_LIMITS.perAd - photos().length;
-    const picked = await pickPhotos(source, room).catch(() => null);
-    if (!picked) return note(t(source === 'camera' ? 'noCamera' : 'unreadable'));
+    // Not awaited, since a browser opens its chooser only within the tap. Picking works without it.
+    notePickingFor(getState().draft).catch(() => {});
+    const picked = await pickPhotos(source, roomLeft()).catch(() => null);
+    if (picked) take(picked);
+    else note(t(source === 'camera' ? 'noCamera' : 'unreadable'));
+  }
+
+  function take(picked: ImagePickerAsset[]) {
+    const room = roomLeft();
     note(picked.length > room ? t('tooMany', { max: PHOTO_LIMITS.perAd }) : undefined);
 
     // One at a time, because a decoded camera picture takes some 50 MB.
@@ -77,6 +87,11 @@ export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
 
   /** Uploads whatever is not on the server yet, and gives the first failure. */
   async function uploadRest() {
+    const stranded = takeStrandedPhotos(getState().draft);
+    if (stranded.length > 0) {
+      dispatch({ type: 'stepped', step: 'photos' });
+      take(stranded);
+    }
     const waiting = photos().filter((photo) => !photo.uploaded);
     return (await Promise.all(waiting.map(({ key }) => upload(key)))).find(Boolean);
   }

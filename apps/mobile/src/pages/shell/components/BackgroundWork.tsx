@@ -8,6 +8,7 @@ import { useCityRefresh } from '../business/useCityRefresh';
 import { useDraftPhotoSweep } from '../business/useDraftPhotoSweep';
 import { useMemberRefresh } from '../business/useMemberRefresh';
 import { useNoticeDelivery } from '../business/useNoticeDelivery';
+import { useStrandedPhotos } from '../business/useStrandedPhotos';
 import { useTextsRefresh } from '../business/useTextsRefresh';
 import { useTokenRevocation } from '../business/useTokenRevocation';
 
@@ -21,6 +22,7 @@ export function BackgroundWork() {
   useNoticeDelivery();
   useTicketWatch();
   useDraftPhotoSweep();
+  useStrandedPhotos();
   useTokenRevocation();
   return null;
 }

@@ -22,11 +22,15 @@ export function AppFrame() {
           <View role="main" style={look.column}>
             <Stack
               {...keepCovered.stack}
-              screenOptions={{
+              screenOptions={({ route }) => ({
                 ...keepCovered.stackScreen,
                 headerShown: false,
                 contentStyle: { backgroundColor: palette.canvas },
-              }}
+                // Since iOS 26 a swipe anywhere would go back, over galleries, maps and forms too.
+                fullScreenGestureEnabled: false,
+                // The ad form is left by its own button, which saves the draft to the account.
+                gestureEnabled: route.name !== 'post',
+              })}
             />
             <ToastHost />
           </View>

@@ -59,6 +59,7 @@ export const common = {
       'Your sign-in has ended. Sign in to the same account to carry on. Another account removes your unsent work from this device.',
     endedFor:
       'The sign-in of {{name}} has ended. Sign in to that account to carry on. Another account removes its unsent work from this device.',
+    done: 'You’re signed in.',
     failed: 'Signing in didn’t finish. Check your connection, allow pop-ups and try again.',
   },
   unsent: {

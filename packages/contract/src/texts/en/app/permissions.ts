@@ -3,4 +3,6 @@ export const permissions = {
   photos: 'Choose photos for your ads.',
   camera: 'Take photos for your ads.',
   location: 'Show the places nearest to you.',
+  motion:
+    'Motion sensing comes with the location service that finds places near you. The app does not read your motion or activity.',
 } as const;
