@@ -1,0 +1,73 @@
+export const account = {
+  guest: {
+    title: 'Sie sind als Gast unterwegs',
+    message: 'Melden Sie sich an, um zu inserieren, Favoriten zu merken und Tickets zu kaufen.',
+  },
+  banned: 'Ihr Konto ist für Beiträge gesperrt: {{reason}}',
+  groups: { guide: 'In der Stadt', own: 'Ihr Bereich', settings: 'Einstellungen', about: 'Über uns' },
+  links: {
+    news: 'Nachrichten',
+    jobs: 'Jobs',
+    promotions: 'Angebote',
+    leisure: 'Freizeit',
+    photoReports: 'Fotoserien',
+    weather: 'Wetter',
+    emergency: 'Notruf',
+    myAds: 'Meine Anzeigen',
+    myPosts: 'Meine Profile und Stellen',
+    myTickets: 'Meine Tickets',
+    myReviews: 'Meine Bewertungen',
+    favourites: 'Favoriten',
+    inbox: 'Postfach',
+    terms: 'Bedingungen und Datenschutz',
+    contact: 'Kontakt',
+    backOffice: 'Moderation',
+  },
+  employer: { label: 'Ich bin Arbeitgeber', hint: 'Stellen ausschreiben und Bewerberprofile lesen.' },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Ihre Anzeigen, Entwürfe und Tickets bleiben in Ihrem Konto und werden von diesem Gerät entfernt.',
+    unsentTitle: 'Nicht Gesendetes verwerfen?',
+    unsent: 'Das konnte nicht in Ihrem Konto gespeichert werden und geht beim Abmelden verloren:',
+    forms_one: '{{count}} nicht gesendeter Beitrag (Kommentar, Bewertung oder Job)',
+    forms_other: '{{count}} nicht gesendete Beiträge (Kommentare, Bewertungen oder Jobs)',
+    stay: 'Angemeldet bleiben',
+    discard: 'Verwerfen und abmelden',
+    done: 'Abgemeldet',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Ihr Konto löschen?',
+    message:
+      'Ihre Anzeigen, Fotos, Bewerberprofile, Stellen, Bewertungen, Kommentare, Favoriten und Tickets werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Mein Konto löschen',
+    done: 'Ihr Konto ist gelöscht',
+  },
+  notices: {
+    title: 'Mitteilungen',
+    moderation: {
+      label: 'Moderation',
+      hint: 'Eine Ihrer Anzeigen oder Stellen wird freigegeben, abgelehnt oder entfernt.',
+    },
+    expiry: { label: 'Ablauf', hint: 'Eine Ihrer Anzeigen läuft bald ab oder ist abgelaufen.' },
+    savedSearches: {
+      label: 'Gespeicherte Suchen',
+      hint: 'Neue Anzeigen passen zu einer gespeicherten Suche.',
+    },
+    note: 'Mitteilungen kommen in Ihr Postfach, wenn Sie die App öffnen. Bei geschlossener App kommen nur Erinnerungen an den Ablauf.',
+    denied:
+      'Mitteilungen dieser App sind in den Einstellungen Ihres Telefons ausgeschaltet und erscheinen daher nur im Postfach.',
+    openSettings: 'Einstellungen öffnen',
+  },
+  blocked: {
+    title: 'Blockierte Mitglieder',
+    since: 'Blockiert: {{date}}',
+    unblock: 'Aufheben',
+    unblockNamed: 'Blockierung von {{name}} aufheben',
+    done: 'Blockierung aufgehoben',
+    empty: 'Sie haben niemanden blockiert',
+    emptyHint: 'Um ein Mitglied zu blockieren, wählen Sie bei einem seiner Beiträge „Melden“.',
+  },
+};

@@ -1,0 +1,33 @@
+export const inbox = {
+  title: 'Postfach',
+  channel: 'Ihre Anzeigen und Suchen',
+  new: 'Neu',
+  empty: 'Hier ist noch nichts',
+  emptyHint: 'Neues zu Ihren Anzeigen und gespeicherten Suchen erscheint hier.',
+  kinds: {
+    approved: 'Freigegeben und online',
+    rejected: 'Abgelehnt',
+    'edit-approved': 'Ihre Änderung ist online',
+    'edit-rejected': 'Ihre Änderung wurde abgelehnt',
+    'taken-down': 'Entfernt',
+    expiring: 'Läuft bald ab',
+    expired: 'Abgelaufen',
+    'session-moved': 'Ihre Vorstellung wurde verlegt',
+    'session-cancelled': 'Ihre Vorstellung fällt aus',
+    'session-restored': 'Ihre Vorstellung findet doch statt',
+    'saved-ad-gone': 'Eine gemerkte Anzeige wurde entfernt',
+    'password-link': 'Die Moderation hat einen Passwort-Link ausgestellt',
+  },
+  about: {
+    ad: '{{subject}}',
+    vacancy: '{{subject}}',
+    resume: 'Ihr Bewerberprofil „{{subject}}“',
+    comment: 'Ihr Kommentar zu „{{subject}}“',
+    review: 'Ihre Bewertung von „{{subject}}“',
+    ticket: 'Ihr Ticket für „{{subject}}“',
+    account:
+      'Damit lässt sich ein neues Passwort für Ihr Konto setzen. Falls Sie nicht darum gebeten haben, melden Sie sich bei uns.',
+  },
+  matches_one: '{{count}} neuer Treffer',
+  matches_other: '{{count}} neue Treffer',
+};

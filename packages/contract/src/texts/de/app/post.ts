@@ -1,0 +1,97 @@
+export const post = {
+  title: 'Anzeige aufgeben',
+  step: 'Schritt {{step}} von {{total}}',
+  draftSaved: 'Gespeichert',
+  closed: {
+    draft: 'Als Entwurf unter „Meine Anzeigen“ gespeichert',
+    edit: 'Ihre Änderungen bleiben auf diesem Gerät, bis Sie sie speichern.',
+    posted: 'Diese Anzeige wurde gesendet. Sie steht unter „Meine Anzeigen“.',
+    unsure:
+      'Ihre Anzeige ist vielleicht schon gesendet. „Meine Anzeigen“ zeigt es, sobald Sie wieder online sind.',
+  },
+  stopped: {
+    deleted:
+      'Diese Anzeige wurde anderswo gelöscht. Was Sie hier sehen, ist jetzt ein Entwurf, den Sie neu aufgeben können.',
+    posted: 'Dieser Entwurf wurde schon gesendet. Speichern ändert jetzt diese Anzeige.',
+  },
+  steps: {
+    category: {
+      title: 'Was bieten Sie an?',
+      hint: 'Wählen Sie, wo man danach suchen würde.',
+      next: 'Weiter: Details',
+    },
+    details: { title: 'Die Details', hint: '{{scope}}. Danach wird gefiltert.', next: 'Weiter: Fotos' },
+    photos: {
+      title: 'Fotos hinzufügen',
+      hint: 'Das erste ist das Titelbild. Zum Sortieren halten und ziehen.',
+      next: 'Weiter: Preis',
+    },
+    price: {
+      title: 'Preis und Telefon',
+      hint: 'Prüfen Sie die Vorschau und senden Sie dann.',
+      next: 'Inserieren',
+    },
+  },
+  saveChanges: 'Speichern',
+  resume: 'Entwurf fortsetzen',
+  unlistedMake: 'Nicht in unserer Liste. Die Marke wird so gespeichert, wie Sie sie schreiben.',
+  moreDetails: 'Weitere Details: {{fields}}',
+  suggestedTitle: '{{name}}, {{year}}',
+  fields: {
+    category: 'Kategorie',
+    subcategory: 'Unterkategorie',
+    photoIds: 'Fotos',
+    title: 'Titel',
+    description: 'Beschreibung',
+    descriptionHint: 'Zustand, Vorgeschichte, Zubehör …',
+    priceType: 'Art des Preises',
+    price: 'Preis',
+    'rent-month': 'Miete im Monat',
+    'rent-day': 'Miete pro Tag',
+    phone: 'Telefon',
+    phoneHint: 'Sichtbar, solange die Anzeige online ist.',
+  },
+  priceTypes: {
+    fixed: 'Festpreis',
+    negotiable: 'Verhandelbar',
+    free: 'Zu verschenken',
+    'on-request': 'Auf Anfrage',
+  },
+  preview: 'Vorschau',
+  reviewNote: 'Die Moderation prüft jede Anzeige. Danach bleibt sie {{days}} Tage online.',
+  liveNote:
+    'Ein neuer Preis gilt sofort. Andere Änderungen werden geprüft, während Ihre Anzeige online bleibt; werden sie abgelehnt, gilt wieder der frühere Preis.',
+  otherOfferNote:
+    'Das ist eine andere Art von Angebot, deshalb wird der Preis mitgeprüft. Bis dahin bleibt Ihre Anzeige unverändert online.',
+  saved: 'Änderungen gespeichert',
+  photos: {
+    add: 'Fotos hinzufügen',
+    camera: 'Foto aufnehmen',
+    count: '{{count}}/{{max}}',
+    counted_one: '{{count}} Foto',
+    counted_other: '{{count}} Fotos',
+    removed: 'Foto entfernt',
+    cover: 'Titelbild',
+    uploading: 'Foto {{position}} wird hochgeladen',
+    retry: 'Foto {{position}} erneut hochladen',
+    remove: 'Foto {{position}} entfernen',
+    earlier: 'Foto {{position}} nach vorn',
+    later: 'Foto {{position}} nach hinten',
+    tooMany: 'Eine Anzeige kann {{max}} Fotos haben. Die übrigen wurden weggelassen.',
+    unreadable: 'Eine Datei ließ sich nicht als Bild lesen. Wählen Sie ein JPEG oder PNG.',
+    noCamera:
+      'Die Kamera ist nicht verfügbar. Erlauben Sie sie in den Einstellungen oder wählen Sie vorhandene Fotos.',
+    lost: 'Es ist nicht mehr auf diesem Gerät. Entfernen Sie es und fügen Sie es neu hinzu.',
+    failed: 'Ein Foto wurde nicht hochgeladen, deshalb bleibt Ihre Anzeige ein Entwurf. {{cause}}',
+    failedInEdit:
+      'Ein Foto wurde nicht hochgeladen, deshalb sind Ihre Änderungen noch nicht gespeichert. {{cause}}',
+  },
+  limit: {
+    title: 'Sie haben die Grenze von {{max}} Anzeigen erreicht',
+    message: 'Markieren Sie eine als verkauft oder löschen Sie eine, um Platz zu schaffen.',
+    manage: 'Zu meinen Anzeigen',
+    draft: 'Entwurf für später schreiben',
+    edit: 'Änderungen für später vorbereiten',
+  },
+  banned: 'Ihr Konto kann nicht inserieren',
+};

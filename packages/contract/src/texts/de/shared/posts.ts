@@ -1,0 +1,20 @@
+export const posts = {
+  status: {
+    draft: 'Entwurf',
+    pending: 'In Prüfung',
+    active: 'Online',
+    rejected: 'Abgelehnt',
+    expired: 'Abgelaufen',
+    sold: 'Verkauft',
+    closed: 'Beendet',
+    hidden: 'Verborgen',
+  },
+  reportReason: {
+    scam: 'Betrug',
+    prohibited: 'Verboten',
+    offensive: 'Anstößig',
+    spam: 'Spam oder doppelt',
+    misleading: 'Irreführend',
+    other: 'Etwas anderes',
+  },
+};
