@@ -11,17 +11,18 @@ const HERMES_GAPS = [
   ...of('Intl', 'DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'),
 ];
 
-/** Calls in libraries that the app never reaches. */
-const UNREACHED = {
-  // For the formats `list` and `relativetime`, which no text uses.
-  i18next: ['Intl.ListFormat', 'Intl.RelativeTimeFormat'],
+/** Calls that a library guards, or that the app never reaches. */
+const HARMLESS = {
+  immer: ['Iterator.from'],
+  // The first is guarded. The others serve the formats `list` and `relativetime`, which no text uses.
+  i18next: ['Intl.Locale', 'Intl.ListFormat', 'Intl.RelativeTimeFormat'],
 };
 
 /** The gaps that a bundled module calls. */
 function gapsIn(path, source) {
   const library = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1];
   return HERMES_GAPS.map(({ object = '', property }) => `${object}.${property}`).filter(
-    (gap) => source.includes(`${gap}(`) && !UNREACHED[library]?.includes(gap),
+    (gap) => source.includes(`${gap}(`) && !HARMLESS[library]?.includes(gap),
   );
 }
 

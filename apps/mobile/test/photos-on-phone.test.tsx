@@ -102,7 +102,7 @@ test.each([CANCELLED, { code: 'ERR_FAILED', message: 'Failed' }])(
 
 describe('in the ad form', () => {
   const find = (key) => screen.findByText(i18n.t(`post:photos.${key}`), {}, PATIENCE);
-  const press = async (text) => fireEvent.press(await screen.findByText(text, {}, PATIENCE));
+  const press = async (text) => void fireEvent.press(await screen.findByText(text, {}, PATIENCE));
 
   async function openPhotosStep() {
     const { token } = JSON.parse(process.env.DEMO_CONTENT).member;

@@ -18,14 +18,13 @@ export async function freshStorage(
   postgresUrl = process.env.TEST_DATABASE_URL,
   { mayBeMigrated = false } = {},
 ) {
-  const { TEST_EMPTY_TEMPLATE, TEST_MIGRATED_TEMPLATE, TEST_POSTGRES_TEMPLATE } = process.env;
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'city-guide-'));
   const name = `test_${newId()}`;
   if (postgresUrl) {
-    const template = (mayBeMigrated && TEST_POSTGRES_TEMPLATE) || 'default';
+    const template = (mayBeMigrated && process.env.TEST_POSTGRES_TEMPLATE) || 'default';
     await administer(postgresUrl, `create database "${name}" template ${template}`);
   } else {
-    const template = mayBeMigrated ? TEST_MIGRATED_TEMPLATE : TEST_EMPTY_TEMPLATE;
+    const template = mayBeMigrated ? process.env.TEST_MIGRATED_TEMPLATE : process.env.TEST_EMPTY_TEMPLATE;
     if (template) await cp(template, join(DATA_DIR, 'database'), { recursive: true });
   }
   return {
