@@ -17,11 +17,13 @@ type Props = {
   /** How the number reads, where that is not how it is dialled. */
   phoneText?: string;
   note?: string;
+  /** Offers a text message too. */
+  onText?: () => void;
   onClose: () => void;
 };
 
 /** Shows a number and asks before dialling it. A device that cannot call offers only to copy. Mount it to open it. */
-export function DialSheet({ title, phone, phoneText = phone, note, onClose }: Props) {
+export function DialSheet({ title, phone, phoneText = phone, note, onText, onClose }: Props) {
   const { t } = useTranslation();
   const [canCall, setCanCall] = useState(true);
   useEffect(() => void canPlaceCalls().then(setCanCall), []);
@@ -46,6 +48,9 @@ export function DialSheet({ title, phone, phoneText = phone, note, onClose }: Pr
       <Column gap="sm">
         {canCall && (
           <ActionButton icon="call-outline" label={t('dial.call', { phone: phoneText })} onPress={call} />
+        )}
+        {onText && (
+          <ActionButton kind="secondary" icon="chatbubble-outline" label={t('dial.text')} onPress={onText} />
         )}
         <ActionButton
           kind={canCall ? 'secondary' : 'primary'}

@@ -38,6 +38,7 @@ export function createFormat({ locale, timeZone, currency }: Conventions) {
 
   return {
     locale: locale ?? numbers.resolvedOptions().locale,
+    currency,
     number: (value: number) => numbers.format(value),
     money: (amount: number) => (Number.isInteger(amount) ? amounts : withDigits(2)).format(amount),
     currencySign: amounts.format(0).replace(numbers.format(0), '').trim(),

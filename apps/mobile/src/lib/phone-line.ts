@@ -6,3 +6,5 @@ export const canPlaceCalls = async () =>
   !(Platform.OS === 'ios' && Platform.isPad) && Linking.canOpenURL('tel:0');
 
 export const placeCall = (dialString: string) => Linking.openURL(`tel:${dialString}`);
+
+export const startText = (phone: string) => Linking.openURL(`sms:${phone}`);

@@ -2,3 +2,5 @@
 export const canPlaceCalls = async () => true;
 
 export const placeCall = async (dialString: string) => window.open(`tel:${dialString}`, '_self');
+
+export const startText = async (phone: string) => window.open(`sms:${phone}`, '_self');

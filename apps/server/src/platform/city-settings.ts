@@ -1,4 +1,6 @@
+import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import type { City } from '@city-guide/contract/common/city';
+import { tidyText } from '@city-guide/contract/common/fields';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
@@ -26,6 +28,20 @@ const knownToIntl = (resolve: (value: string) => string | undefined, message: st
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
   });
+
+const MOST_DISTRICTS = 500;
+const DISTRICTS_FORM = `must be 1 to ${MOST_DISTRICTS} names of up to ${BOARD_LIMITS.attributeTextMax} characters, separated by commas`;
+
+/** It applies to the sample city too. */
+export const districtsSetting = z
+  .string()
+  .transform((list) => [...new Set(list.split(',').map((name) => tidyText(name)))].filter(Boolean))
+  .pipe(
+    z
+      .array(z.string().max(BOARD_LIMITS.attributeTextMax, DISTRICTS_FORM))
+      .min(1, DISTRICTS_FORM)
+      .max(MOST_DISTRICTS, DISTRICTS_FORM),
+  );
 
 const CENTRE_FORM = 'must be a latitude and a longitude, such as 52.2297,21.0122';
 

@@ -2,7 +2,7 @@ import { accessSync, constants } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { citySettingsSchema, SAMPLE_CITY } from './city-settings';
+import { citySettingsSchema, districtsSetting, SAMPLE_CITY } from './city-settings';
 import { OperatorError } from './problem';
 import { readTexts } from './texts-file';
 
@@ -79,6 +79,7 @@ const environmentSchema = z.object({
     )
     .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  CITY_DISTRICTS: districtsSetting.optional(),
   DEMO_ADS: wholeNumber(0, 1_000_000).default(300),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
@@ -135,13 +136,14 @@ export function readSettings(mode: Mode, environment: Record<string, string | un
   const { HOST, PUBLIC_URL, TRUST_PROXY } = general.data;
   // The server speaks no TLS, so on loopback an https address can reach it only through a proxy on this machine.
   const hasLocalProxy = LOOPBACK_HOSTS.includes(HOST) && PUBLIC_URL?.startsWith('https:');
+  const districts = general.data.CITY_DISTRICTS;
   return {
     ...general.data,
     TRUST_PROXY: TRUST_PROXY ?? (hasLocalProxy ? LOOPBACK_ADDRESSES : undefined),
     DATA_DIR: resolve(general.data.DATA_DIR ?? (isDemo ? 'demo-data' : 'data')),
     isDemo,
     texts: wording.texts,
-    city: city?.data ?? SAMPLE_CITY,
+    city: { ...(city?.data ?? SAMPLE_CITY), ...(districts && { districts }) },
   };
 }
 

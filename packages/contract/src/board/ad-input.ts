@@ -1,18 +1,30 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
-import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
+import { blankable, isBlank, MAX_PRICE, numberField, textField, tidyText, typedText } from '../common/fields';
 import { phoneField } from '../common/phone';
-import { currencyUnit } from '../common/whole-number';
+import type { FieldFault } from '../common/problem';
+import { currencyUnit } from '../common/typed-number';
 import { say } from '../texts/translator';
 import { attributeField, choiceField } from './attribute-fields';
 import { CATEGORIES, type Attribute, type Category, type Subcategory } from './catalogue';
 import { attributeLabel } from './labels';
 import { BOARD_LIMITS, PHOTO_LIMITS } from './limits';
-import { attributePath, attributesWithin, kindsWithin, type AttributeValues, type Scope } from './scope';
-import { PRICE_TYPES, type PriceType } from './states';
+import {
+  attributePath,
+  attributesWithin,
+  isRequiredOf,
+  kindsWithin,
+  merged,
+  type AttributeValues,
+  type Scope,
+} from './scope';
+import { INTENTS, PRICE_TYPES, type Intent, type PriceType } from './states';
+import { titleFaults, type TypedAd } from './title';
 
 /** What a moderator reviews. Only a draft lacks a category, or has an empty title or phone. */
 export type AdContent = {
+  /** An offer is stored without it. */
+  intent?: Intent;
   category?: Category;
   subcategory?: Subcategory;
   title: string;
@@ -26,65 +38,65 @@ export type AdContent = {
 /** Null only in a draft. */
 export type AdPrice = { price: number | null; priceType: PriceType };
 
-export type AdRules = Scope & { city: City; currentYear: number; isDraft?: boolean };
-
-type Typed = { price?: unknown; priceType?: unknown } & Partial<
-  Record<'vehicle' | 'attributes', AttributeValues | null>
->;
+export type AdRules = Scope & {
+  city: City;
+  currentYear: number;
+  isDraft?: boolean;
+  /** The ad's stored versions. Their phone and district stay acceptable, whatever a new ad would be told. */
+  stored?: (Pick<AdContent, 'phone' | 'attributes'> | null | undefined)[];
+};
 
 const hasNoAmount = (priceType: unknown) => priceType === 'free' || priceType === 'on-request';
 
 const withoutBlanks = (values: AttributeValues | null | undefined) =>
   values?.constructor === Object
-    ? Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)))
+    ? Object.fromEntries(Object.entries(values).filter(([, value]) => ![value].flat().every(isBlank)))
     : values;
 
-function settlePrice(
-  price: number | undefined,
-  priceType: PriceType | undefined,
-  category?: Category,
-): AdPrice {
+type Priced = { price?: number; priceType?: PriceType; category?: Category; intent?: Intent };
+
+function settlePrice({ price, priceType, category, intent }: Priced): AdPrice {
+  if (intent === 'wanted' && !price) return { price: 0, priceType: 'on-request' };
   if (priceType && hasNoAmount(priceType)) return { price: 0, priceType };
   if (price === 0) return { price, priceType: category === 'goods' ? 'free' : 'on-request' };
   return { price: price ?? null, priceType: priceType ?? 'fixed' };
 }
 
 /** Faults between fields. They are looked for beside the fields' own, so that a refusal names all at once. */
-function crossFaults(
-  ad: Typed,
-  attributes: Attribute[],
-  isDraft: boolean,
-): [path: string, message: string][] {
+function crossFaults(ad: TypedAd, attributes: Attribute[], isDraft: boolean): FieldFault[] {
   const isMissing = ({ inVehicle, key }: Attribute) =>
     isBlank((inVehicle ? ad.vehicle : ad.attributes)?.[key]);
-  const faults: [string, string][] = [];
+  const faults = titleFaults(ad, isDraft);
   if (hasNoAmount(ad.priceType) && typeof ad.price === 'number' && ad.price > 0) {
-    faults.push(['price', say('faults:priceWithoutAmount')]);
+    faults.push({ path: 'price', message: say('faults:priceWithoutAmount') });
   }
   if (isDraft) return faults;
-  if (!hasNoAmount(ad.priceType) && isBlank(ad.price)) faults.push(['price', say('faults:required')]);
-  for (const attribute of attributes.filter((each) => each.isRequired && isMissing(each))) {
+  if (ad.intent !== 'wanted' && !hasNoAmount(ad.priceType) && isBlank(ad.price)) {
+    faults.push({ path: 'price', message: say('faults:required') });
+  }
+  for (const attribute of attributes.filter((each) => isRequiredOf(ad, each) && isMissing(each))) {
     const other = attributes.find(({ key }) => key === attribute.orElse);
     if (other && !isMissing(other)) continue;
     const alone = attribute.type === 'choice' ? say('faults:chooseOne') : say('faults:required');
-    faults.push([
-      attributePath(attribute),
-      other ? say('faults:eitherField', { other: attributeLabel(other) }) : alone,
-    ]);
+    faults.push({
+      path: attributePath(attribute),
+      message: other ? say('faults:eitherField', { other: attributeLabel(other) }) : alone,
+    });
   }
   return faults;
 }
 
 /** The rules for an ad of one subcategory, for the form and for the server. A draft may leave anything out. */
-export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: AdRules) {
+export function adInputSchema({ city, currentYear, isDraft = false, stored = [], ...scope }: AdRules) {
+  const rules = { city, currentYear, storedDistricts: stored.map((ad) => ad?.attributes.district) };
   const kinds = kindsWithin(scope);
   // With an unknown subcategory, that is the fault to report, not each attribute.
-  const attributes = attributesWithin(kinds.length > 0 ? scope : {});
+  const attributes = merged(attributesWithin(kinds.length > 0 ? scope : {}));
   const needed = <Field extends z.ZodType>(field: Field) => (isDraft ? blankable(field) : field);
   const group = (inVehicle: true | undefined) => {
     const fields = attributes
       .filter((attribute) => attribute.inVehicle === inVehicle)
-      .map((attribute) => [attribute.key, attributeField(attribute, currentYear).optional()] as const);
+      .map((attribute) => [attribute.key, attributeField(attribute, rules).optional()] as const);
     // A form keeps the empty fields of a category that was chosen earlier.
     return z.preprocess(withoutBlanks, z.strictObject(Object.fromEntries(fields)).nullish()).optional();
   };
@@ -92,6 +104,7 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
 
   return z
     .object({
+      intent: blankable(choiceField(INTENTS)),
       category: needed(z.enum(CATEGORIES, { error: () => say('faults:category') })),
       subcategory: needed(
         z.enum(
@@ -99,11 +112,15 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
           { error: () => say('faults:subcategory') },
         ),
       ),
-      title: needed(textField({ min: isDraft ? 0 : BOARD_LIMITS.titleMin, max: BOARD_LIMITS.titleMax })),
+      title: needed(
+        typedText
+          .transform((typed) => tidyText(typed))
+          .meta({ description: `${BOARD_LIMITS.titleMin} to ${BOARD_LIMITS.titleMax} characters` }),
+      ),
       description: blankable(textField({ max: BOARD_LIMITS.descriptionMax, multiline: true })),
-      price: blankable(wholeNumberField({ max: MAX_PRICE, unit: currencyUnit(city) })),
+      price: blankable(numberField({ max: MAX_PRICE, unit: currencyUnit(city) })),
       priceType: blankable(choiceField(PRICE_TYPES)),
-      phone: needed(phoneField(city.phoneRegion)),
+      phone: needed(phoneField(city.phoneRegion, (phone) => stored.some((ad) => ad?.phone === phone))),
       photoIds: z
         .array(z.string().max(64))
         .max(PHOTO_LIMITS.perAd, { error: () => say('faults:tooManyPhotos', { max: PHOTO_LIMITS.perAd }) })
@@ -115,8 +132,8 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
     })
     .superRefine(
       (ad, context) => {
-        for (const [path, message] of crossFaults(ad, kinds.length === 1 ? attributes : [], isDraft)) {
-          context.addIssue({ code: 'custom', path: path.split('.'), message });
+        for (const { path, message, fix } of crossFaults(ad, kinds.length === 1 ? attributes : [], isDraft)) {
+          context.addIssue({ code: 'custom', path: path.split('.'), message, params: { fix } });
         }
       },
       { when: ({ value }) => typeof value === 'object' && value !== null },
@@ -124,6 +141,7 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
     .transform((ad): AdContent & AdPrice => {
       const vehicle = ad.vehicle ?? {};
       return {
+        ...(ad.intent === 'wanted' && { intent: ad.intent }),
         category: ad.category,
         subcategory: ad.subcategory,
         title: ad.title ?? '',
@@ -132,7 +150,7 @@ export function adInputSchema({ city, currentYear, isDraft = false, ...scope }: 
         photoIds: ad.photoIds,
         ...(Object.keys(vehicle).length > 0 && { vehicle }),
         attributes: ad.attributes ?? {},
-        ...settlePrice(ad.price, ad.priceType, ad.category),
+        ...settlePrice(ad),
       };
     });
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { fieldFaultsOf } from '../common/problem';
+import { catalogue as german } from '../texts/de/shared/catalogue';
 import { adInputSchema } from './ad-input';
 import { ATTRIBUTES } from './catalogue';
 import { formatPrice, keyFactsOf } from './facts';
@@ -40,6 +41,7 @@ describe('the catalogue', () => {
       ]),
     ];
     expect(keys.filter((key) => !findLabel(key))).toEqual([]);
+    for (const key of keys) expect(german).toHaveProperty(key);
   });
 
   it('gives no subcategory two attributes of one name', () => {
@@ -49,11 +51,13 @@ describe('the catalogue', () => {
     }
   });
 
-  it('offers make, year and mileage for transport as a whole', () => {
+  it('offers for transport as a whole what all vehicles need, and what any ad may have', () => {
     expect(offeredFilters({ category: 'transport' }).map(({ key }) => key)).toEqual([
       'make',
       'year',
       'mileageKm',
+      'district',
+      'sellerType',
     ]);
   });
 });
@@ -63,7 +67,7 @@ describe('an ad', () => {
     const { data } = read({ ...truck, attributes: { payload: '18 000 kg', fuel: '' } });
     expect(data).toMatchObject({ price: 31500, priceType: 'fixed', phone: '+353871234567' });
     expect(data.vehicle).toEqual({ make: 'Volvo', year: 2015, mileageKm: 640000 });
-    expect(keyFactsOf(data, 'en-IE')).toBe('2015 · 640,000 km · 18 t');
+    expect(keyFactsOf(data, city)).toBe('2015 · 640,000 km · 18 t');
     expect(formatPrice({ ...data, attributes: { deal: 'rent-month' } }, city)).toBe('€31,500 a month');
   });
 
@@ -116,6 +120,89 @@ describe('an ad', () => {
   });
 });
 
+describe('what real sellers type', () => {
+  const flat = {
+    ...truck,
+    category: 'real-estate',
+    subcategory: 'flats',
+    vehicle: undefined,
+    attributes: { deal: 'rent-month' },
+  };
+  const sofa = { ...truck, category: 'goods', subcategory: 'home', vehicle: undefined };
+  const car = { ...truck, subcategory: 'cars' };
+  const having = (ad, attributes) => ({ ...ad, attributes: { ...ad.attributes, ...attributes } });
+  const fixOf = (ad) => fieldFaultsOf(read(ad).error)[0].fix;
+
+  it.each([
+    ['engineSize', '1.6 l', 1600, car],
+    ['engineSize', '1.598 L', 1598, car],
+    ['payload', '9,5 t', 9500, truck],
+    ['payload', '7.490 kg', 7490, truck],
+    ['power', '353 kW', 480, truck],
+    ['power', '480 PS', 480, truck],
+    ['inspectionUntil', '3/28', '2028-03', truck],
+    ['inspectionUntil', '2028-11', '2028-11', truck],
+    ['area', '72,14 m²', 72.14, flat],
+    ['area', '1.200', 1200, flat],
+    ['rooms', '2,5', 2.5, flat],
+    ['extraCosts', '161,49 €', 161.49, flat],
+    ['features', ['lift', 'balcony', 'lift'], ['balcony', 'lift'], flat],
+    ['features', [], undefined, flat],
+  ])('reads the %s %j', (key, typed, value, ad) => {
+    expect(read(having(ad, { [key]: typed })).data.attributes[key]).toEqual(value);
+  });
+
+  it.each([
+    ['Use 899', { ...flat, price: '898,69' }, { price: '899' }],
+    ['Use 15,000', { ...truck, price: '€15k' }, { price: '15000' }],
+    [
+      'Use 72,420 km',
+      { ...truck, vehicle: { ...truck.vehicle, mileageKm: '45k miles' } },
+      { 'vehicle.mileageKm': '72420' },
+    ],
+    ['Use 1,600 cc', having(car, { engineSize: '1.6' }), { 'attributes.engineSize': '1600' }],
+    ['Use “Sofa for sale”', { ...sofa, title: 'Sofa' }, { title: 'Sofa for sale' }],
+    ['Use “Flat to rent”', { ...flat, title: 'Flat' }, { title: 'Flat to rent' }],
+  ])('offers to %s', (label, ad, values) => expect(fixOf(ad)).toEqual({ label, values }));
+
+  it.each(['$15k', '15k PLN', 'ask', '-5', '9999 bn'])('offers no fix for the price %s', (price) => {
+    expect(fixOf({ ...truck, price })).toBeUndefined();
+  });
+
+  it('moves the end of any long title into the description, and loses nothing', () => {
+    const titles = fc.string({
+      unit: fc.constantFrom('a', 'ü', 'word ', '🚚'),
+      minLength: 82,
+      maxLength: 200,
+    });
+    const check = (title) => {
+      const ad = { ...sofa, title, description: 'Rest' };
+      const { data } = read({ ...ad, ...fixOf(ad).values });
+      expect((data.title + data.description).replace(/\s/g, '')).toBe(`${title.replace(/\s/g, '')}Rest`);
+    };
+    fc.assert(fc.property(titles, check), { seed: 3, numRuns: 25, examples: [['🚚'.repeat(81)]] });
+  });
+
+  it('needs no mileage of a trailer, and nothing but a title and a phone of a wanted ad', () => {
+    const vehicle = { make: 'Krone', year: 2019 };
+    expect(faultyPaths(read({ ...truck, vehicle }))).toEqual(['vehicle.mileageKm']);
+    expect(read(having({ ...truck, vehicle }, { body: 'trailer' })).success).toBe(true);
+    const { data } = read({ ...truck, intent: 'wanted', vehicle: undefined, price: '' });
+    expect(formatPrice(data, city)).toBe('Wanted');
+    expect(formatPrice(read({ ...flat, intent: 'wanted', price: 900 }).data, city)).toBe(
+      'Budget €900 a month',
+    );
+  });
+
+  it('refuses a phone that is a digit short, and features or months that do not exist', () => {
+    const ad = having(
+      { ...truck, phone: '087 123 456' },
+      { features: ['balcony'], inspectionUntil: '13/2028' },
+    );
+    expect(faultyPaths(read(ad))).toEqual(['attributes.features.0', 'attributes.inspectionUntil', 'phone']);
+  });
+});
+
 describe('filters', () => {
   const schema = adFiltersSchema(city);
 
@@ -137,6 +224,11 @@ describe('filters', () => {
     [{ category: 'goods', subcategory: 'cars' }, 'subcategory'],
     [{ subcategory: 'cars', body: 'tipper' }, 'body'],
   ])('refuse %j', (query, path) => expect(faultyPaths(schema.safeParse(query))).toEqual([path]));
+
+  it('read back their own query', () => {
+    const query = 'intent=wanted&powerMin=480&inspectionUntilMin=2028-03&roomsMin=2.5&features=lift';
+    expect(filtersToQuery(schema.parse(Object.fromEntries(new URLSearchParams(query))))).toBe(query);
+  });
 
   it('have one spelling as a query', () => {
     const filters = schema.parse({

@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import type { City } from '../common/city';
-import { blankable, isBlank, MAX_PRICE, textField, wholeNumberField } from '../common/fields';
+import { blankable, isBlank, MAX_PRICE, textField, numberField } from '../common/fields';
+import { monthNumber, monthText } from '../common/month';
 import { pageQuerySchema } from '../common/paging';
-import { currencyUnit } from '../common/whole-number';
+import { currencyUnit } from '../common/typed-number';
 import { say } from '../texts/translator';
-import { attributeText, choiceField, numberUnitOf } from './attribute-fields';
+import { attributeText, choiceField, monthField, numberUnitOf } from './attribute-fields';
 import { ATTRIBUTES, CATEGORIES, type Attribute, type Category } from './catalogue';
 import { BOARD_LIMITS } from './limits';
 import { canonicalMake } from './makes';
-import { attributesWithin, isRange, KINDS, kindsWithin, parameterOf, type Scope } from './scope';
+import { attributesWithin, isRange, KINDS, kindsWithin, merged, parameterOf, type Scope } from './scope';
 import { AD_SORTS, type AdSort } from './sorts';
+import { INTENTS, type Intent } from './states';
 
 export type Range = { min?: number | undefined; max?: number | undefined };
 
@@ -18,6 +20,8 @@ export type AdFilters = {
   q?: string | undefined;
   category?: Category | undefined;
   subcategory?: string | undefined;
+  /** Without it, offers only. */
+  intents?: readonly Intent[] | undefined;
   seller?: string | undefined;
   withPhotos: boolean;
   ranges: Record<string, Range>;
@@ -31,40 +35,42 @@ export const NO_FILTERS: AdFilters = { withPhotos: false, ranges: {}, choices: {
 
 const distinct = <Value>(values: Value[]) => [...new Set(values)];
 
-const RANGES = distinct(['price', ...ATTRIBUTES.filter(isRange).map(parameterOf)]).map((name) => ({
-  name,
-  lower: `${name}Min`,
-  upper: `${name}Max`,
-}));
-const CHOICES = distinct(ATTRIBUTES.filter((attribute) => !isRange(attribute)).map(parameterOf));
+const FILTERS = merged(ATTRIBUTES);
+const MONTHS = FILTERS.filter(({ type }) => type === 'month').map(parameterOf);
 
-const optionsOf = (parameter: string, attributes: readonly Attribute[]) =>
-  distinct(
-    attributes.flatMap((each) =>
-      each.type === 'choice' && parameterOf(each) === parameter ? each.options : [],
-    ),
-  );
+/** The range that a parameter is one end of. */
+const RANGE_OF = new Map(
+  ['price', ...FILTERS.filter(isRange).map(parameterOf)].flatMap((name) => {
+    const range = { name, lower: `${name}Min`, upper: `${name}Max` };
+    return [range.lower, range.upper].map((parameter) => [parameter, range] as const);
+  }),
+);
+const CHOICES = new Set(FILTERS.filter((attribute) => !isRange(attribute)).map(parameterOf));
 
-function attributeParameters(attribute: Attribute): [string, z.ZodType][] {
+function repeatable<Value extends z.ZodType>(value: Value) {
+  const max = BOARD_LIMITS.valuesPerFilter;
+  const values = z.array(value).max(max, { error: () => say('faults:tooManyValues', { max }) });
+  return z.preprocess((given) => [given].flat().filter((each) => !isBlank(each)), values).optional();
+}
+
+/** A bound need not be a value that an ad can have: "up to 2030" is a fair thing to ask. */
+function boundField(attribute: Attribute, city: City): z.ZodType<number> {
+  if (attribute.type === 'month') return monthField(1000, 9999).transform(monthNumber);
+  if (attribute.type === 'year') return numberField({ min: 1000, max: 9999, isYear: true });
+  return numberField({ ...attribute, min: 0, max: 999_999_999, unit: numberUnitOf(attribute, city) });
+}
+
+function attributeParameters(attribute: Attribute, city: City): [string, z.ZodType][] {
   const name = parameterOf(attribute);
   if (isRange(attribute)) {
-    // A bound need not be a value that an ad can have: "up to 2030" is a fair thing to ask.
-    const limits =
-      attribute.type === 'number' ? { max: 999_999_999 } : { min: 1000, max: 9999, isYear: true };
-    const bound = blankable(wholeNumberField({ ...limits, unit: numberUnitOf(attribute) }));
+    const bound = blankable(boundField(attribute, city));
     return [
       [`${name}Min`, bound],
       [`${name}Max`, bound],
     ];
   }
   const text = attribute.type === 'make' ? attributeText.transform(canonicalMake) : attributeText;
-  const max = BOARD_LIMITS.valuesPerFilter;
-  const values = z
-    .array(attribute.type === 'choice' ? choiceField(optionsOf(name, ATTRIBUTES)) : text)
-    .max(max, { error: () => say('faults:tooManyValues', { max }) });
-  return [
-    [name, z.preprocess((given) => [given].flat().filter((value) => !isBlank(value)), values).optional()],
-  ];
+  return [[name, repeatable('options' in attribute ? choiceField(attribute.options) : text)]];
 }
 
 type Refuse = (parameter: string, message: string) => void;
@@ -73,25 +79,28 @@ type Refuse = (parameter: string, message: string) => void;
 function readAttributeFilters(query: Record<string, unknown>, scope: Scope, refuse: Refuse) {
   const ranges: AdFilters['ranges'] = {};
   const choices: AdFilters['choices'] = {};
-  const applies = (name: string) =>
-    name === 'price' || attributesWithin(scope).some((each) => parameterOf(each) === name);
+  const inScope = (name: string) => attributesWithin(scope).filter((each) => parameterOf(each) === name);
 
-  for (const { name, lower, upper } of RANGES) {
+  function readRange({ name, lower, upper }: { name: string; lower: string; upper: string }) {
     const [min, max] = [query[lower], query[upper]] as (number | undefined)[];
-    if (min === undefined && max === undefined) continue;
     ranges[name] = { min, max };
-    if (!applies(name)) refuse(min === undefined ? upper : lower, say('faults:filterOutOfScope'));
+    if (name !== 'price' && inScope(name).length === 0)
+      refuse(min === undefined ? upper : lower, say('faults:filterOutOfScope'));
     else if ((min ?? 0) > (max ?? Infinity)) refuse(upper, say('faults:reversedRange'));
   }
-  for (const name of CHOICES) {
-    const values = query[name] as string[] | undefined;
-    if (!values?.length) continue;
+
+  function readChoice(name: string, values: string[]) {
     choices[name] = distinct(values);
-    const options = optionsOf(name, attributesWithin(scope));
-    if (!applies(name)) refuse(name, say('faults:filterOutOfScope'));
-    else if (options.length > 0 && values.some((value) => !options.includes(value))) {
-      refuse(name, say('faults:choice', { options: options.join(', ') }));
-    }
+    const [attribute] = merged(inScope(name));
+    if (!attribute) refuse(name, say('faults:filterOutOfScope'));
+    else if ('options' in attribute && values.some((value) => !attribute.options.includes(value)))
+      refuse(name, say('faults:choice', { options: attribute.options.join(', ') }));
+  }
+
+  for (const [parameter, value] of Object.entries(query)) {
+    const range = RANGE_OF.get(parameter);
+    if (range && value !== undefined && !(range.name in ranges)) readRange(range);
+    else if (CHOICES.has(parameter) && Array.isArray(value) && value.length > 0) readChoice(parameter, value);
   }
   return { ranges, choices };
 }
@@ -105,17 +114,18 @@ export const queryField = blankable(
 
 /** The query of `GET /ads` and `GET /ads/facets`, which the filter sheet also checks its draft with. */
 export function adFiltersSchema(city: City) {
-  const price = blankable(wholeNumberField({ max: MAX_PRICE, unit: currencyUnit(city) }));
+  const price = blankable(numberField({ max: MAX_PRICE, unit: currencyUnit(city) }));
   return z
     .strictObject({
       q: queryField,
+      intent: repeatable(choiceField(INTENTS)),
       category: blankable(choiceField(CATEGORIES)),
       subcategory: blankable(choiceField(distinct(KINDS.map((kind) => kind.subcategory)))),
       seller: blankable(z.string().regex(/^\P{C}{1,200}$/u, { error: () => say('faults:seller') })),
       withPhotos: blankable(z.stringbool()),
       priceMin: price,
       priceMax: price,
-      ...Object.fromEntries(ATTRIBUTES.flatMap(attributeParameters)),
+      ...Object.fromEntries(FILTERS.flatMap((attribute) => attributeParameters(attribute, city))),
       sort: blankable(choiceField(AD_SORTS)),
       withCounts: blankable(z.stringbool()),
       ...pageQuerySchema.shape,
@@ -135,6 +145,7 @@ export function adFiltersSchema(city: City) {
       if (kindsWithin(query).length === 0) refuse('subcategory', say('faults:subcategory'));
       return {
         q,
+        intents: query.intent?.includes('wanted') ? distinct(query.intent).sort() : undefined,
         category,
         subcategory,
         seller,
@@ -150,6 +161,7 @@ export function adFiltersSchema(city: City) {
 /** The query string that reads back as these filters. Equal filters give the same string. */
 export function filtersToQuery({
   q,
+  intents = [],
   category,
   subcategory,
   seller,
@@ -158,11 +170,14 @@ export function filtersToQuery({
   choices,
   sort,
 }: AdFilters) {
+  const written = (name: string, bound?: number) =>
+    bound && MONTHS.includes(name) ? monthText(bound) : bound;
   const pairs = [
     ...Object.entries({ q, category, subcategory, seller }),
+    ...intents.map((intent) => ['intent', intent]),
     ...Object.entries(ranges).flatMap(([name, { min, max }]) => [
-      [`${name}Min`, min],
-      [`${name}Max`, max],
+      [`${name}Min`, written(name, min)],
+      [`${name}Max`, written(name, max)],
     ]),
     ...Object.entries(choices).flatMap(([name, values]) => [...values].sort().map((value) => [name, value])),
     ['withPhotos', withPhotos || undefined],

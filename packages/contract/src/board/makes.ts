@@ -1,26 +1,27 @@
 import { foldedWords, foldText } from '../common/fold';
-import type { Subcategory } from './catalogue';
+import { SUBCATEGORIES, type Subcategory } from './catalogue';
 
 const list = (names: string) => names.split(',').map((name) => name.trim());
 
 /** The common makes of each vehicle subcategory. Any other make is accepted as typed. */
 const MAKES: Partial<Record<Subcategory, string[]>> = {
-  cars: list(`Alfa Romeo, Audi, BMW, BYD, Chevrolet, Chrysler, Citroën, Cupra, Dacia, Daewoo, Dodge, Fiat, Ford, Geely,
-    Honda, Hyundai, Jaguar, Jeep, Kia, Lada, Land Rover, Lexus, Mahindra, Maruti Suzuki, Mazda, Mercedes-Benz, MG, Mini,
-    Mitsubishi, Nissan, Opel, Peugeot, Porsche, Renault, Saab, SEAT, Škoda, Subaru, Suzuki, Tata, Tesla, Toyota,
-    Vauxhall, Volkswagen, Volvo`),
+  cars: list(`Abarth, Alfa Romeo, Audi, Bentley, BMW, BYD, Cadillac, Chevrolet, Chrysler, Citroën, Cupra, Dacia, Daewoo,
+    Daihatsu, Datsun, Dodge, DS, Ferrari, Fiat, Force, Ford, Geely, Hindustan, Honda, Hyundai, Infiniti, Jaguar, Jeep, Kia,
+    Lada, Lancia, Land Rover, Lexus, Mahindra, Maruti Suzuki, Maserati, Mazda, Mercedes-Benz, MG, Mini, Mitsubishi, Nissan,
+    Opel, Peugeot, Polestar, Porsche, Proton, Renault, Rover, Saab, SEAT, Škoda, Smart, SsangYong, Subaru, Suzuki, Tata,
+    Tesla, Toyota, Trabant, Vauxhall, Volkswagen, Volvo`),
   trucks:
-    list(`Citroën, DAF, Fiat, Ford, Freightliner, Fuso, GAZ, Hino, Isuzu, Iveco, Kamaz, Kenworth, Krone, Mack, MAN,
-    MAZ, Mercedes-Benz, Nissan, Opel, Peterbilt, Peugeot, Renault, Scania, Schmitz Cargobull, Tata, Tatra, Toyota,
-    Volkswagen, Volvo`),
+    list(`BMC, BYD, Citroën, DAF, Fiat, Ford, Foton, Freightliner, Fuso, GAZ, Hino, Isuzu, Iveco, Kamaz, Kenworth, Kögel,
+    Krone, Mack, MAN, MAZ, Mercedes-Benz, Mitsubishi, Nissan, Opel, Peterbilt, Peugeot, Renault, Scania, Schmitz Cargobull,
+    Star, Steyr, Tata, Tatra, Terberg, Toyota, Volkswagen, Volvo, Wielton, ZIL`),
   buses:
-    list(`Alexander Dennis, BYD, Ford, Irizar, Isuzu, Iveco, King Long, MAN, Mercedes-Benz, Neoplan, Otokar, Scania,
-    Setra, Solaris, Temsa, Van Hool, VDL, Volkswagen, Volvo, Wrightbus, Yutong`),
+    list(`Alexander Dennis, Bova, BYD, Ford, Irisbus, Irizar, Isuzu, Iveco, King Long, MAN, Mercedes-Benz, Neoplan, Otokar,
+    Scania, Setra, Solaris, Temsa, Van Hool, VDL, Volkswagen, Volvo, Wrightbus, Yutong`),
   moto: list(`Aprilia, Bajaj, Benelli, BMW, CFMoto, Ducati, Harley-Davidson, Honda, Husqvarna, Indian, Kawasaki, KTM,
     Kymco, Moto Guzzi, Piaggio, Royal Enfield, Suzuki, Triumph, Vespa, Yamaha`),
   machinery:
-    list(`Bobcat, Bomag, Case, Caterpillar, Claas, Doosan, Fendt, Hitachi, Hyundai, JCB, John Deere, Komatsu,
-    Kubota, Liebherr, Linde, Manitou, Massey Ferguson, New Holland, Takeuchi, Toyota, Volvo`),
+    list(`Bobcat, Bomag, Case, Caterpillar, Claas, Doosan, Fassi, Fendt, Hitachi, Hyundai, JCB, John Deere, Komatsu,
+    Kubota, Liebherr, Linde, Mafi, Manitou, Massey Ferguson, New Holland, Takeuchi, Toyota, Volvo`),
 };
 
 /** Other names that people use for a make. */
@@ -51,6 +52,10 @@ const LISTED = new Map(
 
 /** The listed spelling of a make, or the typed one where it is not listed. */
 export const canonicalMake = (typed: string) => LISTED.get(spellingKey(typed)) ?? typed;
+
+/** The subcategories that list a make, in the catalogue's order. */
+export const subcategoriesOfMake = (make: string) =>
+  SUBCATEGORIES.transport.filter((subcategory) => MAKES[subcategory]?.includes(make));
 
 /** The subcategory's makes whose name or alias holds what has been typed so far. */
 export function suggestMakes(subcategory: Subcategory, typed: string): string[] {

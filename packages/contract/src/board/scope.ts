@@ -23,20 +23,45 @@ export const kindsWithin = ({ category, subcategory }: Scope) =>
   );
 
 const appliesTo = (attribute: Attribute, kind: Kind) =>
-  attribute.category === kind.category && (attribute.only?.includes(kind.subcategory) ?? true);
+  (attribute.category ?? kind.category) === kind.category &&
+  (attribute.only?.includes(kind.subcategory) ?? true);
+
+const scopeKey = ({ category, subcategory }: Scope) => `${category ?? ''}/${subcategory ?? ''}`;
+
+// Every search asks for these, so they are worked out once.
+const ATTRIBUTES_BY_SCOPE = new Map<string, Attribute[]>();
 
 /** The attributes of any kind in the scope. For one kind, these are its form's fields, in order. */
 export function attributesWithin(scope: Scope): Attribute[] {
+  const known = ATTRIBUTES_BY_SCOPE.get(scopeKey(scope));
+  if (known) return known;
   const kinds = kindsWithin(scope);
-  return ATTRIBUTES.filter((attribute) => kinds.some((kind) => appliesTo(attribute, kind)));
+  const attributes = ATTRIBUTES.filter((attribute) => kinds.some((kind) => appliesTo(attribute, kind)));
+  if (kinds.length > 0) ATTRIBUTES_BY_SCOPE.set(scopeKey(scope), attributes);
+  return attributes;
 }
 
-/** The filters that the app offers: a subcategory's own, or those that a whole category shares. */
+/** One attribute for each key, with the options of all that share it. */
+export function merged(attributes: readonly Attribute[]): Attribute[] {
+  const byKey = new Map<string, Attribute>();
+  for (const attribute of attributes) {
+    const first = byKey.get(attribute.key) ?? attribute;
+    byKey.set(
+      attribute.key,
+      'options' in first && 'options' in attribute
+        ? { ...first, options: [...new Set([...first.options, ...attribute.options])] }
+        : first,
+    );
+  }
+  return [...byKey.values()];
+}
+
+/** The filters that the app offers: a subcategory's own, or those that a whole category or the whole board shares. */
 export function offeredFilters(scope: Scope): Attribute[] {
   if (scope.subcategory) return attributesWithin(scope);
-  if (!scope.category) return [];
   return attributesWithin(scope).filter(
-    ({ only, category, isRequired }) => !only && (category !== 'transport' || isRequired),
+    ({ only, category, isRequired }) =>
+      !category || (category === scope.category && !only && (category !== 'transport' || isRequired)),
   );
 }
 
@@ -44,7 +69,8 @@ export function offeredFilters(scope: Scope): Attribute[] {
 export const attributePath = ({ inVehicle, key }: Attribute) =>
   `${inVehicle ? 'vehicle' : 'attributes'}.${key}` as const;
 
-export type AttributeValues = Record<string, string | number | undefined>;
+export type AttributeValue = string | number | string[];
+export type AttributeValues = Record<string, AttributeValue | undefined>;
 
 export type WithAttributes = Scope & { vehicle?: AttributeValues | undefined; attributes: AttributeValues };
 
@@ -52,6 +78,15 @@ export const attributeValue = (ad: WithAttributes, { inVehicle, key }: Attribute
   (inVehicle ? ad.vehicle : ad.attributes)?.[key];
 
 /** A range filters by `<parameter>Min` and `<parameter>Max`; the others by `<parameter>`, which may repeat. */
-export const isRange = ({ type }: Attribute) => type === 'number' || type === 'year';
+export const isRange = ({ type }: Attribute) =>
+  type === 'number' || type === 'decimal' || type === 'year' || type === 'month';
 
 export const parameterOf = ({ parameter, key }: Attribute) => parameter ?? key;
+
+export const unitOf = (attribute: Attribute) => ('unit' in attribute ? attribute.unit : undefined);
+
+/** Whether this ad must state it. A wanted ad must state nothing. */
+export const isRequiredOf = (
+  ad: { intent?: unknown; attributes?: AttributeValues | null },
+  { isRequired, unless }: Attribute,
+) => isRequired === true && ad.intent !== 'wanted' && !(unless && ad.attributes?.[unless[0]] === unless[1]);

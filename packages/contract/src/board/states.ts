@@ -5,6 +5,9 @@ import { BOARD_LIMITS } from './limits';
 export const AD_STATUSES = ['draft', 'pending', 'active', 'rejected', 'expired', 'sold'] as const;
 export type AdStatus = (typeof AD_STATUSES)[number];
 
+export const INTENTS = ['offer', 'wanted'] as const;
+export type Intent = (typeof INTENTS)[number];
+
 export const PRICE_TYPES = ['fixed', 'negotiable', 'free', 'on-request'] as const;
 export type PriceType = (typeof PRICE_TYPES)[number];
 

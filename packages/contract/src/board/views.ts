@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { momentSchema } from '../common/moment';
 import { CATEGORIES } from './catalogue';
-import { AD_STATUSES, OWNER_ACTIONS, PRICE_TYPES } from './states';
+import { AD_STATUSES, INTENTS, OWNER_ACTIONS, PRICE_TYPES } from './states';
 
-const values = z.record(z.string(), z.union([z.string(), z.number()]).optional());
+export const attributeValuesSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number(), z.array(z.string())]).optional(),
+);
 
 /** Addresses are relative to the server. */
 export const photoSchema = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string() });
@@ -12,6 +15,7 @@ export const adCardSchema = z.object({
   id: z.string(),
   userId: z.string(),
   status: z.enum(AD_STATUSES),
+  intent: z.enum(INTENTS),
   category: z.enum(CATEGORIES),
   subcategory: z.string(),
   title: z.string(),
@@ -19,8 +23,8 @@ export const adCardSchema = z.object({
   priceType: z.enum(PRICE_TYPES),
   /** The lowest earlier price of this offer in the last 30 days, where the present one is lower still. */
   previousPrice: z.number().nullable(),
-  vehicle: values.optional(),
-  attributes: values,
+  vehicle: attributeValuesSchema.optional(),
+  attributes: attributeValuesSchema,
   thumbUrl: z.string().nullable(),
   createdAt: momentSchema,
   /** When it was approved or last renewed: the date that the list shows and sorts by. */
@@ -49,7 +53,7 @@ export const publicAdSchema = adCardSchema.extend({
 });
 
 const contentSchema = publicAdSchema
-  .pick({ title: true, description: true, vehicle: true, attributes: true, thumbUrl: true })
+  .pick({ intent: true, title: true, description: true, vehicle: true, attributes: true, thumbUrl: true })
   .extend({
     ...photoFields,
     category: z.enum(CATEGORIES).optional(),
@@ -84,6 +88,10 @@ export const ownAdsSummarySchema = z.object({
   counts: z.object({ current: z.number(), drafts: z.number(), ended: z.number() }),
   /** The phone of the member's latest ad. */
   lastPhone: z.string().nullable(),
+  /** Whether the member last posted as a private seller or as a business. */
+  lastSellerType: z.string().optional(),
+  /** How many ads of each group `POST /me/ads/renew` would renew. */
+  renewable: z.object({ current: z.number(), ended: z.number() }).optional(),
   /** There while the member is banned, which hides all of these ads from others. */
   banReason: z.string().optional(),
 });

@@ -18,6 +18,8 @@ export const citySchema = z.object({
   phoneRegion: z.string(),
   /** The publisher, where it has a name or a logo of its own. */
   site: siteSchema.optional(),
+  /** Where there is a list, an ad's district is one of these. */
+  districts: z.array(z.string()).optional(),
 });
 
 export type City = z.input<typeof citySchema>;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import { blankable, textField, wholeNumberField } from './fields';
+import { blankable, textField, numberField } from './fields';
 import { foldedWords } from './fold';
 import { readPhone } from './phone';
 
@@ -16,7 +16,7 @@ it('drops characters that cannot be stored, and keeps line breaks only where the
 });
 
 it('takes zero as a value and a blank as none', () => {
-  const mileage = blankable(wholeNumberField({ max: 10 }));
+  const mileage = blankable(numberField({ max: 10 }));
   expect(['0', 0, ' ', null].map((typed) => mileage.parse(typed))).toEqual([0, 0, undefined, undefined]);
 });
 

@@ -1,7 +1,7 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { isValidPhoneNumber, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
 import { say } from '../texts/translator';
 import { settle, typedText } from './fields';
-import type { Reading } from './whole-number';
+import type { Reading } from './typed-number';
 
 /** Reads a number in national or international form as E.164. Its length must be possible. */
 export function readPhone(typed: string, region: string): Reading<string> {
@@ -17,9 +17,17 @@ export function readPhone(typed: string, region: string): Reading<string> {
   return phone.ext ? { fault: say('faults:phoneExtension') } : { value: phone.number };
 }
 
-export const phoneField = (region: string) =>
+/** Whether its country's numbering plan has room for a number. */
+export const canExist = (phone: string) => isValidPhoneNumber(phone);
+
+/** A number that can exist, or else one that `mayStay` because it is stored. */
+export const phoneField = (region: string, mayStay: (phone: string) => boolean) =>
   typedText
-    .transform((typed, context) => settle(readPhone(typed, region), context))
+    .transform((typed, context) => {
+      const reading = readPhone(typed, region);
+      const cannotExist = 'value' in reading && !canExist(reading.value) && !mayStay(reading.value);
+      return settle(cannotExist ? { fault: say('faults:noSuchPhone') } : reading, context);
+    })
     .meta({ description: 'In national or international form' });
 
 /** A stored number as people read it: national for the city's own country, international otherwise. */

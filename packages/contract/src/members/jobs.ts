@@ -11,7 +11,8 @@ import { salaryField } from './salary';
 const lineField = textField({ min: 2, max: 80 });
 const storyField = textField({ min: 1, max: 3000, multiline: true });
 
-export const vacancyInputSchema = (city: City) =>
+// In an edit, only the server can tell whether a phone that cannot exist is the stored one.
+export const vacancyInputSchema = (city: City, isEdit = false) =>
   z
     .object({
       title: lineField,
@@ -19,7 +20,7 @@ export const vacancyInputSchema = (city: City) =>
       salaryFrom: salaryField(city),
       salaryTo: salaryField(city),
       description: storyField,
-      phone: phoneField(city.phoneRegion),
+      phone: phoneField(city.phoneRegion, () => isEdit),
     })
     .refine(
       ({ salaryFrom: from, salaryTo: to }) =>
@@ -33,12 +34,12 @@ export const vacancyInputSchema = (city: City) =>
     );
 export type VacancyInput = z.output<ReturnType<typeof vacancyInputSchema>>;
 
-export const resumeInputSchema = (city: City) =>
+export const resumeInputSchema = (city: City, isEdit = false) =>
   z.object({
     position: lineField,
     salaryWanted: salaryField(city),
     experience: storyField,
-    phone: phoneField(city.phoneRegion),
+    phone: phoneField(city.phoneRegion, () => isEdit),
   });
 export type ResumeInput = z.output<ReturnType<typeof resumeInputSchema>>;
 

@@ -44,6 +44,16 @@ export const boardRoutes = {
   'POST /ads/:id/renew': { summary: 'Renew an ad for 30 days', reply: ownAdSchema },
   'POST /ads/:id/sold': { summary: 'Mark an ad sold', reply: ownAdSchema },
   'DELETE /ads/:id': { summary: 'Delete an ad and its photos', query: seenAd },
+  'DELETE /ads/:id/edit': {
+    summary: 'Discard a waiting or rejected edit',
+    query: seenQuerySchema,
+    reply: ownAdSchema,
+  },
+  'POST /me/ads/renew': {
+    summary: 'Renew the active ads that are due, or the expired ones that there are places for',
+    query: z.object({ group: z.enum(['current', 'ended']).default('current') }),
+    reply: z.object({ ids: z.array(z.string()) }),
+  },
   'GET /me/ads': {
     summary: "The member's own ads",
     query: ownPostsQuerySchema.extend({ group: z.enum(['current', 'drafts', 'ended']).optional() }),

@@ -1,3 +1,4 @@
+import type { City } from '../common/city';
 import { pageOf } from '../common/paging';
 import { keyHeadersSchema, ownPostsQuerySchema, seenQuerySchema } from '../common/repeats';
 import {
@@ -34,7 +35,7 @@ export const jobRoutes = {
   'PUT /vacancies/:id': {
     summary: 'Edit a vacancy',
     query: seenQuerySchema,
-    body: vacancyInputSchema,
+    body: (city: City) => vacancyInputSchema(city, true),
     reply: vacancySchema,
   },
   'POST /vacancies/:id/close': { summary: 'Close a vacancy', reply: vacancySchema },
@@ -61,7 +62,7 @@ export const jobRoutes = {
   'PUT /resumes/:id': {
     summary: 'Edit a résumé',
     query: seenQuerySchema,
-    body: resumeInputSchema,
+    body: (city: City) => resumeInputSchema(city, true),
     reply: resumeSchema,
   },
   'POST /resumes/:id/hide': { summary: 'Hide a résumé', reply: resumeSchema },

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { adFiltersSchema, queryField } from '../board/filters';
 import { adFacetsSchema, adPageSchema, suggestionsSchema } from '../board/finding';
+import {
+  priceGuideQuerySchema,
+  priceGuideSchema,
+  proposalQuerySchema,
+  proposalSchema,
+} from '../board/posting-help';
 import { adCardSchema, savedSearchSchema } from '../board/views';
 import { pageOf } from '../common/paging';
 import type { Routes } from './route';
@@ -16,6 +22,16 @@ export const searchRoutes = {
     summary: 'Categories, makes and models for what a buyer is typing',
     query: z.strictObject({ q: queryField }),
     reply: suggestionsSchema,
+  },
+  'GET /ads/proposal': {
+    summary: 'The category and details that a title states',
+    query: proposalQuerySchema,
+    reply: proposalSchema,
+  },
+  'GET /ads/price-guide': {
+    summary: 'What similar offers ask',
+    query: priceGuideQuerySchema,
+    reply: priceGuideSchema,
   },
   'GET /ads/:id/similar': { summary: 'Up to 8 ads like this one', reply: pageOf(adCardSchema) },
 

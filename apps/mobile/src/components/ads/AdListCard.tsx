@@ -19,16 +19,19 @@ import { SaveHeart } from './SaveHeart';
 
 type Summary = WithAttributes &
   Pick<OwnAd, 'status' | 'title' | 'price' | 'priceType' | 'previousPrice' | 'thumbUrl'> & {
+    intent?: OwnAd['intent'];
     publishedAt: string | number;
   };
 
 /** The inside of a list card, which the form's preview shows too. */
 export function AdSummary({ ad }: { ad: Summary }) {
-  const { t } = useTranslation(['ad', 'posts']);
+  const { t } = useTranslation(['ad', 'posts', 'catalogue']);
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const price = usePriceText(ad);
-  const facts = keyFactsOf(ad, format.locale);
+  const facts = keyFactsOf(ad, format);
+  const { district, sellerType } = ad.attributes;
+  const origin = [district, sellerType === 'business' && t('business'), format.recent(ad.publishedAt)];
   const ended = ad.status !== 'active';
   const drop = ad.previousPrice ? format.money(ad.previousPrice - (ad.price ?? 0)) : undefined;
 
@@ -40,6 +43,9 @@ export function AdSummary({ ad }: { ad: Summary }) {
           <AppText variant="price" style={look.price}>
             {price}
           </AppText>
+          {ad.intent === 'wanted' && Boolean(ad.price) && (
+            <Badge tone="warning" label={t('catalogue:intent.wanted')} />
+          )}
           {ended ? (
             <Badge tone="dark" label={t(`posts:status.${ad.status}`)} />
           ) : (
@@ -57,7 +63,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
           </AppText>
         )}
         <AppText variant="caption" ink="muted">
-          {format.recent(ad.publishedAt)}
+          {origin.filter(Boolean).join(' · ')}
         </AppText>
       </Column>
     </Row>

@@ -8,7 +8,8 @@ export function usePriceText({
   price,
   priceType,
   attributes,
-}: Pick<OwnAd, 'price' | 'priceType' | 'attributes'>) {
+  intent,
+}: Pick<OwnAd, 'price' | 'priceType' | 'attributes'> & Partial<Pick<OwnAd, 'intent'>>) {
   const city = useCity();
-  return city && price !== null ? formatPrice({ price, priceType, attributes }, city) : '';
+  return city && price !== null ? formatPrice({ price, priceType, attributes, intent }, city) : '';
 }

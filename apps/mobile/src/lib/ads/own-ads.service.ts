@@ -39,6 +39,12 @@ export const ownAdsApi = defineEndpoints(({ read, list, write }) => ({
     ({ id, move }: { id: string; move: 'renew' | 'sold' }) => call(`POST /ads/:id/${move}`, { id }),
     { invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id) },
   ),
+  renewAds: write((group: 'current' | 'ended') => call('POST /me/ads/renew', { query: { group } }), {
+    invalidatesTags: (_, error) => (isOutage(error) ? [] : ['OwnAds', 'Ads', 'Ad']),
+  }),
+  discardAdEdit: write((ad: SeenAd) => call('DELETE /ads/:id/edit', asSeen(ad)), {
+    invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id),
+  }),
   deleteAd: write((ad: SeenAd) => call('DELETE /ads/:id', asSeen(ad)), {
     invalidatesTags: (_, error, { id }) => tagsChangedByAd(error, id),
   }),

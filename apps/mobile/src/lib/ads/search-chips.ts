@@ -2,7 +2,7 @@ import { ATTRIBUTES, type Attribute } from '@city-guide/contract/board/catalogue
 import { formatAttribute } from '@city-guide/contract/board/facts';
 import type { AdFacets } from '@city-guide/contract/board/finding';
 import { attributeLabel, categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
-import { isRange, parameterOf, type Scope } from '@city-guide/contract/board/scope';
+import { isRange, merged, parameterOf, type Scope } from '@city-guide/contract/board/scope';
 
 import type { CityFormat } from '../city-format';
 import { i18n } from '../i18n';
@@ -13,7 +13,7 @@ export type FilterChip = { key: string; label: string; without: Search };
 
 const t = i18n.getFixedT(null, 'board');
 
-const ONE_PER_PARAMETER = [...new Map(ATTRIBUTES.map((each) => [parameterOf(each), each])).values()];
+const ONE_PER_PARAMETER = merged(ATTRIBUTES);
 
 export const scopeLabel = ({ category, subcategory }: Scope) =>
   subcategory ? subcategoryLabel(subcategory) : category && categoryLabel(category);
@@ -32,7 +32,7 @@ function rangeChip(
 ): FilterChip[] {
   const [min = '', max = ''] = [`${name}Min`, `${name}Max`].map((bound) => {
     const typed = search[bound]?.[0];
-    return typed && /^\d+$/.test(typed) ? show(Number(typed)) : typed;
+    return typed && /^\d+(\.\d\d?)?$/.test(typed) ? show(Number(typed)) : typed;
   });
   if (!min && !max) return [];
   const shape = min && max ? 'between' : min ? 'from' : 'upTo';
@@ -42,9 +42,9 @@ function rangeChip(
   return [{ key: name, label: isSelfEvident ? value : t('chips.named', { label, value }), without }];
 }
 
-function attributeChips(search: Search, attribute: Attribute, { locale }: CityFormat): FilterChip[] {
+function attributeChips(search: Search, attribute: Attribute, format: CityFormat): FilterChip[] {
   const name = parameterOf(attribute);
-  const show = (value: string | number) => formatAttribute(attribute, value, locale);
+  const show = (value: string | number) => formatAttribute(attribute, value, format);
   if (isRange(attribute)) {
     return rangeChip(search, name, show, attribute.isRequired ? undefined : attributeLabel(attribute));
   }
@@ -73,6 +73,9 @@ export const limitChips = (
   );
 
 export const filterChips = (search: Search, format: CityFormat): FilterChip[] => [
+  ...(search.intent?.includes('wanted')
+    ? [{ key: 'intent', label: t('wanted'), without: { ...search, intent: [] } }]
+    : []),
   ...rangeChip(search, 'price', format.money),
   ...ONE_PER_PARAMETER.flatMap((attribute) => attributeChips(search, attribute, format)),
   ...(search.withPhotos?.includes('true')

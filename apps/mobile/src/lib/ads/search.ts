@@ -5,9 +5,9 @@ import { usefulSorts } from '@city-guide/contract/board/sorts';
 /** The parameters of `GET /ads`, which are also the parameters of the board's route. */
 export type Search = Partial<Record<string, string[]>>;
 
-const IN_ANY_SCOPE = ['q', 'priceMin', 'priceMax', 'withPhotos'];
+const IN_ANY_SCOPE = ['q', 'intent', 'priceMin', 'priceMax', 'withPhotos'];
 
-function parametersOf(attribute: Attribute) {
+export function parametersOf(attribute: Attribute) {
   const name = parameterOf(attribute);
   return isRange(attribute) ? [`${name}Min`, `${name}Max`] : [name];
 }
@@ -50,7 +50,7 @@ export function withScope(search: Search, scope: Scope): Search {
     if (IN_ANY_SCOPE.includes(name)) return search[name];
     const filter = filters.find((attribute) => parametersOf(attribute).includes(name));
     return (
-      filter && search[name]?.filter((value) => filter.type !== 'choice' || filter.options.includes(value))
+      filter && search[name]?.filter((value) => !('options' in filter) || filter.options.includes(value))
     );
   });
 }

@@ -47,7 +47,9 @@ export const isUnsent = ({ ad }: Draft) => !ad || ad.status === 'draft';
 /** It holds something that the server may not have. */
 export const hasChanges = (draft: Draft) => changesOf(editOf(draft)).length > 0;
 
-/** More than a category, and than the phone that the form fills in. */
+/** More than a category, and than the phone and the kind of seller that the form fills in. */
 export const hasContent = ({ values: { title, description, price, vehicle, attributes }, photos }: Draft) =>
   photos.length > 0 ||
-  [title, description, price, ...Object.values({ ...vehicle, ...attributes })].some((typed) => typed.trim());
+  [title, description, price, ...Object.values({ ...vehicle, ...attributes, sellerType: '' })].some((typed) =>
+    typed.trim(),
+  );

@@ -15,24 +15,35 @@ type Content = Omit<AdContent, 'subcategory'> & AdPrice & { subcategory?: string
 const asTyped = (values: AttributeValues = {}) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, String(value ?? '')]));
 
-/** Translates between an ad's form and the server's copy of the ad. */
-export function adTranslator({ adInputSchema, displayPhone, fieldFaultsOf }: Rules, city: City) {
+/** Translates between an ad's form and the server's copy of the ad, which is `posted` where it has been read. */
+export function adTranslator(
+  { adInputSchema, displayPhone, fieldFaultsOf }: Rules,
+  city: City,
+  posted?: OwnAd,
+) {
+  const stored = [posted, posted?.edit];
+
   /** Reads the form by the same rules as the server. */
   function read(values: DraftValues, isDraft = false) {
     const currentYear = Number(cityDate(new Date(), city.timeZone).slice(0, 4));
-    const { data, error } = adInputSchema({ ...kindOf(values), city, currentYear, isDraft }).safeParse(
-      toAdInput(values),
-    );
+    const { data, error } = adInputSchema({
+      ...kindOf(values),
+      city,
+      currentYear,
+      isDraft,
+      stored,
+    }).safeParse(toAdInput(values));
     return { ad: data, faults: error ? fieldFaultsOf(error) : [] };
   }
 
   const asValues = (ad: Content): DraftValues => ({
+    intent: ad.intent ?? 'offer',
     category: ad.category ?? '',
     subcategory: ad.subcategory ?? '',
     title: ad.title,
     description: ad.description,
-    price: hasAmount(ad) ? String(ad.price ?? '') : '',
-    priceType: ad.priceType,
+    price: hasAmount(ad) ? String(ad.price || '') : '',
+    priceType: ad.intent === 'wanted' ? 'fixed' : ad.priceType,
     phone: displayPhone(ad.phone, city.phoneRegion),
     vehicle: asTyped(ad.vehicle),
     attributes: asTyped(ad.attributes),

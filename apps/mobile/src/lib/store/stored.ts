@@ -1,4 +1,4 @@
-import { AD_STATUSES, PRICE_TYPES } from '@city-guide/contract/board/states';
+import { AD_STATUSES, INTENTS, PRICE_TYPES } from '@city-guide/contract/board/states';
 import type { AdPhoto } from '@city-guide/contract/board/views';
 import type { City } from '@city-guide/contract/common/city';
 import type { EmergencyNumber } from '@city-guide/contract/guide/emergency';
@@ -35,6 +35,7 @@ const city = z.object({
   currency: z.string(),
   locale: z.string(),
   phoneRegion: z.string(),
+  districts: z.array(z.string()).optional().catch(undefined),
   site: z
     .object({ name: z.string(), logo: z.object({ url: z.string(), aspectRatio: z.number() }).optional() })
     .optional(),
@@ -68,8 +69,9 @@ const adPhoto = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string()
 
 const typed = z.string().catch('');
 
-/** The fields of an ad's form, exactly as typed. */
+/** The fields of an ad's form, exactly as typed. Features are joined by commas. */
 const draftValues = z.object({
+  intent: z.enum(INTENTS).catch('offer'),
   category: typed,
   subcategory: typed,
   title: typed,

@@ -10,6 +10,7 @@ import type { JobTables } from '../../schema/jobs';
 import type { Db, Trx } from '../../schema/tables';
 import { authorNameColumn } from '../members/posts/authors';
 import { createOnce, requireSeen, type Attempt, type Revision } from '../members/posts/repeats';
+import { checkChangedPhone } from './changed-phone';
 import { spendSave } from './shared';
 
 const MAX_RESUMES = 5;
@@ -21,7 +22,7 @@ export const resumeTerms = ({ language }: Context, post: Pick<ResumeInput, 'posi
 const lockResume = (trx: Trx, id: string, memberId?: string) =>
   trx
     .selectFrom('resumes')
-    .select(['status', 'revision', 'rejectionReason'])
+    .select(['status', 'revision', 'phone', 'rejectionReason'])
     .where((eb) => eb.and({ id, memberId }))
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound('resume'));
@@ -87,6 +88,7 @@ export function editResume(context: Context, { memberId, input, id, revision }: 
     const before = await lockResume(trx, id, memberId);
     if (jobStateOf(before) === 'refused') throw takenDown();
     requireSeen(before.revision, revision);
+    checkChangedPhone(before, input);
     return updateResume(trx, id, { ...columnsOf(context, input, now), revision: before.revision + 1 });
   });
 }

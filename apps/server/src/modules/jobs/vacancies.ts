@@ -10,6 +10,7 @@ import { say } from '../../platform/texts';
 import type { JobTables } from '../../schema/jobs';
 import type { Trx } from '../../schema/tables';
 import { createOnce, requireSeen, type Attempt, type Revision } from '../members/posts/repeats';
+import { checkChangedPhone } from './changed-phone';
 import { spendSave } from './shared';
 
 const MAX_OPEN = 20;
@@ -98,6 +99,7 @@ export function editVacancy(
     await spendSave(trx, memberId, now);
     const before = await lockVacancy(trx, id, memberId);
     requireSeen(before.revision, revision);
+    checkChangedPhone(before, input);
     const wasOpen = isOpen(before, now);
     if (wasOpen && isDeepStrictEqual({ ...before, ...contentOf(input) }, before)) return before;
     if (!wasOpen) await requireFreePlace(trx, memberId, now);

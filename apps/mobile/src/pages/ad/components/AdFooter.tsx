@@ -5,15 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { DialSheet } from '@/components/DialSheet';
-import { Column } from '@/components/Stacks';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stacks';
 import { usePriceText } from '@/hooks/ads/usePriceText';
 import { useRenewal } from '@/hooks/ads/useRenewal';
 import { useFormat } from '@/hooks/useCity';
-import { showFailure } from '@/lib/toast';
+import { startText } from '@/lib/phone-line';
+import { showFailure, showToast } from '@/lib/toast';
 
 import type { AdOutline } from '../types/ad.types';
 
-/** The price, and the main action: a buyer calls, and the owner edits or renews. */
+/** The price, and the main action: a buyer calls or texts, and the owner edits or renews. */
 export function AdFooter({ ad }: { ad: AdOutline }) {
   const { t } = useTranslation(['ad', 'common', 'myAds']);
   const format = useFormat();
@@ -26,6 +28,13 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
   const isOwn = 'revision' in ad;
   const { renew, renewingId } = useRenewal();
   const mayRenew = isOwn && ad.actions.includes('renew');
+  const isWanted = ad.intent === 'wanted';
+  const phone = 'phone' in ad ? ad.phone : undefined;
+
+  function text() {
+    setDialling(false);
+    if (phone) startText(phone).catch(() => showToast(t('common:dial.cannotText'), 'info'));
+  }
 
   return (
     <>
@@ -51,8 +60,21 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
           onPress={() => renew(ad.id).catch(showFailure)}
         />
       )}
-      {!isOwn && 'phone' in ad && ad.phone && (
-        <ActionButton icon="call-outline" label={t('call')} onPress={() => setDialling(true)} />
+      {!isOwn && phone && (
+        <Row style={{ maxWidth: '100%' }}>
+          <IconButton
+            icon="chatbubble-outline"
+            label={t(isWanted ? 'textBuyer' : 'text')}
+            onPress={text}
+            style={{ width: 52, height: 52 }}
+          />
+          <ActionButton
+            icon="call-outline"
+            label={t(isWanted ? 'callBuyer' : 'call')}
+            onPress={() => setDialling(true)}
+            style={{ flexShrink: 1 }}
+          />
+        </Row>
       )}
       {dialling && 'phone' in ad && ad.phone && (
         <DialSheet
@@ -60,6 +82,7 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
           phone={ad.phone}
           phoneText={ad.phoneText}
           note={ad.title}
+          onText={text}
           onClose={() => setDialling(false)}
         />
       )}

@@ -12,7 +12,7 @@ import { space } from '@/theme';
 import type { AdOutline } from '../types/ad.types';
 
 export function AdHeadline({ ad }: { ad: AdOutline }) {
-  const { t } = useTranslation('ad');
+  const { t } = useTranslation(['ad', 'catalogue']);
   const format = useFormat();
   const urls = 'photoUrls' in ad ? ad.photoUrls : [ad.thumbUrl ?? []].flat();
   return (
@@ -23,7 +23,13 @@ export function AdHeadline({ ad }: { ad: AdOutline }) {
           {ad.title || t('untitled')}
         </Heading>
         <AppText variant="meta" ink="muted">
-          {[scopePath(ad), format.recent(ad.publishedAt ?? ad.createdAt)].filter(Boolean).join(' · ')}
+          {[
+            ad.intent === 'wanted' && t('catalogue:intent.wanted'),
+            scopePath(ad),
+            format.recent(ad.publishedAt ?? ad.createdAt),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </Column>
     </Card>

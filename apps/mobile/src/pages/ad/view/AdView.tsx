@@ -2,6 +2,7 @@ import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { EditNote } from '@/components/ads/EditNote';
 import { SaveHeart } from '@/components/ads/SaveHeart';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
@@ -59,7 +60,7 @@ export function AdView() {
     <Screen back="/classifieds" actions={actions}>
       <ScrollBody footer={footer} onRefresh={query.refetch}>
         {status !== 'active' && <Callout tone="warning" message={t(`notes.${status}`)} />}
-        {isOwn && <Callout message={outline.rejectionReason} />}
+        {isOwn && (outline.edit ? <EditNote ad={outline} /> : <Callout message={outline.rejectionReason} />)}
         {isPartial && <Callout tone="warning" message={t('partial')} />}
         {ad?.phoneLimit && (
           <Callout

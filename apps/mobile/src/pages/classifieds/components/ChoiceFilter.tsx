@@ -35,10 +35,8 @@ export function ChoiceFilter({ filters, attribute }: { filters: FilterDraft; att
           (value) => foldText(value).includes(foldText(finding)) || value === canonicalMake(finding),
         );
   const values =
-    attribute.type === 'choice'
-      ? attribute.options
-      : [...new Set([...found.slice(0, SHOWN_AT_MOST), ...chosen])];
-  const hasMore = attribute.type !== 'choice' && finding === undefined && inAds.length > SHOWN_AT_FIRST;
+    'options' in attribute ? attribute.options : [...new Set([...found.slice(0, SHOWN_AT_MOST), ...chosen])];
+  const hasMore = !('options' in attribute) && finding === undefined && inAds.length > SHOWN_AT_FIRST;
 
   const toggle = (value: string) =>
     filters.set({
@@ -56,7 +54,7 @@ export function ChoiceFilter({ filters, attribute }: { filters: FilterDraft; att
           <Pill
             key={value}
             role="checkbox"
-            label={formatAttribute(attribute, value, format.locale)}
+            label={formatAttribute(attribute, value, format)}
             count={facet && format.number(facet.find((each) => each.value === value)?.count ?? 0)}
             selected={chosen.includes(value)}
             onPress={() => toggle(value)}

@@ -1,14 +1,16 @@
 import type { Attribute } from '@city-guide/contract/board/catalogue';
 import { offeredFilters } from '@city-guide/contract/board/scope';
 import type { City } from '@city-guide/contract/common/city';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
+import { TextButton } from '@/components/TextButton';
 import { useFormat } from '@/hooks/useCity';
-import { scopeOf, withScope } from '@/lib/ads/search';
+import { parametersOf, scopeOf, withScope } from '@/lib/ads/search';
 
 import { withoutFilters, type Board } from '../business/useBoard';
 import { useFilterDraft } from '../business/useFilterDraft';
@@ -29,6 +31,13 @@ export function FilterSheet({ board, city }: { board: Board; city: City }) {
   );
   // A required choice, such as sale or rent, decides what a price means, so it comes before the price.
   const leads = ({ isRequired, type }: Attribute) => isRequired && type === 'choice';
+  const [showsAll, setShowsAll] = useState(false);
+  const isMain = (attribute: Attribute) =>
+    attribute.isRequired ??
+    attribute.isProminent ??
+    ((attribute.onCard && attribute.type === 'choice') ||
+      parametersOf(attribute).some((name) => board.search[name]));
+  const further = attributes.filter((attribute) => !isMain(attribute));
   const filterOf = (attribute: Attribute) => (
     <AttributeFilter key={attribute.key} filters={filters} attribute={attribute} />
   );
@@ -47,7 +56,7 @@ export function FilterSheet({ board, city }: { board: Board; city: City }) {
           <ActionButton
             kind="secondary"
             label={t('filters.reset')}
-            onPress={() => filters.setDraft(withoutFilters(draft))}
+            onPress={() => filters.setDraft({ ...withoutFilters(draft), intent: draft.intent })}
           />
           <ActionButton
             grow
@@ -65,12 +74,17 @@ export function FilterSheet({ board, city }: { board: Board; city: City }) {
       )}
       {attributes.filter(leads).map(filterOf)}
       <RangeFilter filters={filters} name="price" label={t('filters.price')} unit={format.currencySign} />
-      {attributes.filter((attribute) => !leads(attribute)).map(filterOf)}
+      {attributes.filter((attribute) => isMain(attribute) && !leads(attribute)).map(filterOf)}
       <SwitchRow
         label={t('filters.withPhotos')}
         value={draft.withPhotos?.[0] === 'true'}
         onChange={(on) => filters.set({ withPhotos: on ? ['true'] : [] })}
       />
+      {showsAll || further.length <= 1 ? (
+        further.map(filterOf)
+      ) : (
+        <TextButton label={t('filters.more', { count: further.length })} onPress={() => setShowsAll(true)} />
+      )}
     </Sheet>
   );
 }

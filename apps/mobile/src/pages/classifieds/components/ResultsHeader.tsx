@@ -18,7 +18,7 @@ import type { Board } from '../business/useBoard';
 import { useSaveSearch } from '../business/useSaveSearch';
 
 export function ResultsHeader({ board }: { board: Board }) {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation(['board', 'common', 'catalogue']);
   const format = useFormat();
   const { search, setSearch, chips } = board;
   const { total, correctedQuery, meant } = board.firstPage ?? {};
@@ -62,7 +62,16 @@ export function ResultsHeader({ board }: { board: Board }) {
             <Icon name="caret-down" size={12} />
           </Tappable>
         </Row>
-        {saving && <TextButton {...saving} />}
+        <Row gap="md" wrap style={look.tight}>
+          {!search.intent && (
+            <TextButton
+              label={t('catalogue:intent.wanted')}
+              aria-label={t('wanted')}
+              onPress={() => setSearch({ ...search, intent: ['wanted'] })}
+            />
+          )}
+          {saving && <TextButton {...saving} />}
+        </Row>
       </Row>
     </Column>
   );

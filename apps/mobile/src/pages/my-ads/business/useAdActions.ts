@@ -12,7 +12,7 @@ import { showToast } from '@/lib/toast';
 
 import type { Question } from '../types/my-ads.types';
 
-const { deleteAd, moveAd } = ownAdsApi.endpoints;
+const { deleteAd, discardAdEdit, moveAd } = ownAdsApi.endpoints;
 
 export function useAdActions() {
   const { t } = useTranslation('myAds');
@@ -29,10 +29,12 @@ export function useAdActions() {
       return showToast(t(staying.status === 'draft' ? 'leftover.continued' : 'leftover.posted'), 'info');
     }
     const { about, ad } = asked;
-    await (about === 'sold' ? send(moveAd, { id: ad.id, move: 'sold' }) : send(deleteAd, ad)).unwrap();
+    if (about === 'more') return;
+    if (about === 'sold') await send(moveAd, { id: ad.id, move: 'sold' }).unwrap();
+    else await (about === 'discard' ? send(discardAdEdit, ad) : send(deleteAd, ad)).unwrap();
     const unsent = findDraftOfAd(ad.id);
     if (unsent) dropDraft(unsent.key);
-    showToast(t(about === 'sold' ? 'confirm.sold.done' : 'confirm.delete.done'));
+    showToast(t(`confirm.${about}.done`));
   }
 
   return {

@@ -62,6 +62,7 @@ export function useMyAds() {
     rows,
     banReason: summary?.banReason,
     places: summary?.places,
+    renewable: summary?.renewable,
     counts: summary && {
       ...summary.counts,
       drafts: summary.counts.drafts + kept.filter(({ ad }) => !ad).length,

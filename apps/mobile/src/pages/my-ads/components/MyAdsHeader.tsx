@@ -13,10 +13,12 @@ import { Column, Row } from '@/components/Stacks';
 import { palette } from '@/theme';
 
 import { GROUPS, type useMyAds } from '../business/useMyAds';
+import { useRenewAll } from '../business/useRenewAll';
 
 export function MyAdsHeader({ mine }: { mine: ReturnType<typeof useMyAds> }) {
   const { t } = useTranslation(['myAds', 'common']);
   const { places, counts, sentId, banReason } = mine;
+  const renewAll = useRenewAll(mine);
   const options = GROUPS.map((value) => {
     const label = t(`groups.${value}`);
     return { value, label: counts ? t('counted', { label, count: counts[value] }) : label };
@@ -56,6 +58,7 @@ export function MyAdsHeader({ mine }: { mine: ReturnType<typeof useMyAds> }) {
         </Card>
       )}
       <Segments options={options} value={mine.group} onChange={mine.setGroup} />
+      {renewAll && <ActionButton small icon="refresh-outline" {...renewAll} />}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { EditNote } from '@/components/ads/EditNote';
 import { Callout } from '@/components/Callout';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stacks';
@@ -32,8 +33,9 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
   const endsSoon = daysLeft !== null && daysLeft <= BOARD_LIMITS.renewalDays;
   const label = daysLeft === null ? t(`posts:status.${status}`) : t('daysLeft', { count: daysLeft });
   const needsWork = status === 'draft' || status === 'rejected';
+  const hasRejectedEdit = edit?.status === 'rejected';
   const openForm = () => router.push(`/post?edit=${id}`);
-  const button = (text: 'sold' | 'edit' | 'copy' | 'delete', onPress: () => void) => (
+  const button = (text: 'sold' | 'edit' | 'copy' | 'delete' | 'discard', onPress: () => void) => (
     <ActionButton small kind="secondary" label={t(`actions.${text}`)} onPress={onPress} />
   );
 
@@ -50,23 +52,19 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
       onOpen={status === 'draft' ? openForm : () => router.push(`/ads/${id}`)}
     >
       {status === 'rejected' && <Callout message={rejectionReason} />}
-      {edit?.status === 'rejected' && (
-        <Callout message={t('editRejected', { reason: rejectionReason ?? '' })} />
-      )}
-      {edit?.status === 'pending' && (
-        <Callout tone="warning" message={t(status === 'active' ? 'editPending' : 'editPendingOffBoard')} />
-      )}
+      <EditNote ad={ad} />
       {hasUnsent && <Callout tone="neutral" message={t('unsent')} />}
       {actions.refusal?.id === id && <Callout message={actions.refusal.message} />}
       <Row style={{ alignItems: 'flex-end' }}>
         <Row wrap grow>
-          {needsWork && !isBanned && (
+          {(needsWork || hasRejectedEdit) && !isBanned && (
             <ActionButton
               small
               label={t(status === 'draft' ? 'actions.continue' : 'actions.fix')}
               onPress={openForm}
             />
           )}
+          {hasRejectedEdit && button('discard', () => actions.ask({ about: 'discard', ad, title }))}
           {ad.actions.includes('renew') && !isBanned && (
             <ActionButton
               small
@@ -76,7 +74,11 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
             />
           )}
           {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', ad, title }))}
-          {ad.actions.includes('edit') && !needsWork && !isBanned && button('edit', openForm)}
+          {ad.actions.includes('edit') &&
+            !needsWork &&
+            !hasRejectedEdit &&
+            !isBanned &&
+            button('edit', openForm)}
           {status === 'sold' && button('copy', () => router.push(`/post?copy=${id}`))}
           {needsWork && button('delete', () => actions.ask({ about: 'delete', ad, title }))}
         </Row>

@@ -1,8 +1,9 @@
 import { ATTRIBUTES } from '@city-guide/contract/board/catalogue';
+import { formatAttribute } from '@city-guide/contract/board/facts';
 import {
   attributeLabel,
   categoryLabel,
-  optionLabel,
+  findLabel,
   subcategoryLabel,
 } from '@city-guide/contract/board/labels';
 import { attributePath } from '@city-guide/contract/board/scope';
@@ -20,7 +21,8 @@ export function fieldLabel(path: string): string {
 /** A field's value as the list of changes shows it. */
 export function fieldWords(path: string, value: string, format: CityFormat): string {
   const attribute = attributeAt(path);
-  if (attribute?.type === 'choice') return optionLabel(attribute, value);
+  if (attribute && 'options' in attribute) return formatAttribute(attribute, value.split(','), format);
+  if (path === 'intent') return findLabel(`intent.${value}`) ?? value;
   if (path === 'category') return categoryLabel(value);
   if (path === 'subcategory') return subcategoryLabel(value);
   if (path === 'priceType') return i18n.t(`post:priceTypes.${value}`, { defaultValue: value });

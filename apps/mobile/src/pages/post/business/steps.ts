@@ -5,5 +5,5 @@ export type StepName = (typeof STEPS)[number];
 export function stepOf(path: string): StepName {
   if (path.endsWith('category')) return 'category';
   if (path.startsWith('photoIds')) return 'photos';
-  return /^(price|phone)/.test(path) ? 'price' : 'details';
+  return /^(price|phone|attributes.sellerType)/.test(path) ? 'price' : 'details';
 }

@@ -27,7 +27,7 @@ import { submitDraft, type Outcome } from './submit-draft';
 /** The ad form's state, and all that its screens can do. */
 export function useAdWizard(start: Start, city: City) {
   const { t } = useTranslation(['post', 'common']);
-  const { read } = adTranslator(useRules(), city);
+  const { read } = adTranslator(useRules(), city, start.ad);
   const isMounted = useIsMounted();
   const [form] = useState(() => createPostingStore(start));
   const [photoWork] = useState(() => createPhotoWork(form));
@@ -105,17 +105,21 @@ export function useAdWizard(start: Start, city: City) {
 
   const edit = editOf(draft);
   const present = state.faults.length > 0 ? read(draft.values).faults : [];
+
+  /** A fault goes as it is fixed. One that only the server found stays until something is typed. */
+  function faultOf(path: string) {
+    const found = state.faults.find((fault) => fault.path === path);
+    return found && state.isTypedSince ? present.find((fault) => fault.path === path) : found;
+  }
+
   return {
     ...state,
     step,
     isKept,
     fields: edit.fields,
     restored: isUnsent(draft) ? [] : changesOf(edit).filter(({ name }) => state.restored.includes(name)),
-    /** A fault goes as it is fixed. One that only the server found stays until something is typed. */
-    errorOf(path: string) {
-      const found = state.faults.find((fault) => fault.path === path);
-      return (found && state.isTypedSince ? present.find((fault) => fault.path === path) : found)?.message;
-    },
+    faultOf,
+    errorOf: (path: string) => faultOf(path)?.message,
     read,
     photoWork,
     photoFailure,

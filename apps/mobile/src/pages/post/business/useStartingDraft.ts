@@ -21,7 +21,7 @@ export function useStartingDraft(city: City) {
   const params = useLocalSearchParams<PostTarget>();
   const opening = useOpening(() => startingDraft(params, city));
   const summary = ownAdsApi.useOwnAdsSummaryQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [standing, setStanding] = useState<{ phone: string; limit?: number }>();
+  const [standing, setStanding] = useState<{ phone: string; sellerType: string; limit?: number }>();
 
   // For one render a saved answer looks final, before its refresh has begun.
   const [openedAt] = useState(Date.now);
@@ -31,25 +31,26 @@ export function useStartingDraft(city: City) {
   if (!standing && (isSettled || (places && places.used < places.max - 1))) {
     setStanding({
       phone: displayPhone(summary.currentData?.lastPhone ?? '', city.phoneRegion),
+      sellerType: summary.currentData?.lastSellerType ?? 'private',
       limit: places && places.used >= places.max ? places.max : undefined,
     });
   }
 
-  function withLastPhone(start: Start, phone: string): Start {
+  function asLastTime(start: Start, { phone, sellerType }: NonNullable<typeof standing>): Start {
     const { draft } = start;
     return draft.ad || hasContent(draft)
       ? start
-      : { draft: { ...draft, values: { ...draft.values, phone } } };
+      : { draft: { ...draft, values: { ...draft.values, phone, attributes: { sellerType } } } };
   }
 
   const open = (target: PostTarget) => opening.openInstead(() => startingDraft(target, city));
-  const start = standing && opening.currentData && withLastPhone(opening.currentData, standing.phone);
+  const start = standing && opening.currentData && asLastTime(opening.currentData, standing);
 
   return {
     opening,
     start,
     limit: takesPlace(start?.draft.ad?.status ?? 'draft') ? undefined : standing?.limit,
-    ignoreLimit: () => setStanding(standing && { phone: standing.phone }),
+    ignoreLimit: () => setStanding(standing && { ...standing, limit: undefined }),
     resume: ({ key }: Draft) => open({ draft: key }),
     discard(draft: Draft) {
       dropDraft(draft.key);

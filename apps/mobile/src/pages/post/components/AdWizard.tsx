@@ -41,6 +41,8 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
   const index = STEPS.indexOf(step);
   const kind = kindOf(draft.values);
   const isEdit = !isUnsent(draft);
+  const isWanted = draft.values.intent === 'wanted';
+  const reason = start.ad?.rejectionReason;
   const progress = t('step', { step: index + 1, total: STEPS.length });
   const quiet = (text: string) => (
     <AppText variant="meta" ink="muted" style={{ flexShrink: 1 }}>
@@ -84,9 +86,16 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
         {/* Each step starts at its top, and so does a list of somebody else's changes. */}
         <ScrollBody key={step + JSON.stringify(wizard.elsewhere)} gap="field" footer={kind && footer}>
           <Column gap="xs" style={{ marginTop: 8 }}>
-            <Heading variant="display">{t(`steps.${step}.title`)}</Heading>
-            <AppText ink="muted">{t(`steps.${step}.hint`, { scope: scopePath(draft.values) })}</AppText>
+            <Heading variant="display">
+              {t(isWanted && step === 'category' ? 'wanted.title' : `steps.${step}.title`)}
+            </Heading>
+            <AppText ink="muted">
+              {t(isWanted && step === 'details' ? 'wanted.details' : `steps.${step}.hint`, {
+                scope: scopePath(draft.values),
+              })}
+            </AppText>
           </Column>
+          {reason ? <Callout tone="warning" message={t('rejected', { reason })} /> : null}
           {start.wasPosted && isEdit && <Callout tone="warning" message={t('stopped.posted')} />}
           <UnsentChanges
             restored={wizard.restored}
@@ -98,7 +107,7 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
             show={(path, value) => fieldWords(path, value, format)}
           />
           {step === 'category' && <CategoryStep wizard={wizard} onResume={onResume} />}
-          {step === 'details' && kind && <DetailsStep wizard={wizard} kind={kind} />}
+          {step === 'details' && kind && <DetailsStep key={scopePath(kind)} wizard={wizard} kind={kind} />}
           {step === 'photos' && <PhotosStep wizard={wizard} />}
           {step === 'price' && (
             <PriceStep wizard={wizard} live={draft.ad?.status === 'active' ? start.ad : undefined} />

@@ -1,35 +1,51 @@
-import type { Attribute, Subcategory } from '@city-guide/contract/board/catalogue';
-import { attributeLabel, optionLabel, unitLabel } from '@city-guide/contract/board/labels';
-import { attributePath } from '@city-guide/contract/board/scope';
+import type { Attribute } from '@city-guide/contract/board/catalogue';
+import { attributeLabel, optionLabel } from '@city-guide/contract/board/labels';
+import { attributePath, isRequiredOf, unitOf } from '@city-guide/contract/board/scope';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/useCity';
+import { inputPropsOf, usualChoices } from '@/lib/ads/attribute-input';
+import { kindOf } from '@/lib/drafts/draft-input';
 
 import type { Wizard } from '../business/useAdWizard';
-import { DraftChoice, DraftText } from './DraftFields';
-import { MakeInput } from './MakeInput';
+import { DraftChoice, DraftFeatures, DraftText } from './DraftFields';
+import { DistrictInput, MakeInput, ModelInput, SuggestingInput } from './SuggestingInputs';
 
-type Props = { wizard: Wizard; attribute: Attribute; subcategory: Subcategory };
-
-export function AttributeInput({ wizard, attribute, subcategory }: Props) {
+export function AttributeInput({ wizard, attribute }: { wizard: Wizard; attribute: Attribute }) {
+  const { t } = useTranslation('post');
+  const format = useFormat();
+  const { values } = wizard.draft;
   const field = {
     wizard,
     name: attributePath(attribute),
     label: attributeLabel(attribute),
-    optional: !attribute.isRequired,
+    optional: !isRequiredOf(values, attribute),
   };
   switch (attribute.type) {
     case 'make':
-      return <MakeInput wizard={wizard} label={field.label} subcategory={subcategory} />;
+      return <MakeInput {...field} subcategory={kindOf(values)?.subcategory ?? 'cars'} />;
+    case 'district':
+      return <DistrictInput {...field} />;
+    case 'text':
+      return attribute.inVehicle ? <ModelInput {...field} /> : <DraftText {...field} autoCorrect={false} />;
     case 'choice':
+    case 'features': {
+      const Pills = attribute.type === 'choice' ? DraftChoice : DraftFeatures;
       return (
-        <DraftChoice
+        <Pills
           {...field}
           options={attribute.options.map((value) => ({ value, label: optionLabel(attribute, value) }))}
         />
       );
-    case 'text':
-      return <DraftText {...field} autoCorrect={false} />;
-    case 'year':
-      return <DraftText {...field} inputMode="numeric" />;
-    case 'number':
-      return <DraftText {...field} inputMode="numeric" unit={attribute.unit && unitLabel(attribute.unit)} />;
+    }
+    default:
+      return (
+        <SuggestingInput
+          {...field}
+          {...inputPropsOf(attribute, format)}
+          hint={unitOf(attribute) === 'hp' ? t('powerHint') : undefined}
+          suggestions={usualChoices(attribute, format)}
+        />
+      );
   }
 }

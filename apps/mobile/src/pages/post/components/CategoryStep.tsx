@@ -1,20 +1,27 @@
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { kindsWithin, type Kind } from '@city-guide/contract/board/scope';
+import { INTENTS } from '@city-guide/contract/board/states';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Heading } from '@/components/AppText';
+import { AppText, Heading } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { InputBox } from '@/components/InputBox';
 import { ListRow } from '@/components/ListRow';
 import { Pill, PillRow } from '@/components/Pill';
+import { Segments } from '@/components/Segments';
 import { Column, Row } from '@/components/Stacks';
+import { TextButton } from '@/components/TextButton';
 import { useCheckedDrafts } from '@/hooks/ads/useCheckedDrafts';
 import { scopePath } from '@/lib/ads/search-chips';
 import { isUnsent, type Draft } from '@/lib/drafts/draft';
 
 import type { Wizard } from '../business/useAdWizard';
+import { useProposal } from '../business/useProposal';
+import { ProposalCard } from './ProposalCard';
 
 const ICONS = {
   transport: 'car-outline',
@@ -41,7 +48,7 @@ function LatestDraft({ onResume }: Pick<Props, 'onResume'>) {
   );
 }
 
-export function CategoryStep({ wizard, onResume }: Props) {
+function CategoryCards({ wizard }: Pick<Props, 'wizard'>) {
   const { category: chosenCategory, subcategory: chosenSubcategory } = wizard.draft.values;
 
   function choose(kind: Kind) {
@@ -51,8 +58,6 @@ export function CategoryStep({ wizard, onResume }: Props) {
 
   return (
     <Column gap="md">
-      <Callout message={wizard.errorOf('category')} />
-      {!chosenCategory && !wizard.isKept && <LatestDraft onResume={onResume} />}
       {CATEGORIES.map((category) => (
         <Card key={category}>
           <Row gap="md">
@@ -71,6 +76,47 @@ export function CategoryStep({ wizard, onResume }: Props) {
           </PillRow>
         </Card>
       ))}
+    </Column>
+  );
+}
+
+export function CategoryStep({ wizard, onResume }: Props) {
+  const { t } = useTranslation('post');
+  const { intent, title, category } = wizard.draft.values;
+  const { proposal, isCurrent, isUnknown, confirm } = useProposal(wizard);
+  const [isByHand, setByHand] = useState(false);
+  const isWanted = intent === 'wanted';
+
+  return (
+    <Column gap="md">
+      <InputBox
+        aria-label={t(isWanted ? 'wanted.title' : 'steps.category.title')}
+        placeholder={t(isWanted ? 'wanted.example' : 'line.example')}
+        value={title}
+        onChangeText={(text) => wizard.type({ title: text })}
+        onSubmitEditing={confirm}
+        enterKeyHint="next"
+      />
+      <Segments
+        options={INTENTS.map((value) => ({ value, label: t(`intents.${value}`) }))}
+        value={intent}
+        onChange={(value) => wizard.type({ intent: value })}
+      />
+      <Callout message={wizard.errorOf('category')} />
+      {!category && !wizard.isKept && <LatestDraft onResume={onResume} />}
+      {proposal && <ProposalCard proposal={proposal} isCurrent={isCurrent} onConfirm={confirm} />}
+      {proposal && !isByHand ? (
+        <TextButton
+          label={t('line.byHand')}
+          onPress={() => setByHand(true)}
+          style={{ alignSelf: 'center' }}
+        />
+      ) : (
+        <>
+          <AppText variant="label">{t(isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
+          <CategoryCards wizard={wizard} />
+        </>
+      )}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { Attribute } from '@city-guide/contract/board/catalogue';
+import { SELLER_TYPE, type Attribute } from '@city-guide/contract/board/catalogue';
 import { attributeLabel } from '@city-guide/contract/board/labels';
 import { attributesWithin, attributeValue, type Kind } from '@city-guide/contract/board/scope';
 import { useState } from 'react';
@@ -10,23 +10,19 @@ import type { Wizard } from '../business/useAdWizard';
 import { AttributeInput } from './AttributeInput';
 import { DraftText } from './DraftFields';
 
-const showsAtFirst = ({ isRequired, isProminent }: Attribute) => isRequired ?? isProminent;
-
 export function DetailsStep({ wizard, kind }: { wizard: Wizard; kind: Kind }) {
   const { t } = useTranslation('post');
-  const attributes = attributesWithin(kind);
-  const further = attributes.filter((attribute) => !showsAtFirst(attribute));
-  const [expanded, setExpanded] = useState(() =>
-    further.some((attribute) => attributeValue(wizard.draft.values, attribute)),
+  const { values } = wizard.draft;
+  const attributes = attributesWithin(kind).filter((attribute) => attribute !== SELLER_TYPE);
+  // What is filled in already is there to be checked. The rest waits behind "More details".
+  const [first] = useState(() =>
+    attributes.filter((each) => each.isRequired ?? each.isProminent ?? attributeValue(values, each)),
   );
+  const further = attributes.filter((attribute) => !first.includes(attribute));
+  const [expanded, setExpanded] = useState(false);
 
   const input = (attribute: Attribute) => (
-    <AttributeInput
-      key={attribute.key}
-      wizard={wizard}
-      attribute={attribute}
-      subcategory={kind.subcategory}
-    />
+    <AttributeInput key={attribute.key} wizard={wizard} attribute={attribute} />
   );
   const title = <DraftText wizard={wizard} name="title" label={t('fields.title')} />;
   // A vehicle's title is suggested from its attributes, so there it comes after them.
@@ -36,7 +32,7 @@ export function DetailsStep({ wizard, kind }: { wizard: Wizard; kind: Kind }) {
   return (
     <>
       {!isVehicle && title}
-      {attributes.filter(showsAtFirst).map(input)}
+      {first.map(input)}
       {isVehicle && title}
       <DraftText
         wizard={wizard}

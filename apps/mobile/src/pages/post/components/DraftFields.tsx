@@ -1,8 +1,11 @@
 import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { TextField, type TextFieldProps } from '@/components/Field';
+import { ActionButton } from '@/components/ActionButton';
+import { Field, TextField, type TextFieldProps } from '@/components/Field';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/FormFields';
+import { Pill, PillRow } from '@/components/Pill';
+import { Column } from '@/components/Stacks';
 
 import type { Wizard } from '../business/useAdWizard';
 
@@ -15,15 +18,28 @@ export function DraftText({ wizard, name, ...rest }: Bound & TextFieldProps) {
   useEffect(() => {
     if (!isTypedSince && faults[0]?.path === name) input.current?.focus();
   }, [faults, isTypedSince, name]);
+  const { message, fix } = wizard.faultOf(name) ?? {};
 
   return (
-    <TextField
-      ref={input}
-      value={wizard.fields[name] ?? ''}
-      onChangeText={(text) => wizard.type({ [name]: text })}
-      error={wizard.errorOf(name)}
-      {...rest}
-    />
+    <Column gap="sm">
+      <TextField
+        ref={input}
+        value={wizard.fields[name] ?? ''}
+        onChangeText={(text) => wizard.type({ [name]: text })}
+        error={message}
+        {...rest}
+      />
+      {fix && (
+        <ActionButton
+          small
+          kind="secondary"
+          icon="sparkles-outline"
+          label={fix.label}
+          onPress={() => wizard.type(fix.values)}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -35,5 +51,30 @@ export function DraftChoice({ wizard, name, ...rest }: Bound & ChoiceFieldProps)
       error={wizard.errorOf(name)}
       {...rest}
     />
+  );
+}
+
+/** Any of several. The draft holds them in the options' order, joined by commas. */
+export function DraftFeatures({ wizard, name, options, ...rest }: Bound & ChoiceFieldProps) {
+  const chosen = wizard.fields[name]?.split(',') ?? [];
+  const toggled = (tapped: string) =>
+    options
+      .map(({ value }) => value)
+      .filter((value) => chosen.includes(value) !== (value === tapped))
+      .join();
+  return (
+    <Field error={wizard.errorOf(name)} {...rest}>
+      <PillRow wrap label={rest.label}>
+        {options.map(({ value, label }) => (
+          <Pill
+            key={value}
+            role="checkbox"
+            label={label}
+            selected={chosen.includes(value)}
+            onPress={() => wizard.type({ [name]: toggled(value) })}
+          />
+        ))}
+      </PillRow>
+    </Field>
   );
 }

@@ -1,3 +1,4 @@
+import { SELLER_TYPE } from '@city-guide/contract/board/catalogue';
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { isSameOffer } from '@city-guide/contract/board/offer';
 import { PRICE_TYPES } from '@city-guide/contract/board/states';
@@ -12,6 +13,8 @@ import { useFormat } from '@/hooks/useCity';
 import { hasAmount } from '@/lib/drafts/draft-input';
 
 import type { Wizard } from '../business/useAdWizard';
+import { useSimilarPrices } from '../business/useBoardHelp';
+import { AttributeInput } from './AttributeInput';
 import { DraftChoice, DraftText } from './DraftFields';
 
 /** `live` is what buyers see now, where the ad is on the board. */
@@ -24,21 +27,33 @@ export function PriceStep({ wizard, live }: { wizard: Wizard; live?: OwnAd }) {
   // A price that cannot be read yet leaves the rest of the preview standing.
   const ad = read(values, true).ad ?? read({ ...values, price: '' }, true).ad;
   const deal = ad?.attributes.deal;
+  const isWanted = values.intent === 'wanted';
+  const similarPrices = useSimilarPrices(ad, draft.ad?.id);
   const thumbUrl = draft.photos[0]?.uploaded?.thumbUrl ?? null;
 
   return (
     <>
-      <DraftChoice
-        wizard={wizard}
-        name="priceType"
-        label={t('fields.priceType')}
-        options={PRICE_TYPES.map((value) => ({ value, label: t(`priceTypes.${value}`) }))}
-      />
+      {!isWanted && (
+        <DraftChoice
+          wizard={wizard}
+          name="priceType"
+          label={t('fields.priceType')}
+          options={PRICE_TYPES.map((value) => ({ value, label: t(`priceTypes.${value}`) }))}
+        />
+      )}
       {hasAmount(values) && (
         <DraftText
           wizard={wizard}
           name="price"
-          label={t(deal === 'rent-month' || deal === 'rent-day' ? `fields.${deal}` : 'fields.price')}
+          optional={isWanted}
+          hint={similarPrices}
+          label={t(
+            isWanted
+              ? 'wanted.budget'
+              : deal === 'rent-month' || deal === 'rent-day'
+                ? `fields.${deal}`
+                : 'fields.price',
+          )}
           unit={currencySign}
           inputMode="numeric"
         />
@@ -47,10 +62,11 @@ export function PriceStep({ wizard, live }: { wizard: Wizard; live?: OwnAd }) {
         wizard={wizard}
         name="phone"
         label={t('fields.phone')}
-        hint={t('fields.phoneHint')}
+        hint={t(isWanted ? 'wanted.phoneHint' : 'fields.phoneHint')}
         inputMode="tel"
         autoComplete="tel"
       />
+      {!isWanted && <AttributeInput wizard={wizard} attribute={SELLER_TYPE} />}
       {ad && (
         <Field
           label={t('preview')}

@@ -1,3 +1,4 @@
+import type { PriceGuideQuery } from '@city-guide/contract/board/posting-help';
 import { SECOND } from '@city-guide/contract/common/durations';
 
 import { call } from '@/lib/api/call';
@@ -20,3 +21,13 @@ export const { uploadPhoto } = defineEndpoints(({ write }) => ({
     };
   }),
 })).endpoints;
+
+const NOT_KEPT = { keepUnusedDataFor: 0 };
+
+export const { useAdProposalQuery, usePriceGuideQuery, useValuesInUseQuery } = defineEndpoints(
+  ({ read }) => ({
+    adProposal: read((title: string) => call('GET /ads/proposal', { query: { title } }), NOT_KEPT),
+    priceGuide: read((query: PriceGuideQuery) => call('GET /ads/price-guide', { query }), NOT_KEPT),
+    valuesInUse: read((query: string) => call('GET /ads/facets', { query }), NOT_KEPT),
+  }),
+);

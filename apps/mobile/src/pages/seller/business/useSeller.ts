@@ -14,7 +14,9 @@ export function useSeller() {
   const [liftBlock] = useLiftBlockMutation();
   return {
     seller: useShownData(query),
-    ads: adsApi.useAdsInfiniteQuery(`seller=${encodeURIComponent(id)}`, { refetchOnMountOrArgChange: true }),
+    ads: adsApi.useAdsInfiniteQuery(`seller=${encodeURIComponent(id)}&intent=offer&intent=wanted`, {
+      refetchOnMountOrArgChange: true,
+    }),
     // The refusal names the block that causes it.
     isBlocked: query.error !== undefined && toFailure(query.error).instance !== undefined,
     unblock: () => liftBlock(id).unwrap().catch(showFailure),

@@ -6,17 +6,16 @@ import type { AdRow } from '../../../schema/board';
 import { similarPrices } from '../search/index';
 import { readWithCopies } from './ad-copies';
 
-const FEWEST_TO_COMPARE = 5;
 const LEAST_FACTOR = 3;
 
 /** Compares with the median of similar ads. The more their prices differ, the further off this one must be. */
 async function priceFlags(context: Context, ad: AdRow): Promise<Flag[]> {
   const { id, price, content } =
     ad.edit && ad.editStatus === 'pending' ? { ...ad, ...ad.editPrice, content: ad.edit } : ad;
-  if (!price) return [];
+  if (!price || content.intent === 'wanted') return [];
   const similar = await similarPrices(context, id, content);
-  const [low, median, high] = [0.25, 0.5, 0.75].map((share) => similar[Math.floor(similar.length * share)]);
-  if (!low || !median || !high || similar.length < FEWEST_TO_COMPARE) return [];
+  if (!similar) return [];
+  const { low, median, high } = similar;
   const factor = Math.max(LEAST_FACTOR, (high / low) ** 2);
   // A low price is bait. A high one harms nobody, and is worth a look only as a slip of the finger.
   if (price > median / factor && price < median * factor * 2) return [];

@@ -34,7 +34,7 @@ function describe(
         subcategory && {
           [say('moderation:fact.category')]: kindLabel({ category, subcategory }),
         }),
-      ...Object.fromEntries(factsOf(content, city.locale).map(({ label, text }) => [label, text])),
+      ...Object.fromEntries(factsOf(content, city).map(({ label, text }) => [label, text])),
       [say('moderation:fact.phone')]: displayPhone(content.phone, city.phoneRegion),
     },
   };

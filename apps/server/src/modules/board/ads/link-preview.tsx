@@ -12,7 +12,9 @@ export async function adLinkPreview(context: Context, path: string) {
   if (!found) return MISSING;
   const { city } = context.settings;
   const ad = publicView(context, found.ad, found.seller);
-  const summary = [formatPrice(ad, city), keyFactsOf(ad, city.locale)].filter(Boolean).join(' · ');
+  const summary = [formatPrice(ad, city), keyFactsOf(ad, city), ad.attributes.district]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       <title>{ad.title}</title>

@@ -8,9 +8,10 @@ import { attemptOf, requireSeen } from '../../members/posts/repeats';
 import type { Change } from './ad-store';
 import { changeAd } from './change-ad';
 import { deleteAd, markSold, renewAd } from './lifecycle';
-import { editAd, postAd, submitAd } from './posting';
+import { discardEdit, editAd, postAd, submitAd } from './posting';
 import { readAdInput } from './read-input';
 import { listOwnAds, showToOwner, summariseOwnAds } from './reading';
+import { renewAll } from './renewals';
 
 type AdRequest = FastifyRequest<{ Params: { id: string } }>;
 type Action<Result> = (change: Change, ad: AdRow) => Promise<Result>;
@@ -42,7 +43,7 @@ export const ownerAdRoutes: Routes = (api, context) => {
 
   route(api, 'PUT /ads/:id', SENDS_AD, (request) =>
     answer(request, (change, ad) =>
-      editAd(change, asSeen(ad, request.query), readAdInput(context, request.body)),
+      editAd(change, asSeen(ad, request.query), readAdInput(context, request.body, [ad.content, ad.edit])),
     ),
   );
   route(api, 'POST /ads/:id/submit', { access: 'poster' }, (request) => answer(request, submitAd));
@@ -51,7 +52,16 @@ export const ownerAdRoutes: Routes = (api, context) => {
   route(api, 'DELETE /ads/:id', { access: 'member' }, (request) =>
     changeOwn(request, (change, ad) => deleteAd(change, asSeen(ad, request.query))),
   );
+  route(api, 'DELETE /ads/:id/edit', { access: 'member' }, (request) =>
+    answer(request, (change, ad) => discardEdit(change, ad.edit ? asSeen(ad, request.query) : ad)),
+  );
 
+  route(api, 'POST /me/ads/renew', { access: 'poster' }, (request) => {
+    const { id } = memberOf(request);
+    return changePosts(context, (trx, now) =>
+      renewAll({ context, trx, now, actorId: id }, id, request.query.group),
+    );
+  });
   route(api, 'GET /me/ads', { access: 'member' }, (request) =>
     listOwnAds(context, memberOf(request).id, request.query),
   );

@@ -1,9 +1,9 @@
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { OWN_AD_GROUPS, type AdStatus } from '@city-guide/contract/board/states';
-import type { OwnAdsSummary } from '@city-guide/contract/board/views';
 import { DAY } from '@city-guide/contract/common/durations';
 import { sql } from 'kysely';
 import { spendAllowance, type Allowance } from '../../../platform/allowance';
+import { shifted } from '../../../platform/clock';
 import { atLimit } from '../../../platform/problem';
 import type { Db } from '../../../schema/tables';
 import type { Change } from './ad-store';
@@ -12,14 +12,14 @@ import type { Change } from './ad-store';
 export const statusInSql = (now: Date) =>
   sql<AdStatus>`case when ads.status = 'active' and ads.expires_at <= ${now} then 'expired' else ads.status end`;
 
-export async function countOwnAds(
-  db: Db,
-  memberId: string,
-  now: Date,
-): Promise<Omit<OwnAdsSummary, 'lastPhone'>> {
+export const isNearItsEnd = (now: Date) =>
+  sql<boolean>`ads.expires_at <= ${shifted(now, BOARD_LIMITS.renewalDays * DAY)}`;
+
+export async function countOwnAds(db: Db, memberId: string, now: Date) {
   const rows = await db
     .selectFrom('ads')
     .select((eb) => [statusInSql(now).as('state'), eb.fn.countAll<number>().as('ads')])
+    .select((eb) => eb.fn.countAll<number>().filterWhere(isNearItsEnd(now)).as('due'))
     .where('memberId', '=', memberId)
     .groupBy('state')
     .execute();
@@ -30,6 +30,10 @@ export async function countOwnAds(
   return {
     places: { used: active + pending, max: BOARD_LIMITS.places, active, pending },
     counts: { current: count(...current), drafts: count(...drafts), ended: count(...ended) },
+    renewable: {
+      current: rows.find(({ state }) => state === 'active')?.due ?? 0,
+      ended: Math.min(count('expired'), Math.max(0, BOARD_LIMITS.places - active - pending)),
+    },
   };
 }
 

@@ -88,5 +88,11 @@ export async function editAd(change: Change, before: AdRow, input: AdSubmission)
 export function submitAd(change: Change, ad: AdRow): Promise<AdRow> {
   moved(ad, 'submit', change.now);
   const { price, priceType } = ad.editPrice ?? ad;
-  return editAd(change, ad, readAdInput(change.context, { ...(ad.edit ?? ad.content), price, priceType }));
+  const content = ad.edit ?? ad.content;
+  return editAd(change, ad, readAdInput(change.context, { ...content, price, priceType }, [content]));
+}
+
+/** Forgets a waiting or rejected edit. The ad stays as buyers see it. */
+export async function discardEdit(change: Change, ad: AdRow): Promise<AdRow> {
+  return ad.edit ? saveAd(change, ad, { ...ad, ...NOTHING_WAITING, revision: ad.revision + 1 }, 'edit') : ad;
 }

@@ -24,7 +24,11 @@ function wasAt(ad: AdRow, now: Date) {
   const prices = remembered(ad, now);
   const kept = prices.slice(0, MOST_REMEMBERED);
   const [lowest] = kept;
-  const isDrop = lowest && ad.priceType !== 'on-request' && lowest.price > (ad.price ?? Infinity);
+  const isDrop =
+    lowest &&
+    ad.content.intent !== 'wanted' &&
+    ad.priceType !== 'on-request' &&
+    lowest.price > (ad.price ?? Infinity);
   const earlierPrices = Object.fromEntries(kept.map(({ price, until }) => [price, until]));
   // A forgotten price could come to be the lowest. Zero stands in for it, and no drop shows from zero.
   if (prices.length > kept.length) earlierPrices[0] = now.getTime();

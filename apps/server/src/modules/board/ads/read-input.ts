@@ -1,4 +1,9 @@
-import { adInputSchema, type AdContent, type AdPrice } from '@city-guide/contract/board/ad-input';
+import {
+  adInputSchema,
+  type AdContent,
+  type AdPrice,
+  type AdRules,
+} from '@city-guide/contract/board/ad-input';
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { KINDS } from '@city-guide/contract/board/scope';
 import { cityDate } from '@city-guide/contract/guide/city-time';
@@ -10,7 +15,11 @@ export type AdSubmission = AdPrice & { content: AdContent; isDraft: boolean };
 const schemas = new Map<string, ReturnType<typeof adInputSchema>>();
 
 /** Reads a posted ad by the rules of its own subcategory, and refuses it with every faulty field. */
-export function readAdInput({ settings: { city }, clock }: Context, body: unknown): AdSubmission {
+export function readAdInput(
+  { settings: { city }, clock }: Context,
+  body: unknown,
+  stored?: AdRules['stored'],
+): AdSubmission {
   const given: Record<string, unknown> = Object(body);
   const rules = {
     city,
@@ -22,7 +31,12 @@ export function readAdInput({ settings: { city }, clock }: Context, body: unknow
   const key = JSON.stringify(rules);
   const schema = schemas.get(key) ?? adInputSchema(rules);
   schemas.set(key, schema);
-  const { price, priceType, ...content } = parseOrRefuse(schema, body);
+  const { data, error } = schema.safeParse(body);
+  // A schema that knows the stored ad serves only once, so it is made only where it can matter.
+  const mayBeStored =
+    stored && error?.issues.some(({ path }) => path.includes('phone') || path.includes('district'));
+  const { price, priceType, ...content } =
+    data ?? parseOrRefuse(mayBeStored ? adInputSchema({ ...rules, stored }) : schema, body);
   // As it comes back from the database, so that the two compare equal.
   return { price, priceType, content: JSON.parse(JSON.stringify(content)), isDraft: rules.isDraft };
 }

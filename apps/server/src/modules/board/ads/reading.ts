@@ -1,5 +1,5 @@
 import { OWN_AD_GROUPS, PUBLIC_STATUSES, type OwnAdGroup } from '@city-guide/contract/board/states';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { batched } from '../../../platform/database/batched';
 import { prepared, unseen } from '../../../platform/database/prepared';
@@ -79,19 +79,25 @@ export async function listOwnAds(
 }
 
 export async function summariseOwnAds({ db, clock }: Context, memberId: string) {
-  const phone = sql<string>`content->>'phone'`;
-  const latest = await db
-    .selectFrom('ads')
-    .select(phone.as('phone'))
-    .where('memberId', '=', memberId)
-    .where(phone, '<>', '')
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const { banReason } = await sellers(db, memberId).select('banReason').executeTakeFirstOrThrow();
+  const latest = (field: RawBuilder<string>) =>
+    db
+      .selectFrom('ads')
+      .select(field.as('value'))
+      .where('memberId', '=', memberId)
+      .where(field, '<>', '')
+      .orderBy('createdAt', 'desc')
+      .limit(1);
+  const { banReason, phone, sellerType } = await sellers(db, memberId)
+    .select([
+      'banReason',
+      latest(sql`content->>'phone'`).as('phone'),
+      latest(sql`content->'attributes'->>'sellerType'`).as('sellerType'),
+    ])
+    .executeTakeFirstOrThrow();
   return {
     ...(await countOwnAds(db, memberId, clock.now())),
-    lastPhone: latest?.phone ?? null,
+    lastPhone: phone,
+    lastSellerType: sellerType ?? undefined,
     banReason: banReason ?? undefined,
   };
 }

@@ -15,7 +15,7 @@ export const kindLabel = ({ category, subcategory }: Kind) =>
 /** Whether the seller could have posted the same ad there: no attribute is lost, and none is missing. */
 function fits(context: Context, content: AdContent, kind: Kind) {
   try {
-    readAdInput(context, { ...content, ...kind, price: 1, priceType: 'fixed' });
+    readAdInput(context, { ...content, ...kind, price: 1, priceType: 'fixed' }, [content]);
     return true;
   } catch (error) {
     if (error instanceof Problem) return false;

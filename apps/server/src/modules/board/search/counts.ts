@@ -4,7 +4,7 @@ import { wayToMore } from './loosening';
 import type { Group } from './memory/ad-index';
 import type { Choice } from './memory/facts';
 import { tagOf } from './reader/criteria';
-import type { Selection } from './selection';
+import { needsAll, type Selection } from './selection';
 
 /** A facet lists its commonest values, and always the chosen ones. */
 const MAX_VALUES = 200;
@@ -36,12 +36,12 @@ function meantKind({ board: { index }, query, matches, filters }: Selection, fou
   const isOne = others.every(
     ({ category, subcategory }) => category === first?.category && subcategory === first.subcategory,
   );
-  return first && isOne && offeredFilters(first).length > 0 ? first : undefined;
+  return first && isOne && offeredFilters(first).some(({ category }) => category) ? first : undefined;
 }
 
-/** Each facet ignores its own filter. */
+/** Each facet ignores its own filter. A feature narrows the list instead, so it is counted within it. */
 export function countsOf(selection: Selection): AdFacets {
-  const { board, filters, ignoring } = selection;
+  const { board, filters, matches, ignoring } = selection;
   const chosen = (name: string) => filters.choices[name]?.map((value) => tagOf(name, value));
   const makes = chosen('make');
   const isInSubcategory = ([{ subcategory }]: Counted[number]) =>
@@ -63,7 +63,9 @@ export function countsOf(selection: Selection): AdFacets {
     .map(parameterOf);
   for (const name of [...offered, ...Object.keys(filters.choices)]) {
     if (name in facets) continue;
-    const counted = board.index.groups(name).count(ignoring(name));
+    const counted = board.index
+      .groups(name)
+      .count(needsAll(name) || !(name in filters.choices) ? matches : ignoring(name));
     facets[name] = facetOf(counted, ({ choices }) => choices, chosen(name));
     if (name === 'model' && makes && makes.length > 1)
       models = counted.flatMap(

@@ -17,11 +17,19 @@ async function start() {
 
 const WORDS = ['alpha', 'bravo', 'cargo', 'delta', 'foxtrot'];
 const MAKES = ['Volvo', 'Scania', 'MAN', 'Zastava'];
+const FEATURES = ['balcony', 'garden', 'lift'];
+const DISTRICTS = ['Mitte', 'Wedding'];
 const maybe = (arbitrary, freq = 2) => fc.option(arbitrary, { nil: undefined, freq });
 const rarely = (arbitrary) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 2 }, arbitrary);
 const price = fc.oneof(fc.constantFrom(0, 1, 1024, 1152, 5000), fc.nat(40), fc.nat(100_000));
 const text = (maxLength) => fc.subarray(WORDS, { minLength: 1, maxLength }).map((words) => words.join(' '));
-const common = { title: text(2), description: text(4), price };
+const halves = fc.nat(6).map((count) => count / 2);
+const common = {
+  intent: fc.constantFrom('offer', 'offer', 'offer', 'wanted'),
+  title: text(2),
+  description: text(4),
+  price,
+};
 
 const anyAd = fc.oneof(
   fc.record({
@@ -42,7 +50,13 @@ const anyAd = fc.oneof(
     ...common,
     category: fc.constant('real-estate'),
     subcategory: fc.constantFrom('flats', 'houses'),
-    attributes: fc.record({ deal: fc.constantFrom('sale', 'rent-month'), rooms: maybe(fc.nat(3), 4) }),
+    attributes: fc.record({
+      deal: fc.constantFrom('sale', 'rent-month'),
+      rooms: maybe(halves, 4),
+      features: fc.subarray(FEATURES),
+      district: maybe(fc.constantFrom(...DISTRICTS)),
+      sellerType: maybe(fc.constantFrom('private', 'business')),
+    }),
   }),
   fc.record({
     ...common,
@@ -65,6 +79,7 @@ const anyQuery = fc
   .tuple(
     fc.record({
       q: rarely(text(3)),
+      intent: some('offer', 'wanted'),
       price: fc.oneof(range(price), range(price).filter(Boolean)),
       sort: fc.constantFrom('newest', 'price-asc', 'price-desc', 'year-desc', 'mileage-asc', 'relevance'),
     }),
@@ -83,7 +98,9 @@ const anyQuery = fc
         category: fc.constant('real-estate'),
         subcategory: maybe(fc.constant('flats')),
         deal: some('sale', 'rent-month'),
-        rooms: range(fc.nat(3)),
+        rooms: range(halves),
+        features: some(...FEATURES),
+        district: some(...DISTRICTS),
       }),
     ),
   )
@@ -95,9 +112,10 @@ const RANGES = ['price', 'year', 'mileage', 'rooms'];
 const holdsAll = (text, q) => q.split(' ').every((word) => text.split(' ').includes(word));
 
 function matches(ad, query, ignored = []) {
-  return Object.entries(query).every(([name, wanted]) => {
+  return Object.entries({ intent: 'offer', ...query }).every(([name, wanted]) => {
     if (name === 'sort' || ignored.includes(name)) return true;
     if (name === 'q') return holdsAll(`${ad.title} ${ad.description}`, wanted);
+    if (name === 'features') return wanted.every((feature) => ad.features?.includes(feature));
     if (!RANGES.includes(name)) return [wanted].flat().includes(ad[name]);
     const [min, max] = wanted;
     return (
@@ -137,7 +155,7 @@ const factsOf = (ad) => ({
   ...ad.vehicle,
   ...ad.attributes,
   mileage: ad.vehicle?.mileageKm,
-  price: ad.price === 0 && ad.category !== 'goods' ? undefined : ad.price,
+  price: ad.price === 0 && (ad.category !== 'goods' || ad.intent === 'wanted') ? undefined : ad.price,
 });
 const note = (ad, id, seller) => posted.push({ ...factsOf(ad), id, seller, endsAt: now + 30 * DAY });
 const forget = (isGone) => (posted = posted.filter((ad) => !isGone(ad)));
@@ -242,15 +260,19 @@ async function holdAgainstPlainFilter(seed, numRuns) {
       for (const [name, values] of Object.entries(facets)) {
         const counts = {};
         for (const ad of ads.filter((each) =>
-          matches(each, query, name === 'category' ? [name, 'subcategory'] : [name]),
+          matches(
+            each,
+            query,
+            name === 'category' ? [name, 'subcategory'] : name === 'features' ? [] : [name],
+          ),
         )) {
-          if (ad[name] !== undefined) counts[ad[name]] = (counts[ad[name]] ?? 0) + 1;
+          for (const value of [ad[name] ?? []].flat()) counts[value] = (counts[value] ?? 0) + 1;
         }
         expect(Object.fromEntries(values.map(({ value, count }) => [value, count])), name).toEqual(counts);
       }
     }),
     // The example lists the whole board, so no change can go unseen.
-    { seed, numRuns, examples: [[{}, seed % 2 === 0]] },
+    { seed, numRuns, examples: [[{ intent: ['offer', 'wanted'] }, seed % 2 === 0]] },
   );
 }
 

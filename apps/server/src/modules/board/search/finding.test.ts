@@ -22,8 +22,8 @@ const titles = async (query) => (await server.all(`/ads?${query}`)).map((ad) => 
 beforeAll(() =>
   board.load([
     vehicle('Tipper with crane', 'MAN', 2021, 0, { price: 25_000_000 }),
-    vehicle('Ził fire engine', 'Ził', 1978, 50_001, { description: 'Tows a tipper trailer.' }),
-    vehicle('Another old one', 'ZIŁ', 1980, 70_000, { price: 0 }),
+    vehicle('Żuk fire engine', 'Żuk', 1978, 50_001, { description: 'Tows a tipper trailer.' }),
+    vehicle('Another old one', 'ŻUK', 1980, 70_000, { price: 0 }),
     vehicle('Octavia estate', 'skoda', 2020, 50_000, { subcategory: 'cars' }),
     vehicle('Golf, low miles', 'vw', 2019, 90_000, { subcategory: 'cars' }),
     vehicle('Land Cruiser 200', 'Toyota', 2012, 190_000, { subcategory: 'cars' }),
@@ -46,13 +46,13 @@ describe('filters', () => {
     ['priceMin=1000000&priceMax=25,000,000', ['Tipper with crane']],
     ['category=real-estate&subcategory=flats&roomsMin=2&roomsMax=2', ['Two rooms, ask the price']],
     ['roomsMax=0', ['Studio by the river']],
-    ['make=VOLKSWAGEN&make=zil', ['Golf, low miles', 'Another old one', 'Ził fire engine']],
+    ['make=VOLKSWAGEN&make=zuk', ['Golf, low miles', 'Another old one', 'Żuk fire engine']],
     ['subcategory=trucks&model=fh500', ['Volvo FH 500 tractor unit']],
   ])('%s', async (query, expected) => expect(await titles(query)).toEqual(expected));
 
   it('counts the spellings of an unlisted make as one', async () => {
     const { facets } = await server.get('/ads/facets?category=transport&subcategory=trucks');
-    expect(facets.make[0]).toEqual({ value: expect.stringMatching(/^ził$/i), count: 2 });
+    expect(facets.make[0]).toEqual({ value: expect.stringMatching(/^żuk$/i), count: 2 });
   });
 
   it.each([
@@ -77,13 +77,13 @@ describe('filters', () => {
 });
 
 describe('search', () => {
-  const tippers = ['Ził fire engine', 'Tipper with crane'];
+  const tippers = ['Żuk fire engine', 'Tipper with crane'];
   it.each([
     ['tippers', tippers],
     ['tipp', tippers],
     ['tipp crane', []],
     ['skoda', ['Octavia estate']],
-    ['zil engine', ['Ził fire engine']],
+    ['zuk engine', ['Żuk fire engine']],
     ['диван новый', ['ДИВАН Новый']],
     ['FH500', ['Volvo FH 500 tractor unit']],
     ['landcruiser', ['Land Cruiser 200']],

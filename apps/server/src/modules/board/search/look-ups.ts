@@ -1,8 +1,8 @@
 // What other modules ask of the board.
-import type { AdContent } from '@city-guide/contract/board/ad-input';
 import { NO_FILTERS, type AdFilters } from '@city-guide/contract/board/filters';
 import { spellingKey } from '@city-guide/contract/board/makes';
 import type { WithAttributes } from '@city-guide/contract/board/scope';
+import { INTENTS } from '@city-guide/contract/board/states';
 import { adCardSchema } from '@city-guide/contract/board/views';
 import type { Context } from '../../../platform/context';
 import type { AdRow } from '../../../schema/board';
@@ -13,11 +13,8 @@ import { select } from './selection';
 
 const SIMILAR_SHOWN = 8;
 const PRICE_NEIGHBOURS = 80;
-const PRICE_SAMPLE = 300;
-const SIMILAR_YEARS = 3;
-const SIMILAR_AREA = 1.5;
 
-function firstSlots(
+export function firstSlots(
   board: BoardView,
   filters: Partial<AdFilters>,
   count: number,
@@ -30,9 +27,11 @@ function firstSlots(
 const firstCards = (...[board, ...choice]: Parameters<typeof firstSlots>) =>
   firstSlots(board, ...choice).map((slot) => board.index.cardAt(slot));
 
-/** The newest ads on the board that a buyer would find with these words. */
+/** The newest ads on the board that have these words, wanted ones too. */
 export const listedAdIds = (context: Context, q: string, limit: number) =>
-  viewBoard(context, undefined, (board) => (q ? firstCards(board, { q }, limit).map(({ id }) => id) : []));
+  viewBoard(context, undefined, (board) =>
+    q ? firstCards(board, { q, intents: INTENTS }, limit).map(({ id }) => id) : [],
+  );
 
 const makeOrDeal = ({ vehicle, attributes }: WithAttributes) =>
   spellingKey(String(vehicle?.make ?? attributes.deal));
@@ -49,28 +48,6 @@ export const similarCards = (context: Context, { id, content, price }: AdRow, vi
       .sort((a, b) => isAlike(b) - isAlike(a))
       .slice(0, SIMILAR_SHOWN)
       .map((card) => adCardSchema.parse(card));
-  });
-
-/** What other recent ads ask, lowest first: those of the same subcategory and deal, and of about its year or area. */
-export const similarPrices = (
-  context: Context,
-  adId: string,
-  { category, subcategory, vehicle, attributes }: AdContent,
-) =>
-  viewBoard(context, undefined, (board) => {
-    const year = Number(vehicle?.year);
-    const area = Number(attributes.area);
-    const ranges = {
-      price: { min: 1 },
-      ...(year > 0 && { year: { min: year - SIMILAR_YEARS, max: year + SIMILAR_YEARS } }),
-      ...(area > 0 && { area: { min: area / SIMILAR_AREA, max: area * SIMILAR_AREA } }),
-    };
-    const choices = { ...(attributes.deal !== undefined && { deal: [String(attributes.deal)] }) };
-    const [prices, own] = [board.index.numbers('price'), board.index.slots.slotOf(adId)];
-    return firstSlots(board, { category, subcategory, ranges, choices }, PRICE_SAMPLE)
-      .filter((slot) => slot !== own)
-      .map((slot) => prices.at(slot))
-      .sort((a, b) => a - b);
   });
 
 /** For each search, how many matching ads of other members were first published after its position and up to `upTo`. */

@@ -1,8 +1,10 @@
 import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
+import { priceGuide } from './asking-prices';
 import { viewBoard } from './board-view';
 import { countsOf } from './counts';
 import { pageOf } from './page';
+import { propose } from './proposal/propose';
 import { rewrite, type Need } from './reader/read-query';
 import { select, type Selection } from './selection';
 import { suggest } from './suggestions';
@@ -42,6 +44,14 @@ export const searchRoutes: Routes = (api, context) => {
       const selection = select(board, query);
       return { ...countsOf(selection), ...readingOf(selection) };
     }),
+  );
+
+  route(api, 'GET /ads/proposal', { access: 'member' }, ({ query: { title = '' } }) =>
+    viewBoard(context, undefined, (board) => propose(board, context.settings.city, title)),
+  );
+
+  route(api, 'GET /ads/price-guide', { access: 'member' }, ({ query }) =>
+    viewBoard(context, undefined, (board) => ({ prices: priceGuide(board, query) })),
   );
 
   route(api, 'GET /ads/suggestions', ({ query: { q }, member }) =>

@@ -1,6 +1,8 @@
+import { ATTRIBUTES } from '@city-guide/contract/board/catalogue';
 import type { AdFilters } from '@city-guide/contract/board/filters';
+import { parameterOf } from '@city-guide/contract/board/scope';
 import type { BoardView } from './board-view';
-import { sellerTag, WITH_PHOTOS } from './memory/ad-index';
+import { sellerTag, WANTED, WITH_PHOTOS } from './memory/ad-index';
 import type { AdSet } from './memory/postings';
 import { tagOf, type Criterion } from './reader/criteria';
 import { understand, type Understanding } from './understanding';
@@ -15,12 +17,22 @@ export type Selection = {
   ignoring(...names: string[]): AdSet;
 };
 
-const anyValue = (name: string, values: string[]): Criterion => ({
-  anyOf: values.map((value) => ({ tag: tagOf(name, value) })),
-});
+/** An ad needs all the features that are asked for, and any one value of another choice. */
+function choiceOf(name: string, values: string[]): Criterion {
+  const tags = values.map((value) => ({ tag: tagOf(name, value) }));
+  return needsAll(name) ? { allOf: tags } : { anyOf: tags };
+}
+
+const LISTS = new Set(ATTRIBUTES.filter(({ type }) => type === 'features').map(parameterOf));
+export const needsAll = (name: string) => LISTS.has(name);
+
+function withIntents({ index, visible }: BoardView, intents: AdFilters['intents']): AdSet {
+  if (!intents?.includes('wanted')) return index.offersIn(visible);
+  return intents.includes('offer') ? visible : index.filter(visible, { tag: WANTED });
+}
 
 export function select(board: BoardView, filters: AdFilters): Selection {
-  const { index, current, visible } = board;
+  const { index, current } = board;
   const { q, category, subcategory, seller, withPhotos, ranges } = filters;
   const query = q ? understand(board, q) : undefined;
   const tags = [
@@ -28,8 +40,9 @@ export function select(board: BoardView, filters: AdFilters): Selection {
     seller && sellerTag(seller),
     withPhotos && WITH_PHOTOS,
   ];
-  const found = query?.matches ?? current;
-  const base = index.filter(visible === current ? found : found.new_intersection(visible), {
+  const shown = withIntents(board, filters.intents);
+  const found = shown === current ? query?.matches : query?.matches.new_intersection(shown);
+  const base = index.filter(found ?? shown, {
     allOf: [
       ...tags.flatMap((tag) => (tag ? { tag } : [])),
       ...Object.entries(ranges).map(([range, ends]) => ({ range, ...ends })),
@@ -39,7 +52,7 @@ export function select(board: BoardView, filters: AdFilters): Selection {
   const choices = Object.entries({ ...filters.choices, ...(subcategory && { subcategory: [subcategory] }) });
   function ignoring(...names: string[]) {
     const kept = choices.filter(([name]) => !names.includes(name));
-    return index.filter(base, { allOf: kept.map((choice) => anyValue(...choice)) });
+    return index.filter(base, { allOf: kept.map((choice) => choiceOf(...choice)) });
   }
   return { board, filters, query, matches: ignoring(), ignoring };
 }

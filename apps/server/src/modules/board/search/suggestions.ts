@@ -79,7 +79,7 @@ function vehiclesFor({ index, visible }: BoardView, typed: string): Candidate[] 
   });
   // One word narrows the ads enough. The others are checked on the few names that are left.
   const likely = index.filter(
-    visible,
+    index.offersIn(visible),
     { anyOf: [begins(starts[0] ?? ''), { term: starts.slice(0, 2).join('') }] },
     'facts',
   );

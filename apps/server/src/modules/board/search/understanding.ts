@@ -18,14 +18,19 @@ export type Understanding = {
 
 const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
 
-function readLiterally({ index, current, now }: BoardView, typed: string): Understanding {
+export function readOnBoard({ index, current, now }: BoardView, typed: string): Reading {
   const surroundings = {
     currentYear: now.getUTCFullYear(),
     isName: (word: string) =>
       ['make', 'model', 'district'].some((name) => index.hasTag(current, tagOf(name, word))),
     isInUse: (word: string) => index.text.isInAny(current, word),
   };
-  const reading = readQuery(index.lexicon, surroundings, typed);
+  return readQuery(index.lexicon, surroundings, typed);
+}
+
+function readLiterally(board: BoardView, typed: string): Understanding {
+  const { index, current } = board;
+  const reading = readOnBoard(board, typed);
   // Punctuation alone finds nothing.
   const criterion = reading.needs.length > 0 ? metByAll(reading.needs) : { anyOf: [] };
   return { reading, criterion, matches: index.filter(current, criterion) };

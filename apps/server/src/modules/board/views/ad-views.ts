@@ -21,6 +21,7 @@ function contentView(content: AdContent, showPhoto = photoView) {
   const photos = content.photoIds.map(showPhoto);
   return {
     ...content,
+    intent: content.intent ?? 'offer',
     photos,
     photoUrls: photos.map((photo) => photo.url),
     thumbUrl: photos[0]?.thumbUrl ?? null,
@@ -28,12 +29,13 @@ function contentView(content: AdContent, showPhoto = photoView) {
 }
 
 function summaryOf(ad: CardSource, status: AdStatus) {
-  const { category, subcategory, title, vehicle, attributes, photoIds } = ad.content;
+  const { intent = 'offer', category, subcategory, title, vehicle, attributes, photoIds } = ad.content;
   const { id, memberId: userId, price, priceType, previousPrice, createdAt, publishedAt } = ad;
   return {
     id,
     userId,
     status,
+    intent,
     category,
     subcategory,
     title,

@@ -4,11 +4,15 @@ export const ad = {
   dropped: 'Price down by {{amount}}',
   was: 'was {{amount}}',
   negotiable: 'negotiable',
+  business: 'Business',
   share: 'Share',
   linkCopied: 'Link copied',
   partial: 'Offline — the description and phone will load when you are back online.',
   description: 'Description',
   call: 'Call seller',
+  text: 'Text seller',
+  callBuyer: 'Call buyer',
+  textBuyer: 'Text buyer',
   phoneLimit: {
     member: 'The phone is hidden because you have opened {{max}} ads within an hour. Try again later.',
     address:

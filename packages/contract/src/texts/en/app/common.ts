@@ -42,8 +42,10 @@ export const common = {
   },
   dial: {
     call: 'Call {{phone}}',
+    text: 'Send a text message',
     copy: 'Copy number',
     copied: 'Number copied',
+    cannotText: 'This device can’t send text messages.',
     cannotCall: 'This device can’t place calls. Copy the number and dial it from a phone.',
   },
   signIn: {

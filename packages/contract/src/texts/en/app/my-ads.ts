@@ -27,6 +27,8 @@ export const myAds = {
     continue: 'Continue',
     fix: 'Fix and resubmit',
     renew: 'Renew',
+    renewAll: { current: 'Renew all {{count}} that are due', ended: 'Renew {{count}} expired ads' },
+    discard: 'Discard change',
     sold: 'Mark sold',
     edit: 'Edit',
     copy: 'Post a similar ad',
@@ -34,7 +36,14 @@ export const myAds = {
     more: 'More for {{title}}',
   },
   renewed: 'Renewed for {{days}} days',
+  renewedAll_one: '{{count}} ad renewed for {{days}} days',
+  renewedAll_other: '{{count}} ads renewed for {{days}} days',
   confirm: {
+    discard: {
+      title: 'Discard this change?',
+      message: '“{{title}}” stays as it was approved.',
+      done: 'Change discarded',
+    },
     sold: {
       title: 'Mark as sold?',
       message: '“{{title}}” leaves the board and frees a place. This can’t be undone.',

@@ -15,8 +15,8 @@ export const post = {
   },
   steps: {
     category: {
-      title: 'What are you posting?',
-      hint: 'Choose where buyers will look for it.',
+      title: 'What are you selling?',
+      hint: 'Write it in one line, and we’ll fill in the details.',
       next: 'Next: details',
     },
     details: { title: 'The details', hint: '{{scope}}. Buyers filter by these.', next: 'Next: photos' },
@@ -27,6 +27,29 @@ export const post = {
     },
     price: { title: 'Price and phone', hint: 'Check the preview, then send it.', next: 'Post ad' },
   },
+  /** Where a wanted ad needs other words. */
+  wanted: {
+    title: 'What are you looking for?',
+    details: '{{scope}}. Fill in only what matters to you.',
+    example: 'Child’s bicycle, 20 inch',
+    budget: 'Budget',
+    phoneHint: 'Sellers see it while the ad is active.',
+  },
+  intents: { offer: 'I’m offering', wanted: 'I’m looking for' },
+  line: {
+    example: 'Volvo FH 500 2015 diesel 640 000 km',
+    proposal: 'Our suggestion',
+    confirm: 'Use these details',
+    byHand: 'Choose a category myself',
+    orByHand: 'Or choose a category',
+    unknown: 'We can’t tell from this yet. Choose a category',
+  },
+  rejected: 'The moderator’s reason: {{reason}}',
+  similarPrices: '{{count}} similar ads mostly ask {{low}} to {{high}}.',
+  similarPrice: '{{count}} similar ads mostly ask {{low}}.',
+  powerHint: 'Kilowatts work too, as in 110 kW.',
+  monthExample: 'MM/YYYY',
+  unlistedDistrict: 'The city has no district of this name.',
   saveChanges: 'Save changes',
   resume: 'Continue your draft',
 
@@ -34,6 +57,7 @@ export const post = {
   moreDetails: 'More details: {{fields}}',
   suggestedTitle: '{{name}}, {{year}}',
   fields: {
+    intent: 'Kind of ad',
     category: 'Category',
     subcategory: 'Subcategory',
     photoIds: 'Photos',

@@ -11,6 +11,9 @@ export const faults = {
   notNumber: 'Enter a number in digits, such as 1500',
   negative: 'Enter a number without a minus sign',
   fraction: 'Enter a whole number, without decimals',
+  decimals_one: 'Enter at most {{count}} decimal place',
+  decimals_other: 'Enter at most {{count}} decimal places',
+  month: 'Enter a month and a year, such as 03/2028',
   grouping: 'The separators make this number unclear. Enter the digits alone',
   abbreviated: 'Write the number in full, such as 15000 for 15k',
   otherCurrency: 'Enter the amount in {{unit}}, not in another currency',
@@ -22,6 +25,8 @@ export const faults = {
   yearOutOfRange: 'Enter a year from {{min}} to {{max}}',
   reversedRange: 'The upper limit is below the lower one',
   phone: 'Enter one full phone number, with its area or country code',
+  noSuchPhone: 'This phone number cannot exist. Check for a missing or wrong digit',
+  district: 'Choose a district from the city’s list',
   phoneExtension: 'Enter the number without an extension',
   category: 'Choose a category',
   subcategory: 'Choose a subcategory of this category',
@@ -40,4 +45,18 @@ export const faults = {
   halfPosition: 'Give both lat and lon, or neither',
   reversedArea: 'South must be below north, and west below east',
   farDate: 'Give a date from the year 2000 to 2999',
+  /** Buttons that mend a field, and the titles that they offer for one that is too short. */
+  fix: {
+    use: 'Use {{value, number}}',
+    useWithUnit: 'Use {{value, number}} {{symbol}}',
+    useTitle: 'Use “{{title}}”',
+    moveEnd: 'Move the end into the description',
+    title: {
+      sale: '{{title}} for sale',
+      rent: '{{title}} to rent',
+      free: '{{title}} to give away',
+      service: '{{title}} service',
+      wanted: '{{title}} wanted',
+    },
+  },
 } as const;

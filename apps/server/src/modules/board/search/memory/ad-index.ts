@@ -17,7 +17,7 @@ export type ListedAd = CardSource & Pick<AdRow, 'position' | 'firstPosition' | '
 
 const writeCard = keeperOf(adCardSchema);
 
-/** What ads are counted by: their kind and make, and in an attribute's own column also its values. */
+/** What ads are counted by: their kind and make, or in an attribute's own column its values. Models go by all three. */
 export type Group = Pick<Kind, 'category'> & { subcategory: string; make?: Choice; choices: Choice[] };
 
 function columnOf<Column>(columns: Map<string, Column>, name: string, Kind: new () => Column): Column {
@@ -32,6 +32,7 @@ export class AdIndex {
   readonly slots = new Slots<Group>();
   /** The ads that have not expired, from one moment until the next expiry or change. */
   private unexpired?: { ads: AdSet; from: number; until: number };
+  private readonly offers = new WeakMap<AdSet, AdSet>();
   readonly text: TextIndex;
   private readonly cards: (Json<CardView> | undefined)[] = [];
   private readonly tags = new Postings();
@@ -59,6 +60,14 @@ export class AdIndex {
       this.unexpired = { ads, from: time, until: next ? -next.key : Infinity };
     }
     return this.unexpired.ads;
+  }
+
+  /** The set without its wanted ads. Nearly every search asks this of the same set, so the answer is kept. */
+  offersIn(set: AdSet): AdSet {
+    const offers =
+      this.offers.get(set) ?? (this.hasTag(set, WANTED) ? this.filter(set, { not: { tag: WANTED } }) : set);
+    this.offers.set(set, offers);
+    return offers;
   }
 
   cardAt(slot: number): AdCard {
@@ -91,7 +100,12 @@ export class AdIndex {
       const tags = values.map(({ tag }) => tag);
       for (const tag of tags) this.tags.add(tag, slot);
       if (name !== 'make')
-        this.groups(name).add(slot, `${key} ${tags}`, { category, subcategory, make, choices: values });
+        this.groups(name).add(slot, `${name === 'model' ? key : ''} ${tags}`, {
+          category,
+          subcategory,
+          make,
+          choices: values,
+        });
     }
     for (const [name, value] of numbers) this.numbers(name).add(slot, value);
     this.numbers('position').add(slot, ad.position ?? 0);
@@ -100,6 +114,7 @@ export class AdIndex {
     if (card.priceType !== 'on-request') this.numbers('price').add(slot, card.price);
     this.tags.add(tagOf('price', card.priceType), slot);
     this.tags.add(sellerTag(card.userId), slot);
+    if (card.intent === 'wanted') this.tags.add(WANTED, slot);
     if (card.thumbUrl) this.tags.add(WITH_PHOTOS, slot);
     this.tags.add(tagOf('category', category), slot);
     this.tags.add(tagOf('subcategory', subcategory), slot);
@@ -139,6 +154,7 @@ export class AdIndex {
 }
 
 export const WITH_PHOTOS = 'photos';
+export const WANTED = 'wanted';
 
 /** An id has only one spelling. */
 export const sellerTag = (memberId: string) => `seller:${memberId}`;

@@ -1,15 +1,32 @@
 import type { AdSet } from './postings';
-import { withCounts } from './slots';
+import { bitCount, withCounts } from './slots';
 
-/** This loop visits every match, and the set's own iterators take several times as long. */
-function tally(words: Uint32Array, bySlot: Int32Array, counts: Int32Array) {
+/** With up to this many groups, a well-filled word of a set is counted by group and not ad by ad. */
+const FEW = 16;
+
+/** This loop may visit every match, and the set's own iterators take several times as long. */
+function tally(words: Uint32Array, bySlot: Int32Array, masks: Int32Array, groups: number) {
+  const counts = new Int32Array(groups + 1);
   for (let index = 0, end = Math.min(words.length, bySlot.length >> 5); index < end; index++) {
-    for (let bits = (words[index] ?? 0) | 0; bits !== 0; bits &= bits - 1) {
+    const word = (words[index] ?? 0) | 0;
+    if (word === 0) continue;
+    if (groups <= FEW && bitCount(word) > groups) {
+      for (let group = 0; group < groups; group++)
+        counts[group + 1] = (counts[group + 1] ?? 0) + bitCount(word & (masks[index * FEW + group] ?? 0));
+      continue;
+    }
+    for (let bits = word; bits !== 0; bits &= bits - 1) {
       const number = bySlot[index * 32 + 31 - Math.clz32(bits & -bits)] ?? 0;
       counts[number] = (counts[number] ?? 0) + 1;
     }
   }
-  return counts;
+  return counts.subarray(1);
+}
+
+function grown(values: Int32Array, length: number) {
+  const longer = new Int32Array(length);
+  longer.set(values);
+  return longer;
 }
 
 /** Sorts ads into groups, such as by their fuel, and counts a set of ads by group. */
@@ -17,24 +34,25 @@ export class GroupColumn<Group> {
   private readonly numbers = new Map<string, number>();
   private readonly groups: Group[] = [];
   /** By slot, the number of the ad's group from 1, or 0 for none. */
-  private bySlot = new Int32Array(1024);
+  private bySlot = new Int32Array(0);
+  /** For each word of a set, the bits of the first few groups. */
+  private masks = new Int32Array(0);
 
   /** The first `group` that is given under a key stands for all with that key. */
   add(slot: number, key: string, group: Group) {
     if (slot >= this.bySlot.length) {
-      const grown = new Int32Array(Math.ceil((slot * 1.25) / 32) * 32);
-      grown.set(this.bySlot);
-      this.bySlot = grown;
+      const words = Math.ceil(((slot + 1) * 1.25) / 32);
+      this.bySlot = grown(this.bySlot, words * 32);
+      this.masks = grown(this.masks, words * FEW);
     }
     const number = this.numbers.get(key) ?? this.groups.push(group);
     this.numbers.set(key, number);
     this.bySlot[slot] = number;
+    const at = (slot >> 5) * FEW + number - 1;
+    if (number <= FEW) this.masks[at] = (this.masks[at] ?? 0) | (1 << slot);
   }
 
   count({ words }: AdSet) {
-    return withCounts(
-      this.groups,
-      tally(words, this.bySlot, new Int32Array(this.groups.length + 1)).subarray(1),
-    );
+    return withCounts(this.groups, tally(words, this.bySlot, this.masks, this.groups.length));
   }
 }

@@ -4,7 +4,7 @@ import type { Lexicon } from '../reader/lexicon';
 import { Postings, type AdSet } from './postings';
 import { Vocabulary } from './vocabulary';
 
-/** A part of an ad's text, or how far down to look. `facts` are the make, model and district. */
+/** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
 export type Depth = 'facts' | 'title' | 'description';
 
 const newPart = () => ({ words: new Postings(), pairs: new Postings() });

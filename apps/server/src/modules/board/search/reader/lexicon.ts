@@ -1,8 +1,16 @@
 import { ATTRIBUTES, CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { LISTED_MAKES, MAKE_ALIASES } from '@city-guide/contract/board/makes';
-import { isRange, KINDS, parameterOf } from '@city-guide/contract/board/scope';
-import { currencyUnit } from '@city-guide/contract/common/whole-number';
 import { english } from '@city-guide/contract/texts/languages';
+import {
+  attributesWithin,
+  isRange,
+  KINDS,
+  merged,
+  parameterOf,
+  unitOf,
+  type Kind,
+} from '@city-guide/contract/board/scope';
+import { CONVERSIONS, currencyUnit } from '@city-guide/contract/common/typed-number';
 import type { SearchLanguage } from '../../../../platform/language/language';
 import type { Settings } from '../../../../platform/settings';
 import { flatten } from '../../../../platform/texts-file';
@@ -15,9 +23,6 @@ export type Measure = { ranges: string[]; factor: number };
 const LEADS = ['atMost', 'atLeast', 'before', 'after', 'about', 'between'] as const;
 export type Lead = (typeof LEADS)[number];
 
-/** Units that no attribute is stored in. */
-const CONVERSIONS = { miles: ['km', 1.609344], kW: ['hp', 1.35962], t: ['kg', 1000] } as const;
-
 /** "CAT" is a way to write Caterpillar, but an ad that speaks of a cat is about no Caterpillar. */
 const ORDINARY_WORDS = ['CAT', 'MB'];
 
@@ -25,6 +30,16 @@ const is = (name: string, value: string): Criterion => ({ tag: tagOf(name, value
 
 /** Only real estate states its deal. All else is for sale. */
 const FOR_SALE: Criterion = { anyOf: [is('deal', 'sale'), { not: is('category', 'real-estate') }] };
+
+/** What a word in a title can say that an ad is. */
+export type Thing = Kind & { type?: string };
+
+const THINGS = KINDS.flatMap((kind): Thing[] => [
+  kind,
+  ...attributesWithin(kind)
+    .flatMap((attribute) => (attribute.key === 'type' && 'options' in attribute ? attribute.options : []))
+    .map((type) => ({ ...kind, type })),
+]);
 
 /** All the words that the reader knows in one language: the catalogue's labels, and the lists in the texts. */
 export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Settings, 'city' | 'texts'>) {
@@ -52,18 +67,24 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
   const names = phrases([[listed('attribute.price'), price]]);
   const units = phrases([[[...listed('unit.money'), ...currencyUnit(city).spellings], price]]);
 
-  for (const attribute of ATTRIBUTES) {
+  const textNames = phrases<string>([]);
+
+  for (const attribute of merged(ATTRIBUTES)) {
     const [{ key }, name] = [attribute, parameterOf(attribute)];
     for (const option of 'options' in attribute ? attribute.options : [])
       meanings.add(
         named(`value.${key}.${option}`),
         key === 'deal' && option === 'sale' ? FOR_SALE : is(name, option),
       );
+    if (attribute.type === 'text' && !attribute.inVehicle) textNames.add(named(`attribute.${key}`), name);
+    if (attribute.type === 'month') meanings.add(named(`attribute.${key}`), { range: name });
     if (!isRange(attribute)) continue;
     const measure = { ranges: [name], factor: 1 };
     meanings.add(named(`value.${key}.0`), { range: name, min: 0, max: 0 });
     names.add(named(`attribute.${key}`), measure);
-    const unit = 'unit' in attribute ? attribute.unit : undefined;
+    const unit = unitOf(attribute);
+    // An amount without a name is a price.
+    if (unit === 'money') continue;
     units.add(unit ? named(`unit.${unit}`) : listed(`counted.${key}`), measure);
     for (const [other, [base, factor]] of Object.entries(CONVERSIONS))
       if (base === unit) units.add(named(`unit.${other}`), { ...measure, factor });
@@ -102,6 +123,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
       language.tokensOf(text('words', 'notCompounds') ?? '').map(({ word }) => language.stem(word)),
     ),
     names,
+    textNames,
     units,
     numbers: phrases(listed('numbers').map((word, index) => [[word], index + 1])),
     leads: phrases(LEADS.map((lead) => [listed(`range.${lead}`), lead])),
@@ -109,6 +131,13 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
       [listed('range.orLess'), 'atMost'],
       [listed('range.orMore'), 'atLeast'],
     ]),
+    titles: {
+      wanted: anyOfList('titles.wanted'),
+      negations: anyOfList('titles.negations'),
+      things: phrases(
+        THINGS.map((thing) => [listed(`titles.things.${thing.subcategory}.${thing.type ?? 'any'}`), thing]),
+      ),
+    },
     joiners: anyOfList('range.to'),
     thousands: anyOfList('range.thousand'),
   };

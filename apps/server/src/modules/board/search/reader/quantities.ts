@@ -54,8 +54,11 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
   function takeDigits(isAnnounced: boolean): string | undefined {
     if (tokens[at]?.type !== 'number') return undefined;
     const spaced = /^\d{1,3}(?: \d{3}(?!\d))+/.exec(text.slice(tokens[at]?.start))?.[0].split(' ') ?? [];
+    const isMileage = () => lexicon.units.at(tokens, at + 2)?.values[0]?.ranges[0] === 'mileage';
     const isOneNumber =
-      isAnnounced || (spaced.length === 2 && /00$/.test(spaced[1] ?? '')) || spaced[0] === '1';
+      isAnnounced ||
+      (spaced.length === 2 && (/00$/.test(spaced[1] ?? '') || isMileage())) ||
+      spaced[0] === '1';
     const groups = isOneNumber && spaced.length > 0 ? spaced : [tokens[at]?.word];
     at += groups.length;
     return groups.join('');

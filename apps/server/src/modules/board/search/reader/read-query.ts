@@ -1,6 +1,6 @@
 import { wordingOf } from '../../../../platform/language/terms';
 import { isBoundTo, normalText, type Token } from '../../../../platform/language/tokens';
-import type { Criterion, Span } from './criteria';
+import { tagOf, type Criterion, type Span } from './criteria';
 import type { Lexicon } from './lexicon';
 import { quantitiesAt } from './quantities';
 import { readSpans } from './spans';
@@ -34,6 +34,8 @@ const SHORTEST_START_OF_MEANING = 4;
 
 const anyOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { anyOf: criteria };
 const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { allOf: criteria };
+
+const isMake = (meaning: Criterion) => 'tag' in meaning && meaning.tag.startsWith('make:');
 
 function inText(tokens: Token[], index: number) {
   const token = tokens[index];
@@ -81,6 +83,21 @@ export function readQuery(
     return undefined;
   }
 
+  /** "Size M" or "size 2XL", in its field or in the text. */
+  function readNamedText(index: number): Need | undefined {
+    const { length = 0, values: [name] = [] } = lexicon.textNames.at(tokens, index) ?? {};
+    let end = index + length + 1;
+    while (name && tokens[end]?.gap === '') end++;
+    const value = name ? text.slice(tokens[index + length]?.start ?? text.length, tokens[end - 1]?.end) : '';
+    // "King size bed" names no size.
+    if (!name || !/\d|^x*[sml]$/i.test(value)) return undefined;
+    const meaning = { tag: tagOf(name, value) };
+    return needOf(index, end, {
+      criterion: anyOf([meaning, allInText(tokens.slice(index, end))]),
+      meanings: [meaning],
+    });
+  }
+
   /** What the lists say of the phrase of this length. */
   function lookUp(index: number, length: number) {
     const valuesOf = <Value>(found: { length: number; values: Value[] } | undefined) =>
@@ -94,7 +111,7 @@ export function readQuery(
         .flat()
         .flatMap((synonym) => [
           allInText(synonym),
-          ...(meanings.length > 0 || synonym.length > 1 ? [] : inCompounds(synonym[0]?.word)),
+          ...(meanings.some(isMake) || synonym.length > 1 ? [] : inCompounds(synonym[0]?.word)),
         ]),
       ...spelledOut.map((long) =>
         allOf(readQuery(lexicon, surroundings, long, true).needs.map(({ criterion }) => criterion)),
@@ -116,8 +133,7 @@ export function readQuery(
     const { word, criterion } = inText(tokens, index);
     if (!word) return needOf(index, index + 1, { criterion, meanings: [] });
     const { meanings, ways } = lookUp(index, 1);
-    const isMake = meanings.some((meaning) => 'tag' in meaning && meaning.tag.startsWith('make:'));
-    const isName = isMake || surroundings.isName(word);
+    const isName = meanings.some(isMake) || surroundings.isName(word);
     const isKnown = isName || ways.length > 0 || lexicon.things.at(forms, index) !== undefined;
     return needOf(index, index + 1, {
       criterion: anyOf([
@@ -152,8 +168,15 @@ export function readQuery(
       (list) => list.at(forms, index)?.length ?? 1,
     );
     const length = Math.max(...lengths);
-    if (length > Math.max(1, skipped)) return readPhrase(index, length);
-    return readQuantity(index) ?? (skipped > 0 ? undefined : readWord(index, index === tokens.length - 1));
+    if (length > Math.max(1, skipped)) {
+      const isNameOfNumber = lexicon.names.at(tokens, index)?.length === length;
+      return (isNameOfNumber ? readQuantity(index) : undefined) ?? readPhrase(index, length);
+    }
+    return (
+      readQuantity(index) ??
+      readNamedText(index) ??
+      (skipped > 0 ? undefined : readWord(index, index === tokens.length - 1))
+    );
   }
 
   const needs: Need[] = [];

@@ -1,7 +1,9 @@
 import { ATTRIBUTES, FIRST_VEHICLE_YEAR } from '@city-guide/contract/board/catalogue';
 import type { Range } from '@city-guide/contract/board/filters';
-import { parameterOf } from '@city-guide/contract/board/scope';
+import { merged, parameterOf, unitOf } from '@city-guide/contract/board/scope';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
+import { monthNumber } from '@city-guide/contract/common/month';
+import { rounded } from '@city-guide/contract/common/typed-number';
 import type { Span } from './criteria';
 import type { Lead } from './lexicon';
 import type { Amount, Quantity } from './quantities';
@@ -14,7 +16,26 @@ const LEAST_BARE_PRICE = 20;
 const ROUND_PRICE = 50;
 const TOLERANCE = 0.1;
 
-const MEASURED = ATTRIBUTES.filter((attribute) => 'unit' in attribute).map(parameterOf);
+const BY_NAME = new Map(merged(ATTRIBUTES).map((attribute) => [parameterOf(attribute), attribute]));
+
+function unitNamed(name: string) {
+  const attribute = BY_NAME.get(name);
+  return name === 'price' ? 'money' : attribute && unitOf(attribute);
+}
+
+/** In "doors under 100" the number is too large to count doors. */
+function isBeyondCounting(name: string, value: number) {
+  const attribute = BY_NAME.get(name);
+  return attribute !== undefined && 'max' in attribute && !attribute.unit && value > attribute.max;
+}
+
+/** "MOT 2028" and "MOT until 2028" ask for an inspection that lasts into that year. */
+function lastingInto(name: string, { value, isBare }: Amount, currentYear: number): SpanReading | undefined {
+  const isComingYear = isBare && value >= currentYear && value < currentYear + 10;
+  return isComingYear
+    ? { spans: [{ range: name, min: monthNumber(`${value}-01`) }], isLimit: false }
+    : undefined;
+}
 
 function rangeOf(lead: Lead | undefined, name: string, value: number): Range {
   const step = name === 'year' ? 1 : 0;
@@ -22,9 +43,10 @@ function rangeOf(lead: Lead | undefined, name: string, value: number): Range {
   if (lead === 'after') return { min: value + step };
   if (lead === 'atLeast') return { min: value };
   // Whoever names a price or a mileage is glad of less.
-  if (lead === 'atMost' || (!lead && (name === 'price' || name === 'mileage'))) return { max: value };
-  const slack = lead || MEASURED.includes(name) ? step || Math.round(value * TOLERANCE) : 0;
-  return { min: value - slack, max: value + slack };
+  if (lead === 'atMost' || (!lead && (unitNamed(name) === 'money' || name === 'mileage')))
+    return { max: value };
+  const slack = lead || unitNamed(name) ? step || Math.round(value * TOLERANCE) : 0;
+  return { min: rounded(value - slack, 2), max: rounded(value + slack, 2) };
 }
 
 /** What a number without a name or a unit is: a year, a price, or just a word, as in "Peugeot 206". */
@@ -70,11 +92,14 @@ export function readSpans(typed: Quantity, currentYear: number, isLast: boolean)
   const quantity = evened(typed);
   const { lead, first, second } = quantity;
   const unit = first.measure ?? second?.measure;
-  const named = quantity.measure?.ranges.filter((name) => unit?.ranges.includes(name) ?? true);
+  const named = quantity.measure?.ranges.filter(
+    (name) => unit?.ranges.includes(unitNamed(name) === 'money' ? 'price' : name) ?? true,
+  );
   const names = named ?? unit?.ranges ?? [guessRange(quantity, currentYear, isLast) ?? []].flat();
   const [name] = names;
   if (!name || (second ? !belongTogether(quantity, second, name) : lead === 'between')) return undefined;
-  if ((second ?? first).value > MAX_PRICE) return undefined;
+  if ((second ?? first).value > MAX_PRICE || isBeyondCounting(name, first.value)) return undefined;
+  if (BY_NAME.get(name)?.type === 'month') return lastingInto(name, first, currentYear);
 
   const converted = ({ value }: Amount) =>
     unit && unit.factor !== 1 ? Math.round(value * unit.factor) : value;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { currencyUnit, KILOMETRES, readWholeNumber } from './whole-number';
+import { currencyUnit, KILOMETRES, readNumber } from './typed-number';
 
 const euros = currencyUnit({ currency: 'EUR', locale: 'en-IE' });
 
-describe('readWholeNumber', () => {
+describe('readNumber', () => {
   it.each([
     ['600,000', 600000],
     ['150.000', 150000],
@@ -18,10 +18,14 @@ describe('readWholeNumber', () => {
     ['9500,-', 9500],
     [' 40 euros ', 40],
     ['EUR 12', 12],
+    ['١٥٠٠', 1500],
+    ['۱٬۵۰۰', 1500],
+    ['１，５００', 1500],
+    ['१५००', 1500],
     ['0', 0],
     ['0,000', 0],
   ])('reads the price %s', (typed, value) => {
-    expect(readWholeNumber(typed, euros)).toEqual({ value });
+    expect(readNumber(typed, euros)).toEqual({ value });
   });
 
   it.each([
@@ -43,19 +47,27 @@ describe('readWholeNumber', () => {
     ['1,000,00', /separators/],
     ['20 15', /separators/],
   ])('names the cause for the price %s', (typed, cause) => {
-    expect(readWholeNumber(typed, euros).fault).toMatch(cause);
+    expect(readNumber(typed, euros).fault).toMatch(cause);
   });
 
   it('takes kilometres and refuses miles', () => {
-    expect(readWholeNumber('45,000 kms', KILOMETRES)).toEqual({ value: 45000 });
-    expect(readWholeNumber('45,000 miles', KILOMETRES).fault).toMatch(/not miles/);
+    expect(readNumber('45,000 kms', KILOMETRES)).toEqual({ value: 45000 });
+    expect(readNumber('45,000 miles', KILOMETRES).fault).toMatch(/not miles/);
   });
 
   it("knows another city's currency", () => {
     const zloty = currencyUnit({ currency: 'PLN', locale: 'pl-PL' });
-    expect(readWholeNumber('59 900 zł', zloty)).toEqual({ value: 59900 });
-    expect(readWholeNumber('€59', zloty).fault).toMatch(/PLN/);
+    expect(readNumber('59 900 zł', zloty)).toEqual({ value: 59900 });
+    expect(readNumber('€59', zloty).fault).toMatch(/PLN/);
   });
+
+  it.each(['1500 руб.', '1500 рублей', '1 500 ₽', '1500р'])(
+    'reads %s only where the city uses roubles',
+    (typed) => {
+      expect(readNumber(typed, currencyUnit({ currency: 'RUB', locale: 'ru-RU' }))).toEqual({ value: 1500 });
+      expect(readNumber(typed, euros).fault).toMatch(/EUR/);
+    },
+  );
 
   it('reads back any amount as a locale prints it, and never reads cents as a whole number', () => {
     const locales = fc.constantFrom('en-IE', 'de-DE', 'fr-FR', 'en-IN', 'de-CH', 'pl-PL');
@@ -66,8 +78,8 @@ describe('readWholeNumber', () => {
         locales,
         (whole, cents, locale) => {
           const print = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }).format;
-          expect(readWholeNumber(print(whole), euros)).toEqual({ value: whole });
-          expect(readWholeNumber(print(whole + cents / 100), euros).value).toBe(cents ? undefined : whole);
+          expect(readNumber(print(whole), euros)).toEqual({ value: whole });
+          expect(readNumber(print(whole + cents / 100), euros).value).toBe(cents ? undefined : whole);
         },
       ),
       { seed: 1 },

@@ -1,0 +1,76 @@
+import { adInputSchema } from '@city-guide/contract/board/ad-input';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { SAMPLE_CITY } from '../../../../platform/city-settings';
+import { sofa, truck } from '../../../../test/board';
+import { boardInMemory } from '../../../../test/board-in-memory';
+import { propose } from './propose';
+
+const car = (make, model) =>
+  truck({ subcategory: 'cars', title: `${make} ${model}`, vehicle: { make, model } });
+const ads = [
+  car('Volkswagen', 'Golf'),
+  car('Volkswagen', 'Polo'),
+  car('Volvo', 'V70'),
+  car('Smart', 'Fortwo'),
+  ...['Red didgeridoo', 'Long didgeridoo'].map((title) =>
+    sofa({ title, subcategory: 'books-music', attributes: { district: 'Neukölln' } }),
+  ),
+];
+const boards = { en: boardInMemory('en-IE', ads), de: boardInMemory('de-DE', ads) };
+const proposed = (title, language = 'en') => propose(boards[language].view, SAMPLE_CITY, title);
+const flattened = ({ intent, subcategory, vehicle, attributes }) => ({
+  intent,
+  subcategory,
+  ...vehicle,
+  ...attributes,
+});
+
+it('fills a truck from one line, also where the board has none', () => {
+  expect(proposed('Volvo FH 500 2015 diesel 640 000 km')).toEqual({
+    category: 'transport',
+    subcategory: 'trucks',
+    vehicle: { make: 'Volvo', model: 'FH 500', year: 2015, mileageKm: 640000 },
+    attributes: { fuel: 'diesel' },
+  });
+});
+
+const golf = { make: 'Volkswagen', model: 'Golf' };
+
+// prettier-ignore
+it.each([
+  ['en', 'Scania R450 6x4 tipper 353 kW 352 949 km payload 18 t', 'trucks',
+    { make: 'Scania', model: 'R450', wheelFormula: '6x4', body: 'tipper', power: 480, mileageKm: 352949, payload: 18000 }],
+  ['en', 'DAF LF 12 t, no retarder', 'trucks', { make: 'DAF', model: 'LF' }],
+  ['en', 'volvo v70 estate', 'cars', { make: 'Volvo', model: 'V70', body: 'estate' }],
+  ['en', 'Golf 1.6 automatic, new tyres', 'cars', { ...golf, gearbox: 'automatic' }],
+  ['en', 'Smart Fortwo', 'cars', { make: 'Smart', model: 'Fortwo' }],
+  ['en', 'Smart TV 2021', 'electronics', { type: 'tv-audio' }],
+  ['en', 'Polo shirt size XL', 'clothing', { size: 'XL' }],
+  ['en', 'Headlight for a VW Golf 2015', 'vehicle-parts', { type: 'electrics' }],
+  ['en', 'Honda lawnmower', 'home', { type: 'gardening' }],
+  ['en', 'Sofa wanted', 'home', { type: 'furniture', intent: 'wanted' }],
+  ['en', 'Piano lessons', 'tutoring', {}],
+  ['en', '2 bed flat to rent with balcony', 'flats', { rooms: 2, deal: 'rent-month', features: ['balcony'] }],
+  ['en', 'Painted didgeridoo', 'books-music', {}],
+  ['en', 'Something rather nice', undefined, {}],
+  ['de', 'VW Golf Bj. 2004 TÜV neu bis 03/2018', 'cars', { ...golf, year: 2004 }],
+  ['de', '2,5-Zimmer-Wohnung in Neukölln, 72,14 m², EBK, ohne Balkon', 'flats',
+    { rooms: 2.5, area: 72.14, district: 'Neukölln', features: ['fitted-kitchen'] }],
+])('in %s, reads "%s"', (language, title, subcategory, details) => {
+  expect(flattened(proposed(title, language))).toEqual({ subcategory, ...details });
+});
+
+it('proposes only what a draft accepts', () => {
+  const words =
+    'volvo golf flat shirt size 0 1.6 2,55 500 2015 2028 99999999 km t l rooms m² doors mot under - € no studio'.split(
+      ' ',
+    );
+  const check = (title) => {
+    const proposal = proposed(title.join(' '));
+    const schema = adInputSchema({ ...proposal, city: SAMPLE_CITY, currentYear: 2027, isDraft: true });
+    expect(schema.safeParse(proposal).error).toBeUndefined();
+  };
+  const word = fc.oneof({ arbitrary: fc.constantFrom(...words), weight: 6 }, fc.string({ unit: 'grapheme' }));
+  fc.assert(fc.property(fc.array(word), check), { seed: 1, numRuns: 150 });
+});

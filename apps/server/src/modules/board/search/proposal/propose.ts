@@ -1,0 +1,141 @@
+// From a seller's one line to the fields of an ad, for the seller to confirm.
+import { FIRST_VEHICLE_YEAR, SELLER_TYPE, type Attribute } from '@city-guide/contract/board/catalogue';
+import { spellingKey } from '@city-guide/contract/board/makes';
+import type { Proposal } from '@city-guide/contract/board/posting-help';
+import {
+  attributesWithin,
+  isRange,
+  KINDS,
+  kindsWithin,
+  parameterOf,
+  type AttributeValue,
+  type AttributeValues,
+} from '@city-guide/contract/board/scope';
+import type { City } from '@city-guide/contract/common/city';
+import { rounded } from '@city-guide/contract/common/typed-number';
+import type { BoardView } from '../board-view';
+import { tagOf } from '../reader/criteria';
+import { readTitle, runsOf, voteByTitles, type Part, type Title } from './title';
+import { namedSubcategory, vehicleIn } from './vehicle';
+
+const LEAST_TURNOUT = 0.5;
+/** "MOT new until 03/2018" has this many parts before its year. */
+const INSPECTION_REACH = 4;
+
+type Placing = Pick<Proposal, 'category' | 'subcategory'> & { known?: AttributeValues };
+
+/** Where the ad belongs. The surer signs come first. */
+function placeOf(title: Title): Placing | undefined {
+  const { thing, says, states, offers } = title;
+  const named = (category?: string) =>
+    kindsWithin({ category }).find(({ subcategory }) => says('subcategory', subcategory));
+  const vehicle = vehicleIn(title);
+  const asVehicle: Placing | undefined = vehicle && {
+    category: 'transport',
+    subcategory: vehicle.subcategory,
+    known: { make: vehicle.make, model: vehicle.model },
+  };
+  const isHome =
+    states('rooms') ||
+    (named('real-estate') &&
+      (states('area') || says('deal', 'rent-month') || !(thing ?? vehicle?.isMakeNamed)));
+  if (isHome) return named('real-estate') ?? { category: 'real-estate', subcategory: 'flats' };
+  if (vehicle?.isMakeNamed) return asVehicle;
+  const described =
+    named('services') ?? asVehicle ?? (thing && { ...thing.value, known: { type: thing.value.type } });
+  if (described) return described;
+  const { winner, turnout } = voteByTitles(
+    title,
+    offers,
+    ({ category, subcategory }) => `${category}/${subcategory}`,
+  );
+  const ofShape = namedSubcategory(title);
+  return (
+    named('goods') ??
+    KINDS.find(({ subcategory }) => subcategory === ofShape) ??
+    (turnout >= LEAST_TURNOUT ? winner : undefined)
+  );
+}
+
+/** The one value that the title gives. Two different ones give none. */
+const theOnly = <Value>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
+
+/** The reader widens "150 hp" on both sides, and takes "90 000 km" as a most. Other limits state no number. */
+function numberIn({ meanings, limit, words }: Part, name: string) {
+  const span = meanings.find((meaning) => 'range' in meaning && meaning.range === name);
+  if (!span || !('range' in span) || span.max === undefined) return [];
+  if (!limit) return rounded(((span.min ?? span.max) + span.max) / 2, 2);
+  return span.min === undefined && /^\d/.test(words) ? span.max : [];
+}
+
+function numberOf({ parts }: Title, attribute: Attribute, siblings: string[], currentYear: number) {
+  const isOfInspection = ({ words }: Part, at: number) =>
+    /^\d+$/.test(words) &&
+    parts
+      .slice(Math.max(0, at - INSPECTION_REACH), at)
+      .some(({ ranges }) => ranges.includes('inspectionUntil'));
+  // "18 t" may be a truck's payload or its gross weight.
+  const isClear = ({ ranges }: Part) => ranges.filter((name) => siblings.includes(name)).length === 1;
+  const value = theOnly(
+    parts.flatMap((part, at) =>
+      isClear(part) && !isOfInspection(part, at) ? numberIn(part, parameterOf(attribute)) : [],
+    ),
+  );
+  const { min, max } = 'max' in attribute ? attribute : { min: FIRST_VEHICLE_YEAR, max: currentYear };
+  const decimals = 'decimals' in attribute ? attribute.decimals : 0;
+  return value !== undefined && value >= min && value <= max && value === rounded(value, decimals)
+    ? value
+    : undefined;
+}
+
+/** One of the city's list, or without a list one that other ads have. */
+function districtOf(title: Title, { districts }: City) {
+  const known =
+    districts ??
+    title.index
+      .groups('district')
+      .count(title.offers)
+      .flatMap(([{ choices }]) => choices.map(({ value }) => value));
+  const byKey = new Map(known.map((district) => [spellingKey(district), district]));
+  return runsOf(title)
+    .map(({ words }) => byKey.get(spellingKey(words)))
+    .find(Boolean);
+}
+
+function wordsOf({ parts }: Title, attribute: Attribute): AttributeValue | undefined {
+  const name = parameterOf(attribute);
+  if (!('options' in attribute))
+    return parts.find(({ tags }) => tags[0]?.startsWith(`${name}:`))?.words.replace(/^\p{L}+[ .:]*/u, '');
+  const options = parts.flatMap(
+    ({ tags, start }) =>
+      // "New tyres" and "as new" do not make the thing new.
+      attribute.options.find(
+        (option) => tags.includes(tagOf(name, option)) && (option !== 'new' || start === 0),
+      ) ?? [],
+  );
+  if (attribute.type === 'choice') return theOnly(options);
+  return options.length > 0 ? attribute.options.filter((option) => options.includes(option)) : undefined;
+}
+
+export function propose(board: BoardView, city: City, typed: string): Proposal {
+  const title = readTitle(board, typed);
+  const { category, subcategory, known = {} } = placeOf(title) ?? {};
+  const proposal: Proposal = { ...(title.isWanted && { intent: 'wanted' }), category, subcategory };
+  const attributes = category
+    ? attributesWithin({ category, subcategory }).filter(({ only }) => subcategory ?? !only)
+    : [];
+  const names = attributes.map(parameterOf);
+
+  function valueOf(attribute: Attribute) {
+    if (attribute.type === 'district') return districtOf(title, city);
+    if (isRange(attribute)) return numberOf(title, attribute, names, board.now.getUTCFullYear());
+    return attribute.inVehicle || attribute === SELLER_TYPE ? undefined : wordsOf(title, attribute);
+  }
+
+  for (const attribute of attributes) {
+    const value = known[attribute.key] ?? valueOf(attribute);
+    if (value !== undefined)
+      (proposal[attribute.inVehicle ? 'vehicle' : 'attributes'] ??= {})[attribute.key] = value;
+  }
+  return proposal;
+}

@@ -1,0 +1,135 @@
+// Which vehicle a title names.
+import { SUBCATEGORIES } from '@city-guide/contract/board/catalogue';
+import {
+  canonicalMake,
+  LISTED_MAKES,
+  spellingKey,
+  subcategoriesOfMake,
+} from '@city-guide/contract/board/makes';
+import { attributesWithin } from '@city-guide/contract/board/scope';
+import { tagOf } from '../reader/criteria';
+import { clearWinner, runsOf, voteByTitles, type Title } from './title';
+
+const MAKE_BY_TAG = new Map(LISTED_MAKES.map((make) => [tagOf('make', make), make]));
+
+/** Makes that are also ordinary words, or the names of other things. */
+const DOUBTFUL = /^(?:case|cat|ds|force|indian|krone|linde|man|mb|mg|mini|proton|seat|smart|star|triumph)$/i;
+
+/** Series that tell a make's trucks and motorcycles from its cars, until the board has examples. */
+const SERIES = {
+  trucks:
+    /^(?:f[hmle]|fmx|actros|antos|arocs|atego|axor|sprinter|magnum|premium|midlum|kerax|master|transit|crafter|ducato|boxer)(?![a-z])/,
+  buses: /^(?:citaro|tourismo|intouro|travego|lion|crossway)/,
+  moto: /^(?:cb[rf]?|crf|vfr|pcx|africa|goldwing|gsx[rs]?|vstrom|bandit|burgman|[rfk]\d{3,4}(?:gs|rt)?)(?![a-z])/,
+};
+
+function namedMake({ parts }: Title) {
+  const named = parts.flatMap((part) => {
+    const make = part.tags.map((tag) => MAKE_BY_TAG.get(tag)).find(Boolean);
+    // The reader also takes "seats" for SEAT.
+    return make && canonicalMake(part.words) === make
+      ? { ...part, make, isDoubtful: DOUBTFUL.test(part.words) }
+      : [];
+  });
+  return named.find(({ isDoubtful, start }) => !isDoubtful || start === 0) ?? named[0];
+}
+
+/** The first model in the title that the board has. Without a make, digits or a letter alone say too little. */
+function knownModel(title: Title, make?: string) {
+  const { index, offers, parts } = title;
+  const among = make ? index.filter(offers, { tag: tagOf('make', make) }) : offers;
+  const isMeantOtherwise = (from: number, to: number) =>
+    parts.some(
+      ({ start, end, ranges, tags }) =>
+        start <= from && to <= end && (ranges.length > 0 || (!make && tags.length > 0)),
+    );
+  const run = runsOf(title).find(
+    ({ words, start, end }) =>
+      (make ?? /\p{L}[\p{L}\d]/u.test(words)) &&
+      !/\d[.,]\d$/.test(words) &&
+      !isMeantOtherwise(start, end) &&
+      index.hasTag(among, tagOf('model', words)),
+  );
+  return (
+    run && {
+      ...run,
+      examples: index.groups('model').count(index.filter(among, { tag: tagOf('model', run.words) })),
+    }
+  );
+}
+
+/** The text from here up to the next thing that the reader understands. */
+function unreadFrom({ text, parts }: Title, from: number) {
+  const [first] = parts.filter(({ start }) => start >= from);
+  const understood = parts.find(({ start, meanings }) => start >= from && meanings.length > 0);
+  // A filler, such as "for", starts no name.
+  return first && !/\p{L}/u.test(text.slice(from, first.start)) ? text.slice(from, understood?.start) : '';
+}
+
+const WORD_AND_FIGURE =
+  /^[ -]+((?!\d[.,]\d)[\p{L}\d]+(?:-[\p{L}\d]+)?(?: (?:\d\d\.)?\d{3}\p{L}?)?)(?![\p{L}\d])/u;
+const FIGURE = /^ ?\d{3}(?![\p{L}\d])/u;
+
+function modelOf(title: Title, known: ReturnType<typeof knownModel>, makeEnd?: number) {
+  if (!known) return makeEnd ? WORD_AND_FIGURE.exec(unreadFrom(title, makeEnd))?.[1] : undefined;
+  const [figure = ''] = FIGURE.exec(unreadFrom(title, known.end)) ?? [];
+  return `${known.examples[0]?.[0].choices[0]?.value ?? known.words}${figure}`;
+}
+
+/** The subcategory that the title names, or whose body or type it does. Cars are called Sport and Touring too. */
+export function namedSubcategory({ says }: Title, among: readonly string[] = SUBCATEGORIES.transport) {
+  const hasShapeOf = (subcategory: string) =>
+    attributesWithin({ category: 'transport', subcategory }).some(
+      (attribute) =>
+        attribute.isProminent &&
+        'options' in attribute &&
+        attribute.options.some(
+          (option) => !/sport|touring|road|cruiser|box/.test(option) && says(attribute.key, option),
+        ),
+    );
+  return among.find((subcategory) => says('subcategory', subcategory)) ?? among.find(hasShapeOf);
+}
+
+/** Whether the make or model is only mentioned: "Smart TV", "Polo shirt", "Headlight for a Golf 2015". */
+function isAboutOtherThing({ thing, states, parts }: Title, nameStart: number, hasMakeAndModel: boolean) {
+  if (!thing || states('mileage', 'engineHours')) return false;
+  if (thing.start < nameStart) return true;
+  if (thing.value.subcategory === 'vehicle-parts')
+    return !states('fuel', 'inspectionUntil', 'features', 'condition') && parts.length <= 7;
+  return !hasMakeAndModel && !states('fuel', 'gearbox', 'body', 'power', 'features', 'operatingWeight');
+}
+
+export function vehicleIn(title: Title) {
+  const { index, offers, states } = title;
+  const isDescribed =
+    states('year', 'mileage', 'engineHours', 'fuel', 'power', 'wheelFormula', 'inspectionUntil') ||
+    namedSubcategory(title) !== undefined;
+  const votedMake = () => voteByTitles(title, offers, ({ make }) => make?.tag).winner?.make?.value;
+
+  const mention = namedMake(title);
+  const modelOfMention = mention && knownModel(title, mention.make);
+  const isBelieved =
+    mention &&
+    (!mention.isDoubtful ||
+      modelOfMention ||
+      (mention.start === 0 && (isDescribed || votedMake() === mention.make)));
+  const named = isBelieved ? mention : undefined;
+  const known = named ? modelOfMention : knownModel(title);
+  const examples = known?.examples ?? [];
+  const make = named?.make ?? clearWinner(examples, (group) => group.make?.tag)?.make?.value;
+  if (!make || isAboutOtherThing(title, (named ?? known)?.start ?? 0, Boolean(named && known)))
+    return undefined;
+
+  const model = modelOf(title, known, named?.end);
+  const listed = subcategoriesOfMake(make);
+  const ofMake = index.filter(offers, { tag: tagOf('make', make) });
+  const subcategory =
+    clearWinner(examples, (group) => group.subcategory)?.subcategory ??
+    namedSubcategory(title, listed) ??
+    Object.entries(SERIES).find(
+      ([kind, series]) => listed.some((each) => each === kind) && series.test(spellingKey(model ?? '')),
+    )?.[0] ??
+    voteByTitles(title, ofMake, (group) => group.subcategory).winner?.subcategory ??
+    listed[0];
+  return { subcategory, make, model, isMakeNamed: named !== undefined };
+}

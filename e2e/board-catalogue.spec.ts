@@ -1,0 +1,129 @@
+import { expectAccessible } from './support/accessibility';
+import { approve, button, cards, field, flat, ownAds, publish, shown, truck } from './support/board';
+import { expect, test } from './support/fixtures';
+import { typeInto } from './support/typing';
+
+test.use({ settings: { DEMO_ADS: '0', CITY_DISTRICTS: 'Harbour,Old Town,Riverside' } });
+
+test('one line starts a truck ad, and the next ad remembers the seller', async ({ page, client, member }) => {
+  const vehicle = { model: 'FH 500' };
+  await client.demo('ads', {
+    ads: [28, 30, 32, 34, 36].map((price) => truck({ price: price * 1000, vehicle })),
+  });
+  await page.goto('/post');
+  await typeInto(field(page, 'What are you selling?'), 'Volvo FH 500 2015 diesel 640 000 km');
+  await expect(shown(page, '640,000 km')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Use these details').click();
+  await expect(field(page, 'Model')).toHaveValue('FH 500');
+  await expect(page.getByRole('radio', { name: 'Diesel' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Harbour' }).click();
+  await button(page, /^More details/).click();
+  await typeInto(field(page, 'Power'), '353 kW');
+  await page.getByRole('checkbox', { name: 'Retarder' }).click();
+  await button(page, 'Next: photos').click();
+  await button(page, 'Next: price').click();
+  await expect(shown(page, '5 similar ads mostly ask €30,000 to €34,000.')).toBeVisible();
+  await typeInto(field(page, 'Price'), '15k');
+  await typeInto(field(page, 'Phone'), '087 123 456');
+  await page.getByRole('radio', { name: 'Business seller' }).click();
+  await button(page, 'Post ad').click();
+  await expect(shown(page, /This phone number cannot exist/)).toBeVisible();
+  await button(page, 'Use 15,000').click();
+  await typeInto(field(page, 'Phone'), '087 123 4567');
+  await button(page, 'Post ad').click();
+  await expect(shown(page, 'Sent for review')).toBeVisible();
+  expect(await ownAds(client, member)).toMatchObject([
+    {
+      subcategory: 'trucks',
+      price: 15000,
+      vehicle: { make: 'Volvo', model: 'FH 500', year: 2015, mileageKm: 640000 },
+      attributes: { fuel: 'diesel', power: 480, features: ['retarder'], district: 'Harbour' },
+    },
+  ]);
+
+  await button(page, 'Post an ad').click();
+  await typeInto(field(page, 'What are you selling?'), 'Sofa');
+  await button(page, 'Choose a category myself').click();
+  await page.getByRole('radio', { name: 'Antiques and collecting' }).click();
+  await button(page, 'Next: photos').click();
+  await button(page, 'Use “Sofa for sale”').click();
+  await button(page, 'Next: photos').click();
+  await button(page, 'Next: price').click();
+  await expect(page.getByRole('radio', { name: 'Business seller' })).toBeChecked();
+});
+
+test('a wanted ad needs no details, and is listed apart', async ({ page, client, member }) => {
+  await client.demo('ads', { ads: [truck({ vehicle: { make: 'DAF', model: 'XF 480' } })] });
+  await page.goto('/post');
+  await page.getByRole('tab', { name: 'I’m looking for' }).click();
+  await page.getByRole('radio', { name: 'Trucks' }).click();
+  await page.getByRole('radio', { name: 'DAF' }).click();
+  await page.getByRole('radio', { name: 'XF 480' }).click();
+  await button(page, 'Next: photos').click();
+  await button(page, 'Next: price').click();
+  await expect(field(page, 'Budget')).toHaveValue('');
+  await typeInto(field(page, 'Phone'), '087 123 4567');
+  await button(page, 'Post ad').click();
+  await expect(shown(page, 'Sent for review')).toBeVisible();
+  await approve(client, (await ownAds(client, member))[0]);
+
+  await page.goto('/classifieds?q=daf');
+  await expect(cards(page)).toHaveText([/€31,500/]);
+  await button(page, 'Wanted ads').click();
+  await expect(cards(page)).toHaveText([/Wanted.*DAF XF 480/]);
+  await page.goto(`/sellers/${member.id}`);
+  await expect(cards(page)).toHaveText([/Wanted/]);
+});
+
+test('a buyer filters flats by features and district, and can text the seller', async ({ page, client }) => {
+  const rental = { deal: 'rent-month', rooms: '2,5', area: '72,14 m²', district: 'Riverside' };
+  await client.demo('ads', {
+    ads: [
+      flat('With both', { ...rental, features: ['balcony', 'lift'], sellerType: 'business' }),
+      flat('With one', { ...rental, features: ['balcony'] }),
+    ],
+  });
+  await page.goto('/classifieds?category=real-estate&subcategory=flats');
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Lift 1' }).click();
+  await page.getByRole('checkbox', { name: 'Balcony 1' }).click();
+  await page.getByRole('checkbox', { name: 'Riverside 1' }).click();
+  await button(page, /^More filters/).click();
+  await page.getByRole('checkbox', { name: 'Business seller 1' }).click();
+  await button(page, 'Show 1 ad').click();
+  await expect(cards(page)).toHaveText([/2\.5 rooms · 72\.14 m².*Riverside · Business/]);
+  await cards(page).getByRole('link').click();
+  await expect(shown(page, 'Balcony, Lift')).toBeVisible();
+  await page.evaluate(
+    () => void (window.open = (address) => (sessionStorage.setItem('opened', String(address)), null)),
+  );
+  await button(page, 'Text seller').click();
+  expect(await page.evaluate(() => sessionStorage.getItem('opened'))).toBe('sms:+12025550143');
+});
+
+test('an owner sees why an edit was rejected, discards it, and renews all', async ({
+  page,
+  client,
+  member,
+}) => {
+  const { id } = await publish(client, member, truck());
+  await publish(client, member, truck({ title: 'Second truck' }));
+  const { revision } = await client.as(member, 'PUT', `/ads/${id}`, truck({ title: 'Best truck ever' }));
+  await page.goto(`/ads/${id}`);
+  await expect(shown(page, /Your change is in review/)).toBeVisible();
+  await client.backoffice(`/ads/${id}/reject`, { revision, reason: 'No boasting' });
+  await page.reload();
+  await expect(shown(page, 'Your change was rejected: No boasting')).toBeVisible();
+
+  await client.demo('clock', { now: new Date(Date.now() + 24 * 86_400_000).toISOString() });
+  await page.goto('/my-ads');
+  await button(page, 'Fix and resubmit').click();
+  await expect(shown(page, 'The moderator’s reason: No boasting')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Discard change').click();
+  await button(page.getByRole('dialog'), 'Discard change').click();
+  await expect(shown(page, /No boasting/)).toHaveCount(0);
+  await button(page, 'Renew all 2 that are due').click();
+  await expect(shown(page, 'Active · 30 days left')).toHaveCount(2);
+});
