@@ -31,7 +31,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
   const price = usePriceText(ad);
   const facts = keyFactsOf(ad, format);
   const { district, sellerType } = ad.attributes;
-  const origin = [district, sellerType === 'business' && t('business'), format.recent(ad.publishedAt)];
+  const origin = [district, format.recent(ad.publishedAt)];
   const ended = ad.status !== 'active';
   const drop = ad.previousPrice ? format.money(ad.previousPrice - (ad.price ?? 0)) : undefined;
 
@@ -53,6 +53,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
               <Badge tone="success" icon="arrow-down" label={drop} spoken={t('dropped', { amount: drop })} />
             )
           )}
+          {sellerType === 'business' && <Badge label={t('business')} />}
         </Row>
         <AppText variant="strong" numberOfLines={Math.round(2 * fontScale)}>
           {ad.title}

@@ -31,13 +31,13 @@ export const post = {
   wanted: {
     title: 'What are you looking for?',
     details: '{{scope}}. Fill in only what matters to you.',
-    example: 'Child’s bicycle, 20 inch',
+    example: 'e.g. child’s bicycle, 20 inch',
     budget: 'Budget',
     phoneHint: 'Sellers see it while the ad is active.',
   },
   intents: { offer: 'I’m offering', wanted: 'I’m looking for' },
   line: {
-    example: 'Volvo FH 500 2015 diesel 640 000 km',
+    example: 'e.g. Volvo FH 500 2015 diesel',
     proposal: 'Our suggestion',
     confirm: 'Use these details',
     byHand: 'Choose a category myself',

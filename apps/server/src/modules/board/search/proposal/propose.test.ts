@@ -12,6 +12,7 @@ const ads = [
   car('Volkswagen', 'Golf'),
   car('Volkswagen', 'Polo'),
   car('Volvo', 'V70'),
+  car('Peugeot', '2008'),
   car('Smart', 'Fortwo'),
   ...['Red didgeridoo', 'Long didgeridoo'].map((title) =>
     sofa({ title, subcategory: 'books-music', attributes: { district: 'Neukölln' } }),
@@ -45,6 +46,7 @@ it.each([
   ['en', 'volvo v70 estate', 'cars', { make: 'Volvo', model: 'V70', body: 'estate' }],
   ['en', 'Golf 1.6 automatic, new tyres', 'cars', { ...golf, gearbox: 'automatic' }],
   ['en', 'Smart Fortwo', 'cars', { make: 'Smart', model: 'Fortwo' }],
+  ['en', 'Peugeot 2008 2016', 'cars', { make: 'Peugeot', model: '2008', year: 2016 }],
   ['en', 'Smart TV 2021', 'electronics', { type: 'tv-audio' }],
   ['en', 'Polo shirt size XL', 'clothing', { size: 'XL' }],
   ['en', 'Headlight for a VW Golf 2015', 'vehicle-parts', { type: 'electrics' }],

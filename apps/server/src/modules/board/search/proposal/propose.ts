@@ -19,6 +19,7 @@ import { readTitle, runsOf, voteByTitles, type Part, type Title } from './title'
 import { namedSubcategory, vehicleIn } from './vehicle';
 
 const LEAST_TURNOUT = 0.5;
+const OUTWEIGHING_VOTES = 3;
 /** "MOT new until 03/2018" has this many parts before its year. */
 const INSPECTION_REACH = 4;
 
@@ -41,20 +42,19 @@ function placeOf(title: Title): Placing | undefined {
       (states('area') || says('deal', 'rent-month') || !(thing ?? vehicle?.isMakeNamed)));
   if (isHome) return named('real-estate') ?? { category: 'real-estate', subcategory: 'flats' };
   if (vehicle?.isMakeNamed) return asVehicle;
-  const described =
-    named('services') ?? asVehicle ?? (thing && { ...thing.value, known: { type: thing.value.type } });
+  const described = named('services') ?? asVehicle;
   if (described) return described;
-  const { winner, turnout } = voteByTitles(
+  const { winner, votes, turnout } = voteByTitles(
     title,
     offers,
     ({ category, subcategory }) => `${category}/${subcategory}`,
   );
+  const voted = turnout >= LEAST_TURNOUT ? winner : undefined;
+  // A flat's or a car's title may mention a thing, so several votes outweigh it.
+  if (voted && votes >= OUTWEIGHING_VOTES && voted.subcategory !== thing?.value.subcategory) return voted;
+  if (thing) return { ...thing.value, known: { type: thing.value.type } };
   const ofShape = namedSubcategory(title);
-  return (
-    named('goods') ??
-    KINDS.find(({ subcategory }) => subcategory === ofShape) ??
-    (turnout >= LEAST_TURNOUT ? winner : undefined)
-  );
+  return KINDS.find(({ subcategory }) => subcategory === ofShape) ?? voted ?? named('goods');
 }
 
 /** The one value that the title gives. Two different ones give none. */
@@ -68,7 +68,7 @@ function numberIn({ meanings, limit, words }: Part, name: string) {
   return span.min === undefined && /^\d/.test(words) ? span.max : [];
 }
 
-function numberOf({ parts }: Title, attribute: Attribute, siblings: string[], currentYear: number) {
+function numberOf(parts: Part[], attribute: Attribute, siblings: string[], currentYear: number) {
   const isOfInspection = ({ words }: Part, at: number) =>
     /^\d+$/.test(words) &&
     parts
@@ -128,7 +128,13 @@ export function propose(board: BoardView, city: City, typed: string): Proposal {
 
   function valueOf(attribute: Attribute) {
     if (attribute.type === 'district') return districtOf(title, city);
-    if (isRange(attribute)) return numberOf(title, attribute, names, board.now.getUTCFullYear());
+    if (isRange(attribute))
+      return numberOf(
+        title.parts.filter(({ words }) => words !== known.model),
+        attribute,
+        names,
+        board.now.getUTCFullYear(),
+      );
     return attribute.inVehicle || attribute === SELLER_TYPE ? undefined : wordsOf(title, attribute);
   }
 

@@ -84,7 +84,7 @@ export function clearWinner<Item>(weighted: [Item, number][], keyOf: (item: Item
   return weighted.find(([item]) => (sums.get(keyOf(item)) ?? 0) >= total * CLEAR_MAJORITY)?.[0];
 }
 
-/** Each word votes for what the ads with it in their title clearly are. Gives the winner and its share of all words. */
+/** Each word votes for what the ads with it in their title clearly are. `turnout` is the share of words that vote. */
 export function voteByTitles(
   { index, parts }: Title,
   among: AdSet,
@@ -97,5 +97,5 @@ export function voteByTitles(
     const winner = examples.size() >= FEWEST_EXAMPLES && clearWinner(index.slots.count(examples), keyOf);
     return winner ? [[winner, 1]] : [];
   });
-  return { winner: clearWinner(votes, keyOf), turnout: votes.length / words.length };
+  return { winner: clearWinner(votes, keyOf), votes: votes.length, turnout: votes.length / words.length };
 }

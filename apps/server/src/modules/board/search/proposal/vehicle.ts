@@ -18,7 +18,7 @@ const DOUBTFUL = /^(?:case|cat|ds|force|indian|krone|linde|man|mb|mg|mini|proton
 /** Series that tell a make's trucks and motorcycles from its cars, until the board has examples. */
 const SERIES = {
   trucks:
-    /^(?:f[hmle]|fmx|actros|antos|arocs|atego|axor|sprinter|magnum|premium|midlum|kerax|master|transit|crafter|ducato|boxer)(?![a-z])/,
+    /^(?:f[hmle]|fmx|fmax|t[45]\d0|econic|actros|antos|arocs|atego|axor|sprinter|magnum|premium|midlum|kerax|master|transit|crafter|ducato|boxer)(?![a-z])/,
   buses: /^(?:citaro|tourismo|intouro|travego|lion|crossway)/,
   moto: /^(?:cb[rf]?|crf|vfr|pcx|africa|goldwing|gsx[rs]?|vstrom|bandit|burgman|[rfk]\d{3,4}(?:gs|rt)?)(?![a-z])/,
 };
@@ -35,7 +35,7 @@ function namedMake({ parts }: Title) {
 }
 
 /** The first model in the title that the board has. Without a make, digits or a letter alone say too little. */
-function knownModel(title: Title, make?: string) {
+function knownModel(title: Title, { make, end: makeEnd }: { make?: string; end?: number } = {}) {
   const { index, offers, parts } = title;
   const among = make ? index.filter(offers, { tag: tagOf('make', make) }) : offers;
   const isMeantOtherwise = (from: number, to: number) =>
@@ -47,7 +47,8 @@ function knownModel(title: Title, make?: string) {
     ({ words, start, end }) =>
       (make ?? /\p{L}[\p{L}\d]/u.test(words)) &&
       !/\d[.,]\d$/.test(words) &&
-      !isMeantOtherwise(start, end) &&
+      // The 2008 of "Peugeot 2008" is no year.
+      (start - 1 === makeEnd || !isMeantOtherwise(start, end)) &&
       index.hasTag(among, tagOf('model', words)),
   );
   return (
@@ -76,15 +77,15 @@ function modelOf(title: Title, known: ReturnType<typeof knownModel>, makeEnd?: n
   return `${known.examples[0]?.[0].choices[0]?.value ?? known.words}${figure}`;
 }
 
-/** The subcategory that the title names, or whose body or type it does. Cars are called Sport and Touring too. */
+/** The subcategory that the title names, or whose body or type it does. Cars are called Sport, Touring and 4x4 too. */
 export function namedSubcategory({ says }: Title, among: readonly string[] = SUBCATEGORIES.transport) {
   const hasShapeOf = (subcategory: string) =>
     attributesWithin({ category: 'transport', subcategory }).some(
       (attribute) =>
-        attribute.isProminent &&
+        (attribute.isProminent ?? attribute.key === 'wheelFormula') &&
         'options' in attribute &&
         attribute.options.some(
-          (option) => !/sport|touring|road|cruiser|box/.test(option) && says(attribute.key, option),
+          (option) => !/sport|touring|road|cruiser|box|4x4/.test(option) && says(attribute.key, option),
         ),
     );
   return among.find((subcategory) => says('subcategory', subcategory)) ?? among.find(hasShapeOf);
@@ -95,7 +96,7 @@ function isAboutOtherThing({ thing, states, parts }: Title, nameStart: number, h
   if (!thing || states('mileage', 'engineHours')) return false;
   if (thing.start < nameStart) return true;
   if (thing.value.subcategory === 'vehicle-parts')
-    return !states('fuel', 'inspectionUntil', 'features', 'condition') && parts.length <= 7;
+    return !states('fuel', 'gearbox', 'inspectionUntil', 'features', 'condition') && parts.length <= 7;
   return !hasMakeAndModel && !states('fuel', 'gearbox', 'body', 'power', 'features', 'operatingWeight');
 }
 
@@ -107,12 +108,13 @@ export function vehicleIn(title: Title) {
   const votedMake = () => voteByTitles(title, offers, ({ make }) => make?.tag).winner?.make?.value;
 
   const mention = namedMake(title);
-  const modelOfMention = mention && knownModel(title, mention.make);
+  const modelOfMention = mention && knownModel(title, mention);
   const isBelieved =
     mention &&
     (!mention.isDoubtful ||
       modelOfMention ||
-      (mention.start === 0 && (isDescribed || votedMake() === mention.make)));
+      (mention.start === 0 &&
+        (isDescribed || /^[A-Z]+$/.test(mention.words) || votedMake() === mention.make)));
   const named = isBelieved ? mention : undefined;
   const known = named ? modelOfMention : knownModel(title);
   const examples = known?.examples ?? [];
