@@ -14,7 +14,8 @@ const scopes = fc.constantFrom({}, ...KINDS, ...KINDS.map(({ category }) => ({ c
 const searches = scopes.chain((scope) => {
   const filters = offeredFilters(scope).map((attribute) => {
     const name = parameterOf(attribute);
-    if (isRange(attribute)) return [`${name}Min`, fc.constant(['2000'])];
+    if (isRange(attribute))
+      return [`${name}Min`, fc.constant([attribute.type === 'month' ? '2028-03' : '2000'])];
     return [name, fc.subarray([...(attribute.options ?? ['A & B', 'Škoda', 'x=1,2'])], { minLength: 1 })];
   });
   return fc

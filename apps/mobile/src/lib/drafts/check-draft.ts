@@ -53,7 +53,7 @@ export async function checkDraft(holder: DraftHolder, answered?: OwnAd): Promise
     // A save that was answered meanwhile knows better.
     if (!draft || !city || draft.ad?.revision !== asked.ad?.revision) return { ad };
     const alone = { ...draft, mayBePosted: false, ...(draft.ad && { ad: undefined, replaced: undefined }) };
-    const update: DraftUpdate = ad ? adTranslator(rules, city, ad).baseOn(draft, ad) : { draft: alone };
+    const update: DraftUpdate = ad ? adTranslator(rules, city).baseOn(draft, ad) : { draft: alone };
     holder.put(update);
     return { ad, elsewhere: update.elsewhere };
   } catch (error) {

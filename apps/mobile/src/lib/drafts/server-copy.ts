@@ -21,10 +21,9 @@ export function adTranslator(
   city: City,
   posted?: OwnAd,
 ) {
-  const stored = [posted, posted?.edit];
-
   /** Reads the form by the same rules as the server. */
-  function read(values: DraftValues, isDraft = false) {
+  function read(values: DraftValues, isDraft = false, ad = posted) {
+    const stored = [ad, ad?.edit];
     const currentYear = Number(cityDate(new Date(), city.timeZone).slice(0, 4));
     const { data, error } = adInputSchema({
       ...kindOf(values),
@@ -53,8 +52,8 @@ export function adTranslator(
   const valuesOf = ({ edit, ...ad }: OwnAd) =>
     asValues(edit ? { price: ad.price, priceType: ad.priceType, ...edit } : ad);
 
-  function asStored(fields: Fields): Fields {
-    const { ad } = read(valuesFrom(fields), true);
+  function asStored(fields: Fields, saved: OwnAd): Fields {
+    const { ad } = read(valuesFrom(fields), true, saved);
     return ad
       ? { ...fieldsOf({ values: asValues(ad), photos: [] }), photoIds: fields.photoIds ?? '' }
       : fields;
@@ -67,7 +66,9 @@ export function adTranslator(
       key: draft.photos.find((photo) => photo.uploaded?.id === uploaded.id)?.key ?? uploaded.id,
       uploaded,
     }));
-    const { edit, ...changes } = rebase(editOf(draft), fieldsOf({ values: valuesOf(ad), photos }), asStored);
+    const { edit, ...changes } = rebase(editOf(draft), fieldsOf({ values: valuesOf(ad), photos }), (fields) =>
+      asStored(fields, ad),
+    );
     const based: Draft = {
       ...withEdit(draft, edit),
       ad: { id, status, revision, title },

@@ -18,7 +18,7 @@ import type { Board } from '../business/useBoard';
 import { useSaveSearch } from '../business/useSaveSearch';
 
 export function ResultsHeader({ board }: { board: Board }) {
-  const { t } = useTranslation(['board', 'common', 'catalogue']);
+  const { t } = useTranslation(['board', 'common']);
   const format = useFormat();
   const { search, setSearch, chips } = board;
   const { total, correctedQuery, meant } = board.firstPage ?? {};
@@ -65,7 +65,7 @@ export function ResultsHeader({ board }: { board: Board }) {
         <Row gap="md" wrap style={look.tight}>
           {!search.intent && (
             <TextButton
-              label={t('catalogue:intent.wanted')}
+              label={t('toWanted')}
               aria-label={t('wanted')}
               onPress={() => setSearch({ ...search, intent: ['wanted'] })}
             />

@@ -4,11 +4,15 @@ export const ad = {
   dropped: 'Preis um {{amount}} gesenkt',
   was: 'vorher {{amount}}',
   negotiable: 'verhandelbar',
+  business: 'Gewerblich',
   share: 'Teilen',
   linkCopied: 'Link kopiert',
   partial: 'Offline – Beschreibung und Telefonnummer werden geladen, sobald Sie wieder online sind.',
   description: 'Beschreibung',
   call: 'Anrufen',
+  text: 'SMS schreiben',
+  callBuyer: 'Anrufen',
+  textBuyer: 'SMS schreiben',
   phoneLimit: {
     member:
       'Die Nummer ist verborgen, weil Sie in einer Stunde {{max}} Anzeigen geöffnet haben. Versuchen Sie es später noch einmal.',

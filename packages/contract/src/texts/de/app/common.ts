@@ -45,6 +45,8 @@ export const common = {
     call: '{{phone}} anrufen',
     copy: 'Nummer kopieren',
     copied: 'Nummer kopiert',
+    text: 'SMS senden',
+    cannotText: 'Dieses Gerät kann keine SMS senden.',
     cannotCall:
       'Dieses Gerät kann nicht telefonieren. Kopieren Sie die Nummer und wählen Sie sie auf einem Telefon.',
   },

@@ -30,6 +30,11 @@ export const myAds = {
     continue: 'Fortsetzen',
     fix: 'Ändern und neu senden',
     renew: 'Verlängern',
+    renewAll: {
+      current: 'Alle {{count}} fälligen verlängern',
+      ended: '{{count}} abgelaufene Anzeigen verlängern',
+    },
+    discard: 'Änderung verwerfen',
     sold: 'Verkauft',
     edit: 'Bearbeiten',
     copy: 'Ähnliche Anzeige aufgeben',
@@ -37,7 +42,14 @@ export const myAds = {
     more: 'Mehr zu {{title}}',
   },
   renewed: 'Um {{days}} Tage verlängert',
+  renewedAll_one: '{{count}} Anzeige um {{days}} Tage verlängert',
+  renewedAll_other: '{{count}} Anzeigen um {{days}} Tage verlängert',
   confirm: {
+    discard: {
+      title: 'Diese Änderung verwerfen?',
+      message: '„{{title}}“ bleibt so, wie es freigegeben wurde.',
+      done: 'Änderung verworfen',
+    },
     sold: {
       title: 'Als verkauft markieren?',
       message:

@@ -22,6 +22,7 @@ export const board = {
     relevance: 'Best match',
   },
   wanted: 'Wanted ads',
+  toWanted: 'Wanted',
   saveSearch: 'Save search',
   searchIsSaved: 'Search saved',
   recentCleared: 'Recent searches cleared',
