@@ -5,3 +5,5 @@ const packageRoot = dirname(createRequire(import.meta.url).resolve('#package'));
 
 /** A file of the installed package, the same from source and from the bundle. */
 export const packagePath = (...parts: string[]) => join(packageRoot, ...parts);
+
+export const photoFolder = (dataDir: string) => join(dataDir, 'photos');
