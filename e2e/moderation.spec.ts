@@ -108,6 +108,7 @@ test('a queue of 200 is cleared, and none of its ten bad ads is approved in bulk
   await button(page, 'Reject selected').click();
   await expect(page.getByRole('status')).toHaveText('Rejected 10.');
   await press(page, 'r', 'Bad: reported');
+  await expect(page.getByText('1 report', { exact: true })).toBeInViewport();
   await press(page, '1', 'Queue');
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
   expect((await client.as(null, 'GET', '/ads/facets')).total).toBe(190 + 6);
@@ -143,6 +144,29 @@ test('a double tap, a doubled key and a held key each decide one ad', async ({ p
   await button(page, 'Move and publish').click();
   await expect(title(page, 'Queue')).toBeVisible();
   expect((await ownAds(client, seller))[0]).toMatchObject({ status: 'active', subcategory: 'buses' });
+});
+
+test('going back to a queue that has moved on leaves no tick on a flagged ad', async ({ page, client }) => {
+  const seller = await newSeller(client);
+  const clean = await client.as(
+    seller,
+    'POST',
+    '/ads',
+    truck({ title: 'Clean lorry', phone: '+1 202 555 0166' }),
+  );
+  await client.as(
+    seller,
+    'POST',
+    '/ads',
+    truck({ title: 'Bad lorry', description: 'Pay at www.example.com' }),
+  );
+  await page.reload();
+  await page.getByLabel('Select all').check();
+  await press(page, 'r', 'Clean lorry');
+  await client.backoffice(`/ads/${clean.id}/approve`, { revision: clean.revision });
+  await page.goBack({ waitUntil: 'networkidle' });
+  await expect(link(page, 'All 1')).toBeVisible();
+  await expect(page.getByLabel('Select Bad lorry')).not.toBeChecked();
 });
 
 test('an edit’s photos keep to their columns on a small phone', async ({ page, client }) => {

@@ -21,10 +21,13 @@ type OfficeFormProps = {
   children: ComponentChildren;
 };
 
-/** A form that passes the back office's CSRF check. */
+/**
+ * A form that passes the back office's CSRF check. On Back, a browser would restore its ticks by position, onto
+ * whichever posts stand there now.
+ */
 export function OfficeForm({ children, ...attributes }: OfficeFormProps) {
   return (
-    <form method="post" {...attributes}>
+    <form method="post" autocomplete="off" {...attributes}>
       <input type="hidden" name="csrf" value={useContext(CsrfContext)} />
       {children}
     </form>

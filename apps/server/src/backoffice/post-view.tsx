@@ -30,6 +30,7 @@ async function authorPanel(context: Context, memberId: string) {
 /** All that a decision needs, on one page. `next` is the post that follows in the queue. */
 export async function postView(context: Context, kind: PostKind, post: Post, next?: string) {
   const reports = await readOpenReports(context.db, kind.type, post.id);
+  const reporters = new Set(reports.map(({ reporterId }) => reporterId)).size;
   const history = (await kind.history?.(post.id, context)) ?? [];
   const { waiting } = post;
   const shown = proposedVersion(post);
@@ -41,6 +42,9 @@ export async function postView(context: Context, kind: PostKind, post: Post, nex
         <p class="row">
           <span class="badge">{say(`moderation:kind.${kind.type}`)}</span>
           <StatusBadge status={post.status} />
+          {reporters > 0 && (
+            <span class="badge danger">{say('office:queue.reports', { count: reporters })}</span>
+          )}
           <FlagBadges flags={flags} />
         </p>
         {next && (
