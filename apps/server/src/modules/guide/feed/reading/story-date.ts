@@ -12,6 +12,8 @@ const EVERY_LANGUAGE = Intl.DateTimeFormat.supportedLocalesOf(
 const DAY_FORMS = [
   /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)/,
   /(?<!\d)(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4})/,
+  /(?<!\d)(?<day>1[3-9]|[23]\d)\/(?<month>\d\d?)\/(?<year>\d{4})/,
+  /(?<!\d)(?<month>\d\d?)\/(?<day>1[3-9]|[23]\d|\k<month>)\/(?<year>\d{4})/,
   /(?<month>\p{L}+) (?<day>\d\d?) (?<time>\d\d:.*) (?<year>\d{4})$/u,
   /(?<!\d)(?<day>\d\d?)(?:st|nd|rd|th|er|\.)?[ -](?:de )?(?<month>[\p{L}\p{M}]+)\.?,?[ -](?:de )?(?<year>\d{4}|\d\d(?![\d:]))/u,
   /(?<month>\p{L}+)\.? (?<day>\d\d?)(?:st|nd|rd|th)?,? (?<year>\d{4})/u,
@@ -39,7 +41,8 @@ function monthNamesIn(language: string): string[][] {
 
 /** The first group of languages that knows the word decides, if it agrees: `listopad` is two different months. */
 function monthNamed(word: string, groups: string[][]): number | undefined {
-  const start = foldText(word);
+  // Windows and older Java shorten März to Mrz, which `Intl` does not know.
+  const start = foldText(word).replace(/^mrz$/, 'mar');
   for (const languages of groups) {
     const [month, other] = new Set(
       languages.flatMap((language) =>
@@ -52,6 +55,17 @@ function monthNamed(word: string, groups: string[][]): number | undefined {
   }
   return undefined;
 }
+
+/** A time of day and its zone as chrono reads them. Without seconds, it would take `10:00-05:00` for a range. */
+const clockIn = (text: string) =>
+  /\d.*/
+    .exec(text)?.[0]
+    .replace(
+      /^(\d\d?)[:.h](\d\d)(?:[:.](\d\d))?/,
+      (_, hour, minute, second = '00') => `${hour}:${minute}:${second}`,
+    )
+    .replace(/(?<=\.\d{3})\d+| (?=[+-]\d)/g, '')
+    .replace(/(?<=\d) ?Z$/i, ' UTC') ?? '00:00';
 
 /** What the city itself calls its zone in winter and in summer, since `IST` is Dublin's as well as Delhi's. */
 function ownZoneNames({ phoneRegion, timeZone }: City): Record<string, number> {
@@ -83,13 +97,8 @@ export function storyDateReader(city: City, feedLanguage = '') {
       time = text.slice(found.index + found[0].length),
     } = found.groups;
     const month = Number(name) || monthNamed(name, groups);
-    const clock =
-      /\d.*/
-        .exec(time)?.[0]
-        .replace(/(?<=\.\d{3})\d+| (?=[+-]\d)/g, '')
-        .replace(/(?<=\d) ?Z$/i, ' UTC') ?? '00:00';
     const [result] = month
-      ? strict.parse(`${month}/${day}/${year} ${clock}`, { timezone: 0 }, { timezones })
+      ? strict.parse(`${month}/${day}/${year} ${clockIn(time)}`, { timezone: 0 }, { timezones })
       : [];
     if (
       !result?.start.isCertain('year') ||
