@@ -53,7 +53,7 @@ export async function loadParts(
       (batch) => batch.length > 0 && batch.every((record) => 'fault' in record),
     );
     if (section === 'news' || isAllFaulty) continue;
-    const { ids, isDrastic, ...counts } = await planRemoval(context, section, batches);
+    const { ids, isDrastic, ...counts } = await planRemoval(context, section, batches, removals);
     if (isDrastic && !allowRemoval) held.push({ section, ...counts });
     else removals.set(section, ids);
   }

@@ -47,11 +47,16 @@ test('sessions, offers and forecast days that have ended do not count', async ()
   expect(await Promise.all(['eventSessions', 'promotions', 'forecasts'].map(count))).toEqual([0, 0, 0]);
 });
 
-test('held sessions do not go with their event', async () => {
+test.each([
+  ['are left out too', []],
+  ['are still listed', exampleFeed().sessions],
+])('sessions that %s do not all go with their event', async (_, sessions) => {
   const other = { id: 'other', title: 'Other', category: 'club', venueId: 'regal' };
   await pushFeed(server, { events: [...exampleFeed().events, other] });
-  expect((await pushFeed(server, { events: [other], sessions: [] })).held).toEqual(['sessions']);
+  expect((await pushFeed(server, { events: [other], sessions })).held).toEqual(['sessions']);
   expect(await count('eventSessions')).toBe(2);
+  await pushFeed(server, { events: [other], sessions }, REMOVING);
+  expect(await count('eventSessions')).toBe(0);
 });
 
 test("a moderator's button lets through the feed that they saw, with what depends on it, and is audited", async () => {

@@ -16,14 +16,27 @@ function isCurrent(context: Context, section: FeedSection): Expression<boolean> 
   return section === 'forecasts' ? sql`id >= ${todayIn(context)}` : sql`true`;
 }
 
-/** The stored records that a section no longer lists, and whether losing them looks like a broken export. */
-export async function planRemoval(context: Context, section: FeedSection, batches: Batch[]) {
+/**
+ * The stored records that a section no longer lists, and whether its losses look like a broken export. A session that
+ * is still listed is lost too if its event is among those `planned` for removal.
+ */
+export async function planRemoval(
+  context: Context,
+  section: FeedSection,
+  batches: Batch[],
+  planned: Map<FeedSection, string[]>,
+) {
   const counts = sql<boolean>`not is_sample and ${isCurrent(context, section)}`;
   const stored = await storedFacts(context.db, SECTION_TABLES[section], counts);
-  const listed = new Set(batches.flatMap((batch) => batch.map(({ id }) => id)));
-  const stale = stored.filter(({ id }) => !listed.has(id));
+  const leavingEvents = new Set(section === 'sessions' ? planned.get('events') : []);
+  const isKept = new Map(
+    batches
+      .flat()
+      .map((record) => [record.id, 'fault' in record || !leavingEvents.has(record.refersTo ?? '')]),
+  );
+  const stale = stored.filter(({ id }) => !isKept.has(id));
   const total = stored.filter(({ fact }) => fact).length;
-  const lost = stale.filter(({ fact }) => fact).length;
+  const lost = stored.filter(({ id, fact }) => fact && !isKept.get(id)).length;
   const isDrastic = lost > 0 && (lost === total || (total >= LARGE_SECTION && lost > total / 2));
   return { ids: stale.map(({ id }) => id), lost, total, isDrastic };
 }
