@@ -21,6 +21,7 @@ import ticketChanges from './0710-ticket-changes';
 import truePrices from './0800-true-prices';
 import repeats from './0810-repeats';
 import storedCity from './0950-stored-city';
+import futureStories from './1000-future-stories';
 
 /** Each is SQL, run in the order of the names. A released one keeps its name and its text for good. */
 export const MIGRATIONS: Record<string, string> = {
@@ -47,4 +48,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0800-true-prices': truePrices,
   '0810-repeats': repeats,
   '0950-stored-city': storedCity,
+  '1000-future-stories': futureStories,
 };

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
+import futureStories from '../../../schema/migrations/1000-future-stories';
 import { BACKOFFICE_KEY } from '../../../test/client';
 import { CONFIGURED_CITY, pushBytes } from '../../../test/feed';
 import { newModerator } from '../../../test/office';
@@ -120,6 +122,20 @@ test('a story dated in the future is dated at its first import, for good', async
   expect(await server.all('/news')).toMatchObject([
     { title: 'Next day' },
     { title: 'Future', publishedAt: expect.stringMatching(/^2027-03-05T10:0/) },
+  ]);
+});
+
+test('a story that 0.1.0 stored with a future date is dated at its first import by the upgrade', async () => {
+  await server.setClock('2020-03-05T10:00:00Z');
+  await push(rss(item('Future')));
+  const future = new Date('2999-01-01');
+  await server.db.updateTable('stories').set({ publishedAt: future, rankedAt: future }).execute();
+  await server.setClock('2020-03-07T10:00:00Z');
+  await push(rss(item('Next day', '06 Mar 2020 09:00:00 GMT')));
+  await sql.raw(futureStories).execute(server.db);
+  expect(await server.all('/news')).toMatchObject([
+    { title: 'Next day', publishedAt: '2020-03-06T09:00:00.000Z' },
+    { title: 'Future', publishedAt: expect.stringMatching(/^2020-03-05T10:0/) },
   ]);
 });
 
