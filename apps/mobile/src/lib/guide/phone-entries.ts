@@ -9,13 +9,18 @@ const DIGITS = String.raw`(?:[+*#]*\d|\(\+?\d[\d ]*\)(?=[ -]*\d))(?:[ ./-]*(?:\d
 const EXTENSION = String.raw`[ ,;]*(\()?(?:extension|extn?|x|int|interno|poste|ramal|durchwahl|dw|app|wewn?|w|kl|доб|вн)[.:]* ?(\d+)`;
 const NUMBER = new RegExp(`(${DIGITS})(?:${EXTENSION})?`, 'gi');
 const AREA_CODE = /^(\+\d{1,7}|0\d{1,5}|[2-8]\d{1,2})$/;
+const EMERGENCY = String.raw`(?:10\d|11[0-579]|911|99\d)`;
+// `112 999` is two numbers, but `116 117` and `131 114` are one each.
+const BETWEEN_SHORT_NUMBERS = new RegExp(
+  String.raw`(?<=^${EMERGENCY})[ .-]+(?=${EMERGENCY}$)|(?<=^[19]\d\d) - (?=[19]\d\d$)`,
+);
 
 const dialOf = (text: string) => text.replace(/^(\(?\+.*?)\(0\)/, '$1').replace(/[^\d+*#]/g, '');
 
 /** A slash parts two numbers in `112/999`, but follows the area code in `030/123456`. */
 function partRun(run: string): string[] {
   const numbers: string[] = [];
-  for (const piece of run.replace(/^([19]\d\d) - (?=[19]\d\d$)/, '$1/').split('/')) {
+  for (const piece of run.replace(BETWEEN_SHORT_NUMBERS, '/').split('/')) {
     const continues = AREA_CODE.test(dialOf(numbers.at(-1) ?? '')) && /^[1-9]\d{3}/.test(dialOf(piece));
     numbers.push(continues ? `${numbers.pop()}/${piece}` : piece);
   }
