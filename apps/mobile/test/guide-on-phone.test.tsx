@@ -4,11 +4,13 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { backend } from '@/lib/api/backend';
 import { store } from '@/lib/store';
 import { DirectoryView } from '@/pages/directory';
+import '@/pages/organisation/services/organisation.service';
 import { ProgrammeView } from '@/pages/programme';
 import { FrontPageView } from '@/pages/front-page';
 import { useCityRefresh } from '@/pages/shell/business/useCityRefresh';
@@ -32,6 +34,7 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { 
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
   getCurrentPositionAsync: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -59,7 +62,6 @@ const open = (view) =>
     </Provider>,
   );
 
-// Clears the cache's timers, and lets the store's last batched notice run while the test still exists.
 test('Home shows the weather, the events and the news', async () => {
   open(<FrontPageView />);
   await find(/High \d+° · Low \d+°/);
@@ -100,6 +102,31 @@ test("a refused location offers the phone's settings", async () => {
   fireEvent.press(await find('Open settings'));
   expect(openSettings).toHaveBeenCalled();
   expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('pulling the list takes a fresh position, and asks for no permission again', async () => {
+  async function standBy(id) {
+    const { lat, lon } = await store
+      .dispatch(backend.endpoints.organisation.initiate(`sample-${id}`))
+      .unwrap();
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: lat + 0.0005, longitude: lon },
+    });
+  }
+  const expectNearest = (place) =>
+    waitFor(() => expect(screen.getAllByRole('link')[0]).toHaveTextContent(place), PATIENTLY);
+
+  Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
+  await standBy('westend-garage');
+  open(<DirectoryView />);
+  await find('Anchor Café');
+  fireEvent.press(screen.getByRole('switch'));
+  await expectNearest(/West End Garage.*56 m/);
+
+  await standBy('lido');
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await expectNearest(/Lido.*56 m/);
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test.each([true, false])("with a Maps key: %s, the map is Google's only then", async (hasKey) => {
