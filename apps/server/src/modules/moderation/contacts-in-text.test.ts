@@ -14,6 +14,7 @@ test.each([
   ['DE', 'Fragen unter 0171/3920012'],
   ['DE', 'Tel.030-23125123'],
   ['DE', 'Nur abends 0049 171 3920012'],
+  ['DE', 'Fragen an 491713920012'],
   ['DE', '0 1 7 1 3 9 2 0 0 1 2'],
   ['DE', 'null eins sieben eins drei neun zwei null null eins zwei'],
   ['FR', 'Le soir au 06.39.98.12.34'],
@@ -32,6 +33,8 @@ test.each([
   ['DE', 'Frei ab 01.09.2027, Besichtigung 08.00-17.00'],
   ['DE', 'EZ 04/2016 120000 Kilometer'],
   ['DE', 'Teil A0004203902'],
+  ['DE', 'ISBN 9783161484100'],
+  ['DE', 'Originalverpackt, EAN 4006381333931'],
   ['PL', 'DAF XF 105 460 2012'],
   ['PL', 'Scania R 500 720 000 km'],
 ])('finds no phone, in %s: %s', (region, text) => expect(holdsPhone(text, region)).toBe(false));

@@ -25,6 +25,8 @@ const ENDS_IN_CUE =
   /\b(tel\p{L}*|\p{L}*phone|call|ring|text|mob\p{L}*|handy|whats ?app|viber|sms|[ck]onta[ck]t|\p{L}*dzwon\p{L}*)( me| us)?( on| at)?\W{0,4}$/u;
 const STARTS_WITH_UNIT = /^ ?((t?km|kms|miles|kg|ccm?|mm|cm|ps|kw|hp|eur|euros?|zl|pln|rs)\b|[€£$₹])/;
 const MOST_TRIES = 100;
+/** Some numbering plans allow longer numbers, but in an ad those are ISBNs, bar codes and serial numbers. */
+const LONGEST_NATIONAL = 11;
 
 const inDigits = (text: string) =>
   foldText(text)
@@ -43,6 +45,8 @@ function isPhone(groups: string[], isAnnounced: boolean, region: string) {
   if (!phone?.isPossible()) return false;
   if (isAnnounced || /^0[1-9]\d{8}/.test(digits)) return true;
   if (digits.length < 9 || !phone.isValid()) return false;
+  if (phone.nationalNumber.length > LONGEST_NATIONAL && !digits.startsWith(phone.countryCallingCode))
+    return false;
   if (digits.startsWith('0') || groups.slice(1).every((group) => group.length === 1)) return true;
   const usual = breaksIn(phone.formatInternational().match(/\d+/g) ?? []);
   return breaksIn(groups).every((at) => usual.includes(at));
