@@ -38,3 +38,27 @@ export async function expectWithinScreen(page: Page) {
     });
   await expect.poll(stickingOut, { timeout: 3000 }).toEqual([]);
 }
+
+/** Fails on one of the app's own words that is broken over two lines or cut off. */
+export async function expectWordsWhole(page: Page, ownTexts: string[]) {
+  const damaged = () =>
+    page.evaluate((texts) => {
+      const own = new Set(texts);
+      const found: string[] = [];
+      for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+        const text = element.firstChild;
+        if (!(text instanceof Text) || !own.has(text.data)) continue;
+        if (!element.checkVisibility({ visibilityProperty: true })) continue;
+        const isBroken = [...text.data.matchAll(/\p{L}+/gu)].some(({ index, 0: word }) => {
+          const range = new Range();
+          range.setStart(text, index);
+          range.setEnd(text, index + word.length);
+          return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        });
+        const isCut = element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4;
+        if (isBroken || isCut) found.push(text.data);
+      }
+      return found;
+    }, ownTexts);
+  await expect.configure({ soft: true }).poll(damaged, { timeout: 1000 }).toEqual([]);
+}

@@ -11,7 +11,7 @@ export const appRoutes = (appFolder: string) =>
 /** Gives the member something on each of their screens, and a real address for each route that needs one. */
 export async function routeAddresses(client: ApiClient, member: Member): Promise<Record<string, string>> {
   const first = async (path: string) => (await client.as(member, 'GET', path)).items[0];
-  const phone = '087 123 4567';
+  const phone = '+1 202 555 0144';
   const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
 
   await client.as(member, 'PATCH', '/me', { isEmployer: true });

@@ -35,8 +35,18 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
+const configWith = (env) => JSON.parse(npm('exec -- expo config --json', env));
+
+test('carries the city’s language for the first start and the permission prompts', () => {
+  const { name, extra, plugins, ios } = configWith({ CITY_LOCALE: 'de-DE', SITE_NAME: 'Kiezblatt' });
+  expect(name).toBe('Kiezblatt');
+  expect(extra.wording).toMatchObject({ locale: 'de-DE', texts: { post: { title: 'Anzeige aufgeben' } } });
+  expect(new Map(plugins).get('expo-image-picker').cameraPermission).toContain('Kamera');
+  expect(ios.infoPlist.CFBundleDevelopmentRegion).toBe('de');
+});
+
 test("uses Google's map only with the key that the native project was made with", () => {
-  const hasKey = (env) => JSON.parse(npm('exec -- expo config --json', env)).extra.hasMapsKey[Platform.OS];
+  const hasKey = (env) => configWith(env).extra.hasMapsKey[Platform.OS];
   expect(hasKey()).toBe(true);
   expect(hasKey({ GOOGLE_MAPS_ANDROID_KEY: 'added-later', GOOGLE_MAPS_IOS_KEY: 'added-later' })).toBe(false);
 });

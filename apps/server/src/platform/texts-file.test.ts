@@ -1,3 +1,4 @@
+import { german } from '@city-guide/contract/texts/de/all';
 import { say } from '@city-guide/contract/texts/translator';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -13,7 +14,7 @@ import { freePorts } from '../test/free-ports';
 import { runCommand } from '../test/process';
 import { startTestServer, storageForTest } from '../test/server';
 import { readSettings } from './settings';
-import { faultsOf } from './texts-file';
+import { faultsOf, flatten, keysOf } from './texts-file';
 
 test.each([
   [{ board: { titel: 'Ogłoszenia' } }, 'board.titel is not a known text'],
@@ -23,6 +24,13 @@ test.each([
   [{ board: { title: 5 } }, 'board.title must be text'],
   [[], 'the whole file is not a known text'],
 ])('refuses %j', (texts, fault) => expect(faultsOf(texts, 'pl-PL')).toEqual([fault]));
+
+test('the German is complete, and keeps every placeholder', () => {
+  const translated = flatten(german);
+  const missing = [...keysOf('de-DE').keys()].filter((key) => !translated.has(key) && !key.startsWith('words.'));
+  expect(missing).toEqual([]);
+  expect(faultsOf(german, 'de-DE')).toEqual([]);
+});
 
 test('the written file can be used as it is, and a faulty one stops the start', async () => {
   const env = { ...(await storageForTest('')), ...WARSAW };
