@@ -27,7 +27,9 @@ test.each([
 
 test('the German is complete, and keeps every placeholder', () => {
   const translated = flatten(german);
-  const missing = [...keysOf('de-DE').keys()].filter((key) => !translated.has(key) && !key.startsWith('words.'));
+  const missing = [...keysOf('de-DE').keys()].filter(
+    (key) => !translated.has(key) && !key.startsWith('words.'),
+  );
   expect(missing).toEqual([]);
   expect(faultsOf(german, 'de-DE')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { fieldFaultsOf, type ProblemBody } from '@city-guide/contract/common/problem';
 import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import { STATUS_CODES } from 'node:http';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalid, notFound, Problem } from '../problem';
 import { say } from '../texts';
 
@@ -58,12 +58,13 @@ export function sendProblem(failure: Failure, request: FastifyRequest, reply: Fa
 }
 
 /** Refuses with every faulty field at once, each under its dotted path. */
-export const zodValidator: FastifySchemaCompiler<unknown> =
-  ({ schema, httpPart }) =>
-  (input) => {
-    const result = (schema as z.ZodType).safeParse(input);
+export const zodValidator: FastifySchemaCompiler<unknown> = ({ schema, httpPart }) => {
+  let compiled: z.ZodType | undefined;
+  return (input) => {
+    const result = (compiled ??= z.compile(schema as z.ZodType)).safeParse(input);
     if (result.success) return { value: result.data };
     const faults = fieldFaultsOf(result.error);
     // A query has no form to show its faults in, so the sentence itself gives the cause.
     return { error: invalid(faults, httpPart === 'querystring' ? faults[0]?.message : undefined) };
   };
+};

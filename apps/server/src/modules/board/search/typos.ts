@@ -14,29 +14,18 @@ export function isOneTypoApart(a: string, b: string): boolean {
 }
 
 /** One typo leaves either the start or the end of a word whole. */
-function oneTypoFrom(
-  {
-    index: {
-      text: { vocabulary },
-      lexicon,
-    },
-  }: BoardView,
-  typed: string,
-): string[] {
+function oneTypoFrom({ index }: BoardView, typed: string): string[] {
   if (typed.length < SHORTEST_MISTYPED) return [];
+  const { vocabulary } = index.text;
   const middle = Math.floor(typed.length / 2);
-  const near = [
-    vocabulary.startingWith(typed.slice(0, middle)),
-    vocabulary.endingWith(typed.slice(middle + 1)),
-    lexicon.knownWords,
-  ];
+  const near = vocabulary
+    .startingWith(typed.slice(0, middle))
+    .concat(vocabulary.endingWith(typed.slice(middle + 1)))
+    .map(({ text }) => text)
+    .concat(index.lexicon.knownWords);
   const isOtherWord = (word: string) =>
     typed.length < SHORTEST_WITH_WRONG_START && word.slice(1) === typed.slice(1);
-  return [
-    ...new Set(
-      near.flatMap((words) => words.filter((word) => isOneTypoApart(typed, word) && !isOtherWord(word))),
-    ),
-  ];
+  return [...new Set(near.filter((word) => isOneTypoApart(typed, word) && !isOtherWord(word)))];
 }
 
 /** The words of the ads and of the lexicon that a typed word may have been meant as, with or without its plural ending. */

@@ -8,7 +8,7 @@ import type { Lexicon } from '../reader/lexicon';
 import { factsOf, type Choice } from './facts';
 import { GroupColumn } from './group-column';
 import { NumberColumn } from './number-column';
-import { emptySet, Postings, type AdSet } from './postings';
+import { addTo, emptySet, isAnyIn, Postings, type AdSet } from './postings';
 import { firstOf } from './ranking';
 import { Slots } from './slots';
 import { TextIndex, type Depth } from './text-index';
@@ -129,7 +129,7 @@ export class AdIndex {
   }
 
   hasTag(set: AdSet, tag: string) {
-    return this.tags.isInAny(set, tag);
+    return isAnyIn(set, this.tags.get(tag));
   }
 
   /** The ads of a set that meet the criterion. The set stays as it is, and may itself be the answer. */
@@ -145,7 +145,7 @@ export class AdIndex {
   /** Spent slots may be among them. */
   private meeting(criterion: Criterion, depth: Depth, found = emptySet(this.slots.length)): AdSet {
     if ('anyOf' in criterion) for (const each of criterion.anyOf) this.meeting(each, depth, found);
-    else if ('tag' in criterion) this.tags.addTo(found, criterion.tag);
+    else if ('tag' in criterion) addTo(found, this.tags.get(criterion.tag));
     else if ('term' in criterion || 'prefix' in criterion || 'part' in criterion)
       this.text.addTo(found, criterion, depth);
     else found.union(this.filter(this.slots.taken, criterion, depth));

@@ -28,34 +28,38 @@ function addAll({ words }: AdSet, slots: number[]) {
 const DENSE_SHARE = 1 / 64;
 const LEAST_DENSE = 512;
 
-/** The ads that have each key. Most keys have one ad, some a list, and the commonest a set. */
-export class Postings {
-  private readonly byKey = new Map<string, number | number[] | AdSet>();
+/** The ads that have one thing. Most things have one ad, some a list, and the commonest a set. */
+export type Posting = undefined | number | number[] | AdSet;
 
-  /** All the keys of one slot arrive together. Says whether the key is new. */
-  add(key: string, slot: number): boolean {
-    const ads = this.byKey.get(key);
-    if (ads === undefined) this.byKey.set(key, slot);
-    else if (typeof ads === 'number') this.byKey.set(key, ads === slot ? slot : [ads, slot]);
-    else if (!Array.isArray(ads)) addNewest(ads, slot);
-    else if (ads[ads.length - 1] !== slot && ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
-      const set = emptySet(slot + 1);
-      for (const each of ads) addNewest(set, each);
-      this.byKey.set(key, set);
-    }
-    return ads === undefined;
+/** All that one slot has arrives together. */
+export function including(ads: Posting, slot: number): Posting {
+  if (ads === undefined || ads === slot) return slot;
+  if (typeof ads === 'number') return [ads, slot];
+  if (!Array.isArray(ads)) addNewest(ads, slot);
+  else if (ads[ads.length - 1] !== slot && ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
+    const set = emptySet(slot + 1);
+    for (const each of ads) addNewest(set, each);
+    return set;
   }
+  return ads;
+}
 
-  addTo(set: AdSet, key: string) {
-    const ads = this.byKey.get(key);
-    if (typeof ads === 'number') set.add(ads);
-    else if (Array.isArray(ads)) addAll(set, ads);
-    else if (ads) set.union(ads);
-  }
+export function addTo(set: AdSet, ads: Posting) {
+  if (ads === undefined) return;
+  if (typeof ads === 'number') set.add(ads);
+  else if (Array.isArray(ads)) addAll(set, ads);
+  else set.union(ads);
+}
 
-  isInAny(set: AdSet, key: string): boolean {
-    const ads = this.byKey.get(key) ?? [];
-    if (typeof ads === 'number') return set.has(ads);
-    return Array.isArray(ads) ? ads.some((slot) => set.has(slot)) : set.intersects(ads);
+export function isAnyIn(set: AdSet, ads: Posting): boolean {
+  if (ads === undefined) return false;
+  if (typeof ads === 'number') return set.has(ads);
+  return Array.isArray(ads) ? ads.some((slot) => set.has(slot)) : set.intersects(ads);
+}
+
+/** The ads that have each key. */
+export class Postings extends Map<string, Posting> {
+  add(key: string, slot: number) {
+    this.set(key, including(this.get(key), slot));
   }
 }

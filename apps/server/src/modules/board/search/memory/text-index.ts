@@ -1,58 +1,59 @@
 import { termsOf } from '../../../../platform/language/terms';
 import type { TextCriterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
-import { Postings, type AdSet } from './postings';
-import { Vocabulary } from './vocabulary';
+import { addTo, including, isAnyIn, Postings, type AdSet } from './postings';
+import { Vocabulary, type Word } from './vocabulary';
+
+const PART = { facts: 0, title: 1, description: 2 } as const;
 
 /** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
-export type Depth = 'facts' | 'title' | 'description';
-
-const newPart = () => ({ words: new Postings(), pairs: new Postings() });
+export type Depth = keyof typeof PART;
 
 /** Which ads have which words. */
 export class TextIndex {
   readonly vocabulary: Vocabulary;
-  private readonly parts = { facts: newPart(), title: newPart(), description: newPart() };
-  private readonly partsDownTo = {
-    facts: [this.parts.facts],
-    title: [this.parts.facts, this.parts.title],
-    description: Object.values(this.parts),
-  };
+  /** Neighbouring words as one, for each part. */
+  private readonly pairs = [new Postings(), new Postings(), new Postings()] as const;
 
   constructor(private readonly lexicon: Lexicon) {
     this.vocabulary = new Vocabulary(lexicon);
   }
 
   add(slot: number, text: string, depth: Depth) {
-    const part = this.parts[depth];
+    const part = PART[depth];
     const { words, pairs } = termsOf(
       this.lexicon.language.tokensOf(text),
       depth === 'description' ? 'body' : 'heading',
     );
-    for (const word of words) if (part.words.add(word, slot)) this.vocabulary.learn(word);
-    for (const pair of pairs) part.pairs.add(pair, slot);
+    for (const word of words) {
+      const { ads } = this.vocabulary.find(word) ?? this.vocabulary.learn(word);
+      ads[part] = including(ads[part], slot);
+    }
+    for (const pair of pairs) this.pairs[part].add(pair, slot);
   }
 
   isInAny(set: AdSet, term: string): boolean {
-    return this.partsDownTo.description.some(
-      ({ words, pairs }) => words.isInAny(set, term) || pairs.isInAny(set, term),
+    const asWord = this.vocabulary.find(term)?.ads ?? [];
+    return (
+      asWord.some((ads) => isAnyIn(set, ads)) || this.pairs.some((pairs) => isAnyIn(set, pairs.get(term)))
     );
   }
 
   addTo(set: AdSet, criterion: TextCriterion, depth: Depth) {
-    const wanted = this.wordsThatMeet(criterion);
-    for (const { words, pairs } of this.partsDownTo[depth]) {
-      for (const word of wanted) {
-        words.addTo(set, word);
-        if ('term' in criterion) pairs.addTo(set, word);
-      }
+    const { words, pairs = [] } = this.meeting(criterion);
+    for (let part = 0, last = PART[depth]; part <= last; part++) {
+      for (const { ads } of words) addTo(set, ads[part]);
+      for (const pair of pairs) addTo(set, this.pairs[part]?.get(pair));
     }
   }
 
-  private wordsThatMeet(criterion: TextCriterion): string[] {
-    if ('term' in criterion) return this.vocabulary.formsOf(criterion.term);
-    return 'prefix' in criterion
-      ? this.vocabulary.startingWith(criterion.prefix)
-      : this.vocabulary.compoundsOf(criterion.part);
+  private meeting(criterion: TextCriterion): { words: Word[]; pairs?: string[] } {
+    const { vocabulary, lexicon } = this;
+    if ('prefix' in criterion) return { words: vocabulary.startingWith(criterion.prefix) };
+    if ('part' in criterion) return { words: vocabulary.compoundsOf(criterion.part) };
+    const { term } = criterion;
+    const stem = vocabulary.find(term)?.stem ?? lexicon.language.stem(term);
+    const words = vocabulary.formsOf(term, stem);
+    return { words, pairs: [...new Set([term, stem, ...words.map(({ text }) => text)])] };
   }
 }

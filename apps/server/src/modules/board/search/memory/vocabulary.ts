@@ -1,4 +1,5 @@
 import type { Lexicon } from '../reader/lexicon';
+import type { Posting } from './postings';
 
 const GRAM = 3;
 const [START, END] = ['^^', '$$'];
@@ -14,7 +15,14 @@ function gramsOf(text: string): string[] {
   return grams;
 }
 
-function append(lists: Map<string, string[]>, key: string, word: string) {
+/** A word, and the ads that have it in each part of their text. */
+export type Word = {
+  text: string;
+  stem: string;
+  ads: [facts: Posting, title: Posting, description: Posting];
+};
+
+function append(lists: Map<string, Word[]>, key: string, word: Word) {
   const list = lists.get(key);
   if (!list) lists.set(key, [word]);
   else if (list.at(-1) !== word) list.push(word);
@@ -22,52 +30,60 @@ function append(lists: Map<string, string[]>, key: string, word: string) {
 
 /** Every word that an ad has had, to be found by its stem or by any piece of it. */
 export class Vocabulary {
-  private readonly stems = new Map<string, string>();
-  private readonly byStem = new Map<string, string[]>();
-  private readonly byGram = new Map<string, string[]>();
+  private readonly byText = new Map<string, Word>();
+  private readonly byStem = new Map<string, Word[]>();
+  private readonly byGram = new Map<string, Word[]>();
 
   constructor(private readonly lexicon: Lexicon) {}
 
-  learn(word: string) {
-    if (this.stems.has(word) || !/^\p{L}/u.test(word)) return;
-    const stem = this.lexicon.language.stem(word);
-    this.stems.set(word, stem);
-    append(this.byStem, stem, word);
-    for (const gram of gramsOf(START + word + END)) append(this.byGram, gram, word);
+  find(text: string) {
+    return this.byText.get(text);
+  }
+
+  learn(text: string): Word {
+    const word: Word = {
+      text,
+      stem: this.lexicon.language.stem(text),
+      ads: [undefined, undefined, undefined],
+    };
+    this.byText.set(text, word);
+    if (!/^\p{L}/u.test(text)) return word;
+    append(this.byStem, word.stem, word);
+    for (const gram of gramsOf(START + text + END)) append(this.byGram, gram, word);
+    return word;
   }
 
   /** A singular may be its plural's stem and not its own, so both are looked for both ways. */
-  formsOf(term: string): string[] {
-    const stem = this.stems.get(term) ?? this.lexicon.language.stem(term);
+  formsOf(term: string, stem: string): Word[] {
+    const own = this.find(term);
     const forms = this.byStem.get(stem) ?? [];
-    const others = stem === term ? [term] : [term, stem, ...(this.byStem.get(term) ?? [])];
-    return forms.concat(others.filter((word) => !forms.includes(word)));
+    const others = stem === term ? [own] : [own, this.find(stem), ...(this.byStem.get(term) ?? [])];
+    return forms.concat(others.filter((word): word is Word => word !== undefined && !forms.includes(word)));
   }
 
-  startingWith(start: string): string[] {
-    return this.candidates(START + start).filter((word) => word.startsWith(start));
+  startingWith(start: string): Word[] {
+    return this.candidates(START + start).filter(({ text }) => text.startsWith(start));
   }
 
-  endingWith(end: string): string[] {
-    return this.candidates(end + END).filter((word) => word.endsWith(end));
+  endingWith(end: string): Word[] {
+    return this.candidates(end + END).filter(({ text }) => text.endsWith(end));
   }
 
-  compoundsOf(part: string): string[] {
+  compoundsOf(part: string): Word[] {
     const { language, notCompounds } = this.lexicon;
     const stem = language.stem(part);
     const root = part.startsWith(stem) && stem.length > GRAM ? stem : part;
     return this.candidates(root).filter((word) => {
-      const at = word.startsWith(part) ? 0 : word.indexOf(root, SHORTEST_HEAD);
+      const { text } = word;
+      const at = text.startsWith(part) ? 0 : text.indexOf(root, SHORTEST_HEAD);
       if (at < 0) return false;
-      const isWhole = word.startsWith(part, at) && (at === 0 || part.length >= SHORTEST_MIDDLE);
-      return (
-        (isWhole || language.stem(word.slice(at)) === stem) && !notCompounds.has(this.stems.get(word) ?? word)
-      );
+      const isWhole = text.startsWith(part, at) && (at === 0 || part.length >= SHORTEST_MIDDLE);
+      return (isWhole || language.stem(text.slice(at)) === stem) && !notCompounds.has(word.stem);
     });
   }
 
   /** The words that have the rarest three letters of a piece. */
-  private candidates(piece: string): string[] {
+  private candidates(piece: string): Word[] {
     return gramsOf(piece)
       .map((gram) => this.byGram.get(gram) ?? [])
       .reduce((fewest, words) => (words.length < fewest.length ? words : fewest));
