@@ -14,6 +14,17 @@ async function signOut(page) {
   await expect(shown(page, 'You are browsing as a guest')).toBeVisible();
 }
 
+test('a member who opens the sign-in screen is not told that their sign-in has ended', async ({
+  page,
+  member: _,
+}) => {
+  await page.goto('/more');
+  await expect.poll(() => deviceData(page)).toContain('Sample member');
+  await page.goto('/sign-in');
+  await expect(shown(page, 'Sign in to continue')).toBeVisible();
+  await expect(shown(page, 'has ended')).toHaveCount(0);
+});
+
 test('More leads to every section', async ({ page, member: _ }) => {
   await page.goto('/more');
   await expect(shown(page, 'Sample member')).toBeVisible();

@@ -49,7 +49,11 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 export const cards = (page: Page) => page.getByTestId('ad-card').filter({ visible: true });
 
-export async function addPhotos(page: Page, files: Awaited<ReturnType<typeof photoFile>>[], name = 'Add photos') {
+export async function addPhotos(
+  page: Page,
+  files: Awaited<ReturnType<typeof photoFile>>[],
+  name = 'Add photos',
+) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, name).click();
   await (await chooser).setFiles(files);

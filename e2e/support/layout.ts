@@ -55,7 +55,8 @@ export async function expectWordsWhole(page: Page, ownTexts: string[]) {
           range.setEnd(text, index + word.length);
           return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
         });
-        const isCut = element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4;
+        const isCut =
+          element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4;
         if (isBroken || isCut) found.push(text.data);
       }
       return found;

@@ -42,7 +42,7 @@ export function useSignIn() {
   // These are set when the browser's return started the app.
   const { code, state } = useLocalSearchParams<{ code?: string; state?: string }>();
   // As it stood on arrival, since signing in changes it before the screen has gone.
-  const [{ ownerId, ownerName }] = useState(() => store.getState().kept);
+  const [{ kept, session }] = useState(store.getState);
   const [request, , prompt] = useAuthRequest(client, discovery);
   const [phase, setPhase] = useState<'idle' | 'busy' | 'failed'>(state ? 'busy' : 'idle');
   const signedIn = useRef(false);
@@ -80,7 +80,7 @@ export function useSignIn() {
     ready: request !== null,
     phase,
     /** The member whose sign-in ended without their signing out. Release 0.1.0 did not keep the name. */
-    ended: ownerId === null ? undefined : { name: ownerName },
+    ended: kept.ownerId === null || session.token ? undefined : { name: kept.ownerName },
     signIn() {
       setPhase('busy');
       authorise().catch(() => setPhase('failed'));
