@@ -92,7 +92,7 @@ test('a buyer filters flats by features and district, and can text the seller', 
   await button(page, /^More filters/).click();
   await page.getByRole('checkbox', { name: 'Business seller 1' }).click();
   await button(page, 'Show 1 ad').click();
-  await expect(cards(page)).toHaveText([/2\.5 rooms · 72\.14 m².*Riverside · Business/]);
+  await expect(cards(page)).toHaveText([/Business.*2\.5 rooms · 72\.14 m²Riverside/]);
   await cards(page).getByRole('link').click();
   await expect(shown(page, 'Balcony, Lift')).toBeVisible();
   await page.evaluate(

@@ -107,5 +107,4 @@ export const savedSearchSchema = z.object({
 export type AdPhoto = z.input<typeof photoSchema>;
 export type AdCard = z.input<typeof adCardSchema>;
 export type OwnAd = z.input<typeof ownAdSchema>;
-export type OwnAdsSummary = z.input<typeof ownAdsSummarySchema>;
 export type SavedSearch = z.input<typeof savedSearchSchema>;

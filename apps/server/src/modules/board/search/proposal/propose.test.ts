@@ -57,6 +57,7 @@ it.each([
   ['en', 'Painted didgeridoo', 'books-music', {}],
   ['en', 'Something rather nice', undefined, {}],
   ['de', 'VW Golf Bj. 2004 TÜV neu bis 03/2018', 'cars', { ...golf, year: 2004 }],
+  ['de', 'VW Golf tuf 04 2016', 'cars', golf],
   ['de', '2,5-Zimmer-Wohnung in Neukölln, 72,14 m², EBK, ohne Balkon', 'flats',
     { rooms: 2.5, area: 72.14, district: 'Neukölln', features: ['fitted-kitchen'] }],
 ])('in %s, reads "%s"', (language, title, subcategory, details) => {

@@ -69,11 +69,13 @@ function numberIn({ meanings, limit, words }: Part, name: string) {
 }
 
 function numberOf(parts: Part[], attribute: Attribute, siblings: string[], currentYear: number) {
-  const isOfInspection = ({ words }: Part, at: number) =>
-    /^\d+$/.test(words) &&
-    parts
-      .slice(Math.max(0, at - INSPECTION_REACH), at)
-      .some(({ ranges }) => ranges.includes('inspectionUntil'));
+  const isOfInspection = ({ words }: Part, at: number) => {
+    const before = parts.slice(Math.max(0, at - INSPECTION_REACH), at);
+    const followsMonth = /^0\d$/.test(before.at(-1)?.words ?? '');
+    return (
+      /^\d+$/.test(words) && (followsMonth || before.some(({ ranges }) => ranges.includes('inspectionUntil')))
+    );
+  };
   // "18 t" may be a truck's payload or its gross weight.
   const isClear = ({ ranges }: Part) => ranges.filter((name) => siblings.includes(name)).length === 1;
   const value = theOnly(

@@ -32,7 +32,7 @@ const is = (name: string, value: string): Criterion => ({ tag: tagOf(name, value
 const FOR_SALE: Criterion = { anyOf: [is('deal', 'sale'), { not: is('category', 'real-estate') }] };
 
 /** What a word in a title can say that an ad is. */
-export type Thing = Kind & { type?: string };
+type Thing = Kind & { type?: string };
 
 const THINGS = KINDS.flatMap((kind): Thing[] => [
   kind,
