@@ -2,16 +2,28 @@ import { fileURLToPath } from 'node:url';
 import { expect, it } from 'vitest';
 import { codeFlow } from '../test/browser';
 import { WARSAW } from '../test/cities';
+import { officeOf } from '../test/office';
 import { runCommand, spawnServer } from '../test/process';
+import { replay, unpackRelease } from '../test/released';
 import { storageForTest } from '../test/server';
 
-// Release 0.1.0 wrote this file, with its clock in 2099 so that nothing in it expires. Never regenerate it.
-const BACKUP = fileURLToPath(new URL('fixtures/0.1.0.backup', import.meta.url));
-
-it('opens the backup of release 0.1.0 whole', async () => {
+/** Each release wrote its own file. Never regenerate one. */
+async function restored(version) {
   const env = { ...(await storageForTest()), ...WARSAW };
-  expect(await runCommand(['restore', BACKUP], env)).toMatchObject({ code: 0 });
-  const server = await spawnServer(env);
+  const backup = fileURLToPath(new URL(`fixtures/${version}.backup`, import.meta.url));
+  expect(await runCommand(['restore', backup], env)).toMatchObject({ code: 0 });
+  return env;
+}
+
+it('opens the backup of release 0.2.0 with the answers of the folder that it was made from', async () => {
+  const { queue, moderatorToken, ...recording } = unpackRelease('0.2.0');
+  const server = await replay(recording, await restored('0.2.0'));
+  expect(await officeOf(server, moderatorToken).listed()).toEqual(queue);
+});
+
+// Its clock was in 2099, so nothing in it expires.
+it('opens the backup of release 0.1.0 whole', async () => {
+  const server = await spawnServer(await restored('0.1.0'));
   const token = await codeFlow(server.url).token('sign-in', {
     email: 'member@example.com',
     password: 'correct horse battery',

@@ -1,21 +1,25 @@
 import fc from 'fast-check';
 
-import savedState from '../../../test/fixtures/saved-state-0.1.0.json';
+import firstState from '../../../test/fixtures/saved-state-0.1.0.json';
+import secondState from '../../../test/fixtures/saved-state-0.2.0.json';
 import { openCache } from './saved-cache';
 import { storedSchema } from './stored';
 
-const released = (key) =>
+const released = (key, savedState = firstState) =>
   Object.fromEntries(
     Object.entries(JSON.parse(savedState[`persist:${key}`])).map(([name, json]) => [name, JSON.parse(json)]),
   );
 
-const { _persist, ...kept } = released('kept');
-const [draft] = kept.member.drafts;
+const [draft] = released('kept').member.drafts;
 const draftsOf = (...drafts) => storedSchema.kept.parse({ member: { drafts } }).member.drafts;
 
-test('all that release 0.1.0 stored opens unchanged', async () => {
+test.each([
+  ['0.1.0', firstState],
+  ['0.2.0', secondState],
+])('all that release %s stored opens unchanged', async (_version, state) => {
+  const { _persist, ...kept } = released('kept', state);
   expect(storedSchema.kept.parse(kept)).toMatchObject(kept);
-  expect(await openCache(released('cache'))).toEqual(released('cache'));
+  expect(await openCache(released('cache', state))).toEqual(released('cache', state));
 });
 
 test('so do the values that its fixture lacks', () => {

@@ -46,6 +46,7 @@ it("writes an owner's fields only as part of the owner's whole view", () => {
     id: 'a',
     userId: 'b',
     status: 'active',
+    intent: 'offer',
     category: 'goods',
     subcategory: 'home',
     title: 'Sofa',
