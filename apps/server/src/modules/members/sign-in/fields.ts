@@ -9,11 +9,9 @@ const NOT_EMAIL = { error: () => say('signIn:fault.email') };
 const NO_PASSWORD = { error: () => say('signIn:fault.noPassword') };
 
 const email = z.string(NOT_EMAIL).trim().toLowerCase().max(254, NOT_EMAIL).pipe(z.email(NOT_EMAIL));
-const anyPassword = z
-  .string(NO_PASSWORD)
-  .max(MAX_PASSWORD_LENGTH, {
-    error: () => say('signIn:fault.longPassword', { count: MAX_PASSWORD_LENGTH }),
-  });
+const anyPassword = z.string(NO_PASSWORD).max(MAX_PASSWORD_LENGTH, {
+  error: () => say('signIn:fault.longPassword', { count: MAX_PASSWORD_LENGTH }),
+});
 const newPassword = anyPassword.min(MIN_PASSWORD_LENGTH, {
   error: () => say('signIn:fault.shortPassword', { count: MIN_PASSWORD_LENGTH }),
 });
