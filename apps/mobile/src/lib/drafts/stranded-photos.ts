@@ -3,12 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getPendingResultAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { storedSchema } from '@/lib/store/stored';
+
 import type { Draft } from './draft';
 
 const PICKING_FOR = 'picking-for';
 
-/** The form's route parameters. An edit with no changes yet is not kept as a draft, so its ad is named too. */
-type Form = { draft: string; edit?: string };
+type Form = NonNullable<ReturnType<typeof storedSchema.pickingFor.parse>>;
 
 let stranded: { form: Form; pictures: ImagePickerAsset[] } | undefined;
 
@@ -22,9 +23,10 @@ export async function findStrandedPhotos() {
   const result = await getPendingResultAsync();
   const pictures = result && 'assets' in result && result.assets;
   const noted = pictures && (await AsyncStorage.getItem(PICKING_FOR));
-  if (!noted) return undefined;
-  stranded = { form: JSON.parse(noted) as Form, pictures };
-  return stranded.form;
+  const form = noted && storedSchema.pickingFor.parse(JSON.parse(noted));
+  if (!form) return undefined;
+  stranded = { form, pictures };
+  return form;
 }
 
 /** Gives the pictures once, and only to the form that asked for them. */

@@ -145,6 +145,12 @@ export const storedSchema = {
     ownerId: z.string().nullable().catch(null),
     ownerName: z.string().nullable().catch(null),
   }),
+  /** The route parameters of the form that opened the camera. An edit with no changes yet is no draft, so its ad is named too. */
+  pickingFor: z.object({ draft: z.string(), edit: z.string().optional() }).optional().catch(undefined),
+  signInRequest: z
+    .object({ state: z.string(), codeVerifier: z.string().optional() })
+    .optional()
+    .catch(undefined),
   /** The server's replies. `CACHE_VERSION` vouches for what is inside each. */
   cache: section({
     queries: soundEntries(

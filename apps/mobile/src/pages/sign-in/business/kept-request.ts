@@ -1,6 +1,7 @@
 import type { AuthRequest } from 'expo-auth-session';
 
 import { readVault, writeVault } from '@/lib/session/token-vault';
+import { storedSchema } from '@/lib/store/stored';
 
 type KeptRequest = Pick<AuthRequest, 'state' | 'codeVerifier'>;
 
@@ -12,7 +13,7 @@ export const forgetRequest = () => writeVault(null, 'sign-in-request');
 
 /** Refuses a return that this device did not ask for. */
 export async function keptVerifier(state: string) {
-  const kept = JSON.parse((await readVault('sign-in-request')) ?? 'null') as KeptRequest | null;
+  const kept = storedSchema.signInRequest.parse(JSON.parse((await readVault('sign-in-request')) ?? 'null'));
   if (kept?.state !== state) throw new Error('No sign-in is waiting for this return');
   return kept.codeVerifier;
 }

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { prepared } from '../../../platform/database/prepared';
 import type { TimedTask } from '../../../platform/scheduler';
 import type { Db } from '../../../schema/tables';
+import { hasUnbannedAuthor } from '../../members/posts/authors';
 
 export const BATCH = 2000;
 const KEPT_CHANGES = 20_000;
@@ -30,7 +31,7 @@ const listedAds = (db: Db) =>
     .select(['id', 'memberId', 'content', 'price', 'priceType', 'previousPrice'])
     .select(['createdAt', 'publishedAt', 'expiresAt', 'position', 'firstPosition'])
     .where('status', '=', sql.lit('active'))
-    .where('memberId', 'not in', db.selectFrom('members').select('id').where('bannedAt', 'is not', null));
+    .where(hasUnbannedAuthor());
 
 export const listedAfter = (db: Db, position: number) =>
   listedAds(db).where('position', '>', position).orderBy('position').limit(BATCH).execute();
