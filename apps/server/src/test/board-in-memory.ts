@@ -10,7 +10,7 @@ import { createSearchLanguage } from '../platform/language/language';
 export function boardInMemory(locale: string, ads) {
   const index = new AdIndex(
     createLexicon(createSearchLanguage(locale), {
-      city: { locale, currency: 'EUR' },
+      city: { name: 'Riverton', locale, currency: 'EUR' },
       texts: shippedTexts(locale),
     }),
   );

@@ -20,3 +20,12 @@ it.each([
     expect(storedTerms(language, written).filter((term) => terms.includes(term))).not.toEqual([]);
   }
 });
+
+it('does not take a letter that stands alone for the ending of the word before', () => {
+  const language = createSearchLanguage('de-DE');
+  const isFoundIn = (text) =>
+    matchesOf(language, 'Klasse E Fahrer').every(({ terms }) =>
+      storedTerms(language, text).some((term) => terms.includes(term)),
+    );
+  expect(['Fahrer Klasse E', 'Fahrer Klasse B'].map(isFoundIn)).toEqual([true, false]);
+});

@@ -1,3 +1,4 @@
+import type { SearchLanguage } from './language';
 import { isBoundTo, pairOf, type Token } from './tokens';
 
 /** What a text is found by: its words, and its neighbouring words as one. */
@@ -33,13 +34,27 @@ const OTHER_NUMERAL = new Map(
  */
 export type Wording = { groups: string[][]; word?: string };
 
-export function wordingOf(token: Token, before: Token | undefined, after: Token | undefined): Wording {
+export function wordingOf(
+  { stem }: SearchLanguage,
+  token: Token,
+  before: Token | undefined,
+  after: Token | undefined,
+): Wording {
   const [left, right] = [pairOf(before, token), pairOf(token, after)];
   const bonds = [isBoundTo(token, before) && left, isBoundTo(token, after) && right];
   if (bonds.some(Boolean)) return { groups: bonds.flatMap((pair) => (pair ? [[pair]] : [])) };
   const numeral = (before ?? after) ? OTHER_NUMERAL.get(token.word) : undefined;
+  // Joined to its neighbour, the E of "Mercedes E" would pass for an ending, and any Mercedes would meet it.
+  const passesForEnding =
+    before &&
+    left &&
+    token.word.length <= 2 &&
+    token.gap.includes(' ') &&
+    [before.word, stem(before.word)].includes(stem(left));
   return {
-    groups: [[token.word, numeral, left, right].filter((term) => term !== undefined)],
+    groups: [
+      [token.word, numeral, passesForEnding ? undefined : left, right].filter((term) => term !== undefined),
+    ],
     word: token.type === 'letters' && !numeral ? token.word : undefined,
   };
 }

@@ -25,10 +25,11 @@ export type WordMatch = { terms: string[]; prefix?: string };
 const NO_SUCH_WORD: WordMatch = { terms: ['?'] };
 
 /** All of the matches must hold. The last word may be unfinished. */
-export function matchesOf({ tokensOf, stem }: SearchLanguage, query: string): WordMatch[] {
+export function matchesOf(language: SearchLanguage, query: string): WordMatch[] {
+  const { tokensOf, stem } = language;
   const tokens = tokensOf(query).filter(({ type }) => type !== 'sign');
   const matches = tokens.flatMap((token, index) => {
-    const { groups, word } = wordingOf(token, tokens[index - 1], tokens[index + 1]);
+    const { groups, word } = wordingOf(language, token, tokens[index - 1], tokens[index + 1]);
     const prefix = index === tokens.length - 1 ? word : undefined;
     return groups.map((group) => ({ terms: [...new Set([...group, ...group.map(stem)])], prefix }));
   });

@@ -113,6 +113,10 @@ it.each(Object.entries({
   'golf under 160 000 km': 'golf5 golf6', 'golf under 80k miles': 'golf6', 'golf mileage under 150000': 'golf6', 'golf 66 kw': 'golf5',
   'truck 18 t': 'scania', 'child seat up to 18 kg': 'seat', 'seat from 3 years': 'seat',
   'golf 1.6': 'golf4', 'golf 1,6': 'golf4', 'golf 1': '', 'golf 4': 'golf4', 'golf IV': 'golf4', 'golf v': 'golf5', 'golf vi': 'golf6',
+  'looking for a cheap audi': 'a4 a6', 'rent a flat': 'rental', 'vitamin a tablets': '', 'mercedes s class': '', 'flat in riverton': 'rental owned',
+  'golf 2008 model': 'golf5', "'08 golf": 'golf5', 'golf 2008-12': 'golf5 golf6', 'golf no older than 2012': 'golf6', '2 or 3 rooms': 'rental owned',
+  'golf 2008 year': 'golf5', 'audi colour grey': 'a4', 'diesel powered golf': 'golf5', 'golf colour': '', 'golf mk4': 'golf4', 'golf 2000 ono': 'golf4',
+  'golf 2008/2012': 'golf5 golf6', 'golf model 2008': 'golf5', 'golf up to about 2000': 'golf4', 'good low mileage audi': 'a6',
   'c++': 'book', 自転車: 'bicycle', 車: 'bicycle wheel',
   merced: 'aClass cClass', 'golf dies': 'golf5', 'audi car': 'a4 a6', 'wool car': '', carp: 'carpet', the: 'book', '???': '',
 }))('in English, %s', finds(english));
@@ -123,14 +127,36 @@ it.each(Object.entries({
   'wohnung mieten': 'altbau mitte', eigentumswohnung: 'kauf', '2 zimmer neukölln': 'altbau', '2 zimmer neukoelln': 'altbau',
   '2-Zimmer-Wohnung in Mitte': 'kauf', dreizimmerwohnung: 'mitte', '2-3 zimmer bis 1.000 €': 'altbau',
   'auto bis 130000 km': 'polo', 'auto bis 130 tkm': 'polo', 'auto ab bj 2015': 'zoe', 'auto von 3000 bis 5000': 'polo', 'tgx 18.470': 'man',
+  '2010er polo': 'polo', 'auto bj. 10': 'polo', 'auto ez 05/2010': 'polo', 'auto von 2010': 'polo', 'wohnung bis 900 € kalt': 'altbau',
   fahrrad: 'rad', fahrräder: 'rad', küche: 'altbau', tisch: 'tisch', reifen: '', tuev: 'polo',
   kuehlschrank: 'kuehl kuehl2', kühlschrank: 'kuehl kuehl2', 'altbau balkon': 'altbau', 'balkon altbau': 'altbau',
 }))('in German, %s', finds(german));
+
+const namesakes = boardOf('de-DE', {
+  passat: car('VW Passat', ['Volkswagen', 'Passat', 2010, 1], 1),
+  mistyped: car('VW Pasat', ['Volkswagen', 'Passat', 2010, 1], 1),
+  focus: car('Ford Focus', ['Ford', 'Focus', 2010, 1], 1),
+  withPlant: car('Ford mit Ficus', ['Ford', 'Focus', 2010, 1], 1),
+  plant: thing('Ficus'),
+  corsaB: car('Corsa B', ['Opel', 'Corsa', 1999, 1], 1),
+  corsaC: car('Corsa C', ['Opel', 'Corsa', 2003, 1], 1),
+  cClass: car('Mercedes C 180', ['Mercedes-Benz', 'C-Klasse', 2003, 1], 1),
+  eClass: car('Mercedes E 200', ['Mercedes-Benz', 'E-Klasse', 2003, 1], 1),
+  bmw: car('BMW 316i', ['BMW', '3er', 1995, 1], 1),
+  golf: car('Golf IV', ['Volkswagen', 'Golf', 2000, 1], 1),
+});
+
+// prettier-ignore
+it.each(Object.entries({
+  pasat: 'passat mistyped', ficus: 'withPlant plant', 'corsa c': 'corsaC', 'opel c': 'corsaB corsaC', 'mercedes e-klasse': 'eClass',
+  '3er': 'bmw', '99er opel': 'corsaB', '4er golf': 'golf', 'opel bj 99': 'corsaB',
+}))('among near namesakes, %s', finds(namesakes));
 
 it.each([
   [english, 'scnia', 'scania'],
   [english, 'Glof deisel under €3,000', 'golf diesel under €3,000'],
   [english, 'apartmnet', 'apartment'],
+  [namesakes, 'opel korsa', 'opel corsa'],
   [german, 'einbaukche', 'einbauküche'],
 ])('corrects one typo in a word (%#)', (board, typed, corrected) => {
   expect(board.search(typed).query.correctedQuery).toBe(corrected);
@@ -158,6 +184,7 @@ it.each([
 it.each([
   ['golf sedan', {}, { words: 'sedan', query: 'q=golf', count: 3 }],
   ['audi under 100', {}, { words: 'under 100', query: 'q=audi', count: 2 }],
+  ['audi under 9 km on the clock', {}, { words: 'under 9 km on the clock', query: 'q=audi', count: 2 }],
   ['audi', { choices: { fuel: ['gas'] } }, { filter: 'fuel', query: 'q=audi', count: 2 }],
   ['sofa', { category: 'transport' }, { filter: 'category', query: 'q=sofa', count: 1 }],
 ])('names what to drop from %s %o', (q, filters, wider) => {

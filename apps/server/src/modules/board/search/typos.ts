@@ -1,17 +1,10 @@
 import type { BoardView } from './board-view';
+import { isOneTypoApart } from './reader/one-typo';
 
 const SHORTEST_MISTYPED = 4;
 /** In a shorter word, another first letter makes another word: "tent" is no typo for "rent". */
 const SHORTEST_WITH_WRONG_START = 6;
-
-/** One added, missing, wrong or swapped letter. */
-export function isOneTypoApart(a: string, b: string): boolean {
-  if (a === b || Math.abs(a.length - b.length) > 1) return false;
-  let at = 0;
-  while (a[at] === b[at]) at++;
-  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
-  return isSwap || a.slice(at + Number(a.length >= b.length)) === b.slice(at + Number(b.length >= a.length));
-}
+const SOUND_ALIKE = /^(?:[ck]{2}|[sz]{2}|[fv]{2})$/;
 
 /** One typo leaves either the start or the end of a word whole. */
 function oneTypoFrom({ index }: BoardView, typed: string): string[] {
@@ -24,8 +17,18 @@ function oneTypoFrom({ index }: BoardView, typed: string): string[] {
     .map(({ text }) => text)
     .concat(index.lexicon.knownWords);
   const isOtherWord = (word: string) =>
-    typed.length < SHORTEST_WITH_WRONG_START && word.slice(1) === typed.slice(1);
+    typed.length < SHORTEST_WITH_WRONG_START &&
+    word.slice(1) === typed.slice(1) &&
+    !SOUND_ALIKE.test(word.charAt(0) + typed.charAt(0));
   return [...new Set(near.filter((word) => isOneTypoApart(typed, word) && !isOtherWord(word)))];
+}
+
+/** Sellers mistype too. "Pasat" stands for Passat, since most titles that say it are a Passat's. "Ficus" is no Focus. */
+export function namesMisspeltAs({ index, current }: BoardView, word: string): string[] {
+  return index.text.namesNear(word).filter((name) => {
+    const saying = index.filter(current, { term: word }, 'title');
+    return index.filter(saying, { term: name }, 'facts').size() * 2 > saying.size();
+  });
 }
 
 /** The words of the ads and of the lexicon that a typed word may have been meant as, with or without its plural ending. */

@@ -4,7 +4,7 @@ import type { AdSet } from './memory/postings';
 import { firstOf } from './memory/ranking';
 import { tagOf, type Criterion } from './reader/criteria';
 import { readQuery, rewrite, type Need, type Reading } from './reader/read-query';
-import { guessesFor } from './typos';
+import { guessesFor, namesMisspeltAs } from './typos';
 
 const MAX_TYPOS = 3;
 
@@ -18,12 +18,14 @@ export type Understanding = {
 
 const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
 
-export function readOnBoard({ index, current, now }: BoardView, typed: string): Reading {
+export function readOnBoard(board: BoardView, typed: string): Reading {
+  const { index, current, now } = board;
   const surroundings = {
     currentYear: now.getUTCFullYear(),
     isName: (word: string) =>
       ['make', 'model', 'district'].some((name) => index.hasTag(current, tagOf(name, word))),
     isInUse: (word: string) => index.text.isInAny(current, word),
+    namesMisspeltAs: (word: string) => namesMisspeltAs(board, word),
   };
   return readQuery(index.lexicon, surroundings, typed);
 }

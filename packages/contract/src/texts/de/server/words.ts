@@ -1,7 +1,13 @@
 export const words = {
-  fillers: `der, die, das, den, dem, des, ein, eine, einen, einem, einer, und, oder, in, im, am, an, auf, aus, bei, mit, von, vom, zu,
-    zum, zur, für, nahe, nähe, in der nähe, ich, suche, bitte, günstig, günstige, günstiger, günstiges, billig, billige, billiger,
-    billiges, preiswert`,
+  fillers: `der, die, das, den, dem, des, ein, eine, einen, einem, einer, und, oder, in, im, am, an, auf, aus, bei, mit,
+    von, vom, zu, zum, zur, für, als, aber, auch, nur, sehr, ist, hat, inkl, inklusive, mein, meine, meinen, nahe, nähe,
+    in der nähe, Umgebung, Bezirk, Stadtteil, Ortsteil, ich, wir, suche, suchen, gesucht, brauche, brauchen, möchte,
+    bitte, gern, gerne, möglichst, am besten, am liebsten, dringend, guter Zustand, gutem Zustand, gut erhalten,
+    günstig, günstige, günstigen, günstiger, günstiges, billig, billige, billigen, billiger, billiges, preiswert,
+    preiswerte, preiswerten, preiswerter, preiswertes, bezahlbar, bezahlbare, bezahlbaren, bezahlbarer, bezahlbares,
+    gut, gute, guten, guter, gutes, schön, schöne, schönen, schöner, schönes, zuverlässig, zuverlässige, zuverlässigen,
+    zuverlässiger, zuverlässiges, sparsam, sparsame, sparsamen, sparsamer, sparsames`,
+  generations: 'Mk, Gen, Generation',
 
   category: {
     transport: 'Fahrzeug, Kfz, Kraftfahrzeug',
@@ -176,7 +182,8 @@ export const words = {
     },
     deal: {
       sale: 'kaufen, Kauf, zu verkaufen, verkaufen, verkaufe, Verkauf',
-      'rent-month': 'mieten, Miete, zu vermieten, vermieten, Vermietung, pachten, Pacht',
+      'rent-month':
+        'mieten, Miete, zu vermieten, vermieten, Vermietung, pachten, Pacht, monatlich, pro Monat, im Monat',
       'rent-day': 'mieten, Miete, zur Miete, zu vermieten, tageweise, Kurzzeitmiete, pro Nacht',
     },
     floor: { 0: 'EG, Parterre' },
@@ -184,9 +191,14 @@ export const words = {
   secondHand: 'gebraucht, Second Hand, Secondhand, aus zweiter Hand',
 
   attribute: {
-    price: 'Preis, Budget, Kaltmiete',
+    price: 'Preis, Preisklasse, Kaufpreis, Mietpreis, Budget, Kaltmiete',
     year: 'Bj, EZ, Erstzulassung, Jahr, Jahrgang, Modelljahr',
-    mileageKm: 'Laufleistung, Tachostand, km-Stand',
+    mileageKm: 'Laufleistung, Tachostand, km-Stand, gelaufen',
+    make: 'Hersteller',
+    body: 'Karosserieform, Bauform',
+    fuel: 'Treibstoff, Antrieb',
+    gearbox: 'Getriebeart',
+    colour: 'Lackierung, lackiert',
     inspectionUntil: 'TÜV, HU, HU gültig, Hauptuntersuchung, Pickerl, MFK',
     extraCosts: 'NK, Betriebskosten, Hausgeld',
     size: 'Gr, Konfektionsgröße, Schuhgröße',
@@ -207,6 +219,7 @@ export const words = {
     m2: 'qm, Quadratmeter, Quadratmetern',
   },
   counted: {
+    year: 'er, Modell',
     rooms:
       'Zimmer, Zimmern, Zi, Zim, Raum, Räume, Räumen, ZKB, Zimmerwohnung, Zimmerwohnungen, Raumwohnung, Raumwohnungen',
     seats: 'Sitze, Sitzen, Sitzer, Sitzplätze',
@@ -216,17 +229,18 @@ export const words = {
   },
   numbers: 'ein, zwei, drei, vier, fünf, sechs, sieben, acht, neun',
   range: {
-    atMost: `bis, bis zu, bis max, bis maximal, unter, max, maximal, höchstens, weniger als, nicht mehr als, nicht über,
-      billiger als, günstiger als, <`,
-    atLeast:
-      'ab, von, seit, über, min, mind, mindestens, wenigstens, mehr als, größer als, nicht älter als, >',
+    atMost: `bis, bis zu, unter, max, maximal, höchstens, weniger als, nicht mehr als, nicht über,
+      billiger als, günstiger als, nicht teurer als, <`,
+    atLeast: `ab, seit, über, min, mind, mindestens, wenigstens, mehr als, größer als, nicht älter als, nicht unter,
+      nicht weniger als, nicht vor, >`,
     before: 'vor, älter als',
     after: 'nach, neuer als, jünger als',
     about: 'ca, circa, etwa, um, um die, rund, ungefähr',
-    between: 'zwischen',
-    to: 'bis, und',
+    between: 'zwischen, von',
+    to: 'bis, und, oder',
     orLess: 'oder weniger, oder älter, oder günstiger, und älter, abwärts',
     orMore: 'oder mehr, oder neuer, oder jünger, und mehr, und neuer, und jünger, aufwärts',
+    asides: 'kalt, VB, VHB',
     thousand: 'k, Tsd, tausend',
   },
 
@@ -237,7 +251,10 @@ export const words = {
     Dreiraumwohnung = 3 Zimmer Wohnung; Vierzimmerwohnung = 4 Zimmer Wohnung; Vierraumwohnung = 4 Zimmer Wohnung;
     Fünfzimmerwohnung = 5 Zimmer Wohnung; Gebrauchtwagen = Auto gebraucht; Gebrauchtauto = Auto gebraucht; Neuwagen = Auto neu;
     Elektroauto = Auto Elektro; Elektroautos = Auto Elektro; E-Auto = Auto Elektro; E-Autos = Auto Elektro;
-    Hybridauto = Auto Hybrid; Dieselauto = Auto Diesel; Automatikauto = Auto Automatik; Automatikwagen = Auto Automatik`,
+    Hybridauto = Auto Hybrid; Dieselauto = Auto Diesel; Automatikauto = Auto Automatik; Automatikwagen = Auto Automatik;
+    wenig km = unter 100000 km; wenig Kilometer = unter 100000 km; geringe Laufleistung = unter 100000 km;
+    1er Golf = Golf 1; 2er Golf = Golf 2; 3er Golf = Golf 3; 4er Golf = Golf 4;
+    5er Golf = Golf 5; 6er Golf = Golf 6; 7er Golf = Golf 7; 8er Golf = Golf 8`,
 
   synonyms: `Sofa, Couch; Schlafsofa, Schlafcouch, Bettsofa; Ecksofa, Eckcouch; Handy, Handys, Smartphone, Mobiltelefon;
     Fernseher, TV, Fernsehgerät; Laptop, Notebook; Computer, PC, Rechner; Monitor, Bildschirm; Lautsprecher, Boxen;

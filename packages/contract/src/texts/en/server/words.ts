@@ -4,8 +4,15 @@
  */
 export const words = {
   /** Never required of an ad. */
-  fillers: `a, an, the, and, or, of, in, at, on, to, for, from, by, with, near, nearby, near me, any, some, my, please,
-    looking for, i want, i need, cheap, affordable, gearbox type, fuel type`,
+  fillers: `a, an, the, and, or, of, in, at, on, to, for, from, by, with, as, but, that, which, is, are, has, have, any,
+    some, something, anything, my, our, only, just, very, really, please, ideally, preferably, near, nearby, near me,
+    close to, local, available, i want, i need, we want, we need, want, wanted, need, needed, i would like, i'd like,
+    looking for, looking to, i am looking for, i'm looking for, im looking for, searching for, seeking, show me,
+    find me, must be, must have, cheap, cheapest, affordable, inexpensive, bargain, low cost, low price, good, great,
+    best, decent, nice, lovely, reliable, economical, good condition, great condition, excellent condition,
+    well maintained`,
+  /** Not required before a digit: a "Golf Mk4" is a Golf 4. */
+  generations: 'mk, mark, gen, generation',
 
   category: {
     transport: 'vehicle, motor vehicle',
@@ -182,7 +189,8 @@ export const words = {
     },
     deal: {
       sale: 'sale, on sale, buy, to buy, purchase, selling',
-      'rent-month': 'rent, for rent, rental, renting, to let, let, letting, lease, for lease, long-term',
+      'rent-month': `rent, for rent, rental, renting, to let, let, letting, lease, for lease, long-term, per month, a month,
+        monthly, pcm`,
       'rent-day': `rent, to rent, for rent, rental, short let, short-term, holiday let, holiday rental, vacation rental,
         per night`,
     },
@@ -191,11 +199,16 @@ export const words = {
   /** Anything that is not marked new. */
   secondHand: 'used, second-hand, secondhand, 2nd hand, pre-owned, preowned, preloved, pre-loved',
 
-  /** Names of a number, as in "year 2015". */
+  /** Names of a field, as in "year 2015" and "diesel powered". */
   attribute: {
-    price: 'price, priced, costing, budget',
-    year: 'reg, registered, built, model year, made in',
-    mileageKm: 'milage, odometer',
+    price: 'price, price range, priced, cost, costing, budget',
+    year: 'yr, reg, registered, registered in, built, built in, model year, made in',
+    mileageKm: 'milage, odometer, on the clock, driven',
+    make: 'brand',
+    body: 'body, body type, body style',
+    fuel: 'fuel type, powered, fuelled, fueled, engined, version',
+    gearbox: 'gearbox type, transmission, gears',
+    colour: 'color, coloured, colored',
     inspectionUntil: 'inspection, inspection valid, inspected, mot, nct, cvrt',
     extraCosts: 'extra costs, service charge, bills, utilities',
     size: 'sz',
@@ -216,6 +229,7 @@ export const words = {
     m2: 'sqm, sq m, square metres, square meters',
   },
   counted: {
+    year: 'model, reg, plate, registration',
     rooms: 'room, rooms, roomed, bed, beds, bedroom, bedrooms, bedroomed, br, bhk',
     seats: 'seat, seats, seater',
     doors: 'door, doors, dr',
@@ -226,22 +240,28 @@ export const words = {
   numbers: 'one, two, three, four, five, six, seven, eight, nine',
   range: {
     atMost: `under, below, up to, upto, until, till, max, maximum, at most, less than, no more than, not more than,
-      cheaper than, lower than, fewer than, not over, within, <`,
-    atLeast: 'over, above, from, since, min, minimum, at least, more than, starting at, starting from, >',
+      cheaper than, lower than, fewer than, not over, not above, no newer than, no later than, within, <`,
+    atLeast: `over, above, from, since, min, minimum, at least, more than, bigger than, larger than, starting at, starting from,
+      no less than, not less than, not under, no older than, not older than, no earlier than, >`,
     before: 'before, pre, older than, earlier than',
     after: 'after, post, newer than, later than, younger than',
     about: 'about, around, approx, approximately, roughly, circa',
     between: 'between',
-    to: 'to, and, until, till, through',
+    to: 'to, and, or, until, till, through',
     orLess:
       'or less, or under, or below, or cheaper, or older, or earlier, and under, and below, and older, max, tops',
     orMore: `or more, or over, or above, or newer, or later, or younger, and up, and over, and above, and newer,
       and later, onwards, onward, upwards, plus`,
+    /** Said after a price, and not required of an ad. */
+    asides: 'ono, obo, cash, budget',
     thousand: 'k, thousand, grand',
   },
 
   /** Entries are separated by semicolons. The left side is also read as the right. */
-  shorthands: 'home for sale = house for sale; home for rent = house for rent; home to rent = house to rent',
+  shorthands: `home for sale = house for sale; home for rent = house for rent; home to rent = house to rent;
+    low mileage = under 100000 km; low miles = under 100000 km; low km = under 100000 km;
+    voxhall = vauxhall; voxall = vauxhall; pergeot = peugeot; pugot = peugeot; porsh = porsche; hundi = hyundai;
+    hunday = hyundai; voltswagon = volkswagen; mitsibushi = mitsubishi; beemer = bmw; bimmer = bmw`,
 
   /** Groups are separated by semicolons. Each word of a group finds the others. */
   synonyms: `sofa, settee, couch; sofa bed, sofabed, sleeper sofa; fridge, refrigerator; cooker, stove; hob, cooktop, stovetop;

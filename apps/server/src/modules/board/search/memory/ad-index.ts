@@ -118,9 +118,7 @@ export class AdIndex {
     if (card.thumbUrl) this.tags.add(WITH_PHOTOS, slot);
     this.tags.add(tagOf('category', category), slot);
     this.tags.add(tagOf('subcategory', subcategory), slot);
-    for (const text of texts) this.text.add(slot, text, 'facts');
-    this.text.add(slot, card.title, 'title');
-    this.text.add(slot, ad.content.description, 'description');
+    this.text.add(slot, { facts: texts, title: card.title, description: ad.content.description });
   }
 
   /** Call it after adding ads, to keep ranges quick. */

@@ -1,10 +1,13 @@
 import { termsOf } from '../../../../platform/language/terms';
 import type { TextCriterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
+import { isOneTypoApart } from '../reader/one-typo';
 import { addTo, including, isAnyIn, Postings, type AdSet } from './postings';
 import { Vocabulary, type Word } from './vocabulary';
 
 const PART = { facts: 0, title: 1, description: 2 } as const;
+
+const SHORTEST_MISSPELT = 5;
 
 /** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
 export type Depth = keyof typeof PART;
@@ -14,12 +17,27 @@ export class TextIndex {
   readonly vocabulary: Vocabulary;
   /** Neighbouring words as one, for each part. */
   private readonly pairs = [new Postings(), new Postings(), new Postings()] as const;
+  /** Words of titles, and the names in the same ads' facts that they are one typo from. */
+  private readonly nearNames = new Map<string, Set<string>>();
 
   constructor(private readonly lexicon: Lexicon) {
     this.vocabulary = new Vocabulary(lexicon);
   }
 
-  add(slot: number, text: string, depth: Depth) {
+  add(slot: number, texts: { facts: string[]; title: string; description: string }) {
+    const names = texts.facts.flatMap((text) => this.addPart(slot, text, 'facts'));
+    for (const word of this.addPart(slot, texts.title, 'title'))
+      for (const name of names)
+        if (name.length >= SHORTEST_MISSPELT && isOneTypoApart(word, name))
+          this.nearNames.set(word, new Set(this.nearNames.get(word)).add(name));
+    this.addPart(slot, texts.description, 'description');
+  }
+
+  namesNear(word: string): string[] {
+    return [...(this.nearNames.get(word) ?? [])];
+  }
+
+  private addPart(slot: number, text: string, depth: Depth): string[] {
     const part = PART[depth];
     const { words, pairs } = termsOf(
       this.lexicon.language.tokensOf(text),
@@ -30,6 +48,7 @@ export class TextIndex {
       ads[part] = including(ads[part], slot);
     }
     for (const pair of pairs) this.pairs[part].add(pair, slot);
+    return words;
   }
 
   isInAny(set: AdSet, term: string): boolean {

@@ -68,9 +68,14 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
   const units = phrases([[[...listed('unit.money'), ...currencyUnit(city).spellings], price]]);
 
   const textNames = phrases<string>([]);
+  const fieldNames = phrases([
+    [listed('attribute.price'), 'price'],
+    [listed('counted.year'), 'year'],
+  ]);
 
   for (const attribute of merged(ATTRIBUTES)) {
     const [{ key }, name] = [attribute, parameterOf(attribute)];
+    fieldNames.add(named(`attribute.${key}`), name);
     for (const option of 'options' in attribute ? attribute.options : [])
       meanings.add(
         named(`value.${key}.${option}`),
@@ -106,6 +111,8 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     }),
   );
   const [fillers, things] = [anyOfList('fillers'), anyOfList('things')];
+  // Every ad is in the city.
+  fillers.add([city.name], true);
 
   return {
     language,
@@ -124,6 +131,8 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     ),
     names,
     textNames,
+    fieldNames,
+    generations: anyOfList('generations'),
     units,
     numbers: phrases(listed('numbers').map((word, index) => [[word], index + 1])),
     leads: phrases(LEADS.map((lead) => [listed(`range.${lead}`), lead])),
@@ -138,6 +147,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
         THINGS.map((thing) => [listed(`titles.things.${thing.subcategory}.${thing.type ?? 'any'}`), thing]),
       ),
     },
+    asides: anyOfList('range.asides'),
     joiners: anyOfList('range.to'),
     thousands: anyOfList('range.thousand'),
   };

@@ -3,7 +3,13 @@ import type { Lead, Lexicon, Measure } from './lexicon';
 import type { Phrases } from './phrases';
 
 /** `isBare` where it was typed as digits alone, as a year is. */
-export type Amount = { value: number; isBare: boolean; isInThousands: boolean; measure?: Measure };
+export type Amount = {
+  value: number;
+  isBare: boolean;
+  hasTwoDigits: boolean;
+  isInThousands: boolean;
+  measure?: Measure;
+};
 
 /** A number as typed, with the words around it: "up to €4,500", "2010-2013", "2 rooms or more". */
 export type Quantity = {
@@ -18,6 +24,7 @@ export type Quantity = {
 };
 
 const MONEY: Measure = { ranges: ['price'], factor: 1 };
+const YEAR: Measure = { ranges: ['year'], factor: 1 };
 
 const merged = (measures: Measure[] | undefined): Measure | undefined =>
   measures?.[0] && {
@@ -71,15 +78,33 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
     const number = digits ? Number(digits) : take(lexicon.numbers)?.[0];
     if (!token || number === undefined || Number.isNaN(number)) return undefined;
     const isInThousands = take(lexicon.thousands) !== undefined;
-    const measure = sign ?? takeUnit();
+    const unit = sign ?? takeUnit();
+    const measure = (unit ?? MONEY).ranges[0] === 'price' && take(lexicon.asides) ? MONEY : unit;
     if (!digits && !measure) return undefined;
     const isBare = !isInThousands && digits === text.slice(token.start, token.end);
-    return { value: isInThousands ? number * 1000 : number, isBare, isInThousands, measure };
+    return {
+      value: isInThousands ? number * 1000 : number,
+      isBare,
+      hasTwoDigits: digits?.length === 2,
+      isInThousands,
+      measure,
+    };
   }
 
   const nameBefore = take(lexicon.names);
   const lead = take(lexicon.leads)?.[0];
-  const measure = merged(nameBefore ?? take(lexicon.names));
+  // "Up to about" and "up to max" say no more than "up to".
+  if (lead && lexicon.leads.at(tokens, at)?.values.some((more) => more === lead || more === 'about'))
+    take(lexicon.leads);
+  const named = merged(nameBefore ?? take(lexicon.names));
+  const from = tokens[at]?.start ?? text.length;
+  const isShortYear =
+    tokens[at]?.type === 'number' &&
+    tokens[at]?.word.length === 2 &&
+    /(?:^| )['‘’]$/.test(text.slice(0, from));
+  const measure = named ?? (isShortYear ? YEAR : undefined);
+  // Ads state no month for "EZ 05/2004" to ask for.
+  if (named?.ranges[0] === 'year' && /^\d\d?[/.]\d{4}/.test(text.slice(from))) at++;
   const numberAt = at;
   const first = takeAmount(at > start);
   if (!first) return [];
@@ -94,7 +119,7 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
     : { lead: hasPlus ? 'atLeast' : lead, measure, first, next: afterFirst };
 
   at = afterFirst;
-  const hasDash = /^ ?[-–—] ?$/.test(tokens[at]?.gap ?? '');
+  const hasDash = /^ ?[-–—] ?$/.test(tokens[at]?.gap ?? '') || /^(?:19|20)\d\d\/\d/.test(text.slice(from));
   const second = hasDash || take(lexicon.joiners) ? takeAmount(true) : undefined;
   return second ? [{ lead, measure, first, second, hasDash, next: at }, single] : [single];
 }

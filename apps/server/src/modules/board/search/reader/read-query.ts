@@ -1,6 +1,7 @@
 import { wordingOf } from '../../../../platform/language/terms';
 import { isBoundTo, normalText, type Token } from '../../../../platform/language/tokens';
 import { tagOf, type Criterion, type Span } from './criteria';
+import { withFieldNamesJoined } from './field-names';
 import type { Lexicon } from './lexicon';
 import { quantitiesAt } from './quantities';
 import { readSpans } from './spans';
@@ -27,6 +28,8 @@ export type Surroundings = {
   isName(word: string): boolean;
   /** Whether any ad holds this very word. */
   isInUse(word: string): boolean;
+  /** The makes, models and districts that sellers mean by this word. */
+  namesMisspeltAs(word: string): string[];
 };
 
 const SHORTEST_PART = 4;
@@ -36,15 +39,6 @@ const anyOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) 
 const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { allOf: criteria };
 
 const isMake = (meaning: Criterion) => 'tag' in meaning && meaning.tag.startsWith('make:');
-
-function inText(tokens: Token[], index: number) {
-  const token = tokens[index];
-  const { groups = [], word } =
-    token && token.type !== 'sign' ? wordingOf(token, tokens[index - 1], tokens[index + 1]) : {};
-  return { word, criterion: allOf(groups.map((group) => anyOf(group.map((term) => ({ term }))))) };
-}
-
-const allInText = (tokens: Token[]) => allOf(tokens.map((_, index) => inText(tokens, index).criterion));
 
 /** Turns what a buyer typed into what ads must meet. Each word can be met by an ad's text, or by what the ad is. */
 export function readQuery(
@@ -59,6 +53,15 @@ export function readQuery(
   const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
   const needOf = (from: number, to: number, need: Omit<Need, 'start' | 'end'>): Need =>
     Object.assign(need, { start: tokens[from]?.start ?? 0, end: tokens[to - 1]?.end ?? 0 });
+
+  function inText(among: Token[], index: number) {
+    const token = among[index];
+    const { groups = [], word } =
+      token && token.type !== 'sign' ? wordingOf(language, token, among[index - 1], among[index + 1]) : {};
+    return { word, criterion: allOf(groups.map((group) => anyOf(group.map((term) => ({ term }))))) };
+  }
+
+  const allInText = (among: Token[]) => allOf(among.map((_, index) => inText(among, index).criterion));
 
   function readQuantity(index: number): Need | undefined {
     const [before, token] = [tokens[index - 1], tokens[index]];
@@ -135,12 +138,15 @@ export function readQuery(
     const { meanings, ways } = lookUp(index, 1);
     const isName = meanings.some(isMake) || surroundings.isName(word);
     const isKnown = isName || ways.length > 0 || lexicon.things.at(forms, index) !== undefined;
+    // The C of "Corsa C" is not the start of Corsa.
+    const isSuffix = word.length === 1 && index > 0 && surroundings.isInUse(tokens[index - 1]?.word + word);
     return needOf(index, index + 1, {
       criterion: anyOf([
         criterion,
         ...ways,
         ...(isName ? [] : inCompounds(word)),
-        ...(mayBeUnfinished && !isKnown ? completions(word) : []),
+        ...(isKnown ? [] : surroundings.namesMisspeltAs(word).map((term) => ({ term }))),
+        ...(mayBeUnfinished && !isKnown && !isSuffix ? completions(word) : []),
       ]),
       meanings,
       unknownWord: isKnown ? undefined : word,
@@ -154,12 +160,13 @@ export function readQuery(
     return needOf(index, index + length, { criterion: anyOf([...ways, allOf(parts)]), meanings });
   }
 
-  function fillersAt(index: number): number {
-    const token = tokens[index];
+  function fillersAt(index: number, mayBeArticle = index === 0): number {
+    const [token, next] = [tokens[index], tokens[index + 1]];
+    if (next?.type === 'number' && next.word.length === 1 && lexicon.generations.at(tokens, index)) return 1;
     // The "a" of "Mercedes A Class" and "A4" is no article.
     const isLetter =
       token?.word.length === 1 &&
-      (index > 0 || isBoundTo(token, tokens[1]) || surroundings.isName(token.word + tokens[1]?.word));
+      (!mayBeArticle || isBoundTo(token, next) || surroundings.isName(token.word + next?.word));
     return token?.type === 'sign' ? 1 : isLetter ? 0 : (lexicon.fillers.at(tokens, index)?.length ?? 0);
   }
 
@@ -186,12 +193,16 @@ export function readQuery(
       index > 0 &&
       index + (lexicon.leads.at(tokens, index)?.length ?? 0) === tokens.length &&
       !surroundings.isInUse(`${tokens[index - 1]?.word}${tokens[index]?.word}`);
-    const skipped = isDangling ? tokens.length - index : fillersAt(index);
+    // An article follows "looking for" or "rent", and neither "Mercedes" nor "vitamin".
+    const last = needs.at(-1);
+    const mayBeArticle =
+      last?.end !== tokens[index - 1]?.end || (last?.meanings.some((meaning) => !isMake(meaning)) ?? true);
+    const skipped = isDangling ? tokens.length - index : fillersAt(index, mayBeArticle);
     const need = needAt(index, skipped);
     if (need) needs.push(need);
     index = need ? tokens.findLastIndex(({ end }) => end === need.end) + 1 : index + skipped;
   }
-  if (needs.length > 0) return { text, needs };
+  if (needs.length > 0) return { text, needs: withFieldNamesJoined(lexicon, tokens, needs) };
   // With nothing else to go by, even "in" is a word, or the start of one.
   return {
     text,

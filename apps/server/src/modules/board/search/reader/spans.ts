@@ -49,21 +49,30 @@ function rangeOf(lead: Lead | undefined, name: string, value: number): Range {
   return { min: rounded(value - slack, 2), max: rounded(value + slack, 2) };
 }
 
+const isYear = ({ value, isBare }: Amount, currentYear: number) =>
+  isBare && Number.isInteger(value) && value >= FIRST_VEHICLE_YEAR && value <= currentYear + 1;
+
+/** A year may have two digits, as in "Bj. 99", "'08" and "2008-12". */
+function withCentury(amount: Amount, currentYear: number): Amount {
+  if (!amount.hasTwoDigits) return amount;
+  const latest = currentYear + 1;
+  return { ...amount, value: latest - ((latest - amount.value) % 100) };
+}
+
 /** What a number without a name or a unit is: a year, a price, or just a word, as in "Peugeot 206". */
 function guessRange(
   { lead, first, second }: Quantity,
   currentYear: number,
   isLast: boolean,
 ): string | undefined {
-  const isYear = ({ value, isBare }: Amount) =>
-    isBare && Number.isInteger(value) && value >= FIRST_VEHICLE_YEAR && value <= currentYear + 1;
   const isRound = ({ value }: Amount) => value % ROUND_PRICE === 0;
   if (second) {
-    if (isYear(first) && isYear(second)) return 'year';
+    if (isYear(first, currentYear) && isYear(second, currentYear)) return 'year';
     return lead || (isRound(first) && isRound(second)) ? 'price' : undefined;
   }
   // "Under 2000" is a budget, and "up to 2015" a year.
-  if (isYear(first) && !(isRound(first) && (lead === 'atMost' || lead === 'about'))) return 'year';
+  if (isYear(first, currentYear) && !(isRound(first) && (lead === 'atMost' || lead === 'about')))
+    return 'year';
   const isBudget = lead === 'atMost' || lead === 'about';
   if (isBudget) return isLast || first.value >= LEAST_BARE_PRICE ? 'price' : undefined;
   return lead === 'atLeast' && first.value >= LEAST_BARE_PRICE && first.value % 10 === 0
@@ -71,8 +80,18 @@ function guessRange(
     : undefined;
 }
 
-/** "3-5k" is in thousands at both ends. */
-function evened({ first, second, ...rest }: Quantity): Quantity {
+/** The numbers in full. "3-5k" is in thousands at both ends. */
+function inFull({ first, second, ...rest }: Quantity, currentYear: number): Quantity {
+  const isYearToShortYear =
+    rest.hasDash && isYear(first, currentYear) && second?.isBare && !second.measure && second.hasTwoDigits;
+  // "99er" and "09 plate" are years. "18er" is a size, and "59 plate" is not of 1959.
+  const isMarkedYear = first.measure?.ranges[0] === 'year' && (first.value < 10 || first.value > 80);
+  if (rest.measure ? rest.measure.ranges[0] === 'year' : isYearToShortYear || isMarkedYear)
+    return {
+      ...rest,
+      first: withCentury(first, currentYear),
+      second: second && withCentury(second, currentYear),
+    };
   const isShort = second?.isInThousands && first.value * 1000 <= second.value && (rest.hasDash || rest.lead);
   return { ...rest, second, first: isShort ? { ...first, value: first.value * 1000 } : first };
 }
@@ -89,7 +108,7 @@ function belongTogether({ lead, hasDash, first }: Quantity, second: Amount, name
 }
 
 export function readSpans(typed: Quantity, currentYear: number, isLast: boolean): SpanReading | undefined {
-  const quantity = evened(typed);
+  const quantity = inFull(typed, currentYear);
   const { lead, first, second } = quantity;
   const unit = first.measure ?? second?.measure;
   const named = quantity.measure?.ranges.filter(
@@ -99,6 +118,8 @@ export function readSpans(typed: Quantity, currentYear: number, isLast: boolean)
   const [name] = names;
   if (!name || (second ? !belongTogether(quantity, second, name) : lead === 'between')) return undefined;
   if ((second ?? first).value > MAX_PRICE || isBeyondCounting(name, first.value)) return undefined;
+  // "3er" is no year, though "2006er" is.
+  if (name === 'year' && !isYear(first, currentYear)) return undefined;
   if (BY_NAME.get(name)?.type === 'month') return lastingInto(name, first, currentYear);
 
   const converted = ({ value }: Amount) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { isOneTypoApart } from './typos';
+import { isOneTypoApart } from './one-typo';
 
 const typosOf = (word) =>
   [...`${word} `].flatMap((_, at) => {
