@@ -62,6 +62,17 @@ test('never rewrites the field while it is typed in, and suggests with true coun
   await expect(cards(page)).toHaveText([/P280/, /R450/]);
 });
 
+test('does not offer the suggestions of other words while an answer is late', async ({ page }) => {
+  await page.goto('/classifieds');
+  await type(page, 'vw');
+  await expect(suggestions(page).first()).toContainText('Volkswagen');
+  await page.route('**/ads/suggestions*', () => {});
+  await button(page, 'Clear search').click();
+  await type(page, 'yaris');
+  await expect(cards(page)).toHaveText([/Yaris/]);
+  expect(await suggestions(page).count()).toBe(0);
+});
+
 test('shows a limit that it read as a chip, which takes its words away', async ({ page }) => {
   await page.goto('/classifieds');
   await type(page, 'vw under 7000 from 2010');

@@ -23,8 +23,8 @@ function stemmerNamed(name: string): (word: string) => string {
     : stemmer;
 }
 
-/** Folding has made `ü` a `u`, so `ue` becomes one too, though not in "neue" or "Quelle". */
-const withoutUmlautSpelling = (word: string) => word.replace(/(?<=[ao]|(?<![aeiouq])u)e/g, '');
+/** Folding has made `ü` a `u`, so `ue` becomes one too, though not in "neue" or "Quelle". A folded word must fold to itself. */
+const withoutUmlautSpelling = (word: string) => word.replace(/(?<=[ao]|(?<![aeiouq])u)e+/g, '');
 
 /** How one language's text becomes words. The database takes no part, so both engines find the same things. */
 export function createSearchLanguage(locale: string) {

@@ -1,4 +1,5 @@
 import { foldText } from '@city-guide/contract/common/fold';
+import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
 import { toQuery } from '@/lib/ads/search';
@@ -13,6 +14,10 @@ export function useSuggestions({ text, recent, isHelping }: SearchWords) {
   const typed = useDebounced(text.trim(), 120);
   const skip = !isHelping || typed === '' || text === '';
   const suggested = useAdSuggestionsQuery(typed, { skip });
+  // The last ones stay while newer ones load, so that the list does not jump at each key, but not under other words.
+  const [answered, setAnswered] = useState(typed);
+  if (suggested.currentData && answered !== typed) setAnswered(typed);
+  const stillFits = !suggested.isError && (typed.startsWith(answered) || answered.startsWith(typed));
   const earlier = recent.find(
     (words) => foldText(words).startsWith(foldText(typed)) && words.length > typed.length,
   );
@@ -22,8 +27,7 @@ export function useSuggestions({ text, recent, isHelping }: SearchWords) {
   if (skip) return [];
   return [
     ...(earlier && count ? [{ label: earlier, query, count, isRecent: true }] : []),
-    // The last ones stay while newer ones load, so that the list does not jump at each key.
-    ...((suggested.isError ? undefined : suggested.data?.items) ?? []).map((item) => ({
+    ...((stillFits ? suggested.data?.items : undefined) ?? []).map((item) => ({
       ...item,
       isRecent: false,
     })),

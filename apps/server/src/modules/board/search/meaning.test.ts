@@ -142,6 +142,8 @@ const namesakes = boardOf('de-DE', {
   corsaC: car('Corsa C', ['Opel', 'Corsa', 2003, 1], 1),
   cClass: car('Mercedes C 180', ['Mercedes-Benz', 'C-Klasse', 2003, 1], 1),
   eClass: car('Mercedes E 200', ['Mercedes-Benz', 'E-Klasse', 2003, 1], 1),
+  citroeen: car('Citroeen C4', ['Citroën', 'C4', 2005, 1], 1),
+  citroen: car('Citroën C3', ['Citroën', 'C3', 2005, 1], 1),
   bmw: car('BMW 316i', ['BMW', '3er', 1995, 1], 1),
   golf: car('Golf IV', ['Volkswagen', 'Golf', 2000, 1], 1),
 });
@@ -157,6 +159,7 @@ it.each([
   [english, 'Glof deisel under €3,000', 'golf diesel under €3,000'],
   [english, 'apartmnet', 'apartment'],
   [namesakes, 'opel korsa', 'opel corsa'],
+  [namesakes, 'citreon', 'citroën'],
   [german, 'einbaukche', 'einbauküche'],
 ])('corrects one typo in a word (%#)', (board, typed, corrected) => {
   expect(board.search(typed).query.correctedQuery).toBe(corrected);

@@ -21,7 +21,7 @@ export const words = {
     buses: 'Bus, Omnibus, Autobus',
     moto: 'Motorrad, Kraftrad, Krad',
     machinery: 'Baumaschine, Landmaschine, Arbeitsmaschine, Baufahrzeug',
-    flats: 'Wohnung, Whg, Apartment, Apartments, Appartement, Appartment, Etagenwohnung, Bude',
+    flats: 'Wohnung, Whg, Apartment, Apartments, Appartement, Appartment, Etagenwohnung, freie Wohnung, Bude',
     houses: 'Haus, Einfamilienhaus, EFH, Eigenheim, Wohnhaus',
     rooms: 'WG, WG-Zimmer, Wohngemeinschaft, Untermiete',
     land: 'Grundstück, Bauland, Baugrundstück, Bauplatz, Parzelle',
@@ -191,7 +191,7 @@ export const words = {
   secondHand: 'gebraucht, Second Hand, Secondhand, aus zweiter Hand',
 
   attribute: {
-    price: 'Preis, Preisklasse, Kaufpreis, Mietpreis, Budget, Kaltmiete',
+    price: 'Preis, Preisklasse, Kaufpreis, Mietpreis, Budget, Budget von, Kaltmiete',
     year: 'Bj, EZ, Erstzulassung, Jahr, Jahrgang, Modelljahr',
     mileageKm: 'Laufleistung, Tachostand, km-Stand, gelaufen',
     make: 'Hersteller',
@@ -278,7 +278,7 @@ export const words = {
   notCompounds: `praktisch, automatisch, vollautomatisch, optisch, fantastisch, phantastisch, romantisch, identisch, elastisch,
     akustisch, magnetisch, authentisch, kritisch, theoretisch, quadratisch, energetisch, ästhetisch, asiatisch, britisch,
     exotisch, synthetisch, pneumatisch, realistisch, minimalistisch, hundert, Spieler, Beispiel, Verkleidung, Bekleidung,
-    Kleidung, Datenbank, ergreifen, zugreifen, Mitteilung`,
+    Kleidung, Datenbank, ergreifen, zugreifen, Mitteilung, Tiergarten, Kindergarten`,
 
   titles: {
     wanted: 'suche, suchen, kaufe, Ankauf',

@@ -22,7 +22,8 @@ export const words = {
   },
   subcategory: {
     cars: 'car, automobile, motorcar, passenger car',
-    trucks: 'truck, lorry, lorries, hgv, lgv, heavy goods vehicle, commercial vehicle',
+    trucks:
+      'truck, lorry, lorries, hgv, lgv, heavy goods vehicle, heavy truck, heavy duty truck, commercial vehicle',
     buses: 'bus, busses, omnibus',
     moto: 'motorcycle, motorbike, motor bike, motor cycle, moto',
     machinery: 'machinery, plant machinery, heavy equipment, construction equipment, farm machinery',
@@ -52,7 +53,8 @@ export const words = {
   price: { free: 'giveaway, give away, freebie, for free, free to a good home' },
   value: {
     body: {
-      hatchback: 'hatch, hatch back, liftback, small car, city car, supermini, compact car',
+      hatchback:
+        'hatch, hatch back, liftback, small car, city car, supermini, compact car, runaround, runabout',
       saloon: 'sedan',
       estate: 'station wagon, wagon, estate car, shooting brake',
       suv: 'crossover, sport utility vehicle, off-roader, offroader, 4x4',
@@ -201,9 +203,9 @@ export const words = {
 
   /** Names of a field, as in "year 2015" and "diesel powered". */
   attribute: {
-    price: 'price, price range, priced, cost, costing, budget',
+    price: 'price, price range, priced, cost, costing, price of, budget, budget of, budget is',
     year: 'yr, reg, registered, registered in, built, built in, model year, made in',
-    mileageKm: 'milage, odometer, on the clock, driven',
+    mileageKm: 'milage, mileage of, odometer, on the clock, driven',
     make: 'brand',
     body: 'body, body type, body style',
     fuel: 'fuel type, powered, fuelled, fueled, engined, version',
