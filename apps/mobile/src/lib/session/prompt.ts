@@ -13,6 +13,8 @@ export function askToSignIn() {
   return open.outcome;
 }
 
+export const isAskedToSignIn = () => open !== undefined;
+
 export function settleSignIn(signedIn: boolean) {
   open?.settle(signedIn);
   open = undefined;

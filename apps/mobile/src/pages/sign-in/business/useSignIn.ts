@@ -13,7 +13,7 @@ import { i18n } from '@/lib/i18n';
 import { signInWith } from '@/lib/member/sign-in';
 import { goBack } from '@/lib/navigation';
 import { serverUrl } from '@/lib/server-url';
-import { settleSignIn } from '@/lib/session/prompt';
+import { isAskedToSignIn, settleSignIn } from '@/lib/session/prompt';
 import { store } from '@/lib/store';
 import { showToast } from '@/lib/toast';
 
@@ -43,6 +43,8 @@ export function useSignIn() {
   const { code, state } = useLocalSearchParams<{ code?: string; state?: string }>();
   // As it stood on arrival, since signing in changes it before the screen has gone.
   const [{ kept, session }] = useState(store.getState);
+  // A refused token is held until its prompt closes, so a member who was asked has one that no longer works.
+  const [isStillSignedIn] = useState(() => session.token !== null && !isAskedToSignIn());
   const [request, , prompt] = useAuthRequest(client, discovery);
   const [phase, setPhase] = useState<'idle' | 'busy' | 'failed'>(state ? 'busy' : 'idle');
   const signedIn = useRef(false);
@@ -80,7 +82,7 @@ export function useSignIn() {
     ready: request !== null,
     phase,
     /** The member whose sign-in ended without their signing out. Release 0.1.0 did not keep the name. */
-    ended: kept.ownerId === null || session.token ? undefined : { name: kept.ownerName },
+    ended: kept.ownerId === null || isStillSignedIn ? undefined : { name: kept.ownerName },
     signIn() {
       setPhase('busy');
       authorise().catch(() => setPhase('failed'));
