@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +15,24 @@ type Props = {
   onRefresh?: () => unknown;
 };
 
+/** Scrolls a part of the content to the top of the screen, and then calls `onShown`. */
+export const ScrollToPart = createContext<((part: View, onShown: () => void) => void) | null>(null);
+
 /** The scrolling content of a screen. It keeps the focused field clear of the keyboard and the footer. */
 export function ScrollBody({ children, footer, gap = 'md', onRefresh }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [refreshing, setRefreshing] = useState(false);
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const content = useRef<View>(null);
+
+  const scrollToPart = useCallback((part: View, onShown: () => void) => {
+    if (!content.current) return;
+    part.measureLayout(content.current, (_, top) => {
+      scroller.current?.scrollTo({ y: Math.max(0, top - space.sheet), animated: false });
+      onShown();
+    });
+  }, []);
 
   async function refresh() {
     setRefreshing(true);
@@ -30,17 +43,20 @@ export function ScrollBody({ children, footer, gap = 'md', onRefresh }: Props) {
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={footerHeight + space.sheet}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
         style={look.scroller}
-        contentContainerStyle={[
-          look.content,
-          { gap: space[gap], paddingBottom: space.sheet + (footer ? 0 : bottom) },
-        ]}
       >
-        {children}
+        <View
+          ref={content}
+          collapsable={false}
+          style={[look.content, { gap: space[gap], paddingBottom: space.sheet + (footer ? 0 : bottom) }]}
+        >
+          <ScrollToPart value={scrollToPart}>{children}</ScrollToPart>
+        </View>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>

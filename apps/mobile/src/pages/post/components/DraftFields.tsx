@@ -1,27 +1,40 @@
-import { useEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import type { FieldFault } from '@city-guide/contract/common/problem';
+import { use, useEffect, useRef } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Field, TextField, type TextFieldProps } from '@/components/Field';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/FormFields';
 import { Pill, PillRow } from '@/components/Pill';
-import { Column } from '@/components/Stacks';
+import { ScrollToPart } from '@/components/ScrollBody';
+import { space } from '@/theme';
 
 import type { Wizard } from '../business/useAdWizard';
 
 /** `name` is the field's path, as in `vehicle.year`. */
 type Bound = { wizard: Wizard; name: string };
 
-export function DraftText({ wizard, name, ...rest }: Bound & TextFieldProps) {
+const shownRefusals = new WeakSet<FieldFault[]>();
+
+/** Brings a refusal's topmost field into view, with its message and fix. Effects run from the top down. */
+function useShownWhenRefused({ wizard: { faults }, name }: Bound) {
+  const part = useRef<View>(null);
   const input = useRef<TextInput>(null);
-  const { faults, isTypedSince } = wizard;
+  const scrollToPart = use(ScrollToPart);
   useEffect(() => {
-    if (!isTypedSince && faults[0]?.path === name) input.current?.focus();
-  }, [faults, isTypedSince, name]);
+    if (!part.current || shownRefusals.has(faults) || !faults.some(({ path }) => path === name)) return;
+    shownRefusals.add(faults);
+    scrollToPart?.(part.current, () => input.current?.focus());
+  }, [faults, name, scrollToPart]);
+  return { part, input };
+}
+
+export function DraftText({ wizard, name, ...rest }: Bound & TextFieldProps) {
+  const { part, input } = useShownWhenRefused({ wizard, name });
   const { message, fix } = wizard.faultOf(name) ?? {};
 
   return (
-    <Column gap="sm">
+    <View ref={part} style={{ gap: space.sm }}>
       <TextField
         ref={input}
         value={wizard.fields[name] ?? ''}
@@ -39,18 +52,21 @@ export function DraftText({ wizard, name, ...rest }: Bound & TextFieldProps) {
           style={{ alignSelf: 'flex-start' }}
         />
       )}
-    </Column>
+    </View>
   );
 }
 
 export function DraftChoice({ wizard, name, ...rest }: Bound & ChoiceFieldProps) {
+  const { part } = useShownWhenRefused({ wizard, name });
   return (
-    <ChoiceField
-      value={wizard.fields[name] ?? ''}
-      onChange={(value) => wizard.type({ [name]: value })}
-      error={wizard.errorOf(name)}
-      {...rest}
-    />
+    <View ref={part}>
+      <ChoiceField
+        value={wizard.fields[name] ?? ''}
+        onChange={(value) => wizard.type({ [name]: value })}
+        error={wizard.errorOf(name)}
+        {...rest}
+      />
+    </View>
   );
 }
 
