@@ -27,7 +27,7 @@ export function DetailsStep({ wizard, kind }: { wizard: Wizard; kind: Kind }) {
   const title = <DraftText wizard={wizard} name="title" label={t('fields.title')} />;
   // A vehicle's title is suggested from its attributes, so there it comes after them.
   const isVehicle = kind.category === 'transport';
-  const teaser = further.slice(0, 3).map((attribute) => attributeLabel(attribute).toLowerCase());
+  const teaser = further.slice(0, 3).map(attributeLabel);
 
   return (
     <>
