@@ -114,6 +114,23 @@ describe('an ad', () => {
     expect((await a.adForm({ edit: draft.id })).state().fields).toMatchObject(SOFA);
   });
 
+  test('closed after its first line still remembers the kind of seller', async () => {
+    await api(member, 'POST', '/ads', { ...SOFA, attributes: { sellerType: 'business' } });
+    await (await filled(a.adForm(), { title: 'Oak table' })).close();
+    const [{ id }] = await listOf(member, '/me/ads?group=drafts');
+    expect((await a.adForm({ edit: id })).state().fields['attributes.sellerType']).toBe('business');
+  });
+
+  test('marked sold again after a lost reply is sold, which no renewal passes over', async () => {
+    const ad = await liveAd();
+    const { markSold, renew } = await a.myAds('current');
+    a.network = 'loses a reply';
+    await expect(markSold({ ad })).rejects.toMatchObject({ code: 'unreachable' });
+    await markSold({ ad });
+    await renew(ad);
+    expect(a.toasts).toEqual(['Marked as sold']);
+  });
+
   test('is "Sent for review" only while it waits', async () => {
     const [approved, deleted] = [
       await api(member, 'POST', '/ads', SOFA),

@@ -222,10 +222,12 @@ class Phone {
     const { useMyAds, useAdActions } = this.app;
     this.goTo({ tab, ...params });
     const screen = await this.show(() => ({ ...useMyAds(), ...useAdActions() }));
-    const { ads, rows, sentId, confirm } = screen.current;
+    const { ads, rows, sentId, confirm, renew } = screen.current;
     return {
       sentId,
       rows: ads.currentData ? rows(ads.currentData) : [],
+      markSold: (row) => this.do(() => confirm({ about: 'sold', ...row })),
+      renew: ({ id }) => this.do(() => renew(id)),
       remove: (row) => this.do(() => confirm({ about: 'delete', ...row })),
     };
   }

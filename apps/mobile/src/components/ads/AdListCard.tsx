@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePriceText } from '@/hooks/ads/usePriceText';
 import { useFormat } from '@/hooks/useCity';
+import { statusWord } from '@/lib/ads/status-word';
 import type { Hearts } from '@/lib/member/hearts';
 import { space, TOUCH_TARGET } from '@/theme';
 
@@ -47,7 +48,7 @@ export function AdSummary({ ad }: { ad: Summary }) {
             <Badge tone="warning" label={t('catalogue:intent.wanted')} />
           )}
           {ended ? (
-            <Badge tone="dark" label={t(`posts:status.${ad.status}`)} />
+            <Badge tone="dark" label={t(`posts:status.${statusWord(ad.status, ad)}`)} />
           ) : (
             drop && (
               <Badge tone="success" icon="arrow-down" label={drop} spoken={t('dropped', { amount: drop })} />

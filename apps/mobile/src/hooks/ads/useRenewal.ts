@@ -1,17 +1,21 @@
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ownAdsApi } from '@/lib/ads/own-ads.service';
+import { moveOwnAd } from '@/lib/ads/move-ad';
 import { showToast } from '@/lib/toast';
 
 export function useRenewal() {
   const { t } = useTranslation('myAds');
-  const [moveAd, { isLoading, originalArgs }] = ownAdsApi.useMoveAdMutation();
+  const [renewingId, setRenewingId] = useState<string>();
   return {
-    renewingId: isLoading ? originalArgs?.id : undefined,
+    renewingId,
     /** Rejects when the server refuses. */
     async renew(id: string) {
-      await moveAd({ id, move: 'renew' }).unwrap();
+      setRenewingId(id);
+      await moveOwnAd(id, 'renew').finally(() =>
+        setRenewingId((latest) => (latest === id ? undefined : latest)),
+      );
       showToast(t('renewed', { days: BOARD_LIMITS.activeDays }));
     },
   };

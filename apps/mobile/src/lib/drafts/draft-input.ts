@@ -20,7 +20,7 @@ function valueToSend(attribute: Attribute, typed = '') {
 export function toAdInput(values: DraftValues): AdInput {
   const kind = kindOf(values);
   const groups: Record<'vehicle' | 'attributes', AttributeValues> = { vehicle: {}, attributes: {} };
-  for (const attribute of kind ? attributesWithin(kind) : []) {
+  for (const attribute of kind ? attributesWithin(kind) : [SELLER_TYPE]) {
     const group = attribute.inVehicle ? 'vehicle' : 'attributes';
     const value = valueToSend(attribute, values[group][attribute.key]);
     const isMoot = values.intent === 'wanted' && attribute === SELLER_TYPE;

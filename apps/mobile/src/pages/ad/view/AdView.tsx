@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Skeleton } from '@/components/Skeleton';
 import { useAdHearts } from '@/hooks/ads/useAdHearts';
+import { statusWord } from '@/lib/ads/status-word';
 
 import { shareAd } from '../business/share-ad';
 import { useAd } from '../business/useAd';
@@ -59,7 +60,9 @@ export function AdView() {
   return (
     <Screen back="/classifieds" actions={actions}>
       <ScrollBody footer={footer} onRefresh={query.refetch}>
-        {status !== 'active' && <Callout tone="warning" message={t(`notes.${status}`)} />}
+        {status !== 'active' && (
+          <Callout tone="warning" message={t(`notes.${statusWord(status, outline)}`)} />
+        )}
         {isOwn && (outline.edit ? <EditNote ad={outline} /> : <Callout message={outline.rejectionReason} />)}
         {isPartial && <Callout tone="warning" message={t('partial')} />}
         {ad?.phoneLimit && (

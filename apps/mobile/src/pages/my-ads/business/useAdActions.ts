@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRenewal } from '@/hooks/ads/useRenewal';
+import { moveOwnAd } from '@/lib/ads/move-ad';
 import { ownAdsApi } from '@/lib/ads/own-ads.service';
 import { deleteDraft } from '@/lib/drafts/check-draft';
 import { dropDraft, findDraftOfAd } from '@/lib/drafts/drafts';
@@ -12,7 +13,7 @@ import { showToast } from '@/lib/toast';
 
 import type { Question } from '../types/my-ads.types';
 
-const { deleteAd, discardAdEdit, moveAd } = ownAdsApi.endpoints;
+const { deleteAd, discardAdEdit } = ownAdsApi.endpoints;
 
 export function useAdActions() {
   const { t } = useTranslation('myAds');
@@ -30,7 +31,7 @@ export function useAdActions() {
     }
     const { about, ad } = asked;
     if (about === 'more') return;
-    if (about === 'sold') await send(moveAd, { id: ad.id, move: 'sold' }).unwrap();
+    if (about === 'sold' || about === 'found') await moveOwnAd(ad.id, 'sold');
     else await (about === 'discard' ? send(discardAdEdit, ad) : send(deleteAd, ad)).unwrap();
     const unsent = findDraftOfAd(ad.id);
     if (unsent) dropDraft(unsent.key);

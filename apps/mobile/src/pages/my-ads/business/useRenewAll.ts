@@ -18,7 +18,10 @@ export function useRenewAll({ group, renewable, banReason }: ReturnType<typeof u
       renewAds(group)
         .unwrap()
         .then(
-          ({ ids }) => showToast(t('renewedAll', { count: ids.length, days: BOARD_LIMITS.activeDays })),
+          ({ ids }) =>
+            ids.length > 0
+              ? showToast(t('renewedAll', { count: ids.length, days: BOARD_LIMITS.activeDays }))
+              : showToast(t('noneToRenew'), 'info'),
           showFailure,
         ),
   };

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stacks';
 import { usePriceText } from '@/hooks/ads/usePriceText';
 import { scopePath } from '@/lib/ads/search-chips';
+import { soldWord, statusWord } from '@/lib/ads/status-word';
 
 import type { AdActions } from '../business/useAdActions';
 import { OwnCard } from './OwnCard';
@@ -31,11 +32,13 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
   const { id, status, daysLeft, edit, rejectionReason } = ad;
   const title = ad.title || scopePath(ad) || t('ad:untitled');
   const endsSoon = daysLeft !== null && daysLeft <= BOARD_LIMITS.renewalDays;
-  const label = daysLeft === null ? t(`posts:status.${status}`) : t('daysLeft', { count: daysLeft });
+  const label =
+    daysLeft === null ? t(`posts:status.${statusWord(status, ad)}`) : t('daysLeft', { count: daysLeft });
   const needsWork = status === 'draft' || status === 'rejected';
   const hasRejectedEdit = edit?.status === 'rejected';
+  const sold = soldWord(ad);
   const openForm = () => router.push(`/post?edit=${id}`);
-  const button = (text: 'sold' | 'edit' | 'copy' | 'delete' | 'discard', onPress: () => void) => (
+  const button = (text: typeof sold | 'edit' | 'copy' | 'delete' | 'discard', onPress: () => void) => (
     <ActionButton small kind="secondary" label={t(`actions.${text}`)} onPress={onPress} />
   );
 
@@ -54,7 +57,9 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
       {status === 'rejected' && <Callout message={rejectionReason} />}
       <EditNote ad={ad} />
       {hasUnsent && <Callout tone="neutral" message={t('unsent')} />}
-      {actions.refusal?.id === id && <Callout message={actions.refusal.message} />}
+      {actions.refusal?.id === id && ad.actions.includes('renew') && (
+        <Callout message={actions.refusal.message} />
+      )}
       <Row style={{ alignItems: 'flex-end' }}>
         <Row wrap grow>
           {(needsWork || hasRejectedEdit) && !isBanned && (
@@ -73,7 +78,7 @@ export function OwnAdCard({ ad, hasUnsent, actions, isBanned }: Props) {
               onPress={() => actions.renew(id)}
             />
           )}
-          {ad.actions.includes('sold') && button('sold', () => actions.ask({ about: 'sold', ad, title }))}
+          {ad.actions.includes('sold') && button(sold, () => actions.ask({ about: sold, ad, title }))}
           {ad.actions.includes('edit') &&
             !needsWork &&
             !hasRejectedEdit &&

@@ -31,11 +31,16 @@ export function QuestionSheet({ question, actions }: { question: Question; actio
     );
   }
   const { about } = question;
-  const isOffBoard = question.about === 'sold' && question.ad.status === 'expired';
+  const isOffBoard = 'ad' in question && question.ad.status === 'expired';
   return (
     <ConfirmSheet
       title={t(`confirm.${about}.title`)}
-      message={t(isOffBoard ? 'confirm.sold.whenExpired' : `confirm.${about}.message`, { title })}
+      message={t(
+        about === 'sold' || about === 'found'
+          ? `confirm.sold.${isOffBoard ? 'whenExpired' : 'message'}`
+          : `confirm.${about}.message`,
+        { title },
+      )}
       confirmLabel={t(`actions.${about}`)}
       danger={about === 'delete'}
       onConfirm={() => actions.confirm(question)}

@@ -2,7 +2,8 @@ import type { Page } from '@city-guide/contract/common/paging';
 
 import { call, type Call } from '@/lib/api/call';
 import { defineEndpoints } from '@/lib/api/endpoints';
-import { JOB_PATHS, tagsChangedByJob } from '@/lib/jobs/jobs.service';
+import { isOutage } from '@/lib/failure';
+import { JOB_PATHS } from '@/lib/jobs/jobs.service';
 import type { JobKind, JobPost, JobTarget } from '@/lib/jobs/jobs.types';
 
 import type { JobMove } from '../types/my-posts.types';
@@ -20,6 +21,7 @@ export const { useOwnJobPostsInfiniteQuery, useMoveJobPostMutation } = defineEnd
   moveJobPost: write(
     ({ kind, id, move }: JobTarget & { move: JobMove }) =>
       call(move === 'delete' ? `DELETE /${JOB_PATHS[kind]}/:id` : MOVES[move], { id }),
-    { invalidatesTags: tagsChangedByJob },
+    // A refusal means that the post has moved on, perhaps by a try whose answer was lost.
+    { invalidatesTags: (_, error, { kind }) => (isOutage(error) ? [] : [kind]) },
   ),
 }));

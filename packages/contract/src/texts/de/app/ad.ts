@@ -28,6 +28,7 @@ export const ad = {
     rejected: 'Diese Anzeige wurde abgelehnt. Nur Sie können sie sehen.',
     expired: 'Diese Anzeige ist abgelaufen.',
     sold: 'Schon verkauft.',
+    found: 'Wird nicht mehr gesucht.',
   },
   seller: {
     title: 'Anbieter',

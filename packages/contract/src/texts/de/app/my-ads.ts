@@ -36,6 +36,7 @@ export const myAds = {
     },
     discard: 'Änderung verwerfen',
     sold: 'Verkauft',
+    found: 'Gefunden',
     edit: 'Bearbeiten',
     copy: 'Ähnliche Anzeige aufgeben',
     delete: 'Löschen',
@@ -44,6 +45,7 @@ export const myAds = {
   renewed: 'Um {{days}} Tage verlängert',
   renewedAll_one: '{{count}} Anzeige um {{days}} Tage verlängert',
   renewedAll_other: '{{count}} Anzeigen um {{days}} Tage verlängert',
+  noneToRenew: 'Es gibt nichts mehr zu verlängern.',
   confirm: {
     discard: {
       title: 'Diese Änderung verwerfen?',
@@ -58,6 +60,7 @@ export const myAds = {
         '„{{title}}“ kann dann nicht mehr verlängert werden. Das lässt sich nicht rückgängig machen.',
       done: 'Als verkauft markiert',
     },
+    found: { title: 'Als gefunden markieren?', done: 'Als gefunden markiert' },
     delete: {
       title: 'Diese Anzeige löschen?',
       message: '„{{title}}“ wird mit allen Fotos endgültig gelöscht.',

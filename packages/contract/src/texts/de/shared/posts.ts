@@ -6,6 +6,7 @@ export const posts = {
     rejected: 'Abgelehnt',
     expired: 'Abgelaufen',
     sold: 'Verkauft',
+    found: 'Gefunden',
     closed: 'Beendet',
     hidden: 'Verborgen',
   },

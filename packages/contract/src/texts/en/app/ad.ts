@@ -27,6 +27,7 @@ export const ad = {
     rejected: 'This ad was rejected. Only you can see it.',
     expired: 'This ad has expired.',
     sold: 'This has been sold.',
+    found: 'This is no longer wanted.',
   },
   seller: {
     title: 'Seller',

@@ -30,6 +30,7 @@ export const myAds = {
     renewAll: { current: 'Renew all {{count}} that are due', ended: 'Renew {{count}} expired ads' },
     discard: 'Discard change',
     sold: 'Mark sold',
+    found: 'Mark found',
     edit: 'Edit',
     copy: 'Post a similar ad',
     delete: 'Delete',
@@ -38,6 +39,7 @@ export const myAds = {
   renewed: 'Renewed for {{days}} days',
   renewedAll_one: '{{count}} ad renewed for {{days}} days',
   renewedAll_other: '{{count}} ads renewed for {{days}} days',
+  noneToRenew: 'Nothing is left to renew.',
   confirm: {
     discard: {
       title: 'Discard this change?',
@@ -50,6 +52,7 @@ export const myAds = {
       whenExpired: '“{{title}}” can then no longer be renewed. This can’t be undone.',
       done: 'Marked as sold',
     },
+    found: { title: 'Mark as found?', done: 'Marked as found' },
     delete: {
       title: 'Delete this ad?',
       message: '“{{title}}” and its photos will be gone for good.',

@@ -7,6 +7,7 @@ export const posts = {
     rejected: 'Rejected',
     expired: 'Expired',
     sold: 'Sold',
+    found: 'Found',
     closed: 'Closed',
     hidden: 'Hidden',
   },
