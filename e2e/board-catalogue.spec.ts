@@ -74,6 +74,47 @@ test('a wanted ad needs no details, and is listed apart', async ({ page, client,
   await expect(cards(page)).toHaveText([/Wanted.*DAF XF 480/]);
   await page.goto(`/sellers/${member.id}`);
   await expect(cards(page)).toHaveText([/Wanted/]);
+
+  await page.goto('/my-ads');
+  await button(page, 'Mark found').click();
+  await button(page.getByRole('dialog'), 'Mark found').click();
+  await page.getByRole('tab', { name: 'Ended (1)' }).click();
+  await expect(shown(page, /^Found$/)).toBeVisible();
+});
+
+test('the seller overrules a line’s “wanted”, and another make starts afresh', async ({
+  page,
+  member: _,
+}) => {
+  await page.goto('/post');
+  await typeInto(field(page, 'What are you selling?'), 'Volvo FH 500 640 000 km, offers wanted');
+  await expect(page.getByRole('tab', { name: 'I’m looking for', selected: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'I’m offering' }).click();
+  await button(page, 'Use these details').click();
+  await expect(shown(page, /Buyers filter by these/)).toBeVisible();
+  await expect(field(page, 'Mileage')).toHaveValue(/^640/);
+
+  await button(page, 'Back').click();
+  await typeInto(field(page, 'What are you selling?'), 'Scania tipper 2018');
+  await button(page, 'Use these details').click();
+  await expect(field(page, 'Make')).toHaveValue('Scania');
+  await expect(field(page, 'Model')).toHaveValue('');
+  await expect(field(page, 'Mileage')).toHaveValue('');
+});
+
+test('a refusal shows its topmost field, whether a choice or a text', async ({ page, member: _ }) => {
+  await page.goto('/post');
+  await page.getByRole('radio', { name: 'Flats' }).click();
+  await typeInto(field(page, 'Title'), 'Bright flat');
+  await typeInto(field(page, 'District'), 'Atlantis');
+  await button(page, /^More details/).click();
+  await typeInto(field(page, 'Floor'), '2');
+  await button(page, 'Next: photos').click();
+  await expect(shown(page, /^Choose one$/)).toBeInViewport();
+  await page.getByRole('radio', { name: 'For sale' }).click();
+  await button(page, 'Next: photos').click();
+  await expect(field(page, 'District')).toBeFocused();
+  await expect(page.getByRole('alert').filter({ hasText: /district/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('a buyer filters flats by features and district, and can text the seller', async ({ page, client }) => {

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { kindsWithin, type Kind } from '@city-guide/contract/board/scope';
-import { INTENTS } from '@city-guide/contract/board/states';
+import { INTENTS, type Intent } from '@city-guide/contract/board/states';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,11 +48,11 @@ function LatestDraft({ onResume }: Pick<Props, 'onResume'>) {
   );
 }
 
-function CategoryCards({ wizard }: Pick<Props, 'wizard'>) {
+function CategoryCards({ wizard, intent }: { wizard: Wizard; intent: Intent }) {
   const { category: chosenCategory, subcategory: chosenSubcategory } = wizard.draft.values;
 
   function choose(kind: Kind) {
-    wizard.type(kind);
+    wizard.type({ ...kind, intent });
     wizard.goTo('details');
   }
 
@@ -82,10 +82,10 @@ function CategoryCards({ wizard }: Pick<Props, 'wizard'>) {
 
 export function CategoryStep({ wizard, onResume }: Props) {
   const { t } = useTranslation('post');
-  const { intent, title, category } = wizard.draft.values;
-  const { proposal, isCurrent, isUnknown, confirm } = useProposal(wizard);
+  const { title, category } = wizard.draft.values;
+  const { proposal, intent, chooseIntent, isCurrent, isUnknown, confirm } = useProposal(wizard);
   const [isByHand, setByHand] = useState(false);
-  const isWanted = intent === 'wanted';
+  const isWanted = wizard.draft.values.intent === 'wanted';
 
   return (
     <Column gap="md">
@@ -100,7 +100,7 @@ export function CategoryStep({ wizard, onResume }: Props) {
       <Segments
         options={INTENTS.map((value) => ({ value, label: t(`intents.${value}`) }))}
         value={intent}
-        onChange={(value) => wizard.type({ intent: value })}
+        onChange={chooseIntent}
       />
       <Callout message={wizard.errorOf('category')} />
       {!category && !wizard.isKept && <LatestDraft onResume={onResume} />}
@@ -114,7 +114,7 @@ export function CategoryStep({ wizard, onResume }: Props) {
       ) : (
         <>
           <AppText variant="label">{t(isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
-          <CategoryCards wizard={wizard} />
+          <CategoryCards wizard={wizard} intent={intent} />
         </>
       )}
     </Column>

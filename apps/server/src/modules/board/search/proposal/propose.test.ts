@@ -52,6 +52,8 @@ it.each([
   ['en', 'Headlight for a VW Golf 2015', 'vehicle-parts', { type: 'electrics' }],
   ['en', 'Honda lawnmower', 'home', { type: 'gardening' }],
   ['en', 'Sofa wanted', 'home', { type: 'furniture', intent: 'wanted' }],
+  ['en', 'Looking for a sofa', 'home', { type: 'furniture', intent: 'wanted' }],
+  ['en', 'Sofa looking for a good home', 'home', { type: 'furniture' }],
   ['en', 'Piano lessons', 'tutoring', {}],
   ['en', '2 bed flat to rent with balcony', 'flats', { rooms: 2, deal: 'rent-month', features: ['balcony'] }],
   ['en', 'Painted didgeridoo', 'books-music', {}],

@@ -52,7 +52,10 @@ export function readTitle(board: BoardView, typed: string) {
     text,
     tokens,
     parts,
-    isWanted: found(titles.wanted).length > 0,
+    // In the middle it says too little: "Kittens looking for a home".
+    isWanted: found(titles.wanted).some(
+      ({ start, next }) => next === undefined || parts.every((part) => part.start >= start),
+    ),
     thing: found(titles.things).find(({ start }) => !isInsidePhrase(start)),
     says: (name: string, value: string) => parts.some(({ tags }) => tags.includes(tagOf(name, value))),
     states: (...names: string[]) =>
