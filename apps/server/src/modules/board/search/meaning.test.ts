@@ -117,6 +117,7 @@ it.each(Object.entries({
   'golf 2008 model': 'golf5', "'08 golf": 'golf5', 'golf 2008-12': 'golf5 golf6', 'golf no older than 2012': 'golf6', '2 or 3 rooms': 'rental owned',
   'golf 2008 year': 'golf5', 'audi colour grey': 'a4', 'diesel powered golf': 'golf5', 'golf colour': '', 'golf mk4': 'golf4', 'golf 2000 ono': 'golf4',
   'golf 2008/2012': 'golf5 golf6', 'golf model 2008': 'golf5', 'golf up to about 2000': 'golf4', 'good low mileage audi': 'a6',
+  'golf 2002 €2000': 'golf4', 'golf 3000 € 2008': 'golf5',
   'c++': 'book', 自転車: 'bicycle', 車: 'bicycle wheel',
   merced: 'aClass cClass', 'golf dies': 'golf5', 'audi car': 'a4 a6', 'wool car': '', carp: 'carpet', the: 'book', '???': '',
 }))('in English, %s', finds(english));

@@ -51,9 +51,10 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
     return MONEY;
   }
 
-  /** The "euro" of "2015 euro 6" is no unit. */
+  /** The "euro" of "2015 euro 6" and the sign of "2015 €2000" belong to what follows. */
   const takeUnit = () =>
-    (lexicon.meanings.at(tokens, at)?.length ?? 1) > 1
+    (lexicon.meanings.at(tokens, at)?.length ?? 1) > 1 ||
+    /^\W* \p{Sc}\d/u.test(text.slice(tokens[at - 1]?.end, tokens[at + 1]?.end))
       ? undefined
       : (takeCurrencySign() ?? merged(take(lexicon.units)));
 
