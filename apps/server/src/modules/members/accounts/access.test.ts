@@ -12,10 +12,11 @@ const server = serverForTests();
 
 /** A route that is in none of these lists must be for members, so a new one cannot be left open by mistake. */
 const OPEN = [
-  /^GET \/api\/v1\/(openapi\.json|city|home|forecast|ad-slots|emergency-numbers|leisure-collections|promotions)$/,
+  /^GET \/api\/v1\/(openapi\.json|city|texts|home|forecast|ad-slots|emergency-numbers|leisure-collections|promotions)$/,
   /^GET \/api\/v1\/(ads|news|events|organisations|photo-reports|vacancies|sessions|sellers)(\/:id)?$/,
   /^GET \/api\/v1\/(ads\/(facets|suggestions)|ads\/:id\/similar|organisation-categories|organisation-pins|comments|reviews|feed\/schema\.json)$/,
   /^GET (\/health|\/terms|\/contact|\/tickets\/return|\/photos\/:key|\/sample-city\/.*|\*)$/,
+  /^GET \/(robots\.txt|\.well-known\/.*)$/,
   /^\w+ \/(account|api\/auth\/oauth2|demo|sample-cinema)\//,
 ];
 const SIGNED = 'POST /api/v1/cinema/callback';
@@ -29,7 +30,7 @@ const BODIES = {
   'PUT /api/v1/resumes/:id': resume(),
 };
 
-/** Every route of the running server, with those that delete last. */
+/** Every route of the running server, with those that delete the most last. */
 function allRoutes() {
   const parents = [];
   const routes = server.app
@@ -44,7 +45,8 @@ function allRoutes() {
         .filter((method) => method !== 'HEAD')
         .map((method) => `${method} ${parents.join('')}`);
     });
-  const rank = (route) => Number(route.startsWith('DELETE')) + Number(route === 'DELETE /api/v1/me');
+  const rank = (route) =>
+    [/^DELETE/, /^DELETE .*:id$/, /^DELETE .*\/me$/].findLastIndex((kind) => kind.test(route));
   return routes.sort((one, other) => rank(one) - rank(other));
 }
 
