@@ -29,8 +29,8 @@ export const account = {
     title: 'Abmelden?',
     message:
       'Ihre Anzeigen, Entwürfe und Tickets bleiben in Ihrem Konto und werden von diesem Gerät entfernt.',
-    unsentTitle: 'Nicht Gesendetes verwerfen?',
-    unsent: 'Das konnte nicht in Ihrem Konto gespeichert werden und geht beim Abmelden verloren:',
+    unsentTitle: 'Ungesendetes verwerfen?',
+    unsent: 'Folgendes konnte nicht in Ihrem Konto gespeichert werden und geht beim Abmelden verloren:',
     forms_one: '{{count}} nicht gesendeter Beitrag (Kommentar, Bewertung oder Job)',
     forms_other: '{{count}} nicht gesendete Beiträge (Kommentare, Bewertungen oder Jobs)',
     stay: 'Angemeldet bleiben',
@@ -43,7 +43,7 @@ export const account = {
     message:
       'Ihre Anzeigen, Fotos, Bewerberprofile, Stellen, Bewertungen, Kommentare, Favoriten und Tickets werden gelöscht. Das lässt sich nicht rückgängig machen.',
     confirm: 'Mein Konto löschen',
-    done: 'Ihr Konto ist gelöscht',
+    done: 'Ihr Konto wurde gelöscht',
   },
   notices: {
     title: 'Mitteilungen',

@@ -18,7 +18,7 @@ export const board = {
     'price-asc': 'Niedrigster Preis',
     'price-desc': 'Höchster Preis',
     'year-desc': 'Neuestes Baujahr',
-    'mileage-asc': 'Wenigste Kilometer',
+    'mileage-asc': 'Geringster km-Stand',
     relevance: 'Beste Treffer',
   },
   wanted: 'Gesuche',
@@ -58,11 +58,11 @@ export const board = {
   empty: {
     title: 'Keine passenden Anzeigen',
     loosen: 'Versuchen Sie es mit einem Filter weniger.',
-    words: 'Prüfen Sie die Schreibweise oder nehmen Sie weniger Wörter.',
+    words: 'Prüfen Sie die Schreibweise oder verwenden Sie weniger Wörter.',
     everywhere: 'In allen Kategorien suchen',
     without: 'Versuchen Sie es ohne {{name}}.',
     elsewhere: 'In anderen Kategorien gibt es Treffer.',
     none: 'Hier gibt es noch keine Anzeigen',
-    beFirst: 'Geben Sie die erste auf.',
+    beFirst: 'Geben Sie die erste Anzeige auf.',
   },
 };

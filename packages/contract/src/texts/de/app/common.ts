@@ -20,7 +20,7 @@ export const common = {
   offline: 'Offline – Sie sehen gespeicherte Daten',
   failure: {
     title: 'Laden fehlgeschlagen',
-    limit: 'Grenze erreicht',
+    limit: 'Limit erreicht',
     gone: 'Das gibt es nicht mehr',
     closed: 'Für Ihr Konto nicht zugänglich',
     unreachable:
@@ -53,16 +53,16 @@ export const common = {
   signIn: {
     title: 'Bitte melden Sie sich an',
     message: 'Ein kostenloses Konto für alles im Stadtführer.',
-    post: 'Anzeigen, Profile und Stellen aufgeben',
+    post: 'Anzeigen, Profile und Stellen veröffentlichen',
     keep: 'Anzeigen, Suchen und Orte merken',
     review: 'Bewerten und Kinotickets kaufen',
     action: 'Anmelden oder registrieren',
     short: 'Anmelden',
     needed: 'Melden Sie sich an, um das zu sehen',
     ended:
-      'Ihre Anmeldung ist abgelaufen. Melden Sie sich mit demselben Konto an, um weiterzumachen. Mit einem anderen Konto wird nicht Gesendetes von diesem Gerät entfernt.',
+      'Ihre Anmeldung ist abgelaufen. Melden Sie sich mit demselben Konto an, um weiterzumachen. Wenn Sie ein anderes Konto wählen, gehen ungesendete Eingaben auf diesem Gerät verloren.',
     endedFor:
-      'Die Anmeldung von {{name}} ist abgelaufen. Melden Sie sich mit diesem Konto an, um weiterzumachen. Mit einem anderen Konto wird nicht Gesendetes von diesem Gerät entfernt.',
+      'Die Anmeldung von {{name}} ist abgelaufen. Melden Sie sich mit diesem Konto an, um weiterzumachen. Wenn Sie ein anderes Konto wählen, gehen ungesendete Eingaben auf diesem Gerät verloren.',
     done: 'Sie sind angemeldet.',
     failed:
       'Die Anmeldung wurde nicht abgeschlossen. Prüfen Sie Ihre Verbindung, erlauben Sie Pop-ups und versuchen Sie es noch einmal.',
@@ -80,7 +80,8 @@ export const common = {
       'Das wurde anderswo geändert, deshalb ist noch nichts gespeichert. Ihre Eingaben sind noch da. Prüfen Sie die Änderungen und senden Sie dann erneut.',
     deleted:
       'Das wurde anderswo gelöscht. Ihre Eingaben sind noch da; beim Senden entsteht ein neuer Beitrag.',
-    posted: 'Ihre frühere Fassung ist doch angekommen. Wenn Sie diese senden, kommt sie hinzu.',
+    posted:
+      'Ihre frühere Fassung ist doch angekommen. Wenn Sie auch diese senden, entsteht ein zweiter Beitrag.',
     arrived: 'Was Sie zuvor gesendet haben, ist angekommen.',
   },
   report: {

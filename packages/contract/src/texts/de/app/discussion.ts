@@ -20,7 +20,7 @@ export const discussion = {
     hint: 'Was sollten andere wissen? Schreiben Sie mindestens {{min}} Zeichen. Ihr Name steht dabei.',
     submit: 'Bewertung senden',
     saved: 'Bewertung gespeichert',
-    held: 'An die Moderation gesendet. Sie erscheint nach der Freigabe.',
+    held: 'Ihre Bewertung wird geprüft und erscheint nach der Freigabe.',
     delete: 'Bewertung löschen',
     deleted: 'Bewertung gelöscht',
   },

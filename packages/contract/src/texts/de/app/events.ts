@@ -6,7 +6,7 @@ export const events = {
   tomorrow: 'Morgen',
   chooseDate: 'Datum wählen',
   empty: 'Keine Termine an diesem Tag',
-  emptyHint: 'Versuchen Sie einen anderen Tag oder eine andere Kategorie.',
+  emptyHint: 'Wählen Sie einen anderen Tag oder eine andere Kategorie.',
   noVenue: 'Ort wird noch bekannt gegeben',
   until: 'Bis {{date}}',
   from: 'Ab {{date}}',

@@ -19,7 +19,7 @@ export const guide = {
     title: 'Angebote',
     until: 'Bis {{date}}',
     empty: 'Gerade keine Angebote',
-    emptyHint: 'Versuchen Sie eine andere Kategorie oder schauen Sie in ein paar Tagen wieder vorbei.',
+    emptyHint: 'Wählen Sie eine andere Kategorie oder schauen Sie in ein paar Tagen wieder vorbei.',
   },
   leisure: { title: 'Freizeit', empty: 'Noch keine Empfehlungen', browse: 'Orte ansehen' },
   reports: {

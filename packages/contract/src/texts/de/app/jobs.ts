@@ -17,7 +17,10 @@ export const jobs = {
     seeker: 'Mit einem Bewerberprofil können Arbeitgeber Sie finden.',
     employer: 'Schreiben Sie eine Stelle aus, und Interessierte können Sie anrufen.',
   },
-  noMatch: { title: 'Keine Treffer', message: 'Versuchen Sie weniger Wörter oder ein anderes Gehalt.' },
+  noMatch: {
+    title: 'Keine Treffer',
+    message: 'Versuchen Sie es mit weniger Wörtern oder einem anderen Gehalt.',
+  },
   vacancy: {
     plural: 'Stellen',
     single: 'Stelle',
@@ -52,7 +55,7 @@ export const jobs = {
     text: 'Erfahrung',
     author: 'Bewerber',
     dated: 'Aktualisiert',
-    note: 'Jedes Mitglied, das sich als Arbeitgeber ausweist, kann Ihr Profil mit Name und Telefonnummer lesen. Sie können es jederzeit verbergen.',
+    note: 'Jedes Mitglied, das sein Konto als Arbeitgeber kennzeichnet, kann Ihr Profil mit Namen und Telefonnummer lesen. Sie können es jederzeit verbergen.',
   },
   fields: {
     title: 'Stellentitel',

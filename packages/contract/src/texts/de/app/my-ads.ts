@@ -49,7 +49,7 @@ export const myAds = {
   confirm: {
     discard: {
       title: 'Diese Änderung verwerfen?',
-      message: '„{{title}}“ bleibt so, wie es freigegeben wurde.',
+      message: '„{{title}}“ bleibt in der freigegebenen Fassung.',
       done: 'Änderung verworfen',
     },
     sold: {
@@ -69,6 +69,6 @@ export const myAds = {
   },
   sent: {
     title: 'Zur Prüfung gesendet',
-    message: 'Sie erfahren im Postfach, sobald die Anzeige online ist.',
+    message: 'Sobald die Anzeige online ist, erfahren Sie es im Postfach.',
   },
 };

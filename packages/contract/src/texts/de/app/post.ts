@@ -12,7 +12,7 @@ export const post = {
   stopped: {
     deleted:
       'Diese Anzeige wurde anderswo gelöscht. Was Sie hier sehen, ist jetzt ein Entwurf, den Sie neu aufgeben können.',
-    posted: 'Dieser Entwurf wurde schon gesendet. Speichern ändert jetzt diese Anzeige.',
+    posted: 'Dieser Entwurf wurde schon gesendet. Wenn Sie speichern, ändern Sie die gesendete Anzeige.',
   },
   steps: {
     category: {
@@ -20,7 +20,11 @@ export const post = {
       hint: 'Eine Zeile genügt, die Details füllen wir aus.',
       next: 'Weiter: Details',
     },
-    details: { title: 'Die Details', hint: '{{scope}}. Danach wird gefiltert.', next: 'Weiter: Fotos' },
+    details: {
+      title: 'Die Details',
+      hint: '{{scope}}. Interessenten filtern nach diesen Angaben.',
+      next: 'Weiter: Fotos',
+    },
     photos: {
       title: 'Fotos hinzufügen',
       hint: 'Das erste ist das Titelbild. Zum Sortieren halten und ziehen.',
@@ -49,8 +53,8 @@ export const post = {
     unknown: 'Das erkennen wir noch nicht. Wählen Sie eine Kategorie',
   },
   rejected: 'Begründung der Moderation: {{reason}}',
-  similarPrices: '{{count}} ähnliche Anzeigen verlangen meist {{low}} bis {{high}}.',
-  similarPrice: '{{count}} ähnliche Anzeigen verlangen meist {{low}}.',
+  similarPrices: 'In {{count}} ähnlichen Anzeigen liegt der Preis meist bei {{low}} bis {{high}}.',
+  similarPrice: 'In {{count}} ähnlichen Anzeigen liegt der Preis meist bei {{low}}.',
   powerHint: 'Kilowatt gehen auch, etwa 110 kW.',
   monthExample: 'MM/JJJJ',
   unlistedDistrict: 'Die Stadt hat keinen Stadtteil dieses Namens.',
@@ -67,9 +71,9 @@ export const post = {
     title: 'Titel',
     description: 'Beschreibung',
     descriptionHint: 'Zustand, Vorgeschichte, Zubehör …',
-    priceType: 'Art des Preises',
+    priceType: 'Preisart',
     price: 'Preis',
-    'rent-month': 'Miete im Monat',
+    'rent-month': 'Miete pro Monat',
     'rent-day': 'Miete pro Tag',
     phone: 'Telefon',
     phoneHint: 'Sichtbar, solange die Anzeige online ist.',
@@ -103,8 +107,8 @@ export const post = {
     tooMany: 'Eine Anzeige kann {{max}} Fotos haben. Die übrigen wurden weggelassen.',
     unreadable: 'Eine Datei ließ sich nicht als Bild lesen. Wählen Sie ein JPEG oder PNG.',
     noCamera:
-      'Die Kamera ist nicht verfügbar. Erlauben Sie sie in den Einstellungen oder wählen Sie vorhandene Fotos.',
-    lost: 'Es ist nicht mehr auf diesem Gerät. Entfernen Sie es und fügen Sie es neu hinzu.',
+      'Die Kamera ist nicht verfügbar. Erlauben Sie den Zugriff in den Einstellungen oder wählen Sie vorhandene Fotos.',
+    lost: 'Das Foto ist nicht mehr auf diesem Gerät. Entfernen Sie es und fügen Sie es neu hinzu.',
     failed: 'Ein Foto wurde nicht hochgeladen, deshalb bleibt Ihre Anzeige ein Entwurf. {{cause}}',
     failedInEdit:
       'Ein Foto wurde nicht hochgeladen, deshalb sind Ihre Änderungen noch nicht gespeichert. {{cause}}',
@@ -116,5 +120,5 @@ export const post = {
     draft: 'Entwurf für später schreiben',
     edit: 'Änderungen für später vorbereiten',
   },
-  banned: 'Ihr Konto kann nicht inserieren',
+  banned: 'Ihr Konto ist für Anzeigen gesperrt',
 };

@@ -3,7 +3,7 @@ export const saved = {
   tabs: { ads: 'Anzeigen', searches: 'Suchen', places: 'Orte' },
   browse: 'Anzeigen ansehen',
   noAds: 'Noch keine gemerkten Anzeigen',
-  noAdsHint: 'Tippen Sie bei einer Anzeige auf das Herz, um sie hier zu behalten.',
+  noAdsHint: 'Tippen Sie bei einer Anzeige auf das Herz, um sie sich zu merken.',
   gone: '„{{title}}“ wurde aus den Anzeigen entfernt.',
   sellerLeft: 'Eine Anzeige wurde entfernt, weil ihr Anbieter sein Konto gelöscht hat.',
   noSearches: 'Noch keine gespeicherten Suchen',

@@ -19,7 +19,7 @@ export const tickets = {
   moved: 'Das Kino hat diese Vorstellung verlegt. Bisher: {{time}}.',
   cancelled: 'Diese Vorstellung fällt aus.',
   cancelledPaid:
-    'Diese Vorstellung fällt aus. Nennen Sie dem Kino Ihre Bestellnummer, um eine Erstattung zu erbitten.',
+    'Diese Vorstellung fällt aus. Wenden Sie sich für eine Erstattung mit Ihrer Bestellnummer an das Kino.',
   pay: 'Bezahlen',
   remove: {
     action: 'Entfernen',
@@ -28,7 +28,7 @@ export const tickets = {
     confirm: 'Bestellung entfernen',
   },
   seeMine: 'Zu meinen Tickets',
-  status: { paid: 'Bezahlt', pending: 'Ausstehend', failed: 'Gescheitert' },
+  status: { paid: 'Bezahlt', pending: 'Ausstehend', failed: 'Fehlgeschlagen' },
   notes: {
     paid: 'Zeigen Sie im Kino die Bestellnummer. Sie bleibt auch offline lesbar.',
     awaited: 'Wir warten darauf, dass das Kino Ihre Zahlung bestätigt …',

@@ -54,7 +54,7 @@ export const moderation = {
   },
   target: { news: 'Artikel', event: 'Veranstaltung', report: 'Fotoserie', organisation: 'Ort' },
   refiling: {
-    done: 'Die Moderation hat die Anzeige nach {{place}} verschoben.',
+    done: 'Die Moderation hat die Anzeige nach „{{place}}“ verschoben.',
     unfit:
       'Die Angaben dieser Anzeige passen nicht zu dieser Unterkategorie. Lehnen Sie sie ab, damit der Anbieter sie berichtigen kann.',
   },

@@ -25,7 +25,7 @@ Ihre E-Mail-Adresse dient der Anmeldung, und nur die Moderation sieht sie. Ihr S
 # Ihr Konto löschen
 Sie können Ihr Konto in der App unter „Mehr“ oder auf dieser Website löschen. Damit wird all das sofort entfernt.
 
-Eine Sperre überdauert das Konto. Der Stadtführer behält dann einen mit einem Schlüssel gebildeten Hashwert der E-Mail-Adresse und, verschlüsselt, den Grund der Sperre, damit auch ein neues Konto mit dieser Adresse gesperrt ist. Er behält außerdem solche Hashwerte der Telefonnummern eines gesperrten Mitglieds sowie der Telefonnummer und des Textes eines entfernten Beitrags, um die Moderation darauf hinzuweisen, wenn sie wiederkehren. Ein solcher Hashwert erkennt eine erneute Eingabe wieder, enthält aber weder die Adresse noch die Nummer oder den Text selbst.`,
+Eine Sperre bleibt auch nach dem Löschen des Kontos bestehen. Der Stadtführer behält dann einen mit einem Schlüssel gebildeten Hashwert der E-Mail-Adresse und, verschlüsselt, den Grund der Sperre, damit auch ein neues Konto mit dieser Adresse gesperrt ist. Er behält außerdem solche Hashwerte der Telefonnummern eines gesperrten Mitglieds sowie der Telefonnummer und des Textes eines entfernten Beitrags, um die Moderation darauf hinzuweisen, wenn sie wiederkehren. Ein solcher Hashwert erkennt eine erneute Eingabe wieder, enthält aber weder die Adresse noch die Nummer oder den Text selbst.`,
   },
   contact: {
     title: 'Kontakt',

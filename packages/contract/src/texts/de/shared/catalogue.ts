@@ -65,7 +65,7 @@ export const catalogue = {
     operatingWeight: 'Einsatzgewicht',
     emissionClass: 'Abgasnorm',
     condition: 'Zustand',
-    deal: 'Angebot',
+    deal: 'Angebotsart',
     rooms: 'Zimmer',
     area: 'Fläche',
     floor: 'Etage',

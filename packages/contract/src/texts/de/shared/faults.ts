@@ -26,7 +26,7 @@ export const faults = {
   phone: 'Geben Sie eine vollständige Telefonnummer mit Vorwahl ein',
   noSuchPhone: 'Diese Telefonnummer kann es nicht geben. Prüfen Sie, ob eine Ziffer fehlt oder falsch ist',
   district: 'Wählen Sie einen Stadtteil aus der Liste',
-  phoneExtension: 'Geben Sie die Nummer ohne Nebenstelle ein',
+  phoneExtension: 'Geben Sie die Nummer ohne Durchwahl ein',
   category: 'Wählen Sie eine Kategorie',
   subcategory: 'Wählen Sie eine Unterkategorie dieser Kategorie',
   choice: 'Wählen Sie aus: {{options}}',

@@ -16,6 +16,6 @@ export const posts = {
     offensive: 'Anstößig',
     spam: 'Spam oder doppelt',
     misleading: 'Irreführend',
-    other: 'Etwas anderes',
+    other: 'Sonstiges',
   },
 };
