@@ -36,8 +36,9 @@ async function run([command, ...words]: string[]) {
   }
   if (command === 'texts' && file && rest.length === 0) {
     const { city, texts } = readSettings('start', process.env);
-    // Never over a translation that is already there.
-    writeFileSync(file, writeTexts(city.locale, texts), { flag: 'wx' });
+    if (existsSync(file))
+      throw new OperatorError(`${file} is there already, and may hold a translation. Name a new file.`);
+    writeFileSync(file, writeTexts(city.locale, texts));
     return console.log(`Wrote ${file}. Translate it, and name it in TEXTS_FILE.`);
   }
   throw new OperatorError(USAGE);

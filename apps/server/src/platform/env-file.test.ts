@@ -23,6 +23,11 @@ test.each([
 test.each([
   ['is in UTF-16', Buffer.from('\uFEFFDATA_DIR=/city', 'utf16le'), /^\.env is in UTF-16/],
   [
+    'has a value in Windows-1252',
+    Buffer.from('SITE_NAME=Kölner Bote', 'latin1'),
+    /^SITE_NAME .* not in UTF-8/,
+  ],
+  [
     'has a key that # cuts short',
     `BACKOFFICE_KEY=x#${'9fK2'.repeat(10)}`,
     /BACKOFFICE_KEY: must be at least 32.*quotes/,

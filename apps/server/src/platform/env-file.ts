@@ -6,5 +6,9 @@ import { OperatorError } from './problem';
 export function readEnvFile(path: string) {
   const bytes = readFileSync(path);
   if (bytes.includes(0)) throw new OperatorError(`${path} is in UTF-16. Save it as UTF-8.`);
-  return parse(bytes);
+  const settings = parse(bytes);
+  const garbled = Object.keys(settings).find((name) => settings[name]?.includes('\uFFFD'));
+  if (garbled)
+    throw new OperatorError(`${garbled} cannot be read, since ${path} is not in UTF-8. Save it as UTF-8.`);
+  return settings;
 }

@@ -33,6 +33,8 @@ test('with only the storage settings, a real city imports as itself, backs up, a
   const item = '<item><title>Brücke</title><pubDate>Tue, 15 Dec 2026 10:00:00</pubDate></item>';
   writeFileSync(feed, `<rss version="2.0"><channel>${item}</channel></rss>`);
   await perform('import', feed, storage);
+  writeFileSync(feed, '{}');
+  await expect(perform('import', feed, storage)).rejects.toThrow('Anbieter-Feed');
   await perform('backup', backup, storage);
   await perform('restore', backup, restored);
 

@@ -1,10 +1,12 @@
 // The database remembers whose it is, so that a lost or changed setting cannot alter what its content means.
 import type { City } from '@city-guide/contract/common/city';
+import { speak } from '@city-guide/contract/texts/translator';
 import type { Db } from '../schema/tables';
 import type { Context } from './context';
 import { createSearchLanguage } from './language/language';
 import { OperatorError } from './problem';
 import { readStoredValue, writeStoredValue } from './stored-values';
+import { readTexts } from './texts-file';
 
 /** A real city's settings as JSON. Empty for one of release 0.1.0, which did not record them. */
 const CITY = 'real-city';
@@ -42,5 +44,12 @@ export async function inStoredCity(context: Context): Promise<Context> {
   const stored = context.settings.city.isSample && (await readStoredValue(context.db, CITY));
   if (!stored) return context;
   const city = JSON.parse(stored) as City;
-  return { ...context, settings: { ...context.settings, city }, language: createSearchLanguage(city.locale) };
+  // The back office shows what the command reports.
+  const { texts } = readTexts(city.locale, context.settings.TEXTS_FILE);
+  speak({ locale: city.locale, texts });
+  return {
+    ...context,
+    settings: { ...context.settings, city, texts },
+    language: createSearchLanguage(city.locale),
+  };
 }
