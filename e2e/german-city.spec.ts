@@ -12,7 +12,7 @@ import { expectWithinScreen, expectWordsWhole } from './support/layout';
 import { appRoutes, routeAddresses } from './support/routes';
 import { typeInto } from './support/typing';
 
-const SITE_NAME = 'Kiezblatt';
+const SITE_NAME = 'Neuköllner Kiezblatt am Sonntagmorgen';
 
 test.use({
   settings: { ...BERLIN, SITE_NAME, SITE_LOGO: resolve('apps/mobile/assets/icon.png') },
@@ -91,17 +91,32 @@ test('the filters and the form hold in German, and take German numbers', async (
   await expectGermanToHold(page);
 });
 
+test('a flat’s form has a decimal comma, and its nouns keep their capitals', async ({ page }) => {
+  await page.goto('/post');
+  await typeInto(field(page, german.post.steps.category.title), '2,5-Zimmer-Wohnung, 72,5 m²');
+  await expect(shown(page, /^72,5\sm²$/)).toBeVisible();
+  await button(page, german.post.line.confirm).click();
+  await expect(field(page, 'Zimmer')).toHaveValue('2,5');
+  await expect(button(page, /^Weitere Details: Etage/)).toBeVisible();
+  await field(page, 'Fläche').press('End');
+  await field(page, 'Fläche').press('4');
+  await field(page, 'Fläche').blur();
+  await expect(field(page, 'Fläche')).toHaveValue('72,54');
+});
+
 test('the site’s name and logo are on Home and in link previews', async ({ page, request }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: SITE_NAME })).toBeVisible();
   await expect(page.locator('img[src*="logo"]')).toBeVisible();
+  await expectWordsWhole(page, [SITE_NAME]);
   await expect(page.locator('html')).toHaveAttribute('lang', /^de/);
 
   await page.goto('/classifieds?q=wohnung');
   await expect(cards(page)).toHaveText([/565\s€ im Monat/]);
 
   for (const path of ['/', addresses['/ads/[id]']]) {
-    const html = await (await request.get(path)).text();
+    // A messenger may read only the start of a page.
+    const html = (await (await request.get(path)).text()).slice(0, 4000);
     expect(html).toContain(`<meta property="og:site_name" content="${SITE_NAME}"`);
     expect(html).toMatch(/<meta property="og:image" content="[^"]*logo/);
   }

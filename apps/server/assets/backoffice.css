@@ -95,6 +95,9 @@
   background: var(--card);
   box-shadow: 0 -1px 0 var(--line);
 }
+.approval .button {
+  padding-inline: 12px;
+}
 .approval button {
   flex: 1;
 }

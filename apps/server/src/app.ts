@@ -102,7 +102,7 @@ export const MODULES: Module[] = Object.values({
   ads: { api: [publicAdRoutes, ownerAdRoutes], tasks: [expireAds, lapseEarlierPrices], head: adLinkPreview },
   saved: { api: [savedAdRoutes, savedSearchRoutes] },
 
-  city: { api: [cityRoutes], head: textsHead },
+  city: { api: [cityRoutes], pageData: textsHead },
   feed: { api: [feedRoutes], tasks: PULL_TASKS, prepare: [pullSoon] },
   guide: {
     api: [
@@ -120,7 +120,7 @@ export const MODULES: Module[] = Object.values({
       favouriteRoutes,
     ],
     prepare: [reindexPlaces],
-    head: emergencyNumbersHead,
+    pageData: emergencyNumbersHead,
   },
   jobs: { api: [vacancyRoutes, resumeRoutes], tasks: [expireVacancies], prepare: [reindexJobs] },
   tickets: {

@@ -38,7 +38,7 @@ export function Field({ label, optional, hint, error, children }: FieldProps & {
 
 export type TextFieldProps = FieldProps & InputBoxProps & { unit?: string };
 
-/** With a `unit` it holds an amount, whose digits are shown grouped. */
+/** With a `unit` or a decimal keypad it holds an amount, which is shown as the city writes it. */
 export function TextField({ label, optional, hint, error, unit, ...input }: TextFieldProps) {
   const grouped = useGroupedDigits(input);
   return (
@@ -54,7 +54,7 @@ export function TextField({ label, optional, hint, error, unit, ...input }: Text
           ) : undefined
         }
         {...input}
-        {...(unit && grouped)}
+        {...((unit || input.inputMode === 'decimal') && grouped)}
       />
     </Field>
   );

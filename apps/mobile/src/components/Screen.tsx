@@ -19,7 +19,7 @@ type Props = {
   title?: string;
   /** Shows Back. An address says where it leads when the screen was opened from a link. */
   back?: true | Href;
-  /** Replaces Back and the title. */
+  /** Replaces Back. A title beside it has less room, and is smaller. */
   leading?: ReactNode;
   actions?: ReactNode;
   /** Stays under the title while the content scrolls. */
@@ -31,6 +31,7 @@ export function Screen({ title, back, leading, actions, toolbar, children }: Pro
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [small, large] = leading ? (['heading', 'title'] as const) : (['title', 'display'] as const);
   const offline = useAppSelector((state) => state.outages.onScreen > 0);
 
   return (
@@ -49,9 +50,9 @@ export function Screen({ title, back, leading, actions, toolbar, children }: Pro
             {leading}
             {title !== undefined && (
               <Heading
-                variant={width < NARROW ? 'title' : 'display'}
+                variant={width < NARROW ? small : large}
                 aria-level={1}
-                numberOfLines={2}
+                numberOfLines={leading ? 3 : 2}
                 maxFontSizeMultiplier={1.4}
                 style={look.title}
               >

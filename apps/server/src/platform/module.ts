@@ -27,4 +27,6 @@ export type Module = {
   prepare?: ((context: Context) => Promise<string[] | void> | string[])[];
   /** Elements for the head of the web app's page at this path. */
   head?: (context: Context, path: string) => Promise<ComponentChild>;
+  /** Elements that the web app reads from its page. They come last, since a link preview may read only the start. */
+  pageData?: (context: Context) => Promise<ComponentChild>;
 };

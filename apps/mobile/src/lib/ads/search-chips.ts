@@ -37,7 +37,7 @@ function rangeChip(
   if (!min && !max) return [];
   const shape = min && max ? 'between' : min ? 'from' : 'upTo';
   const value = min && min === max ? min : t(`chips.${shape}`, { min, max });
-  const isSelfEvident = !label || (min === max && value.toLowerCase().includes(label.toLowerCase()));
+  const isSelfEvident = !label || value.toLowerCase().includes(label.toLowerCase());
   const without = { ...search, [`${name}Min`]: [], [`${name}Max`]: [] };
   return [{ key: name, label: isSelfEvident ? value : t('chips.named', { label, value }), without }];
 }

@@ -58,6 +58,7 @@ test.each([
   ['yearMin=2020', 'From 2020'],
   ['mileageMin=0&mileageMax=50000', '0 km–50,000 km'],
   ['roomsMin=2&roomsMax=2', '2 rooms'],
+  ['roomsMin=2.5', 'From 2.5 rooms'],
   ['payloadMin=18000', 'Payload: From 18 t'],
 ])('%s reads as "%s"', (query, label) => {
   expect(filterChips(parseSearch(query), format).map((chip) => chip.label)).toEqual([label]);

@@ -34,9 +34,10 @@ export async function serveWebApp(app: App, context: Context, modules: Module[])
   app.setNotFoundHandler(async (request, reply) => {
     const [path = '/'] = request.url.split('?');
     if (!['GET', 'HEAD'].includes(request.method) || NOT_SCREENS.test(path)) throw notFound('address');
-    const [page, ...extras] = await Promise.all([
+    const [page, extras, data] = await Promise.all([
       readFile(`${root}/index.html`, 'utf8'),
-      ...modules.map((module) => module.head?.(context, path)),
+      Promise.all(modules.map(async (module) => module.head?.(context, path))),
+      Promise.all(modules.map(async (module) => module.pageData?.(context))),
     ]);
     // The first title and picture count, so a module's own win over the site's.
     const head = render(
@@ -45,6 +46,7 @@ export async function serveWebApp(app: App, context: Context, modules: Module[])
         <title>{site.name}</title>
         <meta property="og:site_name" content={site.name} />
         {site.logo && <meta property="og:image" content={publicUrl + site.logo.url} />}
+        {data}
       </>,
     );
     return reply
