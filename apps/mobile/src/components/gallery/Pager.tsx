@@ -37,6 +37,8 @@ export function Pager({ urls, index, onIndexChange, renderPage, locked, style }:
         scrollEventThrottle={32}
         onContentSizeChange={align}
         onScroll={({ nativeEvent }) => {
+          // On the web a last event comes 100 ms late, and a pager that has closed by then reads as at its start.
+          if (!scroller.current) return;
           const nearest = Math.round(nativeEvent.contentOffset.x / width);
           if (nearest === swipedTo.current || !urls[nearest]) return;
           swipedTo.current = nearest;
