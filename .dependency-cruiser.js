@@ -35,7 +35,7 @@ const rules = [
   ),
   ...layers(`${SERVER}/modules/guide/feed`, '.', 'reading'),
   ...layers(`${SERVER}/modules/members`, 'sign-in notices blocks policies posts', 'accounts', 'audit'),
-  ...layers(`${SERVER}/modules/board/search`, '.', 'memory', 'reader'),
+  ...layers(`${SERVER}/modules/board/search`, '.', 'proposal', 'finding', 'live', 'memory', 'reader'),
   ...layers(`${SERVER}/platform`, 'pages', 'http database photo-store', '.', 'language'),
   ...layers(`${SERVER}/demo`, 'sample-ads sample-city', '.'),
   ...layers(`${SERVER}/schema`, '. migrations'),

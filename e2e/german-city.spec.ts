@@ -114,6 +114,7 @@ test('the site’s name and logo are on Home and in link previews', async ({ pag
   await page.goto('/classifieds?q=wohnung');
   await expect(cards(page)).toHaveText([/565\s€ im Monat/]);
 
+  expect(await (await request.get('/')).text()).toContain('<noscript>Schalten Sie');
   for (const path of ['/', addresses['/ads/[id]']]) {
     // A messenger may read only the start of a page.
     const html = (await (await request.get(path)).text()).slice(0, 4000);

@@ -1,9 +1,9 @@
 import { NO_FILTERS } from '@city-guide/contract/board/filters';
 import { shippedTexts } from '@city-guide/contract/texts/languages';
 import { AdIndex } from '../modules/board/search/memory/ad-index';
-import { pageOf } from '../modules/board/search/page';
+import { pageOf } from '../modules/board/search/finding/page';
 import { createLexicon } from '../modules/board/search/reader/lexicon';
-import { select } from '../modules/board/search/selection';
+import { select } from '../modules/board/search/finding/selection';
 import { createSearchLanguage } from '../platform/language/language';
 
 /** The search index of some ads, without a server: for the many cases of what a query means. */

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { App, Module } from '../module';
 import { packagePath } from '../paths';
 import { notFound } from '../problem';
+import { say } from '../texts';
 
 // No screen has a dot in its first part, as /sitemap.xml and /.well-known do.
 const NOT_SCREENS = /^\/((api|demo|backoffice|photos|_expo|assets)(\/|$)|[^/.]*\.)/;
@@ -56,7 +57,8 @@ export async function serveWebApp(app: App, context: Context, modules: Module[])
       .send(
         page
           .replace('lang="en"', `lang="${translator.resolvedLanguage}"`)
-          .replace(/<title>.*?<\/title>/, () => head),
+          .replace(/<title>.*?<\/title>/, () => head)
+          .replace(/<noscript>.*?<\/noscript>/s, () => render(<noscript>{say('pages:noScript')}</noscript>)),
       );
   });
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { boardOf, sofa, truck } from '../../../test/board';
 import { serverForTests } from '../../../test/server';
-import { currentIndex } from './follower';
+import { currentIndex } from './live/follower';
 
 const server = serverForTests();
 const board = boardOf(server);

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sofa, truck } from '../../../test/board';
 import { boardInMemory } from '../../../test/board-in-memory';
-import { countsOf } from './counts';
-import { suggest } from './suggestions';
+import { countsOf } from './finding/counts';
+import { suggest } from './finding/suggestions';
 
 const car = (title, [make, model, year, mileageKm], price, attributes = {}, fields = {}) =>
   truck({

@@ -1,13 +1,13 @@
 import { route } from '../../../platform/http/route';
 import type { Routes } from '../../../platform/module';
-import { priceGuide } from './asking-prices';
-import { viewBoard } from './board-view';
-import { countsOf } from './counts';
-import { pageOf } from './page';
+import { priceGuide } from './proposal/asking-prices';
+import { viewBoard } from './live/board-view';
+import { countsOf } from './finding/counts';
+import { pageOf } from './finding/page';
 import { propose } from './proposal/propose';
 import { rewrite, type Need } from './reader/read-query';
-import { select, type Selection } from './selection';
-import { suggest } from './suggestions';
+import { select, type Selection } from './finding/selection';
+import { suggest } from './finding/suggestions';
 
 /** How the words were taken, so that a wrong reading can be seen and undone. */
 function readingOf({ query }: Selection) {

@@ -1,4 +1,5 @@
 export const pages = {
+  noScript: 'Schalten Sie JavaScript ein, um diese Website zu nutzen.',
   error: {
     notFound: 'Nicht gefunden',
     failed: 'Das hat nicht geklappt',

@@ -183,7 +183,7 @@ export const words = {
     deal: {
       sale: 'kaufen, Kauf, zu verkaufen, verkaufen, verkaufe, Verkauf',
       'rent-month':
-        'mieten, Miete, zu vermieten, vermieten, Vermietung, pachten, Pacht, monatlich, pro Monat, im Monat',
+        'mieten, Miete, Kaltmiete, Warmmiete, zu vermieten, vermieten, Vermietung, pachten, Pacht, monatlich, pro Monat, im Monat',
       'rent-day': 'mieten, Miete, zur Miete, zu vermieten, tageweise, Kurzzeitmiete, pro Nacht',
     },
     floor: { 0: 'EG, Parterre' },

@@ -1,5 +1,6 @@
 /** The public pages outside the app. `terms.text` has the format of `TERMS_FILE`, which replaces it. */
 export const pages = {
+  noScript: 'Turn on JavaScript to use this site.',
   error: {
     notFound: 'Not found',
     failed: 'That did not work',

@@ -13,7 +13,7 @@ import {
 } from '@city-guide/contract/board/scope';
 import type { City } from '@city-guide/contract/common/city';
 import { rounded } from '@city-guide/contract/common/typed-number';
-import type { BoardView } from '../board-view';
+import type { BoardView } from '../live/board-view';
 import { tagOf } from '../reader/criteria';
 import { readTitle, runsOf, voteByTitles, type Part, type Title } from './title';
 import { namedSubcategory, vehicleIn } from './vehicle';

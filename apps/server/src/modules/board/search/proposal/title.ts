@@ -1,11 +1,11 @@
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
-import type { BoardView } from '../board-view';
+import type { BoardView } from '../live/board-view';
 import type { Group } from '../memory/ad-index';
 import type { AdSet } from '../memory/postings';
 import { tagOf, type Criterion } from '../reader/criteria';
 import type { Phrases } from '../reader/phrases';
 import type { Need } from '../reader/read-query';
-import { readOnBoard } from '../understanding';
+import { readOnBoard } from '../finding/understanding';
 
 const LONGEST_NAME = 5;
 const CLEAR_MAJORITY = 0.8;

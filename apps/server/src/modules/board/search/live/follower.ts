@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '../../../platform/context';
-import { showProgress } from '../../../platform/progress';
+import type { Context } from '../../../../platform/context';
+import { showProgress } from '../../../../platform/progress';
 import { BATCH, changesFrom, lastChange, listedAfter, listedAmong } from './change-log';
-import { AdIndex } from './memory/ad-index';
-import { createLexicon } from './reader/lexicon';
+import { AdIndex } from '../memory/ad-index';
+import { createLexicon } from '../reader/lexicon';
 
 const TOLERATED_SPENT_SLOTS = 10_000;
 

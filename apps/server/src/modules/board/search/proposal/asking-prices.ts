@@ -3,10 +3,10 @@ import type { AdContent } from '@city-guide/contract/board/ad-input';
 import type { AdFilters } from '@city-guide/contract/board/filters';
 import { canonicalMake } from '@city-guide/contract/board/makes';
 import type { PriceGuideQuery } from '@city-guide/contract/board/posting-help';
-import type { Context } from '../../../platform/context';
-import { viewBoard, type BoardView } from './board-view';
-import { firstSlots } from './look-ups';
-import { readTitle } from './proposal/title';
+import type { Context } from '../../../../platform/context';
+import { viewBoard, type BoardView } from '../live/board-view';
+import { firstSlots } from '../finding/look-ups';
+import { readTitle } from './title';
 
 const SAMPLE = 300;
 const FEWEST_TO_COMPARE = 5;

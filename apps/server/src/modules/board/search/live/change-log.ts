@@ -1,10 +1,10 @@
 // Triggers on `ads` and `members` write the log, so no change to what is listed can go past it.
 import { MINUTE } from '@city-guide/contract/common/durations';
 import { sql } from 'kysely';
-import { prepared } from '../../../platform/database/prepared';
-import type { TimedTask } from '../../../platform/scheduler';
-import type { Db } from '../../../schema/tables';
-import { hasUnbannedAuthor } from '../../members/posts/authors';
+import { prepared } from '../../../../platform/database/prepared';
+import type { TimedTask } from '../../../../platform/scheduler';
+import type { Db } from '../../../../schema/tables';
+import { hasUnbannedAuthor } from '../../../members/posts/authors';
 
 export const BATCH = 2000;
 const KEPT_CHANGES = 20_000;

@@ -1,9 +1,9 @@
 import { AD_SORTS, usefulSorts, type AdSort } from '@city-guide/contract/board/sorts';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { z } from 'zod';
-import { WrittenItems } from '../../../platform/http/serializer';
-import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../platform/paging';
-import { firstOf } from './memory/ranking';
+import { WrittenItems } from '../../../../platform/http/serializer';
+import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../../platform/paging';
+import { firstOf } from '../memory/ranking';
 import type { Selection } from './selection';
 
 /** Below the negative of any price or mileage, for the ads that have none. */

@@ -4,11 +4,11 @@ import { spellingKey } from '@city-guide/contract/board/makes';
 import type { WithAttributes } from '@city-guide/contract/board/scope';
 import { INTENTS } from '@city-guide/contract/board/states';
 import { adCardSchema } from '@city-guide/contract/board/views';
-import type { Context } from '../../../platform/context';
-import type { AdRow } from '../../../schema/board';
-import { viewBoard, type BoardView } from './board-view';
-import { sellerTag } from './memory/ad-index';
-import { firstOf } from './memory/ranking';
+import type { Context } from '../../../../platform/context';
+import type { AdRow } from '../../../../schema/board';
+import { viewBoard, type BoardView } from '../live/board-view';
+import { sellerTag } from '../memory/ad-index';
+import { firstOf } from '../memory/ranking';
 import { select } from './selection';
 
 const SIMILAR_SHOWN = 8;

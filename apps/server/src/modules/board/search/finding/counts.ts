@@ -1,9 +1,9 @@
 import { isRange, offeredFilters, parameterOf } from '@city-guide/contract/board/scope';
 import type { AdFacets } from '@city-guide/contract/board/finding';
 import { wayToMore } from './loosening';
-import type { Group } from './memory/ad-index';
-import type { Choice } from './memory/facts';
-import { tagOf } from './reader/criteria';
+import type { Group } from '../memory/ad-index';
+import type { Choice } from '../memory/facts';
+import { tagOf } from '../reader/criteria';
 import { needsAll, type Selection } from './selection';
 
 /** A facet lists its commonest values, and always the chosen ones. */

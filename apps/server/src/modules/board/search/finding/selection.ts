@@ -1,10 +1,10 @@
 import { ATTRIBUTES } from '@city-guide/contract/board/catalogue';
 import type { AdFilters } from '@city-guide/contract/board/filters';
 import { parameterOf } from '@city-guide/contract/board/scope';
-import type { BoardView } from './board-view';
-import { sellerTag, WANTED, WITH_PHOTOS } from './memory/ad-index';
-import type { AdSet } from './memory/postings';
-import { tagOf, type Criterion } from './reader/criteria';
+import type { BoardView } from '../live/board-view';
+import { sellerTag, WANTED, WITH_PHOTOS } from '../memory/ad-index';
+import type { AdSet } from '../memory/postings';
+import { tagOf, type Criterion } from '../reader/criteria';
 import { understand, type Understanding } from './understanding';
 
 /** What some filters find. The page, the counts and all else about them are read from this. */

@@ -4,10 +4,10 @@ import type { Suggestion } from '@city-guide/contract/board/finding';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { MAKE_ALIASES } from '@city-guide/contract/board/makes';
 import { KINDS } from '@city-guide/contract/board/scope';
-import { say } from '../../../platform/texts';
-import type { BoardView } from './board-view';
-import type { Group } from './memory/ad-index';
-import { tagOf, type Criterion } from './reader/criteria';
+import { say } from '../../../../platform/texts';
+import type { BoardView } from '../live/board-view';
+import type { Group } from '../memory/ad-index';
+import { tagOf, type Criterion } from '../reader/criteria';
 import { select } from './selection';
 
 const SHOWN = 6;

@@ -1,9 +1,9 @@
-import { normalText } from '../../../platform/language/tokens';
-import type { BoardView } from './board-view';
-import type { AdSet } from './memory/postings';
-import { firstOf } from './memory/ranking';
-import { tagOf, type Criterion } from './reader/criteria';
-import { readQuery, rewrite, type Need, type Reading } from './reader/read-query';
+import { normalText } from '../../../../platform/language/tokens';
+import type { BoardView } from '../live/board-view';
+import type { AdSet } from '../memory/postings';
+import { firstOf } from '../memory/ranking';
+import { tagOf, type Criterion } from '../reader/criteria';
+import { readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
 import { guessesFor, namesMisspeltAs } from './typos';
 
 const MAX_TYPOS = 3;

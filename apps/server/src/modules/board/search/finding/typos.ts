@@ -1,5 +1,5 @@
-import type { BoardView } from './board-view';
-import { isOneTypoApart } from './reader/one-typo';
+import type { BoardView } from '../live/board-view';
+import { isOneTypoApart } from '../reader/one-typo';
 
 const SHORTEST_MISTYPED = 4;
 /** In a shorter word, another first letter makes another word: "tent" is no typo for "rent". */
