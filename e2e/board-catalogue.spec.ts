@@ -53,6 +53,25 @@ test('one line starts a truck ad, and the next ad remembers the seller', async (
   await expect(page.getByRole('radio', { name: 'Business seller' })).toBeChecked();
 });
 
+test('a slow proposal leaves the list alone once the seller has touched it', async ({ page, member: _ }) => {
+  const held = [];
+  await page.route('**/ads/proposal*', (route) => held.push(route));
+  await page.goto('/post');
+  await typeInto(field(page, 'What are you selling?'), 'Scania R450');
+  await expect.poll(() => held.at(-1)?.request().url()).toContain('R450');
+  await page.getByRole('radio', { name: 'Buses' }).dispatchEvent('touchstart');
+  const answered = page.waitForResponse(/R450/);
+  await held.at(-1).continue();
+  await page.unrouteAll();
+  await (await answered).finished();
+  await expectAccessible(page);
+  await expect(page.getByRole('radio', { name: 'Buses' })).toBeVisible();
+  await expect(button(page, 'Use these details')).toHaveCount(0);
+
+  await field(page, 'What are you selling?').pressSequentially(' 2016');
+  await expect(button(page, 'Use these details')).toBeVisible();
+});
+
 test('a wanted ad needs no details, and is listed apart', async ({ page, client, member }) => {
   await client.demo('ads', { ads: [truck({ vehicle: { make: 'DAF', model: 'XF 480' } })] });
   await page.goto('/post');

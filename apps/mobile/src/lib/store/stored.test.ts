@@ -10,7 +10,7 @@ const released = (key, savedState = firstState) =>
     Object.entries(JSON.parse(savedState[`persist:${key}`])).map(([name, json]) => [name, JSON.parse(json)]),
   );
 
-const [draft] = released('kept').member.drafts;
+const [draft] = released('kept', secondState).member.drafts;
 const draftsOf = (...drafts) => storedSchema.kept.parse({ member: { drafts } }).member.drafts;
 
 test.each([

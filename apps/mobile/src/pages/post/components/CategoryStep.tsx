@@ -83,8 +83,11 @@ function CategoryCards({ wizard, intent }: { wizard: Wizard; intent: Intent }) {
 export function CategoryStep({ wizard, onResume }: Props) {
   const { t } = useTranslation('post');
   const { title, category } = wizard.draft.values;
-  const { proposal, intent, chooseIntent, isCurrent, isUnknown, confirm } = useProposal(wizard);
+  const { proposal: answer, intent, chooseIntent, isCurrent, isUnknown, confirm } = useProposal(wizard);
   const [isByHand, setByHand] = useState(false);
+  // A slow answer must not move the list from under the seller's finger.
+  const [isBrowsing, setBrowsing] = useState(false);
+  const proposal = isBrowsing ? undefined : answer;
   const isWanted = wizard.draft.values.intent === 'wanted';
 
   return (
@@ -93,7 +96,10 @@ export function CategoryStep({ wizard, onResume }: Props) {
         aria-label={t(isWanted ? 'wanted.title' : 'steps.category.title')}
         placeholder={t(isWanted ? 'wanted.example' : 'line.example')}
         value={title}
-        onChangeText={(text) => wizard.type({ title: text })}
+        onChangeText={(text) => {
+          setBrowsing(false);
+          wizard.type({ title: text });
+        }}
         onSubmitEditing={confirm}
         enterKeyHint="next"
       />
@@ -112,10 +118,10 @@ export function CategoryStep({ wizard, onResume }: Props) {
           style={{ alignSelf: 'center' }}
         />
       ) : (
-        <>
+        <Column gap="md" onTouchStart={() => setBrowsing(!proposal)}>
           <AppText variant="label">{t(isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
           <CategoryCards wizard={wizard} intent={intent} />
-        </>
+        </Column>
       )}
     </Column>
   );
