@@ -40,7 +40,8 @@ export const MAKE_ALIASES: Record<string, string[]> = {
 };
 
 /** What spellings of one name share, whatever their case, accents and separators. */
-export const spellingKey = (name: string) => foldedWords(name).join('') || foldText(name);
+export const spellingKey = (name: string) =>
+  /^[a-z]+$/.test(name) ? name : foldedWords(name).join('') || foldText(name);
 
 export const LISTED_MAKES = [...new Set(Object.values(MAKES).flat())];
 

@@ -31,12 +31,12 @@ const LEAST_DENSE = 512;
 /** The ads that have one thing. Most things have one ad, some a list, and the commonest a set. */
 export type Posting = undefined | number | number[] | AdSet;
 
-/** All that one slot has arrives together. */
+/** A list may name an ad twice, which does no harm and spares a look at its end. */
 export function including(ads: Posting, slot: number): Posting {
   if (ads === undefined || ads === slot) return slot;
   if (typeof ads === 'number') return [ads, slot];
   if (!Array.isArray(ads)) addNewest(ads, slot);
-  else if (ads[ads.length - 1] !== slot && ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
+  else if (ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
     const set = emptySet(slot + 1);
     for (const each of ads) addNewest(set, each);
     return set;
@@ -60,6 +60,8 @@ export function isAnyIn(set: AdSet, ads: Posting): boolean {
 /** The ads that have each key. */
 export class Postings extends Map<string, Posting> {
   add(key: string, slot: number) {
-    this.set(key, including(this.get(key), slot));
+    const before = this.get(key);
+    const after = including(before, slot);
+    if (after !== before) this.set(key, after);
   }
 }

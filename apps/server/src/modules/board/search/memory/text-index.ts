@@ -5,18 +5,22 @@ import { isOneTypoApart } from '../reader/one-typo';
 import { addTo, including, isAnyIn, Postings, type AdSet } from './postings';
 import { Vocabulary, type Word } from './vocabulary';
 
-const PART = { facts: 0, title: 1, description: 2 } as const;
-
 const SHORTEST_MISSPELT = 5;
 
 /** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
-export type Depth = keyof typeof PART;
+export type Depth = 'facts' | 'title' | 'description';
+
+const DOWN_TO = {
+  facts: ['facts'],
+  title: ['facts', 'title'],
+  description: ['facts', 'title', 'description'],
+} as const;
 
 /** Which ads have which words. */
 export class TextIndex {
   readonly vocabulary: Vocabulary;
   /** Neighbouring words as one, for each part. */
-  private readonly pairs = [new Postings(), new Postings(), new Postings()] as const;
+  private readonly pairs = { facts: new Postings(), title: new Postings(), description: new Postings() };
   /** Words of titles, and the names in the same ads' facts that they are one typo from. */
   private readonly nearNames = new Map<string, Set<string>>();
 
@@ -38,31 +42,31 @@ export class TextIndex {
   }
 
   private addPart(slot: number, text: string, depth: Depth): string[] {
-    const part = PART[depth];
     const { words, pairs } = termsOf(
       this.lexicon.language.tokensOf(text),
       depth === 'description' ? 'body' : 'heading',
     );
-    for (const word of words) {
-      const { ads } = this.vocabulary.find(word) ?? this.vocabulary.learn(word);
-      ads[part] = including(ads[part], slot);
+    for (const word of words.map((each) => this.vocabulary.find(each) ?? this.vocabulary.learn(each))) {
+      // Most words are here, and a property is quicker to reach by a fixed name.
+      if (depth === 'description') word.description = including(word.description, slot);
+      else word[depth] = including(word[depth], slot);
     }
-    for (const pair of pairs) this.pairs[part].add(pair, slot);
+    for (const pair of pairs) this.pairs[depth].add(pair, slot);
     return words;
   }
 
   isInAny(set: AdSet, term: string): boolean {
-    const asWord = this.vocabulary.find(term)?.ads ?? [];
-    return (
-      asWord.some((ads) => isAnyIn(set, ads)) || this.pairs.some((pairs) => isAnyIn(set, pairs.get(term)))
+    const word = this.vocabulary.find(term);
+    return DOWN_TO.description.some(
+      (part) => isAnyIn(set, word?.[part]) || isAnyIn(set, this.pairs[part].get(term)),
     );
   }
 
   addTo(set: AdSet, criterion: TextCriterion, depth: Depth) {
     const { words, pairs = [] } = this.meeting(criterion);
-    for (let part = 0, last = PART[depth]; part <= last; part++) {
-      for (const { ads } of words) addTo(set, ads[part]);
-      for (const pair of pairs) addTo(set, this.pairs[part]?.get(pair));
+    for (const part of DOWN_TO[depth]) {
+      for (const word of words) addTo(set, word[part]);
+      for (const pair of pairs) addTo(set, this.pairs[part].get(pair));
     }
   }
 

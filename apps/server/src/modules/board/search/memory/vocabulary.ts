@@ -16,11 +16,7 @@ function gramsOf(text: string): string[] {
 }
 
 /** A word, and the ads that have it in each part of their text. */
-export type Word = {
-  text: string;
-  stem: string;
-  ads: [facts: Posting, title: Posting, description: Posting];
-};
+export type Word = { text: string; stem: string; facts: Posting; title: Posting; description: Posting };
 
 function append(lists: Map<string, Word[]>, key: string, word: Word) {
   const list = lists.get(key);
@@ -44,7 +40,9 @@ export class Vocabulary {
     const word: Word = {
       text,
       stem: this.lexicon.language.stem(text),
-      ads: [undefined, undefined, undefined],
+      facts: undefined,
+      title: undefined,
+      description: undefined,
     };
     this.byText.set(text, word);
     if (!/^\p{L}/u.test(text)) return word;
