@@ -150,8 +150,9 @@ export async function buildApp(context: Context, scheduler: Scheduler): Promise<
   if (context.settings.isDemo) demoControls(app, context, scheduler);
   app.register(
     async (api: App) => {
-      api.addHook('onRequest', async (_request, reply) => {
+      api.addHook('onRequest', (_request, reply, done) => {
         reply.header(ZONE_HEADER, context.settings.city.timeZone);
+        done();
       });
       protectApi(api);
       guardApi(api, context);

@@ -28,18 +28,23 @@ const appliesTo = (attribute: Attribute, kind: Kind) =>
 
 const scopeKey = ({ category, subcategory }: Scope) => `${category ?? ''}/${subcategory ?? ''}`;
 
-// Every search asks for these, so they are worked out once.
-const ATTRIBUTES_BY_SCOPE = new Map<string, Attribute[]>();
+/** Every search asks for these, so they are worked out once for each scope that exists. */
+function oncePerScope(find: (scope: Scope, kinds: Kind[]) => Attribute[]) {
+  const known = new Map<string, Attribute[]>();
+  return (scope: Scope): Attribute[] => {
+    const found = known.get(scopeKey(scope));
+    if (found) return found;
+    const kinds = kindsWithin(scope);
+    const attributes = find(scope, kinds);
+    if (kinds.length > 0) known.set(scopeKey(scope), attributes);
+    return attributes;
+  };
+}
 
 /** The attributes of any kind in the scope. For one kind, these are its form's fields, in order. */
-export function attributesWithin(scope: Scope): Attribute[] {
-  const known = ATTRIBUTES_BY_SCOPE.get(scopeKey(scope));
-  if (known) return known;
-  const kinds = kindsWithin(scope);
-  const attributes = ATTRIBUTES.filter((attribute) => kinds.some((kind) => appliesTo(attribute, kind)));
-  if (kinds.length > 0) ATTRIBUTES_BY_SCOPE.set(scopeKey(scope), attributes);
-  return attributes;
-}
+export const attributesWithin = oncePerScope((_scope, kinds) =>
+  ATTRIBUTES.filter((attribute) => kinds.some((kind) => appliesTo(attribute, kind))),
+);
 
 /** One attribute for each key, with the options of all that share it. */
 export function merged(attributes: readonly Attribute[]): Attribute[] {
@@ -57,13 +62,13 @@ export function merged(attributes: readonly Attribute[]): Attribute[] {
 }
 
 /** The filters that the app offers: a subcategory's own, or those that a whole category or the whole board shares. */
-export function offeredFilters(scope: Scope): Attribute[] {
+export const offeredFilters = oncePerScope((scope) => {
   if (scope.subcategory) return attributesWithin(scope);
   return attributesWithin(scope).filter(
     ({ only, category, isRequired }) =>
       !category || (category === scope.category && !only && (category !== 'transport' || isRequired)),
   );
-}
+});
 
 /** Where an ad holds the attribute, as in `vehicle.year`. It is also the path of the attribute's errors. */
 export const attributePath = ({ inVehicle, key }: Attribute) =>

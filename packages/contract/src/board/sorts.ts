@@ -1,4 +1,4 @@
-import { kindsWithin, type Scope } from './scope';
+import { attributesWithin, type Scope } from './scope';
 
 export const AD_SORTS = [
   'newest',
@@ -12,7 +12,7 @@ export type AdSort = (typeof AD_SORTS)[number];
 
 /** The sorts that mean something here. Any other one gives the newest first. */
 export function usefulSorts(scope: Scope & { q?: string | undefined }): AdSort[] {
-  const hasVehicles = kindsWithin(scope).some((kind) => kind.category === 'transport');
+  const hasVehicles = attributesWithin(scope).some(({ inVehicle }) => inVehicle);
   return AD_SORTS.filter((sort) =>
     sort === 'relevance' ? scope.q : sort === 'year-desc' || sort === 'mileage-asc' ? hasVehicles : true,
   );

@@ -51,11 +51,10 @@ export function countsOf(selection: Selection): AdFacets {
   const byKind = board.index.slots.count(ignoring('subcategory', 'make'));
   const ofMakes = makes ? byKind.filter(([{ make }]) => make && makes.includes(make.tag)) : byKind;
   const found = ofMakes.filter(isInSubcategory);
-  const facets: AdFacets['facets'] = {
-    ...(!filters.category && { category: facetOf(ofMakes, ({ category }) => plain(category)) }),
-    subcategory: facetOf(ofMakes, ({ subcategory }) => plain(subcategory)),
-    make: facetOf(byKind.filter(isInSubcategory), ({ make }) => (make ? [make] : []), makes),
-  };
+  const facets: AdFacets['facets'] = {};
+  if (!filters.category) facets.category = facetOf(ofMakes, ({ category }) => plain(category));
+  facets.subcategory = facetOf(ofMakes, ({ subcategory }) => plain(subcategory));
+  facets.make = facetOf(byKind.filter(isInSubcategory), ({ make }) => (make ? [make] : []), makes);
 
   let models: AdFacets['models'];
   const offered = offeredFilters(filters)

@@ -49,7 +49,8 @@ export function select(board: BoardView, filters: AdFilters): Selection {
     ],
   });
 
-  const choices = Object.entries({ ...filters.choices, ...(subcategory && { subcategory: [subcategory] }) });
+  const choices = Object.entries(filters.choices);
+  if (subcategory) choices.push(['subcategory', [subcategory]]);
   function ignoring(...names: string[]) {
     const kept = choices.filter(([name]) => !names.includes(name));
     return index.filter(base, { allOf: kept.map((choice) => choiceOf(...choice)) });

@@ -2,7 +2,7 @@ import { normalText } from '../../../../platform/language/tokens';
 import type { BoardView } from '../live/board-view';
 import type { AdSet } from '../memory/postings';
 import { firstOf } from '../memory/ranking';
-import { tagOf, type Criterion } from '../reader/criteria';
+import type { Criterion } from '../reader/criteria';
 import { readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
 import { guessesFor, namesMisspeltAs } from './typos';
 
@@ -22,8 +22,8 @@ export function readOnBoard(board: BoardView, typed: string): Reading {
   const { index, current, now } = board;
   const surroundings = {
     currentYear: now.getUTCFullYear(),
-    isName: (word: string) =>
-      ['make', 'model', 'district'].some((name) => index.hasTag(current, tagOf(name, word))),
+    stemOf: (word: string) => index.text.vocabulary.stemOf(word),
+    isName: (word: string) => index.hasName(current, word),
     isInUse: (word: string) => index.text.isInAny(current, word),
     namesMisspeltAs: (word: string) => namesMisspeltAs(board, word),
   };

@@ -1,3 +1,4 @@
+import { spellingKey } from '@city-guide/contract/board/makes';
 import type { Kind } from '@city-guide/contract/board/scope';
 import { adCardSchema, type AdCard } from '@city-guide/contract/board/views';
 import { keeperOf, type Json } from '../../../../platform/http/serializer';
@@ -14,6 +15,8 @@ import { Slots } from './slots';
 import { TextIndex, type Depth } from './text-index';
 
 export type ListedAd = CardSource & Pick<AdRow, 'position' | 'firstPosition' | 'expiresAt'>;
+
+const NAMED = ['make', 'model', 'district'];
 
 const writeCard = keeperOf(adCardSchema);
 
@@ -33,9 +36,13 @@ export class AdIndex {
   /** The ads that have not expired, from one moment until the next expiry or change. */
   private unexpired?: { ads: AdSet; from: number; until: number };
   private readonly offers = new WeakMap<AdSet, AdSet>();
+  /** Empty sets with room for all slots. */
+  private spares: AdSet[] = [];
   readonly text: TextIndex;
   private readonly cards: (Json<CardView> | undefined)[] = [];
   private readonly tags = new Postings();
+  /** Makes, models and districts, by their spelling keys. */
+  private readonly names = new Postings();
   private readonly numberColumns = new Map<string, NumberColumn>();
   private readonly groupColumns = new Map<string, GroupColumn<Group>>();
 
@@ -88,6 +95,7 @@ export class AdIndex {
 
   add(ad: ListedAd) {
     this.remove(ad.id);
+    this.spares = [];
     const card = cardView(ad, 'active');
     const { numbers, choices, texts } = factsOf(card);
     const { category, subcategory } = card;
@@ -99,6 +107,7 @@ export class AdIndex {
     for (const [name, values] of choices) {
       const tags = values.map(({ tag }) => tag);
       for (const tag of tags) this.tags.add(tag, slot);
+      if (NAMED.includes(name)) for (const { value } of values) this.names.add(spellingKey(value), slot);
       if (name !== 'make')
         this.groups(name).add(slot, `${name === 'model' ? key : ''} ${tags}`, {
           category,
@@ -126,18 +135,37 @@ export class AdIndex {
     for (const column of this.numberColumns.values()) column.settle();
   }
 
+  hasName(set: AdSet, name: string) {
+    return isAnyIn(set, this.names.get(spellingKey(name)));
+  }
+
   hasTag(set: AdSet, tag: string) {
     return isAnyIn(set, this.tags.get(tag));
   }
 
   /** The ads of a set that meet the criterion. The set stays as it is, and may itself be the answer. */
   filter(set: AdSet, criterion: Criterion, depth: Depth = 'description'): AdSet {
-    if (set.isEmpty()) return set;
     if ('allOf' in criterion)
-      return criterion.allOf.reduce((left, each) => this.filter(left, each, depth), set);
+      return criterion.allOf.reduce(
+        (left, each) => (left === set ? this.filter(set, each, depth) : this.narrow(left, each, depth)),
+        set,
+      );
+    if (set.isEmpty()) return set;
     if ('range' in criterion) return this.numbers(criterion.range).narrow(set.clone(), criterion);
     if ('not' in criterion) return set.new_difference(this.filter(set, criterion.not, depth));
     return this.meeting(criterion, depth).intersection(set);
+  }
+
+  /** As `filter`, but it may change the set, and so needs no new one. */
+  private narrow(set: AdSet, criterion: Criterion, depth: Depth): AdSet {
+    if (set.isEmpty() || 'allOf' in criterion || 'not' in criterion)
+      return this.filter(set, criterion, depth);
+    if ('range' in criterion) return this.numbers(criterion.range).narrow(set, criterion);
+    const spare = this.spares.pop() ?? emptySet(this.slots.length);
+    set.intersection(this.meeting(criterion, depth, spare));
+    spare.words.fill(0);
+    this.spares.push(spare);
+    return set;
   }
 
   /** Spent slots may be among them. */

@@ -8,8 +8,8 @@ const FEW = 16;
 function tally(words: Uint32Array, bySlot: Int32Array, masks: Int32Array, groups: number) {
   const counts = new Int32Array(groups + 1);
   for (let index = 0, end = Math.min(words.length, bySlot.length >> 5); index < end; index++) {
+    if (words[index] === 0) continue;
     const word = (words[index] ?? 0) | 0;
-    if (word === 0) continue;
     if (groups <= FEW && bitCount(word) > groups) {
       for (let group = 0; group < groups; group++)
         counts[group + 1] = (counts[group + 1] ?? 0) + bitCount(word & (masks[index * FEW + group] ?? 0));
@@ -53,6 +53,7 @@ export class GroupColumn<Group> {
   }
 
   count({ words }: AdSet) {
+    if (this.groups.length === 0) return [];
     return withCounts(this.groups, tally(words, this.bySlot, this.masks, this.groups.length));
   }
 }

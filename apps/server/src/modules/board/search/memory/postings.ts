@@ -16,6 +16,15 @@ export function addNewest(set: AdSet, slot: number) {
   set.add(slot);
 }
 
+/** Most searches leave most of a set empty, and its loops pass over that four words at a time. */
+export const areFourEmpty = (words: Uint32Array, from: number) =>
+  from >= 0 &&
+  from + 3 < words.length &&
+  words[from] === 0 &&
+  words[from + 1] === 0 &&
+  words[from + 2] === 0 &&
+  words[from + 3] === 0;
+
 /** The set must have room for them, which spares the check for it at each. */
 function addAll({ words }: AdSet, slots: number[]) {
   for (let at = 0; at < slots.length; at++) {

@@ -1,5 +1,5 @@
 import type { NumberColumn } from './number-column';
-import type { AdSet } from './postings';
+import { areFourEmpty, type AdSet } from './postings';
 
 /** A list runs from the highest key down, and newest first within a key. */
 type Rank = { key: number; position: number };
@@ -27,9 +27,12 @@ export function firstOf(index: Positions, { words }: AdSet, count: number, { key
   // What an ad must beat, once there are enough.
   let [lastKey, lastPosition] = [-Infinity, -Infinity];
   for (let at = Math.min(words.length, topPositions.length) - 1; at >= 0; at--) {
-    let bits = (words[at] ?? 0) | 0;
-    if (bits === 0 || (keyOf === undefined && (topPositions[at] ?? 0) < lastPosition)) continue;
-    for (; bits !== 0; bits ^= 1 << (31 - Math.clz32(bits))) {
+    if (words[at] === 0) {
+      while (areFourEmpty(words, at - 4)) at -= 4;
+      continue;
+    }
+    if (keyOf === undefined && (topPositions[at] ?? 0) < lastPosition) continue;
+    for (let bits = (words[at] ?? 0) | 0; bits !== 0; bits ^= 1 << (31 - Math.clz32(bits))) {
       const slot = at * 32 + 31 - Math.clz32(bits);
       const key = keyOf === undefined ? 0 : keyOf(slot);
       if (key < lastKey) continue;

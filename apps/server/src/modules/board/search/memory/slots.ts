@@ -1,4 +1,4 @@
-import { addNewest, emptySet, type AdSet } from './postings';
+import { addNewest, areFourEmpty, emptySet, type AdSet } from './postings';
 
 const BLOCK = 32;
 
@@ -74,8 +74,11 @@ export class Slots<Group> {
     const { groupOfBlock } = this;
     const counts = new Int32Array(this.groups.length);
     for (let block = 0; block < words.length; block++) {
+      if (words[block] === 0) {
+        while (areFourEmpty(words, block + 1)) block += 4;
+        continue;
+      }
       const word = (words[block] ?? 0) | 0;
-      if (word === 0) continue;
       const number = groupOfBlock[block] ?? 0;
       counts[number] = (counts[number] ?? 0) + bitCount(word);
     }

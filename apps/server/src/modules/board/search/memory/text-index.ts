@@ -71,12 +71,17 @@ export class TextIndex {
   }
 
   private meeting(criterion: TextCriterion): { words: Word[]; pairs?: string[] } {
-    const { vocabulary, lexicon } = this;
-    if ('prefix' in criterion) return { words: vocabulary.startingWith(criterion.prefix) };
+    const { vocabulary } = this;
+    if ('prefix' in criterion)
+      return {
+        words: vocabulary.startingWith(criterion.prefix).filter(({ text }) => text !== criterion.prefix),
+      };
     if ('part' in criterion) return { words: vocabulary.compoundsOf(criterion.part) };
     const { term } = criterion;
-    const stem = vocabulary.find(term)?.stem ?? lexicon.language.stem(term);
+    const stem = vocabulary.stemOf(term);
     const words = vocabulary.formsOf(term, stem);
-    return { words, pairs: [...new Set([term, stem, ...words.map(({ text }) => text)])] };
+    const pairs = words.map(({ text }) => text);
+    for (const form of [term, stem]) if (!pairs.includes(form)) pairs.push(form);
+    return { words, pairs };
   }
 }

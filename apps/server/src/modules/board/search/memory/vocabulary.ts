@@ -29,11 +29,18 @@ export class Vocabulary {
   private readonly byText = new Map<string, Word>();
   private readonly byStem = new Map<string, Word[]>();
   private readonly byGram = new Map<string, Word[]>();
+  /** Two neighbours of a query both ask for the pair that they make. */
+  private lastUnknown = { text: '', stem: '' };
 
   constructor(private readonly lexicon: Lexicon) {}
 
   find(text: string) {
     return this.byText.get(text);
+  }
+
+  stemOf(text: string): string {
+    const known = this.find(text) ?? (this.lastUnknown.text === text ? this.lastUnknown : undefined);
+    return (known ?? (this.lastUnknown = { text, stem: this.lexicon.language.stem(text) })).stem;
   }
 
   learn(text: string): Word {

@@ -4,7 +4,7 @@ import { spellingKey } from '@city-guide/contract/board/makes';
 /** A span of one number, by its parameter name. */
 export type Span = Range & { range: string };
 
-/** An ad's text has a form of the `term`, a word that starts with the `prefix`, or a compound that holds the `part`. */
+/** An ad's text has a form of the `term`, a longer word that starts with the `prefix`, or a compound that holds the `part`. */
 export type TextCriterion = { term: string } | { prefix: string } | { part: string };
 
 /** What can be asked of an ad. */

@@ -24,6 +24,7 @@ export type Reading = { text: string; needs: Need[] };
 /** What the reader needs to know of the world. */
 export type Surroundings = {
   currentYear: number;
+  stemOf(word: string): string;
   /** Whether the board has a model or a district of this name. */
   isName(word: string): boolean;
   /** Whether any ad holds this very word. */
@@ -50,7 +51,7 @@ export function readQuery(
   const { language } = lexicon;
   const text = normalText(typed);
   const tokens = language.tokensOf(text);
-  const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
+  const forms = tokens.map(({ word }) => ({ word, stem: surroundings.stemOf(word) }));
   const needOf = (from: number, to: number, need: Omit<Need, 'start' | 'end'>): Need =>
     Object.assign(need, { start: tokens[from]?.start ?? 0, end: tokens[to - 1]?.end ?? 0 });
 
