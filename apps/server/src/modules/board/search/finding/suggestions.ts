@@ -72,7 +72,6 @@ function vehiclesFor({ index, visible }: BoardView, typed: string): Candidate[] 
   };
   const begins = (start: string): Criterion => ({
     anyOf: [
-      { term: start },
       { prefix: start },
       { term: start },
       ...(index.lexicon.meanings.at([{ word: start }], 0)?.values ?? []),
