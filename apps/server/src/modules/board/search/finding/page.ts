@@ -31,16 +31,30 @@ function sortKey({ board: { index }, query, matches }: Selection, sort: AdSort) 
   };
 }
 
+/** Of many matches sorted by a number, only those near the start of the page need ranking. */
+function contenders({ board: { index }, filters, matches }: Selection, sort: AdSort, afterKey?: number) {
+  const [range, sign] = SORTED_BY[sort] ?? [];
+  if (!range || !sign) return matches;
+  const { min = -Infinity, max = Infinity } = filters.ranges[range] ?? {};
+  const from = afterKey === undefined ? (sign > 0 ? max : min) : afterKey * sign;
+  const reach = index.numbers(range).reachOf(matches, PAGE_FETCH, from, sign > 0 ? -1 : 1);
+  if (reach === undefined) return matches;
+  return index.filter(matches, sign > 0 ? { range, min: reach } : { range, max: reach });
+}
+
 const cursorShape = z.tuple([z.enum(AD_SORTS), z.int(), z.int()]);
 
 export function pageOf(selection: Selection) {
-  const { board, filters, matches } = selection;
+  const { board, filters } = selection;
   const sort = usefulSorts(filters).includes(filters.sort) ? filters.sort : 'newest';
   const place = readCursor(filters.cursor, cursorShape);
   if (place && place[0] !== sort) throw foreignCursor();
   const after = place && { key: place[1], position: place[2] };
   const { items, nextCursor } = pageFrom(
-    firstOf(board.index, matches, PAGE_FETCH, { keyOf: sortKey(selection, sort), after }),
+    firstOf(board.index, contenders(selection, sort, after?.key), PAGE_FETCH, {
+      keyOf: sortKey(selection, sort),
+      after,
+    }),
     ({ slot }) => board.index.writtenCardAt(slot),
     ({ key, position }) => [sort, key, position],
   );

@@ -46,6 +46,27 @@ export class NumberColumn {
     return set;
   }
 
+  /**
+   * Going up (1) or down (-1) from a value that does not count itself, the value by which a set has `count` ads.
+   * It looks only a short way, so a sparse set has none.
+   */
+  reachOf(set: AdSet, count: number, from: number, direction: 1 | -1): number | undefined {
+    const { sorted } = this;
+    let rank =
+      direction > 0
+        ? this.countWhile((value) => value <= from)
+        : this.countWhile((value) => value < from) - 1;
+    for (
+      let left = count, steps = this.step * 2;
+      steps > 0 && rank >= 0 && rank < sorted.length;
+      steps--, rank += direction
+    ) {
+      const slot = sorted[rank] ?? 0;
+      if (set.has(slot) && --left === 0) return this.at(slot);
+    }
+    return undefined;
+  }
+
   private countWhile(isBelow: (value: number) => boolean): number {
     let [low, high] = [0, this.sorted.length];
     while (low < high) {
