@@ -59,7 +59,10 @@ test('a slow proposal leaves the list alone once the seller has touched it', asy
   await page.goto('/post');
   await typeInto(field(page, 'What are you selling?'), 'Scania R450');
   await expect.poll(() => held.at(-1)?.request().url()).toContain('R450');
-  await page.getByRole('radio', { name: 'Buses' }).dispatchEvent('touchstart');
+  for (const type of ['touchstart', 'touchcancel'])
+    await page
+      .getByRole('radio', { name: 'Buses' })
+      .dispatchEvent(type, { changedTouches: [{ identifier: 0 }] });
   const answered = page.waitForResponse(/R450/);
   await held.at(-1).continue();
   await page.unrouteAll();
