@@ -9,36 +9,39 @@ test('scrolling through 1,000 ads keeps the mounted rows bounded', async ({ page
   expect(await scrollThrough(page)).toBeLessThan(50);
 });
 
-test('a list that is refreshed after 15 minutes keeps the row that was being read', async ({
-  page,
-  client,
-}) => {
-  await client.demo('ads', {
-    ads: Array.from({ length: 90 }, (_, index) => truck({ title: `Lorry ${index}.` })),
+for (const [name, added] of [
+  ['Amber', 12],
+  ['Cobalt', 35],
+])
+  test(`a list that gains ${added} ads in 15 minutes keeps the row that was being read`, async ({
+    page,
+    client,
+  }) => {
+    const trucks = (length, titleOf) =>
+      client.demo('ads', { ads: Array.from({ length }, (_, index) => truck({ title: titleOf(index) })) });
+    await trucks(90, (index) => `${name} ${index}.`);
+    await page.goto(`/classifieds?q=${name}`);
+    await cards(page).first().hover();
+    // Cards are recycled, so the list must be at rest before one is tapped.
+    const row = cards(page).filter({ hasText: `${name} 35.` });
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+    }).toPass({ intervals: [0] });
+    await row.getByRole('link').click();
+    await expect(page.getByRole('heading', { name: `${name} 35.` })).toBeVisible();
+
+    await trucks(added, (index) => `${name}, new ${index}`);
+    await page.clock.setFixedTime(Date.now() + 16 * 60_000);
+    await button(page, 'Back').click();
+    await expect(shown(page, `${90 + added} ads`)).toBeAttached();
+    await page.waitForTimeout(1500);
+    await expect(row).toBeInViewport();
+
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, -100_000);
+    await expect(shown(page, `${name}, new ${added - 1}`)).toBeInViewport();
   });
-  await page.goto('/classifieds?q=lorry');
-  await cards(page).first().hover();
-  const row = cards(page).filter({ hasText: 'Lorry 35.' });
-  while ((await row.count()) === 0) {
-    await page.mouse.wheel(0, 400);
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  await row.getByRole('link').click();
-  await expect(button(page, 'Share')).toBeVisible();
-
-  const seller = await client.demo('members');
-  for (let added = 0; added < 12; added++) await publish(client, seller, truck({ title: 'Lorry, new' }));
-  await page.clock.setFixedTime(Date.now() + 16 * 60_000);
-  await button(page, 'Back').click();
-  await expect(cards(page).filter({ hasText: 'Lorry 36.' })).toBeInViewport();
-  await expect(shown(page, '102 ads')).toBeAttached();
-  await page.waitForTimeout(1500);
-  await expect(row).toBeInViewport();
-
-  await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, -100_000);
-  await expect(shown(page, 'Lorry, new').first()).toBeInViewport();
-});
 
 test('an ad that cannot be fetched shows what the list knew, and the rest after Retry', async ({
   page,

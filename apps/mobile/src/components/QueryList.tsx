@@ -35,7 +35,10 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   const data = shownData(query);
   const [refreshing, setRefreshing] = useState(false);
   const rows = data === undefined ? [] : items(data);
-  const { list, notePlace } = useReadingPlace(rows);
+  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage?.();
+  // After a failure the retries are paced, and the list does not add its own.
+  const loadMoreUnasked = query.error ? undefined : loadMore;
+  const { list, notePlace } = useReadingPlace(rows, loadMoreUnasked);
 
   async function refresh() {
     setRefreshing(true);
@@ -44,7 +47,6 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
     setRefreshing(false);
   }
 
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage?.();
   const more =
     query.error && !query.isFetching ? (
       <ActionButton small kind="secondary" label={t('retry')} onPress={loadMore} />
@@ -71,8 +73,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
           data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
         }
         onScroll={notePlace}
-        // After a failure the retries are paced, and the list's end does not add its own.
-        onEndReached={query.error ? undefined : loadMore}
+        onEndReached={loadMoreUnasked}
         onEndReachedThreshold={1.5}
         refreshing={refreshing}
         onRefresh={query.isUninitialized ? undefined : refresh}
