@@ -6,6 +6,8 @@ import { createLexicon } from '../modules/board/search/reader/lexicon';
 import { select } from '../modules/board/search/finding/selection';
 import { createSearchLanguage } from '../platform/language/language';
 
+export const titlesOf = (items) => JSON.parse(items.within('{"items":[]}')).items.map(({ title }) => title);
+
 /** The search index of some ads, without a server: for the many cases of what a query means. */
 export function boardInMemory(locale: string, ads) {
   const index = new AdIndex(
@@ -14,8 +16,8 @@ export function boardInMemory(locale: string, ads) {
       texts: shippedTexts(locale),
     }),
   );
-  ads.forEach(({ price, ...content }, position) =>
-    index.add({
+  index.add(
+    ads.map(({ price, ...content }, position) => ({
       id: `ad${position}`,
       memberId: 'seller',
       createdAt: new Date(),
@@ -26,7 +28,7 @@ export function boardInMemory(locale: string, ads) {
       price,
       priceType: price ? 'fixed' : 'free',
       content: { attributes: {}, ...content },
-    }),
+    })),
   );
   index.settle();
   const now = new Date('2027-01-07');
@@ -35,6 +37,6 @@ export function boardInMemory(locale: string, ads) {
   return {
     view,
     search,
-    titles: (q, filters?) => pageOf(search(q, filters)).items.written.map((card) => JSON.parse(card).title),
+    titles: (q, filters?) => titlesOf(pageOf(search(q, filters)).items),
   };
 }

@@ -6,7 +6,7 @@ import type { FastifyRequest, FastifySchemaCompiler, RouteShorthandOptions } fro
 import type { z } from 'zod';
 import type { App } from '../module';
 import { zodValidator } from './errors';
-import type { WrittenItems } from './serializer';
+import { KeptItems } from './kept-json';
 
 /** Left out, guests are welcome. A `poster` is a member who is not banned. */
 type Access = 'member' | 'poster' | 'moderator';
@@ -27,13 +27,13 @@ type RequestOf<Key extends RouteKey> = FastifyRequest & {
   body: z.output<SchemaOf<Key, 'body'>>;
 };
 
-type OrWritten<Reply> =
+type OrKept<Reply> =
   | Reply
-  | (Reply extends { items: (infer Item)[] } ? Omit<Reply, 'items'> & { items: WrittenItems<Item> } : never);
+  | (Reply extends { items: (infer Item)[] } ? Omit<Reply, 'items'> & { items: KeptItems<Item> } : never);
 
 /** A reply as a handler gives it, with its times as `Date`s. A route without one ignores what it is given. */
 type AnswerOf<Key extends RouteKey> =
-  SchemaOf<Key, 'reply'> extends z.ZodVoid ? unknown : OrWritten<z.output<SchemaOf<Key, 'reply'>>>;
+  SchemaOf<Key, 'reply'> extends z.ZodVoid ? unknown : OrKept<z.output<SchemaOf<Key, 'reply'>>>;
 
 type Handler<Key extends RouteKey> = (request: RequestOf<Key>) => AnswerOf<Key> | Promise<AnswerOf<Key>>;
 
@@ -85,7 +85,11 @@ export function route<Key extends RouteKey>(
     validatorCompiler: checksOwnBody && allButBody,
     async handler(request, response) {
       const answer = await handle(request as RequestOf<Key>);
-      return response.code(status).send(reply && answer);
+      const { items } = Object(answer);
+      response.code(status);
+      if (!(items instanceof KeptItems)) return response.send(reply && answer);
+      const rest = String(response.serialize({ ...Object(answer), items: [] }));
+      return response.type('application/json; charset=utf-8').send(items.within(rest));
     },
   });
 }

@@ -16,6 +16,8 @@ const MAX_WORD_LENGTH = 40;
 const UNSPACED = `[${['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar'].map((script) => `\\p{sc=${script}}`).join('')}ー]`;
 const TOKEN = new RegExp(
   [
+    // Most words need no folding.
+    String.raw`([a-z]+)(?![\p{L}\p{M}+#])`,
     // The symbols of "c++", "c#" and "A+++" belong to the word.
     String.raw`([a-zA-Z](?:\+{1,3}|#)(?![\p{L}+])|[\p{L}--${UNSPACED}][[\p{L}\p{M}]--${UNSPACED}]*)`,
     String.raw`([1-9]\d{0,2}(?:[.,'’]\d{3})+)(?:[.,]\d\d)?(?!\d)`,
@@ -29,8 +31,6 @@ const TOKEN = new RegExp(
 /** The text that tokens' positions refer to. */
 export const normalText = (text: string) => text.normalize('NFKC').replaceAll('\u00ad', '');
 
-const fold = (word: string) => (/^[a-z]+$/i.test(word) ? word.toLowerCase() : foldText(word));
-
 const shortened = (word: string) =>
   word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word;
 
@@ -40,11 +40,12 @@ export function tokenise(typed: string, respell: (word: string) => string): Toke
   const tokens: Token[] = [];
   let end = 0;
   for (let match; (match = TOKEN.exec(text)); end = TOKEN.lastIndex) {
-    const [written, letters, grouped, number, glyph] = match;
+    const [written, plain, letters, grouped, number, glyph] = match;
+    const folded = plain ?? (letters && foldText(letters));
     const digits = grouped?.replace(/\D/g, '') ?? number?.replace(',', '.');
     tokens.push({
-      word: shortened(letters ? respell(fold(letters)) : (digits ?? written)),
-      type: letters ? 'letters' : digits ? 'number' : glyph ? 'glyph' : 'sign',
+      word: shortened(folded === undefined ? (digits ?? written) : respell(folded)),
+      type: folded !== undefined ? 'letters' : digits ? 'number' : glyph ? 'glyph' : 'sign',
       gap: end === 0 ? ' ' : text.slice(end, match.index),
       start: match.index,
       end: TOKEN.lastIndex,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { boardInMemory } from '../../../../test/board-in-memory';
+import { boardInMemory, titlesOf } from '../../../../test/board-in-memory';
 import { pageOf } from './page';
 
 const numbers = fc.tuple(fc.oneof(fc.nat(3), fc.nat(5000)), fc.option(fc.integer({ min: 1990, max: 2026 })));
@@ -17,7 +17,7 @@ const board = boardInMemory('en-IE', ads);
 
 function allPages(q, filters, cursor?) {
   const { items, nextCursor } = pageOf(board.search(q, { ...filters, cursor }));
-  const titles = items.written.map((card) => JSON.parse(card).title);
+  const titles = titlesOf(items);
   return nextCursor ? titles.concat(allPages(q, filters, nextCursor)) : titles;
 }
 

@@ -1,7 +1,7 @@
 import { AD_SORTS, usefulSorts, type AdSort } from '@city-guide/contract/board/sorts';
 import { MAX_PRICE } from '@city-guide/contract/common/fields';
 import { z } from 'zod';
-import { WrittenItems } from '../../../../platform/http/serializer';
+import { KeptItems } from '../../../../platform/http/kept-json';
 import { foreignCursor, PAGE_FETCH, pageFrom, readCursor } from '../../../../platform/paging';
 import { firstOf } from '../memory/ranking';
 import type { Selection } from './selection';
@@ -55,8 +55,8 @@ export function pageOf(selection: Selection) {
       keyOf: sortKey(selection, sort),
       after,
     }),
-    ({ slot }) => board.index.writtenCardAt(slot),
+    ({ slot }) => board.index.keptCardAt(slot),
     ({ key, position }) => [sort, key, position],
   );
-  return { items: new WrittenItems(items), nextCursor };
+  return { items: new KeptItems(items), nextCursor };
 }

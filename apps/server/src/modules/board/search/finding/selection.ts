@@ -3,7 +3,7 @@ import type { AdFilters } from '@city-guide/contract/board/filters';
 import { parameterOf } from '@city-guide/contract/board/scope';
 import type { BoardView } from '../live/board-view';
 import { sellerTag, WANTED, WITH_PHOTOS } from '../memory/ad-index';
-import type { AdSet } from '../memory/postings';
+import type { AdSet } from '../memory/ad-set';
 import { tagOf, type Criterion } from '../reader/criteria';
 import { understand, type Understanding } from './understanding';
 

@@ -1,6 +1,6 @@
 import { normalText } from '../../../../platform/language/tokens';
 import type { BoardView } from '../live/board-view';
-import type { AdSet } from '../memory/postings';
+import type { AdSet } from '../memory/ad-set';
 import { firstOf } from '../memory/ranking';
 import type { Criterion } from '../reader/criteria';
 import { readQuery, rewrite, type Need, type Reading } from '../reader/read-query';

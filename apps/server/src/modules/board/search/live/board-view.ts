@@ -2,7 +2,7 @@ import type { Context } from '../../../../platform/context';
 import { prepared } from '../../../../platform/database/prepared';
 import { currentIndex } from './follower';
 import { sellerTag, type AdIndex } from '../memory/ad-index';
-import type { AdSet } from '../memory/postings';
+import type { AdSet } from '../memory/ad-set';
 
 /** The board at one moment. `current` are the ads that have not expired, and `visible` those of them that are not blocked. */
 export type BoardView = { index: AdIndex; now: Date; current: AdSet; visible: AdSet };

@@ -53,7 +53,7 @@ class Follower {
     const ids = changes.map(({ adId }) => adId);
     const ads = await listedAmong(this.context.db, ids);
     for (const id of ids) copy.index.remove(id);
-    for (const ad of ads) copy.index.add(ad);
+    copy.index.add(ads);
     copy.index.settle();
     copy.seen = changes.at(-1)?.number ?? copy.seen;
   }
@@ -65,7 +65,7 @@ class Follower {
     const progress = showProgress();
     for (let ads = await listedAfter(db, 0); ads.length > 0;) {
       // The database reads the next batch while this one is indexed.
-      const indexing = setImmediate(ads).then((batch) => batch.forEach((ad) => copy.index.add(ad)));
+      const indexing = setImmediate(ads).then((batch) => copy.index.add(batch));
       [ads] = await Promise.all([listedAfter(db, ads.at(-1)?.position ?? 0), indexing]);
       progress(`Indexed ${copy.index.slots.inUse} ads`);
     }

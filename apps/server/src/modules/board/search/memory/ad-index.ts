@@ -1,31 +1,32 @@
 import { spellingKey } from '@city-guide/contract/board/makes';
 import type { Kind } from '@city-guide/contract/board/scope';
 import { adCardSchema, type AdCard } from '@city-guide/contract/board/views';
-import { keeperOf, type Json } from '../../../../platform/http/serializer';
+import { keeperOf, readKept, type KeptJson } from '../../../../platform/http/kept-json';
 import type { AdRow } from '../../../../schema/board';
 import { cardView, type CardSource, type CardView } from '../../views/ad-views';
 import { tagOf, type Criterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
+import { emptySet, type AdSet } from './ad-set';
 import { factsOf, type Choice } from './facts';
 import { GroupColumn } from './group-column';
 import { NumberColumn } from './number-column';
-import { addTo, emptySet, isAnyIn, Postings, type AdSet } from './postings';
+import { Tags } from './postings';
 import { firstOf } from './ranking';
 import { Slots } from './slots';
-import { TextIndex, type Depth } from './text-index';
+import { TextIndex, type AdTexts, type Depth } from './text-index';
 
 export type ListedAd = CardSource & Pick<AdRow, 'position' | 'firstPosition' | 'expiresAt'>;
 
 const NAMED = ['make', 'model', 'district'];
 
-const writeCard = keeperOf(adCardSchema);
+const keepCard = keeperOf(adCardSchema);
 
 /** What ads are counted by: their kind and make, or in an attribute's own column its values. Models go by all three. */
 export type Group = Pick<Kind, 'category'> & { subcategory: string; make?: Choice; choices: Choice[] };
 
 function columnOf<Column>(columns: Map<string, Column>, name: string, Kind: new () => Column): Column {
-  const column = columns.get(name) ?? new Kind();
-  columns.set(name, column);
+  let column = columns.get(name);
+  if (!column) columns.set(name, (column = new Kind()));
   return column;
 }
 
@@ -39,10 +40,10 @@ export class AdIndex {
   /** Empty sets with room for all slots. */
   private spares: AdSet[] = [];
   readonly text: TextIndex;
-  private readonly cards: (Json<CardView> | undefined)[] = [];
-  private readonly tags = new Postings();
+  private readonly cards: (KeptJson<CardView> | undefined)[] = [];
+  private readonly tags = new Tags();
   /** Makes, models and districts, by their spelling keys. */
-  private readonly names = new Postings();
+  private readonly names = new Tags();
   private readonly numberColumns = new Map<string, NumberColumn>();
   private readonly groupColumns = new Map<string, GroupColumn<Group>>();
 
@@ -78,10 +79,10 @@ export class AdIndex {
   }
 
   cardAt(slot: number): AdCard {
-    return JSON.parse(this.writtenCardAt(slot));
+    return readKept(this.keptCardAt(slot));
   }
 
-  writtenCardAt(slot: number): Json<CardView> {
+  keptCardAt(slot: number): KeptJson<CardView> {
     const card = this.cards[slot];
     if (!card) throw new Error(`Slot ${slot} holds no ad`);
     return card;
@@ -93,16 +94,21 @@ export class AdIndex {
     if (slot !== undefined) this.cards[slot] = undefined;
   }
 
-  add(ad: ListedAd) {
-    this.remove(ad.id);
+  add(ads: ListedAd[]) {
     this.spares = [];
+    this.text.add(ads.map((ad) => this.addFacts(ad)));
+    this.slots.settle();
+  }
+
+  private addFacts(ad: ListedAd): AdTexts {
+    this.remove(ad.id);
     const card = cardView(ad, 'active');
     const { numbers, choices, texts } = factsOf(card);
     const { category, subcategory } = card;
     const make = choices.get('make')?.[0];
     const key = `${category} ${subcategory} ${make?.tag}`;
     const slot = this.slots.take(ad.id, ad.position ?? 0, key, { category, subcategory, make, choices: [] });
-    this.cards[slot] = writeCard(card);
+    this.cards[slot] = keepCard(card);
 
     for (const [name, values] of choices) {
       const tags = values.map(({ tag }) => tag);
@@ -127,7 +133,7 @@ export class AdIndex {
     if (card.thumbUrl) this.tags.add(WITH_PHOTOS, slot);
     this.tags.add(tagOf('category', category), slot);
     this.tags.add(tagOf('subcategory', subcategory), slot);
-    this.text.add(slot, { facts: texts, title: card.title, description: ad.content.description });
+    return { slot, facts: texts, title: card.title, description: ad.content.description };
   }
 
   /** Call it after adding ads, to keep ranges quick. */
@@ -136,11 +142,11 @@ export class AdIndex {
   }
 
   hasName(set: AdSet, name: string) {
-    return isAnyIn(set, this.names.get(spellingKey(name)));
+    return this.names.isAnyIn(set, spellingKey(name));
   }
 
   hasTag(set: AdSet, tag: string) {
-    return isAnyIn(set, this.tags.get(tag));
+    return this.tags.isAnyIn(set, tag);
   }
 
   /** The ads of a set that meet the criterion. The set stays as it is, and may itself be the answer. */
@@ -171,7 +177,7 @@ export class AdIndex {
   /** Spent slots may be among them. */
   private meeting(criterion: Criterion, depth: Depth, found = emptySet(this.slots.length)): AdSet {
     if ('anyOf' in criterion) for (const each of criterion.anyOf) this.meeting(each, depth, found);
-    else if ('tag' in criterion) addTo(found, this.tags.get(criterion.tag));
+    else if ('tag' in criterion) this.tags.addTo(found, criterion.tag);
     else if ('term' in criterion || 'prefix' in criterion || 'part' in criterion)
       this.text.addTo(found, criterion, depth);
     else found.union(this.filter(this.slots.taken, criterion, depth));

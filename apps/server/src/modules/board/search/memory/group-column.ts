@@ -1,4 +1,5 @@
-import type { AdSet } from './postings';
+import type { AdSet } from './ad-set';
+import { withRoom } from './room';
 import { bitCount, withCounts } from './slots';
 
 /** With up to this many groups, a well-filled word of a set is counted by group and not ad by ad. */
@@ -23,12 +24,6 @@ function tally(words: Uint32Array, bySlot: Int32Array, masks: Int32Array, groups
   return counts.subarray(1);
 }
 
-function grown(values: Int32Array, length: number) {
-  const longer = new Int32Array(length);
-  longer.set(values);
-  return longer;
-}
-
 /** Sorts ads into groups, such as by their fuel, and counts a set of ads by group. */
 export class GroupColumn<Group> {
   private readonly numbers = new Map<string, number>();
@@ -40,11 +35,8 @@ export class GroupColumn<Group> {
 
   /** The first `group` that is given under a key stands for all with that key. */
   add(slot: number, key: string, group: Group) {
-    if (slot >= this.bySlot.length) {
-      const words = Math.ceil(((slot + 1) * 1.25) / 32);
-      this.bySlot = grown(this.bySlot, words * 32);
-      this.masks = grown(this.masks, words * FEW);
-    }
+    this.bySlot = withRoom(this.bySlot, slot + 1);
+    this.masks = withRoom(this.masks, (this.bySlot.length / 32) * FEW);
     const number = this.numbers.get(key) ?? this.groups.push(group);
     this.numbers.set(key, number);
     this.bySlot[slot] = number;

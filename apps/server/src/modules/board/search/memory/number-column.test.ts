@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { NumberColumn } from './number-column';
-import { emptySet } from './postings';
+import { emptySet } from './ad-set';
 
 it('narrows a set as a plain filter does, with values sorted, unsorted and missing', () => {
   const values = fc.sample(fc.option(fc.oneof(fc.nat(5), fc.nat(2000))), { seed: 1, numRuns: 3000 });

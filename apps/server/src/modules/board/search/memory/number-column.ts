@@ -1,5 +1,5 @@
 import type { Range } from '@city-guide/contract/board/filters';
-import { emptySet, type AdSet } from './postings';
+import { emptySet, type AdSet } from './ad-set';
 
 const STEPS = 64;
 const LEAST_STEP = 256;

@@ -1,76 +1,104 @@
-import { TypedFastBitSet } from 'typedfastbitset';
+import { addNewest, emptySet, type AdSet } from './ad-set';
+import { withRoom } from './room';
 
-/** Ads, by their slots in the index. */
-export type AdSet = TypedFastBitSet;
-
-/** Sets come in few sizes, so none is longer than a new one for all the slots, which a union would have to enlarge. */
-export function emptySet(slots: number): AdSet {
-  const words = Math.ceil(slots / 32);
-  const unit = 2 ** Math.max(0, 28 - Math.clz32(words));
-  return TypedFastBitSet.fromWords(new Uint32Array(Math.ceil(words / unit) * unit));
-}
-
-/** Adds a slot that may be higher than any so far. */
-export function addNewest(set: AdSet, slot: number) {
-  if (slot >= set.words.length * 32) set.words = emptySet(slot + 1).union(set).words;
-  set.add(slot);
-}
-
-/** Most searches leave most of a set empty, and its loops pass over that four words at a time. */
-export const areFourEmpty = (words: Uint32Array, from: number) =>
-  from >= 0 &&
-  from + 3 < words.length &&
-  words[from] === 0 &&
-  words[from + 1] === 0 &&
-  words[from + 2] === 0 &&
-  words[from + 3] === 0;
-
-/** The set must have room for them, which spares the check for it at each. */
-function addAll({ words }: AdSet, slots: number[]) {
-  for (let at = 0; at < slots.length; at++) {
-    const slot = slots[at] ?? 0;
-    words[slot >> 5] = (words[slot >> 5] ?? 0) | (1 << slot);
-  }
-}
-
-/** A list takes 64 bits an entry, so from this share of the slots on, a set is smaller. */
+/** From this share of the slots on, a set is quicker to read than a list. */
 const DENSE_SHARE = 1 / 64;
 const LEAST_DENSE = 512;
+const IS_SET = -1;
 
-/** The ads that have one thing. Most things have one ad, some a list, and the commonest a set. */
-export type Posting = undefined | number | number[] | AdSet;
+/**
+ * The ads that have each of many things, which go by numbers from 0. Most things have a list, and the commonest a set.
+ * All lists share one array: as objects of their own, they would take several times as long to fill.
+ */
+export class Postings {
+  /** A list has room up to the next power of two, and then moves to the end. */
+  private lists = new Int32Array(0);
+  private end = 0;
+  private readonly sets: AdSet[] = [];
+  /** For each thing, where its list starts and how long it is; or which set it has, and `IS_SET`. */
+  private places = new Int32Array(0);
 
-/** A list may name an ad twice, which does no harm and spares a look at its end. */
-export function including(ads: Posting, slot: number): Posting {
-  if (ads === undefined || ads === slot) return slot;
-  if (typeof ads === 'number') return [ads, slot];
-  if (!Array.isArray(ads)) addNewest(ads, slot);
-  else if (ads.push(slot) > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) {
-    const set = emptySet(slot + 1);
-    for (const each of ads) addNewest(set, each);
-    return set;
+  /** A list may name an ad twice, which does no harm and spares a look at its end. */
+  add(thing: number, slot: number) {
+    const places = (this.places = withRoom(this.places, thing * 2 + 2));
+    const length = this.lengthOf(thing);
+    const set = this.setOf(thing);
+    if (set) return addNewest(set, slot);
+    if (length > Math.max(LEAST_DENSE, slot * DENSE_SHARE)) return this.turnIntoSet(thing, slot);
+    if ((length & (length - 1)) === 0) this.moveToEnd(thing, length);
+    this.lists[this.startOf(thing) + length] = slot;
+    places[thing * 2 + 1] = length + 1;
   }
-  return ads;
+
+  /** The set must have room for all slots, which spares the check for it at each. */
+  addTo(found: AdSet, thing: number) {
+    const set = this.setOf(thing);
+    if (set) return void found.union(set);
+    const [{ words }, { lists }] = [found, this];
+    for (let at = this.startOf(thing), end = at + this.lengthOf(thing); at < end; at++) {
+      const slot = lists[at] ?? 0;
+      words[slot >> 5] = (words[slot >> 5] ?? 0) | (1 << slot);
+    }
+  }
+
+  isAnyIn(among: AdSet, thing: number): boolean {
+    return this.setOf(thing)?.intersects(among) ?? this.listOf(thing).some((slot) => among.has(slot));
+  }
+
+  private startOf(thing: number) {
+    return this.places[thing * 2] ?? 0;
+  }
+
+  private lengthOf(thing: number) {
+    return this.places[thing * 2 + 1] ?? 0;
+  }
+
+  private setOf(thing: number) {
+    return this.lengthOf(thing) === IS_SET ? this.sets[this.startOf(thing)] : undefined;
+  }
+
+  private listOf(thing: number) {
+    return this.lists.subarray(this.startOf(thing), this.startOf(thing) + this.lengthOf(thing));
+  }
+
+  private moveToEnd(thing: number, length: number) {
+    const [from, to] = [this.startOf(thing), this.end];
+    this.end += length * 2 || 1;
+    this.lists = withRoom(this.lists, this.end);
+    if (length > 0) this.lists.copyWithin(to, from, from + length);
+    this.places[thing * 2] = to;
+  }
+
+  private turnIntoSet(thing: number, slot: number) {
+    const set = emptySet(0);
+    for (const each of [slot, ...this.listOf(thing)]) addNewest(set, each);
+    this.places.set([this.sets.push(set) - 1, IS_SET], thing * 2);
+  }
 }
 
-export function addTo(set: AdSet, ads: Posting) {
-  if (ads === undefined) return;
-  if (typeof ads === 'number') set.add(ads);
-  else if (Array.isArray(ads)) addAll(set, ads);
-  else set.union(ads);
+/** Numbers its keys from 0, in the order in which they come. */
+export class Numbering extends Map<string, number> {
+  numberOf(key: string): number {
+    return this.get(key) ?? this.set(key, this.size).size - 1;
+  }
 }
 
-export function isAnyIn(set: AdSet, ads: Posting): boolean {
-  if (ads === undefined) return false;
-  if (typeof ads === 'number') return set.has(ads);
-  return Array.isArray(ads) ? ads.some((slot) => set.has(slot)) : set.intersects(ads);
-}
+/** The ads that have each tag. */
+export class Tags {
+  private readonly numbers = new Numbering();
+  private readonly postings = new Postings();
 
-/** The ads that have each key. */
-export class Postings extends Map<string, Posting> {
-  add(key: string, slot: number) {
-    const before = this.get(key);
-    const after = including(before, slot);
-    if (after !== before) this.set(key, after);
+  add(tag: string, slot: number) {
+    this.postings.add(this.numbers.numberOf(tag), slot);
+  }
+
+  addTo(found: AdSet, tag: string) {
+    const number = this.numbers.get(tag);
+    if (number !== undefined) this.postings.addTo(found, number);
+  }
+
+  isAnyIn(among: AdSet, tag: string): boolean {
+    const number = this.numbers.get(tag);
+    return number !== undefined && this.postings.isAnyIn(among, number);
   }
 }

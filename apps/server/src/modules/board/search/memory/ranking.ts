@@ -1,11 +1,12 @@
 import type { NumberColumn } from './number-column';
-import { areFourEmpty, type AdSet } from './postings';
+import { areFourEmpty, type AdSet } from './ad-set';
+import type { Slots } from './slots';
 
 /** A list runs from the highest key down, and newest first within a key. */
 type Rank = { key: number; position: number };
 type Ranked = Rank & { slot: number };
 
-type Positions = { numbers(name: 'position'): NumberColumn; slots: { topPositions: number[] } };
+type Positions = { numbers(name: 'position'): NumberColumn; slots: Slots<unknown> };
 type Order = { keyOf?: (slot: number) => number; after?: Rank };
 
 const isAhead = (a: Rank, key: number, position: number) =>
@@ -22,7 +23,7 @@ function insert(best: Ranked[], ad: Ranked, count: number) {
 /** The first ads of a set. Without `keyOf`, the newest. */
 export function firstOf(index: Positions, { words }: AdSet, count: number, { keyOf, after }: Order = {}) {
   const positions = index.numbers('position');
-  const { topPositions } = index.slots;
+  const { topPositions, topsUpTo } = index.slots;
   const best: Ranked[] = [];
   // What an ad must beat, once there are enough.
   let [lastKey, lastPosition] = [-Infinity, -Infinity];
@@ -31,6 +32,7 @@ export function firstOf(index: Positions, { words }: AdSet, count: number, { key
       while (areFourEmpty(words, at - 4)) at -= 4;
       continue;
     }
+    if (keyOf === undefined && (topsUpTo[at] ?? 0) < lastPosition) break;
     if (keyOf === undefined && (topPositions[at] ?? 0) < lastPosition) continue;
     for (let bits = (words[at] ?? 0) | 0; bits !== 0; bits ^= 1 << (31 - Math.clz32(bits))) {
       const slot = at * 32 + 31 - Math.clz32(bits);

@@ -1,4 +1,4 @@
-import { addNewest, areFourEmpty, emptySet, type AdSet } from './postings';
+import { addNewest, areFourEmpty, emptySet, type AdSet } from './ad-set';
 
 const BLOCK = 32;
 
@@ -26,6 +26,8 @@ export class Slots<Group> {
   readonly taken = emptySet(0);
   /** For each block of 32, the highest position of its ads. */
   readonly topPositions: number[] = [];
+  /** The same for each block and all before it. */
+  topsUpTo: number[] = [];
   private readonly groupOfBlock: number[] = [];
   private readonly groups: Group[] = [];
   private readonly nextOfGroup = new Map<string, { number: number; slot: number }>();
@@ -59,6 +61,12 @@ export class Slots<Group> {
     this.ofAd.set(adId, slot);
     addNewest(this.taken, slot);
     return slot;
+  }
+
+  /** Call it after ads have taken slots. */
+  settle() {
+    let top = 0;
+    this.topsUpTo = this.topPositions.map((position) => (top = Math.max(top, position)));
   }
 
   leave(adId: string): number | undefined {

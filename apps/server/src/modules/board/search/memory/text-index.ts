@@ -2,25 +2,28 @@ import { termsOf } from '../../../../platform/language/terms';
 import type { TextCriterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
 import { isOneTypoApart } from '../reader/one-typo';
-import { addTo, including, isAnyIn, Postings, type AdSet } from './postings';
+import type { AdSet } from './ad-set';
+import { Numbering, Postings } from './postings';
 import { Vocabulary, type Word } from './vocabulary';
 
 const SHORTEST_MISSPELT = 5;
 
 /** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
-export type Depth = 'facts' | 'title' | 'description';
+const PARTS = ['facts', 'title', 'description'] as const;
+export type Depth = (typeof PARTS)[number];
 
-const DOWN_TO = {
-  facts: ['facts'],
-  title: ['facts', 'title'],
-  description: ['facts', 'title', 'description'],
-} as const;
+export type AdTexts = { slot: number; facts: string[]; title: string; description: string };
+
+/** A word or a pair has its ads apart for each part. */
+const thingOf = (number: number, part: number) => number * PARTS.length + part;
 
 /** Which ads have which words. */
 export class TextIndex {
   readonly vocabulary: Vocabulary;
-  /** Neighbouring words as one, for each part. */
-  private readonly pairs = { facts: new Postings(), title: new Postings(), description: new Postings() };
+  private readonly words = new Postings();
+  /** Neighbouring words as one. */
+  private readonly pairs = new Postings();
+  private readonly pairNumbers = new Numbering();
   /** Words of titles, and the names in the same ads' facts that they are one typo from. */
   private readonly nearNames = new Map<string, Set<string>>();
 
@@ -28,13 +31,18 @@ export class TextIndex {
     this.vocabulary = new Vocabulary(lexicon);
   }
 
-  add(slot: number, texts: { facts: string[]; title: string; description: string }) {
-    const names = texts.facts.flatMap((text) => this.addPart(slot, text, 'facts'));
-    for (const word of this.addPart(slot, texts.title, 'title'))
+  /** One part of many ads at a time, which keeps the words that it needs in the processor's cache. */
+  add(ads: AdTexts[]) {
+    for (const ad of ads) this.addHeadings(ad);
+    for (const { slot, description } of ads) this.addPart(slot, description, 'description');
+  }
+
+  private addHeadings({ slot, facts, title }: AdTexts) {
+    const names = facts.flatMap((text) => this.addPart(slot, text, 'facts'));
+    for (const word of this.addPart(slot, title, 'title'))
       for (const name of names)
         if (name.length >= SHORTEST_MISSPELT && isOneTypoApart(word, name))
           this.nearNames.set(word, new Set(this.nearNames.get(word)).add(name));
-    this.addPart(slot, texts.description, 'description');
   }
 
   namesNear(word: string): string[] {
@@ -46,36 +54,38 @@ export class TextIndex {
       this.lexicon.language.tokensOf(text),
       depth === 'description' ? 'body' : 'heading',
     );
-    for (const word of words.map((each) => this.vocabulary.find(each) ?? this.vocabulary.learn(each))) {
-      // Most words are here, and a property is quicker to reach by a fixed name.
-      if (depth === 'description') word.description = including(word.description, slot);
-      else word[depth] = including(word[depth], slot);
-    }
-    for (const pair of pairs) this.pairs[depth].add(pair, slot);
+    const part = PARTS.indexOf(depth);
+    for (const word of words) this.words.add(thingOf(this.vocabulary.numberOf(word), part), slot);
+    for (const pair of pairs) this.pairs.add(thingOf(this.pairNumbers.numberOf(pair), part), slot);
     return words;
   }
 
   isInAny(set: AdSet, term: string): boolean {
-    const word = this.vocabulary.find(term);
-    return DOWN_TO.description.some(
-      (part) => isAnyIn(set, word?.[part]) || isAnyIn(set, this.pairs[part].get(term)),
+    const isAnyIn = (postings: Postings, number?: number) =>
+      number !== undefined && PARTS.some((_, part) => postings.isAnyIn(set, thingOf(number, part)));
+    return (
+      isAnyIn(this.words, this.vocabulary.find(term)?.number) ||
+      isAnyIn(this.pairs, this.pairNumbers.get(term))
     );
   }
 
   addTo(set: AdSet, criterion: TextCriterion, depth: Depth) {
     const { words, pairs = [] } = this.meeting(criterion);
-    for (const part of DOWN_TO[depth]) {
-      for (const word of words) addTo(set, word[part]);
-      for (const pair of pairs) addTo(set, this.pairs[part].get(pair));
+    const lastPart = PARTS.indexOf(depth);
+    function add(postings: Postings, number?: number) {
+      if (number === undefined) return;
+      for (let part = 0; part <= lastPart; part++) postings.addTo(set, thingOf(number, part));
     }
+    for (const { number } of words) add(this.words, number);
+    for (const pair of pairs) add(this.pairs, this.pairNumbers.get(pair));
   }
 
   private meeting(criterion: TextCriterion): { words: Word[]; pairs?: string[] } {
     const { vocabulary } = this;
-    if ('prefix' in criterion)
-      return {
-        words: vocabulary.startingWith(criterion.prefix).filter(({ text }) => text !== criterion.prefix),
-      };
+    if ('prefix' in criterion) {
+      const whole = vocabulary.find(criterion.prefix);
+      return { words: vocabulary.startingWith(criterion.prefix).filter((word) => word !== whole) };
+    }
     if ('part' in criterion) return { words: vocabulary.compoundsOf(criterion.part) };
     const { term } = criterion;
     const stem = vocabulary.stemOf(term);

@@ -1,5 +1,4 @@
 import type { Lexicon } from '../reader/lexicon';
-import type { Posting } from './postings';
 
 const GRAM = 3;
 const [START, END] = ['^^', '$$'];
@@ -15,8 +14,7 @@ function gramsOf(text: string): string[] {
   return grams;
 }
 
-/** A word, and the ads that have it in each part of their text. */
-export type Word = { text: string; stem: string; facts: Posting; title: Posting; description: Posting };
+export type Word = { number: number; text: string; stem: string };
 
 function append(lists: Map<string, Word[]>, key: string, word: Word) {
   const list = lists.get(key);
@@ -26,7 +24,8 @@ function append(lists: Map<string, Word[]>, key: string, word: Word) {
 
 /** Every word that an ad has had, to be found by its stem or by any piece of it. */
 export class Vocabulary {
-  private readonly byText = new Map<string, Word>();
+  private readonly words: Word[] = [];
+  private readonly numbers = new Map<string, number>();
   private readonly byStem = new Map<string, Word[]>();
   private readonly byGram = new Map<string, Word[]>();
   /** Two neighbours of a query both ask for the pair that they make. */
@@ -35,7 +34,13 @@ export class Vocabulary {
   constructor(private readonly lexicon: Lexicon) {}
 
   find(text: string) {
-    return this.byText.get(text);
+    const number = this.numbers.get(text);
+    return number === undefined ? undefined : this.words[number];
+  }
+
+  /** The word's number, from 0. A new word is learnt. */
+  numberOf(text: string): number {
+    return this.numbers.get(text) ?? this.learn(text).number;
   }
 
   stemOf(text: string): string {
@@ -43,15 +48,10 @@ export class Vocabulary {
     return (known ?? (this.lastUnknown = { text, stem: this.lexicon.language.stem(text) })).stem;
   }
 
-  learn(text: string): Word {
-    const word: Word = {
-      text,
-      stem: this.lexicon.language.stem(text),
-      facts: undefined,
-      title: undefined,
-      description: undefined,
-    };
-    this.byText.set(text, word);
+  private learn(text: string): Word {
+    const word = { number: this.words.length, text, stem: this.lexicon.language.stem(text) };
+    this.words.push(word);
+    this.numbers.set(text, word.number);
     if (!/^\p{L}/u.test(text)) return word;
     append(this.byStem, word.stem, word);
     for (const gram of gramsOf(START + text + END)) append(this.byGram, gram, word);

@@ -1,7 +1,7 @@
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import type { BoardView } from '../live/board-view';
 import type { Group } from '../memory/ad-index';
-import type { AdSet } from '../memory/postings';
+import type { AdSet } from '../memory/ad-set';
 import { tagOf, type Criterion } from '../reader/criteria';
 import type { Phrases } from '../reader/phrases';
 import type { Need } from '../reader/read-query';
