@@ -281,7 +281,9 @@ export const words = {
     Kleidung, Datenbank, ergreifen, zugreifen, Mitteilung, Tiergarten, Kindergarten`,
 
   titles: {
-    wanted: 'suche, suchen, kaufe, Ankauf',
+    wanted: 'suche, suchen, gesucht, kaufe, Ankauf',
+    takers: `Mitbewohner, Mitbewohnerin, Mieter, Mieterin, Nachmieter, Nachmieterin, Untermieter, Untermieterin,
+      Zwischenmieter, Zwischenmieterin, Zuhause`,
     negations: 'kein, keine, keinen, nicht, ohne',
     things: {
       electronics: {

@@ -303,6 +303,9 @@ export const words = {
   /** For reading a seller's title. Search uses none of these: a sofa is furniture, but "sofa" finds no tables. */
   titles: {
     wanted: 'wanted, looking for, want to buy, wtb, seeking',
+    /** Whom an offer looks for, in every form: "Flatmate wanted" offers a room. */
+    takers: `flatmate, flatmates, flat mate, roommate, roommates, room mate, housemate, housemates, house mate, lodger,
+      lodgers, tenant, tenants, good home`,
     negations: 'no, not, non, without',
     /** Things by subcategory and type. `any` tells no type. */
     things: {

@@ -66,6 +66,26 @@ it.each([
   expect(flattened(proposed(title, language))).toEqual({ subcategory, ...details });
 });
 
+it.each([
+  [
+    'en',
+    undefined,
+    'Flatmate wanted; Roommate wanted; Tenants wanted; Room in shared flat, housemate wanted',
+  ],
+  [
+    'en',
+    undefined,
+    'Looking for a female flatmate; Wanted: lodger for double room; Kittens, good home wanted',
+  ],
+  ['en', 'wanted', 'Room wanted; Quiet tenant, flat wanted; Looking for a room, quiet tenant'],
+  ['de', undefined, 'Mitbewohner gesucht; Nachmieterin gesucht; Nachmieter für 2-Zimmer-Wohnung gesucht'],
+  ['de', undefined, 'Suche Nachmieter; Suche nette Mitbewohnerin für WG; Kater, neues Zuhause gesucht'],
+  ['de', 'wanted', 'Sofa gesucht; Wohnung gesucht; Suche Wohnung als Nachmieter; Wohnung zur Miete gesucht'],
+  ['de', 'wanted', 'Wohnung zum Mieten gesucht; Suche zur Miete eine Wohnung; Zimmer zur Untermiete gesucht'],
+])('in %s, proposes the intent %s for: %s', (language, intent, titles) => {
+  for (const title of titles.split('; ')) expect.soft(proposed(title, language).intent, title).toBe(intent);
+});
+
 it('proposes only what a draft accepts', () => {
   const words =
     'volvo golf flat shirt size 0 1.6 2,55 500 2015 2028 99999999 km t l rooms m² doors mot under - € no studio'.split(

@@ -3,7 +3,7 @@ import type { BoardView } from '../live/board-view';
 import type { Group } from '../memory/ad-index';
 import type { AdSet } from '../memory/ad-set';
 import { tagOf, type Criterion } from '../reader/criteria';
-import type { Phrases } from '../reader/phrases';
+import type { Phrases, Word } from '../reader/phrases';
 import type { Need } from '../reader/read-query';
 import { readOnBoard } from '../finding/understanding';
 
@@ -25,9 +25,9 @@ export function readTitle(board: BoardView, typed: string) {
   const { text, needs } = readOnBoard(board, typed.replace(/(?<!rover )range rover/i, 'Land Rover $&'));
   const tokens = language.tokensOf(text).map((token) => ({ ...token, stem: language.stem(token.word) }));
 
-  const found = <Value>(phrases: Phrases<Value>) =>
+  const found = <Value>(phrases: Phrases<Value>, forms: Word[] = tokens) =>
     tokens.flatMap(({ start }, at) => {
-      const { length = 0, values: [value] = [] } = phrases.at(tokens, at) ?? {};
+      const { length = 0, values: [value] = [] } = phrases.at(forms, at) ?? {};
       const words = text.slice(start, tokens[at + length - 1]?.end);
       return value === undefined ? [] : { value, start, words, next: tokens[at + length]?.start };
     });
@@ -45,6 +45,17 @@ export function readTitle(board: BoardView, typed: string) {
   // The bed of "2 bed flat" and the gearbox of "manual gearbox" are not for sale.
   const isInsidePhrase = (at: number) =>
     parts.some(({ start, end, meanings }) => meanings.length > 0 && start < at && at < end);
+  // Without stems, which would make a tenant ("Mieter") of the rent ("Miete").
+  const takers = found(titles.takers, language.tokensOf(text));
+  // The tenant of "Quiet tenant, flat wanted" and "Looking for a flat as a tenant" is the author.
+  const seeksTaker = (at: number) =>
+    takers.some(({ start }) =>
+      start < at
+        ? !text.slice(start, at).includes(', ')
+        : !parts.some(
+            (part) => part.start < start && part.tags.some((tag) => tag.startsWith('subcategory:')),
+          ),
+    );
 
   return {
     index,
@@ -54,7 +65,8 @@ export function readTitle(board: BoardView, typed: string) {
     parts,
     // In the middle it says too little: "Kittens looking for a home".
     isWanted: found(titles.wanted).some(
-      ({ start, next }) => next === undefined || parts.every((part) => part.start >= start),
+      ({ start, next }) =>
+        (next === undefined || parts.every((part) => part.start >= start)) && !seeksTaker(start),
     ),
     thing: found(titles.things).find(({ start }) => !isInsidePhrase(start)),
     says: (name: string, value: string) => parts.some(({ tags }) => tags.includes(tagOf(name, value))),

@@ -142,6 +142,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     ]),
     titles: {
       wanted: anyOfList('titles.wanted'),
+      takers: anyOfList('titles.takers'),
       negations: anyOfList('titles.negations'),
       things: phrases(
         THINGS.map((thing) => [listed(`titles.things.${thing.subcategory}.${thing.type ?? 'any'}`), thing]),
