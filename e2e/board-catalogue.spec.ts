@@ -190,3 +190,17 @@ test('an owner sees why an edit was rejected, discards it, and renews all', asyn
   await button(page, 'Renew all 2 that are due').click();
   await expect(shown(page, 'Active · 30 days left')).toHaveCount(2);
 });
+
+test('renewing all again after a lost reply says that nothing is left', async ({ page, client, member }) => {
+  for (const title of ['Tipper to renew', 'Tanker to renew']) await publish(client, member, truck({ title }));
+  await client.demo('clock', { now: new Date(Date.now() + 24 * 86_400_000).toISOString() });
+  await page.goto('/my-ads');
+  const renewAll = button(page, 'Renew all 2 that are due');
+  await page.route('**/me/ads/renew*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await renewAll.click();
+  await expect(shown(page, /can’t be reached/)).toBeVisible();
+  // A tap this soon could count as the second of a double tap.
+  await renewAll.press('Enter');
+  await expect(shown(page, 'Nothing is left to renew.')).toBeVisible();
+  await expect(shown(page, 'Active · 30 days left')).toHaveCount(2);
+});

@@ -163,6 +163,18 @@ const postJob = async (path, body) => {
   return api(member, 'POST', path, body);
 };
 
+test('a vacancy that the server refuses to close is listed as it now is', async () => {
+  const { id } = await postJob('/vacancies', VACANCY);
+  const { useOwnPosts, usePostMoves } = a.app;
+  a.goTo({ tab: 'vacancy' });
+  const screen = await a.show(() => ({ ...useOwnPosts(), ...usePostMoves('vacancy', id) }));
+  const listed = () => screen.current.query.currentData.pages[0].items;
+  expect(listed()).toMatchObject([{ id }]);
+  await api(member, 'DELETE', `/vacancies/${id}`);
+  await expect(a.do(() => screen.current.move('close'))).rejects.toMatchObject({ status: 404 });
+  expect(listed()).toEqual([]);
+});
+
 describe.each([
   [
     'an ad',

@@ -48,6 +48,7 @@ const APP = [
   '@/pages/post/business/useAdWizard',
   '@/pages/my-ads/business/useMyAds',
   '@/pages/my-ads/business/useAdActions',
+  '@/pages/my-posts/business/useOwnPosts',
   '@/pages/post-job/business/useJobForm',
   '@/pages/review-form/business/useReviewForm',
   '@/pages/notice-settings/business/useNoticeChoices',
