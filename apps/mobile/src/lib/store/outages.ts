@@ -1,4 +1,10 @@
-import { createSlice, isFulfilled, isRejectedWithValue, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  isFulfilled,
+  isPending,
+  isRejectedWithValue,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import { toFailure } from '../failure';
 
@@ -7,11 +13,14 @@ const initialState = {
   onScreen: 0,
   /** From a read that got no answer, or the device losing its network, until the next answer. */
   isDown: false,
+  /** From the device losing its network until the next request. An answer then was already on its way. */
+  isCutOff: false,
   /** Rises each time the connection may be back, so that what failed can try again at once. */
   recoveries: 0,
 };
 
 function noteAnswer(state: typeof initialState) {
+  if (state.isCutOff) return;
   if (state.isDown) state.recoveries++;
   state.isDown = false;
 }
@@ -23,12 +32,14 @@ export const outagesSlice = createSlice({
     outageBegan: (state) => void state.onScreen++,
     outageEnded: (state) => void state.onScreen--,
     networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
+      state.isCutOff = !isConnected;
       if (isConnected) state.recoveries++;
       else state.isDown = true;
     },
   },
   extraReducers: (builder) =>
     builder
+      .addMatcher(isPending, (state) => void (state.isCutOff = false))
       .addMatcher(isFulfilled, noteAnswer)
       .addMatcher(isRejectedWithValue, (state, { type, payload }) => {
         if (toFailure(payload).status > 0) noteAnswer(state);
