@@ -45,7 +45,7 @@ export function wayToMore(selection: Selection): WiderSearch | undefined {
       return {
         ...dropped,
         query: filtersToQuery(filters),
-        count: select(selection.board, filters).matches.size(),
+        count: select(selection.board, filters, 'q' in changes ? undefined : selection.query).matches.size(),
       };
     })
     .filter(({ count }) => count > 0)

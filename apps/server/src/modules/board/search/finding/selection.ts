@@ -31,10 +31,14 @@ function withIntents({ index, visible }: BoardView, intents: AdFilters['intents'
   return intents.includes('offer') ? visible : index.filter(visible, { tag: WANTED });
 }
 
-export function select(board: BoardView, filters: AdFilters): Selection {
+/** `query` may be given where the words of the filters are understood already. */
+export function select(
+  board: BoardView,
+  filters: AdFilters,
+  query = filters.q ? understand(board, filters.q) : undefined,
+): Selection {
   const { index, current } = board;
-  const { q, category, subcategory, seller, withPhotos, ranges } = filters;
-  const query = q ? understand(board, q) : undefined;
+  const { category, subcategory, seller, withPhotos, ranges } = filters;
   const tags = [
     category && tagOf('category', category),
     seller && sellerTag(seller),

@@ -114,7 +114,7 @@ export function suggest(board: BoardView, typed: string): Suggestion[] {
       .map(({ label, filters }) => ({
         label,
         query: filtersToQuery(filters),
-        count: select(board, filters).matches.size(),
+        count: select(board, filters, filters.q ? query : undefined).matches.size(),
       }))
       .filter(({ count }) => count > 0);
 

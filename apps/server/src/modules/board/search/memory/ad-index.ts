@@ -136,8 +136,9 @@ export class AdIndex {
     return { slot, facts: texts, title: card.title, description: ad.content.description };
   }
 
-  /** Call it after adding ads, to keep ranges quick. */
+  /** Call it after adding ads, to keep ranges and prefixes quick. */
   settle() {
+    this.text.vocabulary.settle();
     for (const column of this.numberColumns.values()) column.settle();
   }
 

@@ -1,5 +1,6 @@
 import type { Range } from '@city-guide/contract/board/filters';
 import { emptySet, type AdSet } from './ad-set';
+import { countWhile } from './count-while';
 
 const STEPS = 64;
 const LEAST_STEP = 256;
@@ -37,7 +38,7 @@ export class NumberColumn {
     const recent = this.unsorted.filter(
       (slot) => set.has(slot) && this.at(slot) >= min && this.at(slot) <= max,
     );
-    const [from, to] = [this.countWhile((value) => value < min), this.countWhile((value) => value <= max)];
+    const [from, to] = [this.countValues((value) => value < min), this.countValues((value) => value <= max)];
     const [first, last] = [Math.floor(from / step), Math.ceil(to / step)];
     set.intersection(lowest[last] ?? emptySet(0)).difference(lowest[first] ?? emptySet(0));
     for (let rank = first * step; rank < from; rank++) set.remove(sorted[rank] ?? 0);
@@ -54,8 +55,8 @@ export class NumberColumn {
     const { sorted } = this;
     let rank =
       direction > 0
-        ? this.countWhile((value) => value <= from)
-        : this.countWhile((value) => value < from) - 1;
+        ? this.countValues((value) => value <= from)
+        : this.countValues((value) => value < from) - 1;
     for (
       let left = count, steps = this.step * 2;
       steps > 0 && rank >= 0 && rank < sorted.length;
@@ -67,14 +68,8 @@ export class NumberColumn {
     return undefined;
   }
 
-  private countWhile(isBelow: (value: number) => boolean): number {
-    let [low, high] = [0, this.sorted.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (isBelow(this.at(this.sorted[middle] ?? 0))) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+  private countValues(isBelow: (value: number) => boolean): number {
+    return countWhile(this.sorted, (slot) => isBelow(this.at(slot)));
   }
 
   /** Sorts in the values that have come lately, once there are enough to slow a search. */

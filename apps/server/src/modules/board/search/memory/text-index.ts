@@ -2,7 +2,8 @@ import { termsOf } from '../../../../platform/language/terms';
 import type { TextCriterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
 import { isOneTypoApart } from '../reader/one-typo';
-import type { AdSet } from './ad-set';
+import { emptySet, type AdSet } from './ad-set';
+import { CommonStarts } from './common-starts';
 import { Numbering, Postings } from './postings';
 import { Vocabulary, type Word } from './vocabulary';
 
@@ -17,6 +18,10 @@ export type AdTexts = { slot: number; facts: string[]; title: string; descriptio
 /** A word or a pair has its ads apart for each part. */
 const thingOf = (number: number, part: number) => number * PARTS.length + part;
 
+function addDownTo(depth: Depth, set: AdSet, postings: Postings, number: number) {
+  for (let part = PARTS.indexOf(depth); part >= 0; part--) postings.addTo(set, thingOf(number, part));
+}
+
 /** Which ads have which words. */
 export class TextIndex {
   readonly vocabulary: Vocabulary;
@@ -24,6 +29,12 @@ export class TextIndex {
   /** Neighbouring words as one. */
   private readonly pairs = new Postings();
   private readonly pairNumbers = new Numbering();
+  /** By how far down they look. */
+  private readonly starts = {
+    facts: new CommonStarts(),
+    title: new CommonStarts(),
+    description: new CommonStarts(),
+  };
   /** Words of titles, and the names in the same ads' facts that they are one typo from. */
   private readonly nearNames = new Map<string, Set<string>>();
 
@@ -57,6 +68,7 @@ export class TextIndex {
     const part = PARTS.indexOf(depth);
     for (const word of words) this.words.add(thingOf(this.vocabulary.numberOf(word), part), slot);
     for (const pair of pairs) this.pairs.add(thingOf(this.pairNumbers.numberOf(pair), part), slot);
+    for (const downTo of PARTS.slice(part)) this.starts[downTo].add(slot, words);
     return words;
   }
 
@@ -70,28 +82,34 @@ export class TextIndex {
   }
 
   addTo(set: AdSet, criterion: TextCriterion, depth: Depth) {
-    const { words, pairs = [] } = this.meeting(criterion);
-    const lastPart = PARTS.indexOf(depth);
-    function add(postings: Postings, number?: number) {
-      if (number === undefined) return;
-      for (let part = 0; part <= lastPart; part++) postings.addTo(set, thingOf(number, part));
-    }
-    for (const { number } of words) add(this.words, number);
-    for (const pair of pairs) add(this.pairs, this.pairNumbers.get(pair));
-  }
-
-  private meeting(criterion: TextCriterion): { words: Word[]; pairs?: string[] } {
     const { vocabulary } = this;
-    if ('prefix' in criterion) {
-      const whole = vocabulary.find(criterion.prefix);
-      return { words: vocabulary.startingWith(criterion.prefix).filter((word) => word !== whole) };
-    }
-    if ('part' in criterion) return { words: vocabulary.compoundsOf(criterion.part) };
+    if ('prefix' in criterion) return this.addStarting(set, criterion.prefix, depth);
+    if ('part' in criterion) return this.addWords(set, vocabulary.compoundsOf(criterion.part), depth);
     const { term } = criterion;
     const stem = vocabulary.stemOf(term);
-    const words = vocabulary.formsOf(term, stem);
-    const pairs = words.map(({ text }) => text);
-    for (const form of [term, stem]) if (!pairs.includes(form)) pairs.push(form);
-    return { words, pairs };
+    const forms = vocabulary.formsOf(term, stem);
+    this.addWords(set, forms, depth);
+    for (const pair of new Set([term, stem, ...forms.map(({ text }) => text)])) {
+      const number = this.pairNumbers.get(pair);
+      if (number !== undefined) addDownTo(depth, set, this.pairs, number);
+    }
+  }
+
+  private addWords(set: AdSet, words: Word[], depth: Depth) {
+    for (const { number } of words) addDownTo(depth, set, this.words, number);
+  }
+
+  private addStarting(set: AdSet, start: string, depth: Depth) {
+    const { vocabulary } = this;
+    const kept = this.starts[depth].get(start);
+    if (kept) return void set.union(kept);
+    const whole = vocabulary.find(start);
+    const longer = vocabulary.startingWith(start).filter((word) => word !== whole);
+    if (!CommonStarts.isCommon(start, longer.length, vocabulary.size))
+      return this.addWords(set, longer, depth);
+    const gathered = emptySet(set.words.length * 32);
+    this.addWords(gathered, longer, depth);
+    this.starts[depth].set(start, gathered);
+    set.union(gathered);
   }
 }

@@ -1,7 +1,10 @@
 import type { Lexicon } from '../reader/lexicon';
+import { countWhile } from './count-while';
 
 const GRAM = 3;
-const [START, END] = ['^^', '$$'];
+const END = '$$';
+/** More new words than this are sorted in together, and not one by one. */
+const FEW_NEW = 100;
 
 /** The shortest word that can stand before another in a compound. "Streifen" holds no "Reifen". */
 const SHORTEST_HEAD = 3;
@@ -28,10 +31,17 @@ export class Vocabulary {
   private readonly numbers = new Map<string, number>();
   private readonly byStem = new Map<string, Word[]>();
   private readonly byGram = new Map<string, Word[]>();
+  /** Words in the order of their texts, and those that have come since. */
+  private sorted: Word[] = [];
+  private unsorted: Word[] = [];
   /** Two neighbours of a query both ask for the pair that they make. */
   private lastUnknown = { text: '', stem: '' };
 
   constructor(private readonly lexicon: Lexicon) {}
+
+  get size() {
+    return this.words.length;
+  }
 
   find(text: string) {
     const number = this.numbers.get(text);
@@ -53,8 +63,9 @@ export class Vocabulary {
     this.words.push(word);
     this.numbers.set(text, word.number);
     if (!/^\p{L}/u.test(text)) return word;
+    this.unsorted.push(word);
     append(this.byStem, word.stem, word);
-    for (const gram of gramsOf(START + text + END)) append(this.byGram, gram, word);
+    for (const gram of gramsOf(text + END)) append(this.byGram, gram, word);
     return word;
   }
 
@@ -67,7 +78,25 @@ export class Vocabulary {
   }
 
   startingWith(start: string): Word[] {
-    return this.candidates(START + start).filter(({ text }) => text.startsWith(start));
+    this.settle();
+    const from = countWhile(this.sorted, ({ text }) => text < start);
+    let to = from;
+    while (this.sorted[to]?.text.startsWith(start)) to++;
+    return this.sorted.slice(from, to);
+  }
+
+  settle() {
+    const { sorted, unsorted } = this;
+    if (unsorted.length > FEW_NEW)
+      this.sorted = sorted.concat(unsorted).sort((a, b) => (a.text < b.text ? -1 : 1));
+    else
+      for (const word of unsorted)
+        sorted.splice(
+          countWhile(sorted, ({ text }) => text < word.text),
+          0,
+          word,
+        );
+    this.unsorted = [];
   }
 
   endingWith(end: string): Word[] {
