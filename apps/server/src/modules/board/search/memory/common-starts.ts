@@ -11,7 +11,7 @@ const LEAST_SHARE = 1 / 200;
  */
 export class CommonStarts extends Map<string, AdSet> {
   static isCommon(start: string, words: number, ofAll: number) {
-    return start.length <= LONGEST && words >= Math.max(LEAST_WORDS, ofAll * LEAST_SHARE);
+    return start !== '' && start.length <= LONGEST && words >= Math.max(LEAST_WORDS, ofAll * LEAST_SHARE);
   }
 
   add(slot: number, words: string[]) {

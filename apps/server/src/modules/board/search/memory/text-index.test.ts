@@ -20,7 +20,7 @@ it('finds the ads with a longer word of each start, as ads go on coming in large
   let added = 0;
   for (const batch of [3, 400, 1, 5, 300, 191]) {
     index.add(ads.slice(added, (added += batch)));
-    for (const prefix of fc.sample(letters(1, 5), { seed: 2, numRuns: 60 }))
+    for (const prefix of ['', ...fc.sample(letters(1, 5), { seed: 2, numRuns: 60 })])
       ['facts', 'title', 'description'].forEach((depth, at, parts) => {
         const found = emptySet(added);
         index.addTo(found, { prefix }, depth);
