@@ -8,6 +8,7 @@ export default async function buildServer() {
     entryPoints: {
       cli: 'apps/server/src/cli/main.ts',
       'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
+      'terms-worker': 'apps/server/src/modules/board/search/live/terms-worker.ts',
       'feed-worker': 'apps/server/src/modules/guide/feed/reading/feed-worker.ts',
     },
     outdir: 'dist',

@@ -30,7 +30,6 @@ export function boardInMemory(locale: string, ads) {
       content: { attributes: {}, ...content },
     })),
   );
-  index.settle();
   const now = new Date('2027-01-07');
   const view = { index, now, current: index.unexpiredAt(now), visible: index.unexpiredAt(now) };
   const search = (q, filters = {}) => select(view, { ...NO_FILTERS, q, ...filters });

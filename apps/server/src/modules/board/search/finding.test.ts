@@ -189,6 +189,9 @@ describe('the index', () => {
     await repriceLamps(41);
     await sql`delete from ad_changes where number < (select max(number) from ad_changes)`.execute(server.db);
     expect(await lampsAt(41)).toBe(2125);
+    // A board this large is read in several batches, with its texts in another thread.
+    expect(await titles('q=zuk+tows+trail')).toEqual(['Żuk fire engine']);
+    expect(await titles('q=landcruiser')).toEqual(['Land Cruiser 200']);
   });
 
   it('sheds the slots that changes have spent', async () => {

@@ -1,9 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../../../platform/context';
-import { showProgress } from '../../../../platform/progress';
-import { BATCH, changesFrom, lastChange, listedAfter, listedAmong } from './change-log';
-import { AdIndex } from '../memory/ad-index';
-import { createLexicon } from '../reader/lexicon';
+import { BATCH, changesFrom, lastChange, listedAmong } from './change-log';
+import { indexListedAds } from './loading';
+import type { AdIndex } from '../memory/ad-index';
 
 const TOLERATED_SPENT_SLOTS = 10_000;
 
@@ -54,23 +53,13 @@ class Follower {
     const ads = await listedAmong(this.context.db, ids);
     for (const id of ids) copy.index.remove(id);
     copy.index.add(ads);
-    copy.index.settle();
     copy.seen = changes.at(-1)?.number ?? copy.seen;
   }
 
   /** What changes while the ads are read is in the log after `seen`, and is read again. */
   private async load(): Promise<Copy> {
-    const { db, language, settings } = this.context;
-    const copy = { index: new AdIndex(createLexicon(language, settings)), seen: await lastChange(db) };
-    const progress = showProgress();
-    for (let ads = await listedAfter(db, 0); ads.length > 0;) {
-      // The database reads the next batch while this one is indexed.
-      const indexing = setImmediate(ads).then((batch) => copy.index.add(batch));
-      [ads] = await Promise.all([listedAfter(db, ads.at(-1)?.position ?? 0), indexing]);
-      progress(`Indexed ${copy.index.slots.inUse} ads`);
-    }
-    copy.index.settle();
-    return copy;
+    const seen = await lastChange(this.context.db);
+    return { seen, index: await indexListedAds(this.context) };
   }
 
   /** The old index goes on answering until the new one is loaded. */

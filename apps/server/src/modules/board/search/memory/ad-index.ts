@@ -7,13 +7,14 @@ import { cardView, type CardSource, type CardView } from '../../views/ad-views';
 import { tagOf, type Criterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
 import { emptySet, type AdSet } from './ad-set';
+import { adsByTerm, type AdTexts } from './ads-by-term';
 import { factsOf, type Choice } from './facts';
 import { GroupColumn } from './group-column';
 import { NumberColumn } from './number-column';
-import { Tags } from './postings';
 import { firstOf } from './ranking';
 import { Slots } from './slots';
-import { TextIndex, type AdTexts, type Depth } from './text-index';
+import { Tags } from './tags';
+import { TextIndex, type Depth } from './text-index';
 
 export type ListedAd = CardSource & Pick<AdRow, 'position' | 'firstPosition' | 'expiresAt'>;
 
@@ -95,12 +96,16 @@ export class AdIndex {
   }
 
   add(ads: ListedAd[]) {
-    this.spares = [];
-    this.text.add(ads.map((ad) => this.addFacts(ad)));
-    this.slots.settle();
+    this.text.add(adsByTerm(this.lexicon.language, this.addFacts(ads)));
+    return this.settle();
   }
 
-  private addFacts(ad: ListedAd): AdTexts {
+  /** The first step of `add`. It leaves the ads' texts to the caller, and the index unsettled. */
+  addFacts(ads: ListedAd[]): AdTexts[] {
+    return ads.map((ad) => this.addFactsOf(ad));
+  }
+
+  private addFactsOf(ad: ListedAd): AdTexts {
     this.remove(ad.id);
     const card = cardView(ad, 'active');
     const { numbers, choices, texts } = factsOf(card);
@@ -136,10 +141,13 @@ export class AdIndex {
     return { slot, facts: texts, title: card.title, description: ad.content.description };
   }
 
-  /** Call it after adding ads, to keep ranges and prefixes quick. */
+  /** Makes the index ready to search, after ads were added. */
   settle() {
+    this.spares = [];
+    this.slots.settle();
     this.text.vocabulary.settle();
     for (const column of this.numberColumns.values()) column.settle();
+    return this;
   }
 
   hasName(set: AdSet, name: string) {

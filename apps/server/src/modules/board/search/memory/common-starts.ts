@@ -14,11 +14,11 @@ export class CommonStarts extends Map<string, AdSet> {
     return start !== '' && start.length <= LONGEST && words >= Math.max(LEAST_WORDS, ofAll * LEAST_SHARE);
   }
 
-  add(slot: number, words: string[]) {
-    for (const word of this.size > 0 ? words : [])
-      for (let length = Math.min(LONGEST, word.length - 1); length > 0; length--) {
-        const ads = this.get(word.slice(0, length));
-        if (ads) addNewest(ads, slot);
-      }
+  add(word: string, slots: number[]) {
+    if (this.size === 0) return;
+    for (let length = Math.min(LONGEST, word.length - 1); length > 0; length--) {
+      const ads = this.get(word.slice(0, length));
+      if (ads) for (const slot of slots) addNewest(ads, slot);
+    }
   }
 }

@@ -8,7 +8,7 @@ const IS_SET = -1;
 
 /**
  * The ads that have each of many things, which go by numbers from 0. Most things have a list, and the commonest a set.
- * All lists share one array: as objects of their own, they would take several times as long to fill.
+ * All lists share one array: most are short, and an object for each would cost more memory than its ads.
  */
 export class Postings {
   /** A list has room up to the next power of two, and then moves to the end. */
@@ -17,6 +17,10 @@ export class Postings {
   private readonly sets: AdSet[] = [];
   /** For each thing, where its list starts and how long it is; or which set it has, and `IS_SET`. */
   private places = new Int32Array(0);
+
+  addAll(thing: number, slots: number[]) {
+    for (const slot of slots) this.add(thing, slot);
+  }
 
   /** A list may name an ad twice, which does no harm and spares a look at its end. */
   add(thing: number, slot: number) {
@@ -73,32 +77,5 @@ export class Postings {
     const set = emptySet(0);
     for (const each of [slot, ...this.listOf(thing)]) addNewest(set, each);
     this.places.set([this.sets.push(set) - 1, IS_SET], thing * 2);
-  }
-}
-
-/** Numbers its keys from 0, in the order in which they come. */
-export class Numbering extends Map<string, number> {
-  numberOf(key: string): number {
-    return this.get(key) ?? this.set(key, this.size).size - 1;
-  }
-}
-
-/** The ads that have each tag. */
-export class Tags {
-  private readonly numbers = new Numbering();
-  private readonly postings = new Postings();
-
-  add(tag: string, slot: number) {
-    this.postings.add(this.numbers.numberOf(tag), slot);
-  }
-
-  addTo(found: AdSet, tag: string) {
-    const number = this.numbers.get(tag);
-    if (number !== undefined) this.postings.addTo(found, number);
-  }
-
-  isAnyIn(among: AdSet, tag: string): boolean {
-    const number = this.numbers.get(tag);
-    return number !== undefined && this.postings.isAnyIn(among, number);
   }
 }

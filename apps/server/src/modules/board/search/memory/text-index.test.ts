@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { boardInMemory } from '../../../../test/board-in-memory';
 import { emptySet } from './ad-set';
+import { adsByTerm } from './ads-by-term';
 import { TextIndex } from './text-index';
 
 const { lexicon } = boardInMemory('en-GB', []).view.index;
@@ -19,7 +20,8 @@ it('finds the ads with a longer word of each start, as ads go on coming in large
   const index = new TextIndex(lexicon);
   let added = 0;
   for (const batch of [3, 400, 1, 5, 300, 191]) {
-    index.add(ads.slice(added, (added += batch)));
+    index.add(adsByTerm(lexicon.language, ads.slice(added, (added += batch))));
+    index.vocabulary.settle();
     for (const prefix of ['', ...fc.sample(letters(1, 5), { seed: 2, numRuns: 60 })])
       ['facts', 'title', 'description'].forEach((depth, at, parts) => {
         const found = emptySet(added);

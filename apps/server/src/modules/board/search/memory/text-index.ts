@@ -1,19 +1,14 @@
-import { termsOf } from '../../../../platform/language/terms';
 import type { TextCriterion } from '../reader/criteria';
 import type { Lexicon } from '../reader/lexicon';
-import { isOneTypoApart } from '../reader/one-typo';
 import { emptySet, type AdSet } from './ad-set';
+import { PARTS, type AdsByTerm, type Part } from './ads-by-term';
 import { CommonStarts } from './common-starts';
-import { Numbering, Postings } from './postings';
+import { Numbering } from './numbering';
+import { Postings } from './postings';
 import { Vocabulary, type Word } from './vocabulary';
 
-const SHORTEST_MISSPELT = 5;
-
-/** A part of an ad's text, or how far down to look. `facts` are the make, model, size and district. */
-const PARTS = ['facts', 'title', 'description'] as const;
-export type Depth = (typeof PARTS)[number];
-
-export type AdTexts = { slot: number; facts: string[]; title: string; description: string };
+/** The last part of an ad's text to look in. */
+export type Depth = Part;
 
 /** A word or a pair has its ads apart for each part. */
 const thingOf = (number: number, part: number) => number * PARTS.length + part;
@@ -38,38 +33,27 @@ export class TextIndex {
   /** Words of titles, and the names in the same ads' facts that they are one typo from. */
   private readonly nearNames = new Map<string, Set<string>>();
 
-  constructor(private readonly lexicon: Lexicon) {
+  constructor(lexicon: Lexicon) {
     this.vocabulary = new Vocabulary(lexicon);
   }
 
-  /** One part of many ads at a time, which keeps the words that it needs in the processor's cache. */
-  add(ads: AdTexts[]) {
-    for (const ad of ads) this.addHeadings(ad);
-    for (const { slot, description } of ads) this.addPart(slot, description, 'description');
-  }
-
-  private addHeadings({ slot, facts, title }: AdTexts) {
-    const names = facts.flatMap((text) => this.addPart(slot, text, 'facts'));
-    for (const word of this.addPart(slot, title, 'title'))
-      for (const name of names)
-        if (name.length >= SHORTEST_MISSPELT && isOneTypoApart(word, name))
-          this.nearNames.set(word, new Set(this.nearNames.get(word)).add(name));
+  add(terms: AdsByTerm) {
+    const { vocabulary, words, pairs, pairNumbers } = this;
+    PARTS.forEach((name, part) => {
+      const starts = PARTS.slice(part).map((downTo) => this.starts[downTo]);
+      for (const [word, slots] of terms[name].words) {
+        words.addAll(thingOf(vocabulary.numberOf(word), part), slots);
+        for (const each of starts) each.add(word, slots);
+      }
+      for (const [pair, slots] of terms[name].pairs)
+        pairs.addAll(thingOf(pairNumbers.numberOf(pair), part), slots);
+    });
+    for (const [word, name] of terms.typos)
+      this.nearNames.set(word, new Set(this.nearNames.get(word)).add(name));
   }
 
   namesNear(word: string): string[] {
     return [...(this.nearNames.get(word) ?? [])];
-  }
-
-  private addPart(slot: number, text: string, depth: Depth): string[] {
-    const { words, pairs } = termsOf(
-      this.lexicon.language.tokensOf(text),
-      depth === 'description' ? 'body' : 'heading',
-    );
-    const part = PARTS.indexOf(depth);
-    for (const word of words) this.words.add(thingOf(this.vocabulary.numberOf(word), part), slot);
-    for (const pair of pairs) this.pairs.add(thingOf(this.pairNumbers.numberOf(pair), part), slot);
-    for (const downTo of PARTS.slice(part)) this.starts[downTo].add(slot, words);
-    return words;
   }
 
   isInAny(set: AdSet, term: string): boolean {

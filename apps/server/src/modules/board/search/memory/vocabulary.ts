@@ -1,5 +1,6 @@
 import type { Lexicon } from '../reader/lexicon';
 import { countWhile } from './count-while';
+import { Numbering } from './numbering';
 
 const GRAM = 3;
 const END = '$$';
@@ -28,7 +29,7 @@ function append(lists: Map<string, Word[]>, key: string, word: Word) {
 /** Every word that an ad has had, to be found by its stem or by any piece of it. */
 export class Vocabulary {
   private readonly words: Word[] = [];
-  private readonly numbers = new Map<string, number>();
+  private readonly numbers = new Numbering();
   private readonly byStem = new Map<string, Word[]>();
   private readonly byGram = new Map<string, Word[]>();
   /** Words in the order of their texts, and those that have come since. */
@@ -50,7 +51,9 @@ export class Vocabulary {
 
   /** The word's number, from 0. A new word is learnt. */
   numberOf(text: string): number {
-    return this.numbers.get(text) ?? this.learn(text).number;
+    const number = this.numbers.numberOf(text);
+    if (number === this.words.length) this.learn({ number, text, stem: this.lexicon.language.stem(text) });
+    return number;
   }
 
   stemOf(text: string): string {
@@ -58,15 +61,12 @@ export class Vocabulary {
     return (known ?? (this.lastUnknown = { text, stem: this.lexicon.language.stem(text) })).stem;
   }
 
-  private learn(text: string): Word {
-    const word = { number: this.words.length, text, stem: this.lexicon.language.stem(text) };
+  private learn(word: Word) {
     this.words.push(word);
-    this.numbers.set(text, word.number);
-    if (!/^\p{L}/u.test(text)) return word;
+    if (!/^\p{L}/u.test(word.text)) return;
     this.unsorted.push(word);
     append(this.byStem, word.stem, word);
-    for (const gram of gramsOf(text + END)) append(this.byGram, gram, word);
-    return word;
+    for (const gram of gramsOf(word.text + END)) append(this.byGram, gram, word);
   }
 
   /** A singular may be its plural's stem and not its own, so both are looked for both ways. */
@@ -78,13 +78,13 @@ export class Vocabulary {
   }
 
   startingWith(start: string): Word[] {
-    this.settle();
     const from = countWhile(this.sorted, ({ text }) => text < start);
     let to = from;
     while (this.sorted[to]?.text.startsWith(start)) to++;
     return this.sorted.slice(from, to);
   }
 
+  /** Call it after new words are learnt. */
   settle() {
     const { sorted, unsorted } = this;
     if (unsorted.length > FEW_NEW)
