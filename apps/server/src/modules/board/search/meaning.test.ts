@@ -118,6 +118,11 @@ it.each(Object.entries({
   'golf 2008 year': 'golf5', 'audi colour grey': 'a4', 'diesel powered golf': 'golf5', 'golf colour': '', 'golf mk4': 'golf4', 'golf 2000 ono': 'golf4',
   'golf 2008/2012': 'golf5 golf6', 'golf model 2008': 'golf5', 'golf up to about 2000': 'golf4', 'good low mileage audi': 'a6',
   'golf 2002 €2000': 'golf4', 'golf 3000 € 2008': 'golf5',
+  'golf for 3000': 'golf4 golf5', 'headlight for 2010': 'lamp', 'golf for under three grand': 'golf4 golf5', 'golf from 2008 onwards': 'golf5 golf6',
+  'golf no older than 15 years': 'golf6', 'golf under 19 years old': 'golf5 golf6', 'golf older than 19 years': 'golf4', 'golf not after 2008': 'golf4 golf5',
+  'golf petrol or diesel': 'golf4 golf5', 'audi saloon or estate under 5000': 'a4', 'vw golf or audi a4': 'golf4 golf5 golf6 a4',
+  'a4 or a6': 'a4 a6', 'golf 4 or golf 5': 'golf4 golf5', 'golf for 2500-3000': 'golf5', 'golf for about 3000': 'golf5', 'sofa, carpet or tent': 'sofa carpet tent', 'audi, scania or vw diesel': 'scania golf5', 'golf not diesel': 'golf4 golf6', 'audi except estate': 'a4',
+  'big audi estate': 'a6', 'old golf': 'golf4 golf5 golf6', 'small carpet': '', 'old town': 'rental', 'golf mark 4': 'golf4',
   'c++': 'book', 自転車: 'bicycle', 車: 'bicycle wheel',
   merced: 'aClass cClass', 'golf dies': 'golf5', 'audi car': 'a4 a6', 'wool car': '', carp: 'carpet', the: 'book', '???': '',
 }))('in English, %s', finds(english));
@@ -129,6 +134,7 @@ it.each(Object.entries({
   '2-Zimmer-Wohnung in Mitte': 'kauf', dreizimmerwohnung: 'mitte', '2-3 zimmer bis 1.000 €': 'altbau',
   'auto bis 130000 km': 'polo', 'auto bis 130 tkm': 'polo', 'auto ab bj 2015': 'zoe', 'auto von 3000 bis 5000': 'polo', 'tgx 18.470': 'man',
   '2010er polo': 'polo', 'auto bj. 10': 'polo', 'auto ez 05/2010': 'polo', 'auto von 2010': 'polo', 'wohnung bis 900 € kalt': 'altbau',
+  'auto für 4000': 'polo', 'auto nicht älter als 10 jahre': 'zoe', 'polo oder zoe': 'polo zoe', 'wohnung ohne balkon': 'mitte kauf', 'alter polo': 'polo',
   fahrrad: 'rad', fahrräder: 'rad', küche: 'altbau', tisch: 'tisch', reifen: '', tuev: 'polo',
   kuehlschrank: 'kuehl kuehl2', kühlschrank: 'kuehl kuehl2', 'altbau balkon': 'altbau', 'balkon altbau': 'altbau',
 }))('in German, %s', finds(german));

@@ -10,7 +10,16 @@ export const words = {
     looking for, looking to, i am looking for, i'm looking for, im looking for, searching for, seeking, show me,
     find me, must be, must have, cheap, cheapest, affordable, inexpensive, bargain, low cost, low price, good, great,
     best, decent, nice, lovely, reliable, economical, good condition, great condition, excellent condition,
-    well maintained`,
+    well maintained, well kept, well looked after, good shape, good nick, working order, good value, value for money,
+    reasonably priced, well priced, low budget, fuel efficient, dependable, tidy, immaculate, mint condition, good quality,
+    i have, i've got, i'm after, im after, i am after, can i get, where can i, do you have, does anyone have, anyone,
+    got any, hoping to, trying to, would like, find, get, should be, should have, needs to be, has to be, that's,
+    fitted with, equipped with, comes with, either, on offer, deals, listings, ads, adverts, thanks`,
+  /** Not required before a vehicle. */
+  vague:
+    'small, little, compact, big, large, spacious, roomy, family, first, old, older, newer, newish, recent, modern, clean, mint, budget, quality, sporty',
+  /** Between two things of which one will do. */
+  alternatives: 'or',
   /** Not required before a digit: a "Golf Mk4" is a Golf 4. */
   generations: 'mk, mark, gen, generation',
 
@@ -62,13 +71,15 @@ export const words = {
       convertible: 'cabriolet, cabrio, soft top, softtop, roadster, ragtop, drop top, droptop, open top',
       mpv: 'minivan, mini van, people carrier, people mover, multi-purpose vehicle',
       pickup: 'pick-up, pickup truck, pick-up truck, ute',
-      'tractor-unit': 'artic, articulated lorry, semi, semi truck, semi tractor, prime mover, big rig',
-      tipper: 'dump truck, dumper, tipper truck',
+      'tractor-unit':
+        'tractor head, truck tractor, tractor truck, artic, artic unit, 18 wheeler, articulated lorry, semi, semi truck, semi tractor, prime mover, big rig',
+      tipper: 'dump truck, dumper, tipper truck, tipper wagon, tipping truck, tipping lorry',
       box: 'box truck, box van, luton',
       van: 'panel van, cargo van, delivery van',
       flatbed: 'flat bed, dropside',
-      curtainsider: 'curtain sider, curtainside, tautliner',
-      refrigerated: 'reefer, fridge truck, fridge van',
+      curtainsider: 'curtain sider, curtain side, curtain sided, curtainside, tautliner',
+      refrigerated:
+        'reefer, fridge truck, fridge van, fridge lorry, freezer truck, freezer van, chiller truck, chiller van',
       tanker: 'tank truck',
       mixer: 'cement mixer, mixer truck, cement truck',
       chassis: 'chassis cab',
@@ -174,8 +185,10 @@ export const words = {
       gas: 'lpg, cng, autogas, natural gas, propane, bi-fuel',
     },
     gearbox: {
-      manual: 'stick shift, stickshift, manual gearbox, manual transmission, standard transmission',
-      automatic: 'auto, automatic gearbox, automatic transmission, auto gearbox, auto transmission, autobox',
+      manual:
+        'stick shift, stickshift, with a stick, manual shift, manual box, manual gearbox, manual transmission, standard transmission',
+      automatic:
+        'auto, automatic gearbox, automatic transmission, auto gearbox, auto transmission, autobox, auto box, automatic box, self-shifting',
     },
     drive: {
       front: 'fwd, front-wheel drive',
@@ -203,13 +216,13 @@ export const words = {
 
   /** Names of a field, as in "year 2015" and "diesel powered". */
   attribute: {
-    price: 'price, price range, priced, cost, costing, price of, budget, budget of, budget is',
-    year: 'yr, reg, registered, registered in, built, built in, model year, made in',
-    mileageKm: 'milage, mileage of, odometer, on the clock, driven',
+    price: 'price, price range, price bracket, priced, cost, costing, price of, budget, budget of, budget is',
+    year: 'yr, reg, registered, registered in, first registered, built, built in, model year, made, made in, manufactured, manufactured in, produced, produced in, year of manufacture, dated',
+    mileageKm: 'milage, mileage of, odometer, on the clock, driven, done, covered',
     make: 'brand',
-    body: 'body, body type, body style',
-    fuel: 'fuel type, powered, fuelled, fueled, engined, version',
-    gearbox: 'gearbox type, transmission, gears',
+    body: 'body, body type, body style, shape, version, variant, model',
+    fuel: 'fuel type, powered, fuelled, fueled, engined, runs on, running on, version, variant, model, option',
+    gearbox: 'gearbox type, transmission, gears, gear, version, variant, model, option',
     colour: 'color, coloured, colored',
     inspectionUntil: 'inspection, inspection valid, inspected, mot, nct, cvrt',
     extraCosts: 'extra costs, service charge, bills, utilities',
@@ -219,7 +232,7 @@ export const words = {
   },
   unit: {
     money: 'euro, euros, pound, pounds, quid, dollar, dollars, bucks',
-    km: 'kms, kilometres, kilometers',
+    km: 'kms, kilometres, kilometers, on the clock',
     miles: 'miles, mile, mi, mls',
     cc: 'ccm, cm3',
     hp: 'bhp, ps, horsepower',
@@ -228,6 +241,8 @@ export const words = {
     kg: 'kgs, kilos',
     t: 'ton, tons, tonne, tonnes, tonner',
     h: 'hrs, hours',
+    /** An age, which is read as the year that it leads back to. */
+    age: 'years, years old, year old, yrs, yrs old, years of age',
     m2: 'sqm, sq m, square metres, square meters',
   },
   counted: {
@@ -242,18 +257,22 @@ export const words = {
   numbers: 'one, two, three, four, five, six, seven, eight, nine',
   range: {
     atMost: `under, below, up to, upto, until, till, max, maximum, at most, less than, no more than, not more than,
-      cheaper than, lower than, fewer than, not over, not above, no newer than, no later than, within, <`,
+      cheaper than, lower than, fewer than, not over, not above, no higher than, no greater than, not exceeding, less then, up till, sub, within, <`,
     atLeast: `over, above, from, since, min, minimum, at least, more than, bigger than, larger than, starting at, starting from,
-      no less than, not less than, not under, no older than, not older than, no earlier than, >`,
-    before: 'before, pre, older than, earlier than',
+      no less than, not less than, not under, greater than, higher than, more then, exceeding, upwards of, north of, >`,
+    notBefore: 'no older than, not older than, no earlier than, not before',
+    notAfter: 'no newer than, not newer than, no later than, not after',
+    before: 'before, pre, prior to, older than, earlier than',
     after: 'after, post, newer than, later than, younger than',
-    about: 'about, around, approx, approximately, roughly, circa',
-    between: 'between',
-    to: 'to, and, or, until, till, through',
-    orLess:
-      'or less, or under, or below, or cheaper, or older, or earlier, and under, and below, and older, max, tops',
-    orMore: `or more, or over, or above, or newer, or later, or younger, and up, and over, and above, and newer,
-      and later, onwards, onward, upwards, plus`,
+    about: 'about, around, approx, approximately, roughly, circa, around the, in the region of',
+    between: 'between, in the range of',
+    /** Before a round sum that is no year. */
+    budget: 'for, i have',
+    to: 'to, and, or, until, till, through, thru',
+    orLess: 'or less, or under, or below, or cheaper, and under, and below, max, maximum, at most, tops',
+    orMore: 'or more, or over, or above, or higher, and up, and over, and above, upwards, plus',
+    orOlder: 'or older, or earlier, and older, and earlier',
+    orNewer: 'or newer, or later, or younger, and newer, and later, onwards, onward',
     /** Said after a price, and not required of an ad. */
     asides: 'ono, obo, cash, budget',
     thousand: 'k, thousand, grand',
@@ -261,7 +280,7 @@ export const words = {
 
   /** Entries are separated by semicolons. The left side is also read as the right. */
   shorthands: `home for sale = house for sale; home for rent = house for rent; home to rent = house to rent;
-    low mileage = under 100000 km; low miles = under 100000 km; low km = under 100000 km;
+    low mileage = under 100000 km; high mileage = over 150000 km; low miles = under 100000 km; low km = under 100000 km;
     voxhall = vauxhall; voxall = vauxhall; pergeot = peugeot; pugot = peugeot; porsh = porsche; hundi = hyundai;
     hunday = hyundai; voltswagon = volkswagen; mitsibushi = mitsubishi; beemer = bmw; bimmer = bmw`,
 
@@ -306,7 +325,7 @@ export const words = {
     /** Whom an offer looks for, in every form: "Flatmate wanted" offers a room. */
     takers: `flatmate, flatmates, flat mate, roommate, roommates, room mate, housemate, housemates, house mate, lodger,
       lodgers, tenant, tenants, good home`,
-    negations: 'no, not, non, without',
+    negations: 'no, not, non, without, except, excluding',
     /** Things by subcategory and type. `any` tells no type. */
     things: {
       electronics: {

@@ -2,8 +2,9 @@ import { normalText } from '../../../../platform/language/tokens';
 import type { BoardView } from '../live/board-view';
 import type { AdSet } from '../memory/ad-set';
 import { firstOf } from '../memory/ranking';
+import { withConnectives } from '../reader/connectives';
 import type { Criterion } from '../reader/criteria';
-import { readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
+import { metByAll, readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
 import { guessesFor, namesMisspeltAs } from './typos';
 
 const MAX_TYPOS = 3;
@@ -15,8 +16,6 @@ export type Understanding = {
   matches: AdSet;
   correctedQuery?: string;
 };
-
-const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
 
 export function readOnBoard(board: BoardView, typed: string): Reading {
   const { index, current, now } = board;
@@ -32,7 +31,7 @@ export function readOnBoard(board: BoardView, typed: string): Reading {
 
 function readLiterally(board: BoardView, typed: string): Understanding {
   const { index, current } = board;
-  const reading = readOnBoard(board, typed);
+  const reading = withConnectives(index.lexicon, readOnBoard(board, typed));
   // Punctuation alone finds nothing.
   const criterion = reading.needs.length > 0 ? metByAll(reading.needs) : { anyOf: [] };
   return { reading, criterion, matches: index.filter(current, criterion) };

@@ -18,9 +18,19 @@ import { tagOf, type Criterion } from './criteria';
 import { entriesOf, Phrases } from './phrases';
 
 /** The numbers that a unit or a name can refer to, and what turns the typed number into theirs. */
-export type Measure = { ranges: string[]; factor: number };
+export type Measure = { ranges: string[]; factor: number; isAge?: boolean };
 
-const LEADS = ['atMost', 'atLeast', 'before', 'after', 'about', 'between'] as const;
+const LEADS = [
+  'atMost',
+  'atLeast',
+  'before',
+  'after',
+  'notBefore',
+  'notAfter',
+  'about',
+  'between',
+  'budget',
+] as const;
 export type Lead = (typeof LEADS)[number];
 
 /** "CAT" is a way to write Caterpillar, but an ad that speaks of a cat is about no Caterpillar. */
@@ -94,6 +104,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     for (const [other, [base, factor]] of Object.entries(CONVERSIONS))
       if (base === unit) units.add(named(`unit.${other}`), { ...measure, factor });
   }
+  units.add(listed('unit.age'), { ranges: ['year'], factor: 1, isAge: true });
   // Thousands of kilometres, in the languages that write them so.
   units.add(['tkm'], { ranges: ['mileage'], factor: 1000 });
 
@@ -121,6 +132,9 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     synonyms,
     shorthands,
     fillers,
+    vague: anyOfList('vague'),
+    alternatives: anyOfList('alternatives'),
+    negations: anyOfList('titles.negations'),
     things,
     /** What a typo may be corrected to, beside the words of the ads. */
     knownWords: [
@@ -139,6 +153,8 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     trails: phrases<Lead>([
       [listed('range.orLess'), 'atMost'],
       [listed('range.orMore'), 'atLeast'],
+      [listed('range.orOlder'), 'notAfter'],
+      [listed('range.orNewer'), 'notBefore'],
     ]),
     titles: {
       wanted: anyOfList('titles.wanted'),

@@ -28,7 +28,7 @@ const YEAR: Measure = { ranges: ['year'], factor: 1 };
 
 const merged = (measures: Measure[] | undefined): Measure | undefined =>
   measures?.[0] && {
-    factor: measures[0].factor,
+    ...measures[0],
     ranges: [...new Set(measures.flatMap(({ ranges }) => ranges))],
   };
 
@@ -78,10 +78,11 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
     const digits = takeDigits(isAnnounced || sign !== undefined);
     const number = digits ? Number(digits) : take(lexicon.numbers)?.[0];
     if (!token || number === undefined || Number.isNaN(number)) return undefined;
-    const isInThousands = take(lexicon.thousands) !== undefined;
+    // The "Grand" of "2012 Grand Scenic" counts nothing.
+    const isInThousands = number < 1000 && take(lexicon.thousands) !== undefined;
     const unit = sign ?? takeUnit();
     const measure = (unit ?? MONEY).ranges[0] === 'price' && take(lexicon.asides) ? MONEY : unit;
-    if (!digits && !measure) return undefined;
+    if (!digits && !measure && !isInThousands) return undefined;
     const isBare = !isInThousands && digits === text.slice(token.start, token.end);
     return {
       value: isInThousands ? number * 1000 : number,
@@ -95,7 +96,11 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
   const nameBefore = take(lexicon.names);
   const lead = take(lexicon.leads)?.[0];
   // "Up to about" and "up to max" say no more than "up to".
-  if (lead && lexicon.leads.at(tokens, at)?.values.some((more) => more === lead || more === 'about'))
+  if (
+    lead &&
+    lead !== 'budget' &&
+    lexicon.leads.at(tokens, at)?.values.some((more) => more === lead || more === 'about')
+  )
     take(lexicon.leads);
   const named = merged(nameBefore ?? take(lexicon.names));
   const from = tokens[at]?.start ?? text.length;
@@ -112,11 +117,11 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
   const afterFirst = at;
 
   const hasPlus = /[\dk]\+/i.test(text.slice(tokens[numberAt]?.start, (tokens[at - 1]?.end ?? 0) + 1));
-  const trail = lead || hasPlus ? undefined : take(lexicon.trails)?.[0];
+  const trail = hasPlus ? undefined : take(lexicon.trails)?.[0];
   // In "2015 max 5000", the "max" belongs to what follows.
   const [next, isTrailed] = [at, trail !== undefined && !takeAmount(true)];
   const single: Quantity = isTrailed
-    ? { lead: trail, measure, first, next }
+    ? { lead: lead ?? trail, measure, first, next }
     : { lead: hasPlus ? 'atLeast' : lead, measure, first, next: afterFirst };
 
   at = afterFirst;

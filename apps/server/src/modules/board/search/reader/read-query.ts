@@ -1,3 +1,4 @@
+import { SUBCATEGORIES } from '@city-guide/contract/board/catalogue';
 import { wordingOf } from '../../../../platform/language/terms';
 import { isBoundTo, normalText, type Token } from '../../../../platform/language/tokens';
 import { tagOf, type Criterion, type Span } from './criteria';
@@ -19,7 +20,7 @@ export type Need = {
   unknownWord?: string;
 };
 
-export type Reading = { text: string; needs: Need[] };
+export type Reading = { text: string; tokens: Token[]; needs: Need[] };
 
 /** What the reader needs to know of the world. */
 export type Surroundings = {
@@ -39,7 +40,14 @@ const SHORTEST_START_OF_MEANING = 4;
 const anyOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { anyOf: criteria };
 const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { allOf: criteria };
 
+export const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
+
 const isMake = (meaning: Criterion) => 'tag' in meaning && meaning.tag.startsWith('make:');
+
+const OF_VEHICLES = new RegExp(
+  `^(?:make|body|fuel|gearbox):|^subcategory:(?:${SUBCATEGORIES.transport.join('|')})$`,
+);
+const isOfVehicles = (meaning: Criterion) => 'tag' in meaning && OF_VEHICLES.test(meaning.tag);
 
 /** Turns what a buyer typed into what ads must meet. Each word can be met by an ad's text, or by what the ad is. */
 export function readQuery(
@@ -69,7 +77,7 @@ export function readQuery(
     // The 500 of "CB500K" counts nothing.
     if (before?.type === 'letters' && token?.type === 'number' && token.gap === '') return undefined;
     for (const quantity of quantitiesAt(lexicon, text, tokens, index)) {
-      const { spans, isLimit } =
+      const { spans, isLimit, isAge } =
         readSpans(quantity, surroundings.currentYear, quantity.next === tokens.length) ?? {};
       if (!spans?.[0]) continue;
       const own = tokens.slice(index, quantity.next);
@@ -79,7 +87,7 @@ export function readQuery(
       // Goods state in words what vehicles state in fields: "child seat up to 18 kg", "headlight 2010-2013".
       const isOfFieldsOnly =
         spans[0].range === 'price' ||
-        (quantity.lead && ['year', 'mileage', 'rooms', 'area'].includes(spans[0].range));
+        (quantity.lead && !isAge && ['year', 'mileage', 'rooms', 'area'].includes(spans[0].range));
       const criterion = anyOf(isOfFieldsOnly ? spans : [...spans, said]);
       const limit = isLimit && spans.length === 1 ? spans[0] : undefined;
       return needOf(index, quantity.next, { criterion, meanings: spans, limit });
@@ -117,9 +125,7 @@ export function readQuery(
           allInText(synonym),
           ...(meanings.some(isMake) || synonym.length > 1 ? [] : inCompounds(synonym[0]?.word)),
         ]),
-      ...spelledOut.map((long) =>
-        allOf(readQuery(lexicon, surroundings, long, true).needs.map(({ criterion }) => criterion)),
-      ),
+      ...spelledOut.map((long) => metByAll(readQuery(lexicon, surroundings, long, true).needs)),
     ];
     return { meanings, ways };
   }
@@ -161,9 +167,15 @@ export function readQuery(
     return needOf(index, index + length, { criterion: anyOf([...ways, allOf(parts)]), meanings });
   }
 
+  const namesVehicle = (index: number) =>
+    lexicon.meanings.at(forms, index)?.values.some(isOfVehicles) ??
+    surroundings.isName(tokens[index]?.word ?? '');
+
   function fillersAt(index: number, mayBeArticle = index === 0): number {
     const [token, next] = [tokens[index], tokens[index + 1]];
     if (next?.type === 'number' && next.word.length === 1 && lexicon.generations.at(tokens, index)) return 1;
+    // No field tells which van is small, and few ads do.
+    if (next && lexicon.vague.at(tokens, index)?.length === 1 && namesVehicle(index + 1)) return 1;
     // The "a" of "Mercedes A Class" and "A4" is no article.
     const isLetter =
       token?.word.length === 1 &&
@@ -203,10 +215,11 @@ export function readQuery(
     if (need) needs.push(need);
     index = need ? tokens.findLastIndex(({ end }) => end === need.end) + 1 : index + skipped;
   }
-  if (needs.length > 0) return { text, needs: withFieldNamesJoined(lexicon, tokens, needs) };
+  if (needs.length > 0) return { text, tokens, needs: withFieldNamesJoined(lexicon, tokens, needs) };
   // With nothing else to go by, even "in" is a word, or the start of one.
   return {
     text,
+    tokens,
     needs: tokens.flatMap(({ type }, index) =>
       type === 'sign' ? [] : readWord(index, index === tokens.length - 1),
     ),

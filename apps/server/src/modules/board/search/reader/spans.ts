@@ -9,7 +9,7 @@ import type { Lead } from './lexicon';
 import type { Amount, Quantity } from './quantities';
 
 /** An ad needs a number in one of the spans. `isLimit` tells "under 3000" from "2008", which a text can meet too. */
-export type SpanReading = { spans: Span[]; isLimit: boolean };
+export type SpanReading = { spans: Span[]; isLimit: boolean; isAge?: boolean };
 
 /** Below this, a number without a currency is more often an age or a size than a price. */
 const LEAST_BARE_PRICE = 20;
@@ -41,7 +41,8 @@ function rangeOf(lead: Lead | undefined, name: string, value: number): Range {
   const step = name === 'year' ? 1 : 0;
   if (lead === 'before') return { max: value - step };
   if (lead === 'after') return { min: value + step };
-  if (lead === 'atLeast') return { min: value };
+  if (lead === 'atLeast' || lead === 'notBefore') return { min: value };
+  if (lead === 'notAfter') return { max: value };
   // Whoever names a price or a mileage is glad of less.
   if (lead === 'atMost' || (!lead && (unitNamed(name) === 'money' || name === 'mileage')))
     return { max: value };
@@ -96,6 +97,28 @@ function inFull({ first, second, ...rest }: Quantity, currentYear: number): Quan
   return { ...rest, second, first: isShort ? { ...first, value: first.value * 1000 } : first };
 }
 
+/** The lower the age, the later the year. "From 3 years" and "3-5 years" are said of children, and ask for no year. */
+const LEADS_OF_AGE: Partial<Record<Lead, Lead>> = {
+  atMost: 'notBefore',
+  notBefore: 'notBefore',
+  notAfter: 'notAfter',
+  before: 'before',
+  after: 'after',
+};
+
+function yearsOfAge({ lead, first, second }: Quantity, currentYear: number): SpanReading | undefined {
+  const [ofYear, year] = [lead && LEADS_OF_AGE[lead], currentYear - first.value];
+  if (!ofYear || second || !isYear({ ...first, value: year, isBare: true }, currentYear)) return undefined;
+  return { spans: [{ range: 'year', ...rangeOf(ofYear, 'year', year) }], isLimit: true, isAge: true };
+}
+
+/** "For 3000" names a budget, which "for 2008" and "for 500" need not. */
+function budgetOf(first: Amount, currentYear: number): SpanReading | undefined {
+  const { value, measure } = first;
+  const isSum = value >= 1000 && value <= MAX_PRICE && value % 100 === 0 && !isYear(first, currentYear);
+  return isSum && !measure ? { spans: [{ range: 'price', max: value }], isLimit: true } : undefined;
+}
+
 /** In "Fiat 500 to 3000" and "Golf 2010 to 5000" the numbers have nothing to do with each other. */
 function belongTogether({ lead, hasDash, first }: Quantity, second: Amount, name: string): boolean {
   if (first.value > second.value || (lead && lead !== 'atLeast' && lead !== 'between')) return false;
@@ -108,6 +131,11 @@ function belongTogether({ lead, hasDash, first }: Quantity, second: Amount, name
 }
 
 export function readSpans(typed: Quantity, currentYear: number, isLast: boolean): SpanReading | undefined {
+  if ((typed.second ?? typed.first).measure?.isAge) return yearsOfAge(typed, currentYear);
+  if (typed.lead === 'budget')
+    return typed.second
+      ? readSpans({ ...typed, lead: undefined }, currentYear, isLast)
+      : budgetOf(typed.first, currentYear);
   const quantity = inFull(typed, currentYear);
   const { lead, first, second } = quantity;
   const unit = first.measure ?? second?.measure;
