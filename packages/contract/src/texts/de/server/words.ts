@@ -7,7 +7,7 @@ export const words = {
     preiswerte, preiswerten, preiswerter, preiswertes, bezahlbar, bezahlbare, bezahlbaren, bezahlbarer, bezahlbares,
     gut, gute, guten, guter, gutes, schön, schöne, schönen, schöner, schönes, zuverlässig, zuverlässige, zuverlässigen,
     zuverlässiger, zuverlässiges, sparsam, sparsame, sparsamen, sparsamer, sparsames, gepflegt, gepflegte, gepflegten,
-    gepflegter, gepflegtes, entweder, wer hat, gibt es, Angebote, Anzeigen, danke`,
+    gepflegter, gepflegtes, entweder, hätte, hätten, wer hat, wer, gibt es, Angebote, Anzeigen, danke`,
   vague: `klein, kleine, kleinen, kleiner, kleines, groß, große, großen, großer, großes, alt, alte, alten, alter, altes,
     älterer, älteren, neuerer, neueren, geräumiger, geräumigen, sportlicher, sportlichen, erstes`,
   alternatives: 'oder, bzw',
@@ -263,6 +263,7 @@ export const words = {
     Elektroauto = Auto Elektro; Elektroautos = Auto Elektro; E-Auto = Auto Elektro; E-Autos = Auto Elektro;
     Hybridauto = Auto Hybrid; Dieselauto = Auto Diesel; Automatikauto = Auto Automatik; Automatikwagen = Auto Automatik;
     wenig km = unter 100000 km; wenig Kilometer = unter 100000 km; geringe Laufleistung = unter 100000 km;
+    wenig Laufleistung = unter 100000 km; wenig gelaufen = unter 100000 km;
     1er Golf = Golf 1; 2er Golf = Golf 2; 3er Golf = Golf 3; 4er Golf = Golf 4;
     5er Golf = Golf 5; 6er Golf = Golf 6; 7er Golf = Golf 7; 8er Golf = Golf 8`,
 
