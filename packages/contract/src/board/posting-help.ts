@@ -5,7 +5,7 @@ import { attributeText, choiceField } from './attribute-fields';
 import { CATEGORIES } from './catalogue';
 import { BOARD_LIMITS } from './limits';
 import { KINDS } from './scope';
-import { INTENTS } from './states';
+import { INTENTS, PRICE_TYPES } from './states';
 import { attributeValuesSchema } from './views';
 
 const line = blankable(textField({ max: BOARD_LIMITS.queryMax }));
@@ -20,6 +20,10 @@ export const proposalSchema = z
     subcategory: z.string(),
     vehicle: attributeValuesSchema,
     attributes: attributeValuesSchema,
+    price: z.number(),
+    priceType: z.enum(PRICE_TYPES),
+    /** With a price: the line without it. */
+    title: z.string(),
   })
   .partial();
 

@@ -10,7 +10,7 @@ const FOR_APP = { ...sharedTexts, ...appTexts, permissions };
 
 export const english = { ...FOR_APP, ...serverTexts };
 
-const TRANSLATIONS: Partial<Record<string, Texts>> = { de: german };
+export const TRANSLATIONS: Partial<Record<string, Texts>> = { de: german };
 
 /** What ships for a locale's language, beside English. */
 export const shippedTexts = (locale: string): Texts => TRANSLATIONS[new Intl.Locale(locale).language] ?? {};

@@ -281,9 +281,23 @@ export const words = {
     Kleidung, Datenbank, ergreifen, zugreifen, Mitteilung, Tiergarten, Kindergarten`,
 
   titles: {
-    wanted: 'suche, suchen, gesucht, kaufe, Ankauf',
-    takers: `Mitbewohner, Mitbewohnerin, Mieter, Mieterin, Nachmieter, Nachmieterin, Untermieter, Untermieterin,
-      Zwischenmieter, Zwischenmieterin, Zuhause`,
+    wanted: 'gesucht, kaufe, Ankauf',
+    seeks: 'suche, suchen, sucht',
+    takers: `Mitbewohner, Mitbewohnerin, Mitbewohnerinnen, Mitbewohnende, Mieter, Mieterin, Mieterinnen, Nachmieter,
+      Nachmieterin, Nachmieterinnen, Untermieter, Untermieterin, Zwischenmieter, Zwischenmieterin, Pächter, Nachpächter,
+      Käufer, Käuferin, Abnehmer, Besitzer, Besitzerin, Schüler, Nachhilfeschüler, Kunden, Aufträge, Zuhause`,
+    prepositions: 'für, als, von, mit',
+    price: {
+      intros: 'für, um, Preis, nur, Budget, Kaufpreis',
+      openers: 'jetzt',
+      limits: 'ab, bis, bis zu, unter, über, max, maximal, ca, und, oder, plus, zzgl, +',
+      others: `NP, Neupreis, UVP, OP, statt, war, ehemals, vorher, gekauft, bezahlt, gekostet, Wert, investiert, Rabatt,
+        Gutschein, Guthaben, Kaution, Nebenkosten, NK, Warmmiete, warm, Hausgeld, Provision, Ablöse, Abstand, Steuer, Versand,
+        Lieferung, Belohnung, Finderlohn, je, pro Stück, pro Stunde, pro Tag, Stückpreis, Rate, Anzahlung`,
+      firm: 'FP, Festpreis, bar',
+      negotiable: 'VB, VHB, verhandelbar, Verhandlungsbasis',
+      monthly: 'kalt, Miete, Kaltmiete, monatlich, mtl, im Monat, pro Monat, Monat',
+    },
     negations: 'kein, keine, keinen, nicht, ohne',
     things: {
       electronics: {

@@ -302,10 +302,35 @@ export const words = {
 
   /** For reading a seller's title. Search uses none of these: a sofa is furniture, but "sofa" finds no tables. */
   titles: {
-    wanted: 'wanted, looking for, want to buy, wtb, seeking',
+    /** At the start or the end of a line, or after a thing. */
+    wanted: 'wanted, want to buy, wtb',
+    /** At the start, or between who asks and a thing: "Family seeks flat". */
+    seeks: 'looking for, looking to buy, looking to rent, searching for, seeking, seeks, seek, in search of',
     /** Whom an offer looks for, in every form: "Flatmate wanted" offers a room. */
-    takers: `flatmate, flatmates, flat mate, roommate, roommates, room mate, housemate, housemates, house mate, lodger,
-      lodgers, tenant, tenants, good home`,
+    takers: `flatmate, flatmates, flat mate, flat mates, roommate, roommates, room mate, room mates, housemate, housemates,
+      house mate, house mates, sharer, sharers, lodger, lodgers, tenant, tenants, subtenant, subtenants, buyer, buyers,
+      new owner, new owners, offers, students, pupils, customers, clients, good home, good homes, loving home,
+      loving homes, forever home, forever homes`,
+    /** What follows them is not what a line looks for: "Sofa for my flatmate". */
+    prepositions: 'for, as, by, with',
+    /** The fillers of languages that do not ship, which name no model either. */
+    foreignFillers: `pour, avec, sans, vends, vendre, de, en, et, con, sin, para, por, vendo, per, senza, da, di, com, sem,
+      voor, met, te koop, zonder, za, na, do, dla, bez, po, od, sprzedam, за, на, для, без, продам`,
+    price: {
+      /** Before a price, and taken out of the title with it. */
+      intros: 'for, for only, price, asking, just, budget, yours for',
+      /** The same, unless they end a phrase, as in "collection only". */
+      openers: 'only, now, now only, at',
+      /** Right before a sum that is a bound or an addition. */
+      limits: 'from, to, up to, under, over, max, min, around, about, and, or, plus, +',
+      /** Anywhere in the clause before a sum that is not the price. */
+      others: `was, were, rrp, retail, retails, new price, originally, original price, bought, paid, cost, costs, worth, value,
+        valued, spent, save, discount, reduced by, voucher, gift card, credit, deposit, bills, charge, charges, fee, tax,
+        delivery, postage, shipping, reward, each, per item, per hour, per day, hourly, daily, weekly, finance`,
+      firm: 'firm, fixed, cash, no offers',
+      negotiable: 'ono, o.n.o, ovno, obo, neg, negotiable, or nearest offer, or best offer',
+      monthly: 'per month, a month, month, monthly, pcm, pm',
+    },
     negations: 'no, not, non, without',
     /** Things by subcategory and type. `any` tells no type. */
     things: {

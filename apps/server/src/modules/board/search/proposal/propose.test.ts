@@ -62,8 +62,47 @@ it.each([
   ['de', 'VW Golf tuf 04 2016', 'cars', golf],
   ['de', '2,5-Zimmer-Wohnung in Neukölln, 72,14 m², EBK, ohne Balkon', 'flats',
     { rooms: 2.5, area: 72.14, district: 'Neukölln', features: ['fitted-kitchen'] }],
+  ['en', 'Škoda für 9 $', 'cars', { make: 'Škoda' }],
+  ['en', 'Škoda pour 900', 'cars', { make: 'Škoda' }],
+  ['en', 'Škoda price on request', 'cars', { make: 'Škoda' }],
+  ['en', 'Peugeot 2008 $', 'cars', { make: 'Peugeot' }],
+  ['de', 'Škoda ohne Mängel', 'cars', { make: 'Škoda' }],
+  ['de', 'Škoda for sale', 'cars', { make: 'Škoda' }],
+  ['de', 'Lexus IS 200', 'cars', { make: 'Lexus', model: 'IS 200' }],
+  ['en', 'Ford F-MAX', 'trucks', { make: 'Ford', model: 'F-MAX' }],
+  ['en', 'Volvo VOLVO FH 460', 'trucks', { make: 'Volvo', model: 'FH 460' }],
 ])('in %s, reads "%s"', (language, title, subcategory, details) => {
   expect(flattened(proposed(title, language))).toEqual({ subcategory, ...details });
+});
+
+it.each([
+  ['trucks', 'Mercedes Axor 4x4; Mercedes long ACTROS; Mercedes Actross; Mercedes 818; Mercedes 1843'],
+  ['trucks', 'Renault T; Renault D26; Renault Gama T480; Nissan Cabstar; Volvo with retarder'],
+  ['cars', 'Mercedes 230; Mercedes 500; Mercedes 124; Mercedes C 220 T; Mercedes GLC 4x4; Renault Twingo'],
+  ['cars', 'Renault Clio Premium; Renault Zoe long range; Fiat Doblo Cargo; Toyota Dyno tested'],
+  ['buses', 'Mercedes Tourismo; Mercedes Sprinter minibus; MAN Lions Regio'],
+  ['moto', 'BMW R1200GS; Honda CB 500; Suzuki Bandit'],
+])('without examples, takes for %s: %s', (subcategory, titles) => {
+  for (const title of titles.split('; ')) expect.soft(proposed(title).subcategory, title).toBe(subcategory);
+});
+
+it('reads the rest of a line as if its price were not there', () => {
+  expect(proposed('Škoda für 9 €')).toEqual({
+    ...proposed('Škoda'),
+    price: 9,
+    priceType: 'fixed',
+    title: 'Škoda',
+  });
+  expect(proposed('Sofa wanted, budget €100')).toMatchObject({ intent: 'wanted', price: 100 });
+});
+
+it('takes a sum a month as a home’s rent, and as no other price', () => {
+  expect(proposed('2 bed flat €1,400/month')).toMatchObject({
+    title: '2 bed flat',
+    price: 1400,
+    attributes: { deal: 'rent-month', rooms: 2 },
+  });
+  expect(proposed('VW Golf €199 a month').price).toBeUndefined();
 });
 
 it.each([
@@ -82,6 +121,14 @@ it.each([
   ['de', undefined, 'Suche Nachmieter; Suche nette Mitbewohnerin für WG; Kater, neues Zuhause gesucht'],
   ['de', 'wanted', 'Sofa gesucht; Wohnung gesucht; Suche Wohnung als Nachmieter; Wohnung zur Miete gesucht'],
   ['de', 'wanted', 'Wohnung zum Mieten gesucht; Suche zur Miete eine Wohnung; Zimmer zur Untermiete gesucht'],
+  ['en', undefined, 'Want to sell my sofa; Most Wanted for PS4; Room with a view, flatmate wanted'],
+  ['en', undefined, 'Looking for a cheap sofa?; Golf, buyer wanted; Kittens looking for a basket'],
+  ['en', 'wanted', 'Looking for a sofa for my flatmate; Quiet tenant - flat wanted; Family seeks flat'],
+  ['en', 'wanted', 'Flat wanted by quiet tenant; Sofa wanted, any colour; Flat for students wanted'],
+  ['de', undefined, 'Haus zu kaufen; Nachmieter für helle, ruhige Wohnung gesucht; Katze sucht Zuhause'],
+  ['de', undefined, 'Suche für meine Wohnung einen Nachmieter; Suche WG-Mitbewohner; Gesucht: Nachmieter'],
+  ['de', 'wanted', 'Suche Sofa für mein Zuhause; Wohnung für ruhigen Mieter gesucht; Familie sucht Wohnung'],
+  ['de', 'wanted', 'Wohnung gesucht in Neukölln; Wohnung gesucht, ruhiger Mieter; Ich suche ein Sofa'],
 ])('in %s, proposes the intent %s for: %s', (language, intent, titles) => {
   for (const title of titles.split('; ')) expect.soft(proposed(title, language).intent, title).toBe(intent);
 });

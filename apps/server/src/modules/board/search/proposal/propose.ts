@@ -15,6 +15,8 @@ import type { City } from '@city-guide/contract/common/city';
 import { rounded } from '@city-guide/contract/common/typed-number';
 import type { BoardView } from '../live/board-view';
 import { tagOf } from '../reader/criteria';
+import { isWanted } from './intent';
+import { priceIn } from './price';
 import { readTitle, runsOf, voteByTitles, type Part, type Title } from './title';
 import { namedSubcategory, vehicleIn } from './vehicle';
 
@@ -119,10 +121,10 @@ function wordsOf({ parts }: Title, attribute: Attribute): AttributeValue | undef
   return options.length > 0 ? attribute.options.filter((option) => options.includes(option)) : undefined;
 }
 
-export function propose(board: BoardView, city: City, typed: string): Proposal {
+function describe(board: BoardView, city: City, typed: string): Proposal {
   const title = readTitle(board, typed);
   const { category, subcategory, known = {} } = placeOf(title) ?? {};
-  const proposal: Proposal = { ...(title.isWanted && { intent: 'wanted' }), category, subcategory };
+  const proposal: Proposal = { ...(isWanted(title) && { intent: 'wanted' }), category, subcategory };
   const attributes = category
     ? attributesWithin({ category, subcategory }).filter(({ only }) => subcategory ?? !only)
     : [];
@@ -146,4 +148,16 @@ export function propose(board: BoardView, city: City, typed: string): Proposal {
       (proposal[attribute.inVehicle ? 'vehicle' : 'attributes'] ??= {})[attribute.key] = value;
   }
   return proposal;
+}
+
+export function propose(board: BoardView, city: City, typed: string): Proposal {
+  const stated = priceIn(typed, board.index.lexicon, city);
+  if (!stated) return describe(board, city, typed);
+  const { isMonthly, ...price } = stated;
+  if (!isMonthly) return { ...describe(board, city, price.title), ...price };
+  // "A month" tells a home's deal. For anything else it is an instalment or a fee, and no price.
+  const proposal = describe(board, city, typed);
+  return proposal.category === 'real-estate'
+    ? { ...proposal, ...price, attributes: { ...proposal.attributes, deal: 'rent-month' } }
+    : proposal;
 }

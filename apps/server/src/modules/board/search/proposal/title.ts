@@ -3,7 +3,7 @@ import type { BoardView } from '../live/board-view';
 import type { Group } from '../memory/ad-index';
 import type { AdSet } from '../memory/ad-set';
 import { tagOf, type Criterion } from '../reader/criteria';
-import type { Phrases, Word } from '../reader/phrases';
+import type { Phrases } from '../reader/phrases';
 import type { Need } from '../reader/read-query';
 import { readOnBoard } from '../finding/understanding';
 
@@ -23,16 +23,19 @@ export function readTitle(board: BoardView, typed: string) {
   const { language, titles } = index.lexicon;
   // The make is not the Rover that its name holds.
   const { text, needs } = readOnBoard(board, typed.replace(/(?<!rover )range rover/i, 'Land Rover $&'));
-  const tokens = language.tokensOf(text).map((token) => ({ ...token, stem: language.stem(token.word) }));
+  const tokens = language.tokensOf(text);
+  const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
 
-  const found = <Value>(phrases: Phrases<Value>, forms: Word[] = tokens) =>
+  /** Without `inAnyForm`, a tenant ("Mieter") is not the rent ("Miete"), nor is "want" "wanted". */
+  const found = <Value>(phrases: Phrases<Value>, { inAnyForm = false } = {}) =>
     tokens.flatMap(({ start }, at) => {
-      const { length = 0, values: [value] = [] } = phrases.at(forms, at) ?? {};
-      const words = text.slice(start, tokens[at + length - 1]?.end);
-      return value === undefined ? [] : { value, start, words, next: tokens[at + length]?.start };
+      const { length = 0, values: [value] = [] } = phrases.at(inAnyForm ? forms : tokens, at) ?? {};
+      const end = tokens[at + length - 1]?.end ?? start;
+      const next = tokens[at + length]?.start;
+      return value === undefined ? [] : { value, start, end, words: text.slice(start, end), next };
     });
 
-  const denied = found(titles.negations).map(({ next }) => next);
+  const denied = found(titles.negations, { inAnyForm: true }).map(({ next }) => next);
   const parts = needs
     .slice(0, BOARD_LIMITS.queryWords)
     .filter(({ start }) => !denied.includes(start))
@@ -45,17 +48,6 @@ export function readTitle(board: BoardView, typed: string) {
   // The bed of "2 bed flat" and the gearbox of "manual gearbox" are not for sale.
   const isInsidePhrase = (at: number) =>
     parts.some(({ start, end, meanings }) => meanings.length > 0 && start < at && at < end);
-  // Without stems, which would make a tenant ("Mieter") of the rent ("Miete").
-  const takers = found(titles.takers, language.tokensOf(text));
-  // The tenant of "Quiet tenant, flat wanted" and "Looking for a flat as a tenant" is the author.
-  const seeksTaker = (at: number) =>
-    takers.some(({ start }) =>
-      start < at
-        ? !text.slice(start, at).includes(', ')
-        : !parts.some(
-            (part) => part.start < start && part.tags.some((tag) => tag.startsWith('subcategory:')),
-          ),
-    );
 
   return {
     index,
@@ -63,12 +55,8 @@ export function readTitle(board: BoardView, typed: string) {
     text,
     tokens,
     parts,
-    // In the middle it says too little: "Kittens looking for a home".
-    isWanted: found(titles.wanted).some(
-      ({ start, next }) =>
-        (next === undefined || parts.every((part) => part.start >= start)) && !seeksTaker(start),
-    ),
-    thing: found(titles.things).find(({ start }) => !isInsidePhrase(start)),
+    found,
+    thing: found(titles.things, { inAnyForm: true }).find(({ start }) => !isInsidePhrase(start)),
     says: (name: string, value: string) => parts.some(({ tags }) => tags.includes(tagOf(name, value))),
     states: (...names: string[]) =>
       parts.some(({ tags, ranges }) =>

@@ -1,13 +1,9 @@
 // Which vehicle a title names.
 import { SUBCATEGORIES } from '@city-guide/contract/board/catalogue';
-import {
-  canonicalMake,
-  LISTED_MAKES,
-  spellingKey,
-  subcategoriesOfMake,
-} from '@city-guide/contract/board/makes';
+import { canonicalMake, LISTED_MAKES, subcategoriesOfMake } from '@city-guide/contract/board/makes';
 import { attributesWithin } from '@city-guide/contract/board/scope';
 import { tagOf } from '../reader/criteria';
+import { subcategoryOfSeries } from './series';
 import { clearWinner, runsOf, voteByTitles, type Title } from './title';
 
 const MAKE_BY_TAG = new Map(LISTED_MAKES.map((make) => [tagOf('make', make), make]));
@@ -15,15 +11,10 @@ const MAKE_BY_TAG = new Map(LISTED_MAKES.map((make) => [tagOf('make', make), mak
 /** Makes that are also ordinary words, or the names of other things. */
 const DOUBTFUL = /^(?:case|cat|ds|force|indian|krone|linde|man|mb|mg|mini|proton|seat|smart|star|triumph)$/i;
 
-/** Series that tell a make's trucks and motorcycles from its cars, until the board has examples. */
-const SERIES = {
-  trucks:
-    /^(?:f[hmle]|fmx|fmax|t[45]\d0|econic|actros|antos|arocs|atego|axor|sprinter|magnum|premium|midlum|kerax|master|transit|crafter|ducato|boxer)(?![a-z])/,
-  buses: /^(?:citaro|tourismo|intouro|travego|lion|crossway)/,
-  moto: /^(?:cb[rf]?|crf|vfr|pcx|africa|goldwing|gsx[rs]?|vstrom|bandit|burgman|[rfk]\d{3,4}(?:gs|rt)?)(?![a-z])/,
-};
+/** No car has these. A weight says less, since "C 220 T" is an estate. */
+const TRUCK_FEATURES = ['retarder', 'sleeper-cab', 'tail-lift', 'loader-crane'];
 
-function namedMake({ parts }: Title) {
+function namedMake({ text, parts }: Title) {
   const named = parts.flatMap((part) => {
     const make = part.tags.map((tag) => MAKE_BY_TAG.get(tag)).find(Boolean);
     // The reader also takes "seats" for SEAT.
@@ -31,7 +22,12 @@ function namedMake({ parts }: Title) {
       ? { ...part, make, isDoubtful: DOUBTFUL.test(part.words) }
       : [];
   });
-  return named.find(({ isDoubtful, start }) => !isDoubtful || start === 0) ?? named[0];
+  const first = named.find(({ isDoubtful, start }) => !isDoubtful || start === 0) ?? named[0];
+  // The model of "Volvo VOLVO FH" follows the repetition.
+  const again = named.find(
+    ({ make, start }) => make === first?.make && start > first.end && !text.slice(first.end, start).trim(),
+  );
+  return first && { ...first, end: (again ?? first).end };
 }
 
 /** The first model in the title that the board has. Without a make, digits or a letter alone say too little. */
@@ -40,15 +36,19 @@ function knownModel(title: Title, { make, end: makeEnd }: { make?: string; end?:
   const among = make ? index.filter(offers, { tag: tagOf('make', make) }) : offers;
   const isMeantOtherwise = (from: number, to: number) =>
     parts.some(
-      ({ start, end, ranges, tags }) =>
-        start <= from && to <= end && (ranges.length > 0 || (!make && tags.length > 0)),
+      ({ start, end, ranges, tags, words }) =>
+        start <= from &&
+        to <= end &&
+        // The 2008 of "Peugeot 2008" is no year, but the 500 of "Fiat 500 $" is a price.
+        (from - 1 === makeEnd
+          ? ranges.includes('price') && !/\d$/.test(words)
+          : ranges.length > 0 || (!make && tags.length > 0)),
     );
   const run = runsOf(title).find(
     ({ words, start, end }) =>
       (make ?? /\p{L}[\p{L}\d]/u.test(words)) &&
       !/\d[.,]\d$/.test(words) &&
-      // The 2008 of "Peugeot 2008" is no year.
-      (start - 1 === makeEnd || !isMeantOtherwise(start, end)) &&
+      !isMeantOtherwise(start, end) &&
       index.hasTag(among, tagOf('model', words)),
   );
   return (
@@ -59,12 +59,17 @@ function knownModel(title: Title, { make, end: makeEnd }: { make?: string; end?:
   );
 }
 
-/** The text from here up to the next thing that the reader understands. */
-function unreadFrom({ text, parts }: Title, from: number) {
-  const [first] = parts.filter(({ start }) => start >= from);
+/** The "IS 200" of a Lexus starts with no filler. */
+const CODE = /^\p{Lu}{2,3} ?\d/u;
+
+/** The text from here up to the next thing that the reader understands. A filler of any language starts no name. */
+function unreadFrom({ index, text, tokens, parts, found }: Title, from: number) {
+  const first = tokens.find(({ start }) => start >= from);
+  const isFiller = found(index.lexicon.titles.fillers).some(
+    ({ start, words }) => start === first?.start && words.length > 1 && !CODE.test(text.slice(start)),
+  );
   const understood = parts.find(({ start, meanings }) => start >= from && meanings.length > 0);
-  // A filler, such as "for", starts no name.
-  return first && !/\p{L}/u.test(text.slice(from, first.start)) ? text.slice(from, understood?.start) : '';
+  return isFiller ? '' : text.slice(from, understood?.start);
 }
 
 const WORD_AND_FIGURE =
@@ -77,19 +82,25 @@ function modelOf(title: Title, known: ReturnType<typeof knownModel>, makeEnd?: n
   return `${known.examples[0]?.[0].choices[0]?.value ?? known.words}${figure}`;
 }
 
-/** The subcategory that the title names, or whose body or type it does. Cars are called Sport, Touring and 4x4 too. */
-export function namedSubcategory({ says }: Title, among: readonly string[] = SUBCATEGORIES.transport) {
+/** The subcategory that the title names, or whose body or type it does. */
+export function namedSubcategory({ says, parts }: Title, among: readonly string[] = SUBCATEGORIES.transport) {
+  // Cars are called Sport and Touring too, and any vehicle may be a 4x4.
+  const shapes = parts.filter(({ words }) => !/^4\s?x\s?4$/i.test(words)).flatMap(({ tags }) => tags);
   const hasShapeOf = (subcategory: string) =>
     attributesWithin({ category: 'transport', subcategory }).some(
       (attribute) =>
         (attribute.isProminent ?? attribute.key === 'wheelFormula') &&
         'options' in attribute &&
         attribute.options.some(
-          (option) => !/sport|touring|road|cruiser|box|4x4/.test(option) && says(attribute.key, option),
+          (option) =>
+            !/sport|touring|road|cruiser|box/.test(option) && shapes.includes(tagOf(attribute.key, option)),
         ),
     );
   return among.find((subcategory) => says('subcategory', subcategory)) ?? among.find(hasShapeOf);
 }
+
+const hasTruckDetail = ({ says, states }: Title) =>
+  states('axles') || TRUCK_FEATURES.some((feature) => says('features', feature));
 
 /** Whether the make or model is only mentioned: "Smart TV", "Polo shirt", "Headlight for a Golf 2015". */
 function isAboutOtherThing({ thing, states, parts }: Title, nameStart: number, hasMakeAndModel: boolean) {
@@ -101,9 +112,9 @@ function isAboutOtherThing({ thing, states, parts }: Title, nameStart: number, h
 }
 
 export function vehicleIn(title: Title) {
-  const { index, offers, states } = title;
+  const { index, offers, tokens, states } = title;
   const isDescribed =
-    states('year', 'mileage', 'engineHours', 'fuel', 'power', 'wheelFormula', 'inspectionUntil') ||
+    states('year', 'mileage', 'engineHours', 'fuel', 'power', 'wheelFormula', 'drive', 'inspectionUntil') ||
     namedSubcategory(title) !== undefined;
   const votedMake = () => voteByTitles(title, offers, ({ make }) => make?.tag).winner?.make?.value;
 
@@ -128,9 +139,12 @@ export function vehicleIn(title: Title) {
   const subcategory =
     clearWinner(examples, (group) => group.subcategory)?.subcategory ??
     namedSubcategory(title, listed) ??
-    Object.entries(SERIES).find(
-      ([kind, series]) => listed.some((each) => each === kind) && series.test(spellingKey(model ?? '')),
-    )?.[0] ??
+    subcategoryOfSeries(
+      make,
+      model,
+      tokens.map(({ word }) => word),
+    ) ??
+    listed.find((each) => each === 'trucks' && hasTruckDetail(title)) ??
     voteByTitles(title, ofMake, (group) => group.subcategory).winner?.subcategory ??
     listed[0];
   return { subcategory, make, model, isMakeNamed: named !== undefined };

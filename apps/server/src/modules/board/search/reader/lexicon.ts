@@ -1,6 +1,6 @@
 import { ATTRIBUTES, CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { LISTED_MAKES, MAKE_ALIASES } from '@city-guide/contract/board/makes';
-import { english } from '@city-guide/contract/texts/languages';
+import { english, TRANSLATIONS } from '@city-guide/contract/texts/languages';
 import {
   attributesWithin,
   isRange,
@@ -47,6 +47,14 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
   const text = (namespace: string, key: string) => all.get(`${namespace}.${key}`)?.toString();
   const listed = (key: string) => entriesOf(text('words', key));
   const named = (key: string) => [text('catalogue', key) ?? '', ...listed(key)];
+
+  // Sellers do not all write the city's language.
+  const shipped = [english, ...Object.values(TRANSLATIONS)].map((each) => flatten(each?.words));
+  const inAnyLanguage = (...keys: string[]) =>
+    keys.flatMap((key) => [
+      ...listed(key),
+      ...shipped.flatMap((words) => entriesOf(words.get(key)?.toString())),
+    ]);
 
   function phrases<Value>(entries: [string[], Value][]) {
     const made = new Phrases<Value>(language);
@@ -142,7 +150,31 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     ]),
     titles: {
       wanted: anyOfList('titles.wanted'),
+      seeks: anyOfList('titles.seeks'),
       takers: anyOfList('titles.takers'),
+      prepositions: anyOfList('titles.prepositions'),
+      fillers: phrases([
+        [
+          inAnyLanguage(
+            'fillers',
+            'titles.foreignFillers',
+            'titles.negations',
+            'titles.wanted',
+            'titles.price.intros',
+            'titles.price.limits',
+          ),
+          true,
+        ],
+      ]),
+      price: {
+        intros: inAnyLanguage('titles.price.intros'),
+        openers: inAnyLanguage('titles.price.openers'),
+        limits: inAnyLanguage('titles.price.limits'),
+        others: inAnyLanguage('titles.price.others'),
+        firm: inAnyLanguage('titles.price.firm'),
+        negotiable: inAnyLanguage('titles.price.negotiable'),
+        monthly: inAnyLanguage('titles.price.monthly'),
+      },
       negations: anyOfList('titles.negations'),
       things: phrases(
         THINGS.map((thing) => [listed(`titles.things.${thing.subcategory}.${thing.type ?? 'any'}`), thing]),
