@@ -53,6 +53,43 @@ test('one line starts a truck ad, and the next ad remembers the seller', async (
   await expect(page.getByRole('radio', { name: 'Business seller' })).toBeChecked();
 });
 
+test('a price in the line moves to the price step, also with a category chosen by hand', async ({
+  page,
+  member: _,
+}) => {
+  await page.goto('/post');
+  await typeInto(field(page, 'What are you selling?'), 'Scania R450 2016 410 000 km €24,500 ono');
+  await expect(shown(page, /^€24,500$/)).toBeVisible();
+  await button(page, 'Use these details').click();
+  await expect(field(page, 'Title')).toHaveValue('Scania R450 2016 410 000 km');
+  await expect(page.getByRole('radio', { name: 'Used' })).toBeChecked();
+  await button(page, 'Next: photos').click();
+  await button(page, 'Next: price').click();
+  await expect(field(page, 'Price')).toHaveValue('24,500');
+  await expect(page.getByRole('radio', { name: 'Negotiable' })).toBeChecked();
+
+  await page.goto('/post');
+  await typeInto(field(page, 'What are you selling?'), 'Didgeridoo for 80 euros');
+  await expect(shown(page, /We can’t tell/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Books and music' }).click();
+  await expect(field(page, 'Title')).toHaveValue('Didgeridoo');
+  await button(page, 'Next: photos').click();
+  await button(page, 'Next: price').click();
+  await expect(field(page, 'Price')).toHaveValue('80');
+});
+
+test('a business card with a price drop is as tall as a private one', async ({ page, client, member }) => {
+  for (const sellerType of ['private', 'business']) {
+    const ad = truck({ title: 'Refrigerated lorry', attributes: { sellerType, district: 'Harbour' } });
+    const { id } = await publish(client, member, ad);
+    await client.as(member, 'PUT', `/ads/${id}`, { ...ad, price: 29500 });
+  }
+  await page.goto(`/sellers/${member.id}`);
+  await expect(cards(page)).toHaveText([/Business.*€2,000/, /€2,000/]);
+  const [business, other] = await Promise.all((await cards(page).all()).map((card) => card.boundingBox()));
+  expect(business?.height).toBe(other?.height);
+});
+
 test('a slow proposal leaves the list alone once the seller has touched it', async ({ page, member: _ }) => {
   const held = [];
   await page.route('**/ads/proposal*', (route) => held.push(route));
@@ -109,7 +146,7 @@ test('the seller overrules a line’s “wanted”, and another make starts afre
   member: _,
 }) => {
   await page.goto('/post');
-  await typeInto(field(page, 'What are you selling?'), 'Volvo FH 500 640 000 km, offers wanted');
+  await typeInto(field(page, 'What are you selling?'), 'Volvo FH 500 640 000 km, quick sale wanted');
   await expect(page.getByRole('tab', { name: 'I’m looking for', selected: true })).toBeVisible();
   await page.getByRole('tab', { name: 'I’m offering' }).click();
   await button(page, 'Use these details').click();

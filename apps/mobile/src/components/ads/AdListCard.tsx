@@ -32,13 +32,21 @@ export function AdSummary({ ad }: { ad: Summary }) {
   const price = usePriceText(ad);
   const facts = keyFactsOf(ad, format);
   const { district, sellerType } = ad.attributes;
-  const origin = [district, format.recent(ad.publishedAt)];
+  const business = sellerType === 'business' && t('business');
+  // Larger text does not fit on the photo.
+  const isOnPhoto = fontScale <= 1;
+  const origin = [!isOnPhoto && business, district, format.recent(ad.publishedAt)];
   const ended = ad.status !== 'active';
   const drop = ad.previousPrice ? format.money(ad.previousPrice - (ad.price ?? 0)) : undefined;
 
   return (
     <Row gap="md" style={look.summary}>
       <Picture url={ad.thumbUrl} style={[look.photo, ended && look.ended]} />
+      {business && isOnPhoto && (
+        <View style={look.onPhoto}>
+          <Badge label={business} />
+        </View>
+      )}
       <Column grow style={look.texts}>
         <Row wrap style={look.priceLine}>
           <AppText variant="price" style={look.price}>
@@ -54,7 +62,6 @@ export function AdSummary({ ad }: { ad: Summary }) {
               <Badge tone="success" icon="arrow-down" label={drop} spoken={t('dropped', { amount: drop })} />
             )
           )}
-          {sellerType === 'business' && <Badge label={t('business')} />}
         </Row>
         <AppText variant="strong" numberOfLines={Math.round(2 * fontScale)}>
           {ad.title}
@@ -90,6 +97,7 @@ export function AdListCard({ ad, hearts, onOpen }: { ad: AdCard; hearts: Hearts;
 const look = StyleSheet.create({
   summary: { alignItems: 'stretch' },
   photo: { width: '36%', maxWidth: 168, minHeight: 104 },
+  onPhoto: { position: 'absolute', left: 6, bottom: 6 },
   ended: { opacity: 0.5 },
   texts: { gap: 2, paddingVertical: space.xs, paddingRight: space.xs },
   priceLine: { rowGap: 0, columnGap: 6, paddingRight: TOUCH_TARGET - space.md },

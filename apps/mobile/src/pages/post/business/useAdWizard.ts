@@ -27,7 +27,13 @@ import { submitDraft, type Outcome } from './submit-draft';
 /** The ad form's state, and all that its screens can do. */
 export function useAdWizard(start: Start, city: City) {
   const { t } = useTranslation(['post', 'common']);
-  const { read } = adTranslator(useRules(), city, start.ad);
+  // Opened offline, a draft may have a district that its copy on the server lets stay.
+  const isCopyUnread = start.draft.ad && !start.ad;
+  const { read } = adTranslator(
+    useRules(),
+    isCopyUnread ? { ...city, districts: undefined } : city,
+    start.ad,
+  );
   const isMounted = useIsMounted();
   const [form] = useState(() => createPostingStore(start));
   const [photoWork] = useState(() => createPhotoWork(form));

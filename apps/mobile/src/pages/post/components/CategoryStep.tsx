@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { categoryLabel, subcategoryLabel } from '@city-guide/contract/board/labels';
 import { kindsWithin, type Kind } from '@city-guide/contract/board/scope';
-import { INTENTS, type Intent } from '@city-guide/contract/board/states';
+import { INTENTS } from '@city-guide/contract/board/states';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,14 +48,8 @@ function LatestDraft({ onResume }: Pick<Props, 'onResume'>) {
   );
 }
 
-function CategoryCards({ wizard, intent }: { wizard: Wizard; intent: Intent }) {
+function CategoryCards({ wizard, onChoose }: { wizard: Wizard; onChoose: (kind: Kind) => void }) {
   const { category: chosenCategory, subcategory: chosenSubcategory } = wizard.draft.values;
-
-  function choose(kind: Kind) {
-    wizard.type({ ...kind, intent });
-    wizard.goTo('details');
-  }
-
   return (
     <Column gap="md">
       {CATEGORIES.map((category) => (
@@ -70,7 +64,7 @@ function CategoryCards({ wizard, intent }: { wizard: Wizard; intent: Intent }) {
                 key={kind.subcategory}
                 label={subcategoryLabel(kind.subcategory)}
                 selected={category === chosenCategory && kind.subcategory === chosenSubcategory}
-                onPress={() => choose(kind)}
+                onPress={() => onChoose(kind)}
               />
             ))}
           </PillRow>
@@ -83,7 +77,15 @@ function CategoryCards({ wizard, intent }: { wizard: Wizard; intent: Intent }) {
 export function CategoryStep({ wizard, onResume }: Props) {
   const { t } = useTranslation('post');
   const { title, category } = wizard.draft.values;
-  const { proposal: answer, intent, chooseIntent, isCurrent, isUnknown, confirm } = useProposal(wizard);
+  const {
+    proposal: answer,
+    intent,
+    chooseIntent,
+    chooseKind,
+    isCurrent,
+    isUnknown,
+    confirm,
+  } = useProposal(wizard);
   const [isByHand, setByHand] = useState(false);
   // A slow answer must not move the list from under the seller's finger.
   const [isBrowsing, setBrowsing] = useState(false);
@@ -120,7 +122,7 @@ export function CategoryStep({ wizard, onResume }: Props) {
       ) : (
         <Column gap="md" onTouchStart={() => setBrowsing(!proposal)}>
           <AppText variant="label">{t(isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
-          <CategoryCards wizard={wizard} intent={intent} />
+          <CategoryCards wizard={wizard} onChoose={chooseKind} />
         </Column>
       )}
     </Column>

@@ -11,11 +11,20 @@ import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 import { scopePath } from '@/lib/ads/search-chips';
 
-type Props = { proposal: WithAttributes & { intent?: Intent }; isCurrent: boolean; onConfirm: () => void };
+type Props = {
+  proposal: WithAttributes & { intent?: Intent; price?: number };
+  isCurrent: boolean;
+  onConfirm: () => void;
+};
 
 export function ProposalCard({ proposal, isCurrent, onConfirm }: Props) {
   const { t } = useTranslation(['post', 'catalogue']);
-  const facts = factsOf(proposal, useFormat());
+  const format = useFormat();
+  const priceLabel = t(proposal.intent === 'wanted' ? 'wanted.budget' : 'fields.price');
+  const facts = [
+    ...factsOf(proposal, format),
+    ...(proposal.price ? [{ label: priceLabel, text: format.money(proposal.price) }] : []),
+  ];
   return (
     <Card>
       <Row gap="md" role="status">

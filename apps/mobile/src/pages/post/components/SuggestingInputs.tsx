@@ -87,15 +87,10 @@ export function ModelInput(field: Props) {
 
 /** Suggests the city's districts, or without a list those that other ads name. */
 export function DistrictInput(field: Props) {
-  const { t } = useTranslation('post');
   const listed = useCity()?.districts;
   const inUse = useValuesInUse('district', listed ? undefined : {});
-  return (
-    <SuggestingInput
-      {...field}
-      autoCapitalize="words"
-      suggestions={matching(listed ?? inUse, field)}
-      whenNone={listed && t('unlistedDistrict')}
-    />
-  );
+  const matches = matching(listed ?? inUse, field);
+  // A refusal points to the list, so that stays in view.
+  const suggestions = listed && matches.length === 0 ? asChoices(listed.slice(0, MOST_SUGGESTED)) : matches;
+  return <SuggestingInput {...field} autoCapitalize="words" suggestions={suggestions} />;
 }

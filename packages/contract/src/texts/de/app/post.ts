@@ -57,7 +57,6 @@ export const post = {
   similarPrice: 'In {{count}} ähnlichen Anzeigen liegt der Preis meist bei {{low}}.',
   powerHint: 'Kilowatt gehen auch, etwa 110 kW.',
   monthExample: 'MM/JJJJ',
-  unlistedDistrict: 'Die Stadt hat keinen Stadtteil dieses Namens.',
   saveChanges: 'Speichern',
   resume: 'Entwurf fortsetzen',
   unlistedMake: 'Nicht in unserer Liste. Die Marke wird so gespeichert, wie Sie sie schreiben.',

@@ -25,7 +25,8 @@ export const faults = {
   reversedRange: 'Die obere Grenze liegt unter der unteren',
   phone: 'Geben Sie eine vollständige Telefonnummer mit Vorwahl ein',
   noSuchPhone: 'Diese Telefonnummer kann es nicht geben. Prüfen Sie, ob eine Ziffer fehlt oder falsch ist',
-  district: 'Wählen Sie einen Stadtteil aus der Liste',
+  district:
+    'Dieser Stadtteil steht nicht auf der Liste. Wählen Sie einen daraus, oder lassen Sie das Feld leer',
   phoneExtension: 'Geben Sie die Nummer ohne Durchwahl ein',
   category: 'Wählen Sie eine Kategorie',
   subcategory: 'Wählen Sie eine Unterkategorie dieser Kategorie',

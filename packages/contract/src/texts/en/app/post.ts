@@ -49,7 +49,6 @@ export const post = {
   similarPrice: '{{count}} similar ads mostly ask {{low}}.',
   powerHint: 'Kilowatts work too, as in 110 kW.',
   monthExample: 'MM/YYYY',
-  unlistedDistrict: 'The city has no district of this name.',
   saveChanges: 'Save changes',
   resume: 'Continue your draft',
 

@@ -26,7 +26,7 @@ export const faults = {
   reversedRange: 'The upper limit is below the lower one',
   phone: 'Enter one full phone number, with its area or country code',
   noSuchPhone: 'This phone number cannot exist. Check for a missing or wrong digit',
-  district: 'Choose a district from the city’s list',
+  district: 'This district is not on the city’s list. Choose one that is, or leave it empty',
   phoneExtension: 'Enter the number without an extension',
   category: 'Choose a category',
   subcategory: 'Choose a subcategory of this category',

@@ -45,6 +45,11 @@ it.each([
   for (const line of lines.split('; ')) expect.soft(read(line), line).toBeUndefined();
 });
 
+it('gets through a line that repeats its words', () => {
+  for (const words of ['for ', 'now only ', 'ono ', 'a month ', '111 ', ' '])
+    expect(read(`${words.repeat(60)}sofa €5, ${words.repeat(60)}green`)?.price, words).toBe(5);
+});
+
 it('knows the city’s own currency', () => {
   const london = { currency: 'GBP', locale: 'en-GB' };
   const prices = ['Sofa £120', 'Sofa for 120 pounds', 'Dumbbell 20 pounds', 'Sofa €120'].map(

@@ -59,18 +59,28 @@ function joined(before: string, after: string) {
 
 type PriceWords = Lexicon['titles']['price'];
 
+// These two take one phrase at a time. A repeating pattern would try every way to split "now only now only …".
+
 /** The words before a sum that belong to it. The "only" of "collection only €50" does not. */
 function introIn(before: string, { intros, openers, negotiable, monthly }: PriceWords) {
   const opener = String.raw`(?<!\p{L}\s*)${anyOf(openers)}`;
-  const intro = anyOf([...intros, ...negotiable, ...monthly]);
-  return pattern(String.raw`(?:(?:${intro}|${opener})[\s:]*)+$`).exec(before)?.[0] ?? '';
+  const last = pattern(String.raw`(?:${anyOf([...intros, ...negotiable, ...monthly])}|${opener})[\s:]*$`);
+  let rest = before;
+  while (last.test(rest)) rest = rest.replace(last, '');
+  return before.slice(rest.length);
 }
 
 /** The terms after a sum, as in "ono". Nothing where the clause goes on, as in "€50 voucher" and "€20 (each)". */
 function termsIn(after: string, { firm, negotiable, monthly, others }: PriceWords) {
   const term = anyOf([...firm, ...negotiable, ...monthly]);
-  const end = String.raw`(?=\s*$|\s?${BREAK})(?!\W*${anyOf(others)}\W*$)`;
-  return pattern(String.raw`^(?:[\s,./]*${term}|\s?\(${term}\))*${end}`).exec(after)?.[0];
+  const first = pattern(String.raw`^(?:[\s,./]*${term}|\s?\(${term}\))`);
+  const clauseEnd = pattern(String.raw`^(?=\s*$|\s?${BREAK})(?!\W*${anyOf(others)}\W*$)`);
+  let [rest, terms] = [after, clauseEnd.test(after) ? '' : undefined];
+  while (first.test(rest)) {
+    rest = rest.replace(first, '');
+    if (clauseEnd.test(rest)) terms = after.slice(0, after.length - rest.length);
+  }
+  return terms;
 }
 
 type LinePrice = Required<Pick<Proposal, 'price' | 'priceType' | 'title'>> & { isMonthly: boolean };

@@ -32,7 +32,7 @@ it('fills a truck from one line, also where the board has none', () => {
     category: 'transport',
     subcategory: 'trucks',
     vehicle: { make: 'Volvo', model: 'FH 500', year: 2015, mileageKm: 640000 },
-    attributes: { fuel: 'diesel' },
+    attributes: { fuel: 'diesel', condition: 'used' },
   });
 });
 
@@ -41,7 +41,9 @@ const golf = { make: 'Volkswagen', model: 'Golf' };
 // prettier-ignore
 it.each([
   ['en', 'Scania R450 6x4 tipper 353 kW 352 949 km payload 18 t', 'trucks',
-    { make: 'Scania', model: 'R450', wheelFormula: '6x4', body: 'tipper', power: 480, mileageKm: 352949, payload: 18000 }],
+    { make: 'Scania', model: 'R450', wheelFormula: '6x4', body: 'tipper', power: 480, mileageKm: 352949, payload: 18000, condition: 'used' }],
+  ['en', 'VW Golf 50 km', 'cars', { ...golf, mileageKm: 50 }],
+  ['en', 'VW Golf 90 000 km, for spares', 'cars', { ...golf, mileageKm: 90000, condition: 'for-parts' }],
   ['en', 'DAF LF 12 t, no retarder', 'trucks', { make: 'DAF', model: 'LF' }],
   ['en', 'volvo v70 estate', 'cars', { make: 'Volvo', model: 'V70', body: 'estate' }],
   ['en', 'Golf 1.6 automatic, new tyres', 'cars', { ...golf, gearbox: 'automatic' }],

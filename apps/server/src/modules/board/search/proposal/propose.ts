@@ -22,6 +22,7 @@ import { namedSubcategory, vehicleIn } from './vehicle';
 
 const LEAST_TURNOUT = 0.5;
 const OUTWEIGHING_VOTES = 3;
+const SURELY_USED_KM = 10_000;
 /** "MOT new until 03/2018" has this many parts before its year. */
 const INSPECTION_REACH = 4;
 
@@ -147,6 +148,8 @@ function describe(board: BoardView, city: City, typed: string): Proposal {
     if (value !== undefined)
       (proposal[attribute.inVehicle ? 'vehicle' : 'attributes'] ??= {})[attribute.key] = value;
   }
+  if (Number(proposal.vehicle?.mileageKm) >= SURELY_USED_KM)
+    proposal.attributes = { condition: 'used', ...proposal.attributes };
   return proposal;
 }
 
