@@ -320,12 +320,12 @@ export const words = {
       /** Before a price, and taken out of the title with it. */
       intros: 'for, for only, price, asking, just, budget, yours for',
       /** The same, unless they end a phrase, as in "collection only". */
-      openers: 'only, now, now only, at',
+      openers: 'only, now, now only, at, max',
       /** Right before a sum that is a bound or an addition. */
-      limits: 'from, to, up to, under, over, max, min, around, about, and, or, plus, +',
+      limits: 'from, from only, to, up to, under, over, min, around, about, and, or, plus, +',
       /** Anywhere in the clause before a sum that is not the price. */
       others: `was, were, rrp, retail, retails, new price, originally, original price, bought, paid, cost, costs, worth, value,
-        valued, spent, save, discount, reduced by, voucher, gift card, credit, deposit, bills, charge, charges, fee, tax,
+        valued, spent, save, discount, reduced by, voucher, gift card, credit, deposit, bills, charge, charges, fee, tax, ex vat,
         delivery, postage, shipping, reward, each, per item, per hour, per day, hourly, daily, weekly, finance`,
       firm: 'firm, fixed, cash, no offers',
       negotiable: 'ono, o.n.o, ovno, obo, neg, negotiable, or nearest offer, or best offer',

@@ -92,12 +92,13 @@ export function priceIn(
   city: City,
 ): LinePrice | undefined {
   const [sum, rival] = sumsIn(line, city).filter(({ clause }) => !holds(clause, lists.others));
-  if (!sum || rival || endsWith(sum.clause, lists.limits)) return undefined;
+  if (!sum || rival) return undefined;
 
   const [intro, terms] = [introIn(sum.before, lists), termsIn(sum.after, lists)];
+  const isBound = endsWith(sum.clause.slice(0, sum.clause.length - intro.length), lists.limits);
   const isSetApart =
     intro !== '' || /^\s*$|:\s*$/.test(sum.clause) || endsWith(sum.clause, KILOMETRES.spellings);
-  if (terms === undefined || (!isSetApart && UNCLEAR.test(sum.words))) return undefined;
+  if (terms === undefined || isBound || (!isSetApart && UNCLEAR.test(sum.words))) return undefined;
 
   const reading = readNumber(sum.words, currencyUnit(city));
   const price = 'value' in reading ? reading.value : reading.meant;

@@ -71,7 +71,7 @@ it.each([
   ['de', 'Škoda ohne Mängel', 'cars', { make: 'Škoda' }],
   ['de', 'Škoda for sale', 'cars', { make: 'Škoda' }],
   ['de', 'Lexus IS 200', 'cars', { make: 'Lexus', model: 'IS 200' }],
-  ['en', 'Ford F-MAX', 'trucks', { make: 'Ford', model: 'F-MAX' }],
+  ['en', 'Ford F-MAX 500', 'trucks', { make: 'Ford', model: 'F-MAX 500' }],
   ['en', 'Volvo VOLVO FH 460', 'trucks', { make: 'Volvo', model: 'FH 460' }],
 ])('in %s, reads "%s"', (language, title, subcategory, details) => {
   expect(flattened(proposed(title, language))).toEqual({ subcategory, ...details });

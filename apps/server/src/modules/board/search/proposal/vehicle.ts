@@ -68,7 +68,11 @@ function unreadFrom({ index, text, tokens, parts, found }: Title, from: number) 
   const isFiller = found(index.lexicon.titles.fillers).some(
     ({ start, words }) => start === first?.start && words.length > 1 && !CODE.test(text.slice(start)),
   );
-  const understood = parts.find(({ start, meanings }) => start >= from && meanings.length > 0);
+  const understood = parts.find(
+    // The "Max 500" of "F-Max 500" is no limit.
+    ({ start, meanings, limit }) =>
+      start >= from && meanings.length > 0 && !(limit && /\p{L}-$/u.test(text.slice(0, start))),
+  );
   return isFiller ? '' : text.slice(from, understood?.start);
 }
 

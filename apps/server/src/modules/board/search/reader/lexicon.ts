@@ -169,7 +169,8 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
       price: {
         intros: inAnyLanguage('titles.price.intros'),
         openers: inAnyLanguage('titles.price.openers'),
-        limits: inAnyLanguage('titles.price.limits'),
+        // A filler of a language that has no lists may well mean "from".
+        limits: inAnyLanguage('titles.price.limits', 'titles.foreignFillers'),
         others: inAnyLanguage('titles.price.others'),
         firm: inAnyLanguage('titles.price.firm'),
         negotiable: inAnyLanguage('titles.price.negotiable'),
