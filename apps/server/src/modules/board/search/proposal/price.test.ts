@@ -58,5 +58,5 @@ it('knows the city’s own currency', () => {
     (line) => read(line, london)?.price,
   );
   expect(prices).toEqual([120, 120, undefined, undefined]);
-  expect(read('Диван 1500 руб.', { currency: 'RUB', locale: 'ru-RU' })?.price).toBe(1500);
+  expect(read('Диван для дома 1500 руб.', { currency: 'RUB', locale: 'ru-RU' })?.price).toBe(1500);
 });

@@ -9,6 +9,7 @@ import type { Lexicon } from '../reader/lexicon';
 const APART = String.raw`(?<![\p{L}\p{N}]|\p{N}[.,'’/–-])`;
 const NUMBER = String.raw`(?:\p{Nd}{1,3}(?:\s\p{Nd}{3}(?!\p{Nd}))+|\p{Nd}+)(?:[.,'’]\p{Nd}+)*k?`;
 const NO_EMISSION_CLASS = String.raw`(?![\s-](?:\d(?!\d)|[IV]+\b))`;
+const MARKS = String.raw`[^\p{L}\p{N}]*`;
 const BREAK = String.raw`(?:[,;|!()]|\.(?=\s|$)|\s[–—-](?=\s))`;
 
 /** "iPhone 13 450 €" may end in one number or in two, and "20 pounds" may be a weight. */
@@ -25,7 +26,7 @@ function anyOf(phrases: readonly string[]) {
 
 const holds = (text: string, phrases: readonly string[]) => pattern(anyOf(phrases)).test(text);
 const endsWith = (text: string, phrases: readonly string[]) =>
-  pattern(String.raw`${anyOf(phrases)}\W*$`).test(text);
+  pattern(String.raw`${anyOf(phrases)}${MARKS}$`).test(text);
 
 /** Every sum of money, in any currency, with the clause before it and the rest of the line. */
 function sumsIn(line: string, city: City) {
@@ -74,7 +75,7 @@ function introIn(before: string, { intros, openers, negotiable, monthly }: Price
 function termsIn(after: string, { firm, negotiable, monthly, others }: PriceWords) {
   const term = anyOf([...firm, ...negotiable, ...monthly]);
   const first = pattern(String.raw`^(?:[\s,./]*${term}|\s?\(${term}\))`);
-  const clauseEnd = pattern(String.raw`^(?=\s*$|\s?${BREAK})(?!\W*${anyOf(others)}\W*$)`);
+  const clauseEnd = pattern(String.raw`^(?=\s*$|\s?${BREAK})(?!${MARKS}${anyOf(others)}${MARKS}$)`);
   let [rest, terms] = [after, clauseEnd.test(after) ? '' : undefined];
   while (first.test(rest)) {
     rest = rest.replace(first, '');
