@@ -20,6 +20,7 @@ export const words = {
     'small, little, compact, big, large, spacious, roomy, family, first, old, older, newer, newish, recent, modern, clean, mint, budget, quality, sporty',
   /** Between two things of which one will do. */
   alternatives: 'or',
+  negations: 'no, not, non, without, except, excluding',
   /** Not required before a digit: a "Golf Mk4" is a Golf 4. */
   generations: 'mk, mark, gen, generation',
 
@@ -321,11 +322,35 @@ export const words = {
 
   /** For reading a seller's title. Search uses none of these: a sofa is furniture, but "sofa" finds no tables. */
   titles: {
-    wanted: 'wanted, looking for, want to buy, wtb, seeking',
+    /** At the start or the end of a line, or after a thing. */
+    wanted: 'wanted, want to buy, wtb',
+    /** At the start, or between who asks and a thing: "Family seeks flat". */
+    seeks: 'looking for, looking to buy, looking to rent, searching for, seeking, seeks, seek, in search of',
     /** Whom an offer looks for, in every form: "Flatmate wanted" offers a room. */
-    takers: `flatmate, flatmates, flat mate, roommate, roommates, room mate, housemate, housemates, house mate, lodger,
-      lodgers, tenant, tenants, good home`,
-    negations: 'no, not, non, without, except, excluding',
+    takers: `flatmate, flatmates, flat mate, flat mates, roommate, roommates, room mate, room mates, housemate, housemates,
+      house mate, house mates, sharer, sharers, lodger, lodgers, tenant, tenants, subtenant, subtenants, buyer, buyers,
+      new owner, new owners, offers, students, pupils, customers, clients, good home, good homes, loving home,
+      loving homes, forever home, forever homes`,
+    /** What follows them is not what a line looks for: "Sofa for my flatmate". */
+    prepositions: 'for, as, by, with',
+    /** The fillers of languages that do not ship, which name no model either. */
+    foreignFillers: `pour, avec, sans, vends, vendre, de, en, et, con, sin, para, por, vendo, per, senza, da, di, com, sem,
+      voor, met, te koop, zonder, za, na, do, dla, bez, po, od, sprzedam, за, на, для, без, продам`,
+    price: {
+      /** Before a price, and taken out of the title with it. */
+      intros: 'for, for only, price, asking, just, budget, yours for',
+      /** The same, unless they end a phrase, as in "collection only". */
+      openers: 'only, now, now only, at, max',
+      /** Right before a sum that is a bound or an addition. */
+      limits: 'from, from only, to, up to, under, over, min, around, about, and, or, plus, +',
+      /** Anywhere in the clause before a sum that is not the price. */
+      others: `was, were, rrp, retail, retails, new price, originally, original price, bought, paid, cost, costs, worth, value,
+        valued, spent, save, discount, reduced by, voucher, gift card, credit, deposit, bills, charge, charges, fee, tax, ex vat,
+        delivery, postage, shipping, reward, each, per item, per hour, per day, hourly, daily, weekly, finance`,
+      firm: 'firm, fixed, cash, no offers',
+      negotiable: 'ono, o.n.o, ovno, obo, neg, negotiable, or nearest offer, or best offer',
+      monthly: 'per month, a month, month, monthly, pcm, pm',
+    },
     /** Things by subcategory and type. `any` tells no type. */
     things: {
       electronics: {

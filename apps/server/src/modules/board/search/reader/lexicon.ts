@@ -1,21 +1,14 @@
 import { ATTRIBUTES, CATEGORIES } from '@city-guide/contract/board/catalogue';
 import { LISTED_MAKES, MAKE_ALIASES } from '@city-guide/contract/board/makes';
 import { english } from '@city-guide/contract/texts/languages';
-import {
-  attributesWithin,
-  isRange,
-  KINDS,
-  merged,
-  parameterOf,
-  unitOf,
-  type Kind,
-} from '@city-guide/contract/board/scope';
+import { isRange, KINDS, merged, parameterOf, unitOf } from '@city-guide/contract/board/scope';
 import { CONVERSIONS, currencyUnit } from '@city-guide/contract/common/typed-number';
 import type { SearchLanguage } from '../../../../platform/language/language';
 import type { Settings } from '../../../../platform/settings';
 import { flatten } from '../../../../platform/texts-file';
 import { tagOf, type Criterion } from './criteria';
 import { entriesOf, Phrases } from './phrases';
+import { titleWords } from './title-words';
 
 /** The numbers that a unit or a name can refer to, and what turns the typed number into theirs. */
 export type Measure = { ranges: string[]; factor: number; isAge?: boolean };
@@ -41,16 +34,6 @@ const is = (name: string, value: string): Criterion => ({ tag: tagOf(name, value
 /** Only real estate states its deal. All else is for sale. */
 const FOR_SALE: Criterion = { anyOf: [is('deal', 'sale'), { not: is('category', 'real-estate') }] };
 
-/** What a word in a title can say that an ad is. */
-type Thing = Kind & { type?: string };
-
-const THINGS = KINDS.flatMap((kind): Thing[] => [
-  kind,
-  ...attributesWithin(kind)
-    .flatMap((attribute) => (attribute.key === 'type' && 'options' in attribute ? attribute.options : []))
-    .map((type) => ({ ...kind, type })),
-]);
-
 /** All the words that the reader knows in one language: the catalogue's labels, and the lists in the texts. */
 export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Settings, 'city' | 'texts'>) {
   const all = flatten(english, texts);
@@ -58,11 +41,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
   const listed = (key: string) => entriesOf(text('words', key));
   const named = (key: string) => [text('catalogue', key) ?? '', ...listed(key)];
 
-  function phrases<Value>(entries: [string[], Value][]) {
-    const made = new Phrases<Value>(language);
-    for (const [list, value] of entries) made.add(list, value);
-    return made;
-  }
+  const phrases = <Value>(entries: [string[], Value][]) => new Phrases(language, entries);
   const anyOfList = (key: string) => phrases([[listed(key), true]]);
 
   const meanings = phrases<Criterion>([
@@ -134,7 +113,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
     fillers,
     vague: anyOfList('vague'),
     alternatives: anyOfList('alternatives'),
-    negations: anyOfList('titles.negations'),
+    negations: anyOfList('negations'),
     things,
     /** What a typo may be corrected to, beside the words of the ads. */
     knownWords: [
@@ -156,14 +135,7 @@ export function createLexicon(language: SearchLanguage, { city, texts }: Pick<Se
       [listed('range.orOlder'), 'notAfter'],
       [listed('range.orNewer'), 'notBefore'],
     ]),
-    titles: {
-      wanted: anyOfList('titles.wanted'),
-      takers: anyOfList('titles.takers'),
-      negations: anyOfList('titles.negations'),
-      things: phrases(
-        THINGS.map((thing) => [listed(`titles.things.${thing.subcategory}.${thing.type ?? 'any'}`), thing]),
-      ),
-    },
+    titles: titleWords(language, listed),
     asides: anyOfList('range.asides'),
     joiners: anyOfList('range.to'),
     thousands: anyOfList('range.thousand'),

@@ -26,7 +26,12 @@ export class Phrases<Value> {
   /** By their first word, and by its stem. */
   private readonly entries = new Map<string, Entry<Value>[]>();
 
-  constructor(private readonly language: SearchLanguage) {}
+  constructor(
+    private readonly language: SearchLanguage,
+    lists: [phrases: string[], value: Value][],
+  ) {
+    for (const [phrases, value] of lists) this.add(phrases, value);
+  }
 
   add(phrases: string[], value: Value) {
     const { tokensOf, stem } = this.language;
