@@ -28,14 +28,8 @@ export function inTurn<Result>(
   const run = () => (settings.DATABASE_URL ? holding(db, lock, work) : work());
   const turn = Promise.allSettled([queues.get(db)?.[lock]]).then(run);
   queues.set(db, { ...queues.get(db), [lock]: turn });
-  return turn.finally(() => {
-    const queue = queues.get(db);
-    if (queue?.[lock] === turn) queue[lock] = undefined;
-  });
+  return turn;
 }
-
-/** Whether this process has such work running or waiting. */
-export const isUnderWay = (db: Db, lock: Lock) => queues.get(db)?.[lock] !== undefined;
 
 /**
  * The transaction for every write to ads, every verdict, and every ban or deletion of an author. Writers take

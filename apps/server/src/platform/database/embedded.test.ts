@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
 import { fstatSync, fsyncSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { placeRecord, pushFeed } from '../../test/feed';
 import { runCommand, spawnServer } from '../../test/process';
 import { startTestServer, storageForTest } from '../../test/server';
 import { openPglite } from './pglite';
@@ -56,6 +58,27 @@ it('reuses the space of old rows, and keeps statistics and checkpoints current',
   expect(
     (await one('select pg_current_wal_lsn() - redo_lsn as behind from pg_control_checkpoint()')).behind,
   ).toBeLessThan(size / 4);
+});
+
+it('leaves the timer little to vacuum or flush after an import', async () => {
+  const server = await embeddedServer();
+  await server.scheduler.stop();
+  const organisations = Array.from({ length: 5000 }, (_, n) => placeRecord(`p${n}`));
+  // Nothing to compress, so that the log grows by all 28 MB.
+  const news = Array.from({ length: 70 }, (_, id) => ({
+    id,
+    title: 'Long',
+    body: randomBytes(300_000).toString('base64'),
+  }));
+  await pushFeed(server, { organisations, news });
+  await pushFeed(server, { organisations: [] }, { allowRemoval: true });
+
+  await sql`select pg_stat_force_next_flush()`.execute(server.db);
+  const { rows } = await sql`
+    select pg_current_wal_lsn() - redo_lsn as log, pg_stat_get_dead_tuples('organisations'::regclass) as dead
+    from pg_control_checkpoint()`.execute(server.db);
+  expect(rows[0].log).toBeLessThan(16 * 2 ** 20);
+  expect(rows[0].dead).toBeLessThanOrEqual(3000);
 });
 
 it('keeps serving while a query holds the database', async () => {

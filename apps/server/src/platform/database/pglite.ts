@@ -10,6 +10,8 @@ const PARAMETERS = [
   'shared_buffers=128MB',
   'work_mem=16MB',
   'random_page_cost=1.1',
+  // ANALYZE then samples 3,000 rows. The default 30,000 would hold requests for a second.
+  'default_statistics_target=10',
   'min_wal_size=32MB',
   'max_wal_size=128MB',
   'log_min_messages=fatal',

@@ -1,5 +1,7 @@
 import { sql, type Expression } from 'kysely';
+import type { Context } from '../../../platform/context';
 import { anyOf } from '../../../platform/database/bulk';
+import { tidyIfBehind } from '../../../platform/database/upkeep';
 import type { ContentTable } from '../../../schema/guide';
 import type { Db } from '../../../schema/tables';
 import type { ReadyRecord } from './reading/prepare';
@@ -40,7 +42,7 @@ export const asRows = (table: ContentTable, records: ReadyRecord[]) => sql`
   cross join jsonb_populate_record(null::${sql.table(table)}, given.fields) as fresh`;
 
 /** Adds or replaces rows, and leaves untouched those that have not changed. */
-export async function writeRows(db: Db, table: ContentTable, records: ReadyRecord[]) {
+export async function writeRows(context: Context, table: ContentTable, records: ReadyRecord[]) {
   const [first] = records;
   if (!first) return;
   const columns = Object.keys(JSON.parse(first.columns));
@@ -53,19 +55,24 @@ export async function writeRows(db: Db, table: ContentTable, records: ReadyRecor
     select given.id, ${list} from ${asRows(table, records)}
     where fresh.digest is distinct from (select digest from ${sql.table(table)} where id = given.id)
     on conflict (id) do update set ${sql.join(updates)}
-  `.execute(db);
+  `.execute(context.db);
+  await tidyIfBehind(context);
 }
 
-export async function removeRows(db: Db, table: ContentTable, ids: string[]) {
+export async function removeRows(context: Context, table: ContentTable, ids: string[]) {
+  const { db } = context;
   // Left to the foreign key, one statement might remove every session.
   if (table === 'events' && ids.length > 0) {
     const events = new Set(ids);
     const sessions = await storedFacts(db, 'eventSessions', sql<string>`event_id`);
     await removeRows(
-      db,
+      context,
       'eventSessions',
       sessions.flatMap(({ id, fact }) => (events.has(fact) ? id : [])),
     );
   }
-  for (const batch of inBatches(ids)) await db.deleteFrom(table).where('id', '=', anyOf(batch)).execute();
+  for (const batch of inBatches(ids)) {
+    await db.deleteFrom(table).where('id', '=', anyOf(batch)).execute();
+    await tidyIfBehind(context);
+  }
 }

@@ -2,6 +2,7 @@
 import type { FeedSection } from '@city-guide/contract/guide/feed';
 import { createHash } from 'node:crypto';
 import type { Context } from '../../../platform/context';
+import { tidyIfBehind } from '../../../platform/database/upkeep';
 import { readStoredValue, writeStoredValue } from '../../../platform/stored-values';
 import type { Db } from '../../../schema/tables';
 import type { HeldSection } from './load-parts';
@@ -39,11 +40,8 @@ async function dropHold(db: Db) {
     await db.deleteFrom('heldFeedParts').where('position', '=', position).execute();
 }
 
-export async function holdFeed(
-  { db, clock }: Context,
-  { bytes, contentType }: FeedFile,
-  sections: HeldSection[],
-) {
+export async function holdFeed(context: Context, { bytes, contentType }: FeedFile, sections: HeldSection[]) {
+  const { db, clock } = context;
   await dropHold(db);
   const parts = Math.ceil(bytes.length / PART_BYTES);
   const hash = createHash('sha256');
@@ -51,6 +49,7 @@ export async function holdFeed(
     const part = bytes.subarray(position * PART_BYTES, (position + 1) * PART_BYTES);
     hash.update(part);
     await db.insertInto('heldFeedParts').values({ position, bytes: part }).execute();
+    await tidyIfBehind(context);
   }
   const hold: Hold = {
     digest: hash.digest('hex'),

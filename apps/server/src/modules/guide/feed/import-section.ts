@@ -1,6 +1,7 @@
 import type { FeedSection } from '@city-guide/contract/guide/feed';
 import type { SkippedRecord } from '@city-guide/contract/guide/import-report';
 import { setImmediate } from 'node:timers/promises';
+import type { Context } from '../../../platform/context';
 import { say } from '../../../platform/texts';
 import type { FeedKind } from '../../../schema/guide';
 import type { Db } from '../../../schema/tables';
@@ -27,12 +28,13 @@ async function checkReferences(db: Db, section: FeedSection, batch: Batch, leavi
 
 /** Writes a section's sound records batch by batch, and lists the faults in the feed's order. */
 export async function importSection(
-  db: Db,
+  context: Context,
   kind: FeedKind,
   section: FeedSection,
   batches: Batch[],
   leaving: Leaving,
 ) {
+  const { db } = context;
   const skipped: SkippedRecord[] = [];
   const dropped: SkippedRecord[] = [];
   let imported = 0;
@@ -47,7 +49,12 @@ export async function importSection(
     imported += ready.length;
     // With nothing to write, requests would get no turn between batches.
     if (ready.length === 0) await setImmediate();
-    else await writeRows(db, SECTION_TABLES[section], kind === 'news' ? await mergeTwins(db, ready) : ready);
+    else
+      await writeRows(
+        context,
+        SECTION_TABLES[section],
+        kind === 'news' ? await mergeTwins(db, ready) : ready,
+      );
   }
   return { imported, skipped: skipped.reverse(), dropped: dropped.reverse() };
 }

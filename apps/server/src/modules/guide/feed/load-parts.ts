@@ -74,7 +74,7 @@ export async function loadParts(
   ];
   const leaving: Leaving = new Map();
   for (const [section, batches] of sections) {
-    const result = await importSection(context.db, kind, section, batches, leaving);
+    const result = await importSection(context, kind, section, batches, leaving);
     imported += result.imported;
     skipped = skipped.concat(result.skipped);
     dropped = dropped.concat(result.dropped);
@@ -83,6 +83,6 @@ export async function loadParts(
     leaving.set(section, new Set(removals.get(section)));
   }
   // Last, or a session that passes from a removed event to another would be missing meanwhile, and look cancelled.
-  for (const [section, ids] of leaving) await removeRows(context.db, SECTION_TABLES[section], [...ids]);
+  for (const [section, ids] of leaving) await removeRows(context, SECTION_TABLES[section], [...ids]);
   return { report: reportOf(imported, skipped, dropped, held), held, loaded: [...leaving.keys()] };
 }
