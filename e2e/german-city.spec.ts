@@ -104,12 +104,15 @@ test('a flat’s form has a decimal comma, and its nouns keep their capitals', a
   await expect(field(page, 'Fläche')).toHaveValue('72,54');
 });
 
-test('the site’s name and logo are on Home and in link previews', async ({ page, request }) => {
+test('the site’s name and logo are on Home, in the tab and in link previews', async ({ page, request }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: SITE_NAME })).toBeVisible();
   await expect(page.locator('img[src*="logo"]')).toBeVisible();
   await expectWordsWhole(page, [SITE_NAME]);
   await expect(page.locator('html')).toHaveAttribute('lang', /^de/);
+  // The build's own icon is no PNG.
+  const icon = await request.get((await page.locator('link[rel=icon]').getAttribute('href')) ?? '');
+  expect(icon.headers()['content-type']).toBe('image/png');
 
   await page.goto('/classifieds?q=wohnung');
   await expect(cards(page)).toHaveText([/565\s€ im Monat/]);

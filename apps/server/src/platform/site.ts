@@ -7,8 +7,11 @@ import type { Settings } from './settings';
 
 export const LOGO_PATH = '/page-assets/logo.png';
 
-/** What pages show, and the logo as a PNG, which phones, mail programs and messengers all draw. */
-export type Publisher = Site & { logoFile?: Buffer };
+/** Where the web build has its own icon, and where browsers look for one unasked. */
+export const ICON_PATH = '/favicon.ico';
+
+/** What pages show, and the logo as PNGs, which phones, mail programs, messengers and browsers' tabs all draw. */
+export type Publisher = Site & { logoFile?: Buffer; iconFile?: Buffer };
 
 export async function openSite({ SITE_NAME, SITE_LOGO, city }: Settings): Promise<Publisher> {
   const name = SITE_NAME ?? city.name;
@@ -21,5 +24,6 @@ export async function openSite({ SITE_NAME, SITE_LOGO, city }: Settings): Promis
       throw new OperatorError('SITE_LOGO: must be a picture in PNG, JPEG, WebP or SVG');
     });
   const url = `${LOGO_PATH}?v=${hash('sha1', data).slice(0, 8)}`;
-  return { name, logo: { url, aspectRatio: info.width / info.height }, logoFile: data };
+  const iconFile = await sharp(data).resize(96, 96, { fit: 'contain', background: 'transparent' }).toBuffer();
+  return { name, logo: { url, aspectRatio: info.width / info.height }, logoFile: data, iconFile };
 }

@@ -3,6 +3,7 @@ import { translator } from '@city-guide/contract/texts/translator';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
+import { ICON_PATH } from '../site';
 
 export const ASSETS_PATH = '/page-assets';
 
@@ -21,7 +22,7 @@ export function HtmlDocument({ title, head, children }: DocumentProps) {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{title}</title>
-        <link rel="icon" href={`${ASSETS_PATH}/mark.svg`} />
+        <link rel="icon" href={ICON_PATH} />
         <link rel="stylesheet" href={`${ASSETS_PATH}/inter/wght.css`} />
         <link rel="stylesheet" href={`${ASSETS_PATH}/pages.css`} />
         <script src={`${ASSETS_PATH}/pages.js`} defer />
