@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { readHold } from '../modules/guide/feed/held-feed';
-import { allowHeldRemoval, importFeed } from '../modules/guide/feed/import-feed';
+import { allowHeldRemoval, importFeed, refuseFailure } from '../modules/guide/feed/import-feed';
 import { MAX_FEED_BYTES, MAX_FEED_MEGABYTES } from '../modules/guide/feed/reading/limits';
 import type { Routes } from '../platform/module';
 import { sendPage } from '../platform/pages/document';
@@ -22,9 +22,9 @@ const REMOVAL_PATH = `${PATH}/allow-removal`;
 const uploadSchema = z.object({ file: z.instanceof(Buffer).refine((bytes) => bytes.length > 0) });
 const removalSchema = z.object({ digest: z.string() });
 
-function outcomeOf({ imported, skippedCount, failure }: ImportReport) {
-  if (failure) throw new Problem(400, 'nothing-imported', failure);
-  return say('office:feed.done', { imported, skipped: skippedCount });
+function outcomeOf(report: ImportReport) {
+  refuseFailure(report);
+  return say('office:feed.done', { imported: report.imported, skipped: report.skippedCount });
 }
 
 export const feedPage: Routes = async (app, context) => {

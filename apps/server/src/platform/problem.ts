@@ -6,6 +6,8 @@ import { say } from './texts';
 /** A refusal. The message is shown to the user as it is. */
 export class Problem extends Error {
   instance?: string;
+  /** Further members of the reply's body. */
+  extensions?: object;
 
   constructor(
     readonly status: number,

@@ -34,8 +34,9 @@ export function toProblem(failure: Failure): Problem {
   return new Problem(500, 'internal', say('refusals:server.internal'));
 }
 
-export function problemBody({ status, code, message, errors, instance }: Problem): ProblemBody {
+export function problemBody({ status, code, message, errors, instance, extensions }: Problem): ProblemBody {
   return {
+    ...extensions,
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',
     status,

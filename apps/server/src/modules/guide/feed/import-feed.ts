@@ -85,6 +85,12 @@ export async function importFeed(
   }
 }
 
+/** Refuses an import that loaded nothing, with its report in the problem's body. */
+export function refuseFailure(report: ImportReport) {
+  if (report.failure)
+    throw Object.assign(new Problem(400, 'nothing-imported', report.failure), { extensions: report });
+}
+
 /** The held sections, and those whose records may have been skipped or spared because of them. */
 function affectedBy(held: FeedSection[]) {
   const affected = new Set(held);
