@@ -77,7 +77,7 @@ for (const way of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(
   const folder = mkdtempSync(join(tmpdir(), 'city-guide-install-'));
   try {
     writeFileSync(join(folder, 'package.json'), '{ "private": true }');
-    npm(['install', '--no-audit', '--no-fund', SOURCES[way](folder)], { cwd: folder });
+    npm(['install', '--no-audit', '--no-fund', '--engine-strict', SOURCES[way](folder)], { cwd: folder });
     await check(folder);
     console.log(`Installed from ${way}: every command works.`);
   } finally {
