@@ -1,11 +1,11 @@
 import { defineConfig } from 'vitest/config';
+import { projectsOf, testFilesIn } from './apps/server/src/test/projects.ts';
+
+const files = ['apps/server/src', 'packages/contract/src', 'scripts'].flatMap(testFilesIn);
 
 export default defineConfig({
   test: {
-    include: ['apps/server/**/*.test.{ts,tsx}', 'packages/**/*.test.ts', 'scripts/*.test.mjs'],
-    exclude: ['**/node_modules/**', '**/*.system.test.ts'],
+    projects: projectsOf(files.filter((file) => !file.endsWith('.system.test.ts'))),
     globalSetup: 'apps/server/src/test/global-setup.ts',
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
   },
 });
