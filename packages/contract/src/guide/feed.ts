@@ -29,7 +29,7 @@ const date = z.iso
   .date({ error: () => say('feed:record.date') })
   .regex(/^(?!0000)/, { error: () => say('feed:record.yearZero') });
 const isoMoment = z.iso
-  .datetime({ offset: true, local: true, error: () => say('feed:record.moment') })
+  .datetime({ offset: true, local: true, abort: true, error: () => say('feed:record.moment') })
   .regex(/^(19|2\d)/, { error: () => say('feed:record.year') })
   .describe("ISO 8601. Without an offset it is the city's time.");
 // Exports from SQL and PHP write a space for the T, an offset without its colon, and numbers as text.

@@ -245,6 +245,17 @@ test('a date in the year 0 costs its record, and later sections load', async () 
   });
 });
 
+test('a time in another form is told the form, and not that its year is wrong', async () => {
+  const [first, second] = exampleFeed().sessions;
+  const { skipped } = await pushFeed(server, {
+    ...exampleFeed(),
+    sessions: [{ ...first, startsAt: '05.03.2027 19:30' }, second],
+  });
+  expect(skipped).toMatchObject([
+    { reason: expect.stringMatching(/^startsAt: [^;]* 2027-01-31T19:30[^;]*$/) },
+  ]);
+});
+
 test('numbers that only a space or a line break parts are stored apart', async () => {
   const phones = ['01 234 5678 01 234 5679', '112\r\n999', '+353 1 234 5678', '116 123'];
   await pushFeed(server, { organisations: [placeRecord('regal', { phones })] });
