@@ -3,14 +3,27 @@ import { createAsyncThunk } from '@reduxjs/toolkit';
 import { networkChanged, outagesSlice } from './outages';
 
 const read = createAsyncThunk('backend/executeQuery', async () => {});
-const [asked, answered] = [read.pending('1', undefined), read.fulfilled(undefined, '1', undefined)];
+const asked = (id) => read.pending(id, undefined);
+const answered = (id) => read.fulfilled(undefined, id, undefined);
+const unanswered = (id) => read.rejected(null, id, undefined, { status: 0, fields: [] });
+const aborted = (id) => read.rejected(new Error('Aborted'), id, undefined);
 const lost = networkChanged(false);
-const isDownAfter = (...actions) => actions.reduce(outagesSlice.reducer, undefined).isDown;
+const after = (...actions) => actions.reduce(outagesSlice.reducer, undefined);
 
 test('stays offline through an answer that was on its way when the network went', () => {
-  expect(isDownAfter(asked, lost, answered)).toBe(true);
+  expect(after(asked('old'), lost, answered('old')).isDown).toBe(true);
+  expect(after(asked('old'), lost, asked('new'), answered('old')).isDown).toBe(true);
 });
 
 test('takes the answer to a later request as the end of the outage, whatever the device says', () => {
-  expect(isDownAfter(lost, asked, answered)).toBe(false);
+  expect(after(lost, asked('new'), answered('new'))).toMatchObject({ isDown: false, recoveries: 1 });
+});
+
+test('goes offline when a read gets no answer, unless a later request has had one', () => {
+  expect(after(asked('old'), asked('new'), answered('old'), unanswered('new')).isDown).toBe(true);
+  expect(after(asked('old'), asked('new'), answered('new'), unanswered('old')).isDown).toBe(false);
+});
+
+test('learns nothing from a request that was called off, and forgets it', () => {
+  expect(after(asked('old'), aborted('old'))).toEqual(after({ type: 'start' }));
 });

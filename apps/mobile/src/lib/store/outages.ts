@@ -1,10 +1,4 @@
-import {
-  createSlice,
-  isFulfilled,
-  isPending,
-  isRejectedWithValue,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, isPending, isRejected, type PayloadAction } from '@reduxjs/toolkit';
 
 import { toFailure } from '../failure';
 
@@ -13,16 +7,30 @@ const initialState = {
   onScreen: 0,
   /** From a read that got no answer, or the device losing its network, until the next answer. */
   isDown: false,
-  /** From the device losing its network until the next request. An answer then was already on its way. */
-  isCutOff: false,
+  /**
+   * The requests under way whose outcome will tell of the connection, oldest first. One that was made before the
+   * device lost its network, or before another that has been answered, tells only of the past.
+   */
+  telling: [] as string[],
   /** Rises each time the connection may be back, so that what failed can try again at once. */
   recoveries: 0,
 };
 
-function noteAnswer(state: typeof initialState) {
-  if (state.isCutOff) return;
+type Outages = typeof initialState;
+
+function noteAnswer(state: Outages, requestId: string) {
+  const position = state.telling.indexOf(requestId);
+  if (position < 0) return;
+  state.telling.splice(0, position + 1);
   if (state.isDown) state.recoveries++;
   state.isDown = false;
+}
+
+function noteSilence(state: Outages, requestId: string, isOutage: boolean) {
+  const position = state.telling.indexOf(requestId);
+  if (position < 0) return;
+  state.telling.splice(position, 1);
+  state.isDown ||= isOutage;
 }
 
 export const outagesSlice = createSlice({
@@ -32,18 +40,18 @@ export const outagesSlice = createSlice({
     outageBegan: (state) => void state.onScreen++,
     outageEnded: (state) => void state.onScreen--,
     networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
-      state.isCutOff = !isConnected;
-      if (isConnected) state.recoveries++;
-      else state.isDown = true;
+      if (isConnected) return void state.recoveries++;
+      state.isDown = true;
+      state.telling = [];
     },
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(isPending, (state) => void (state.isCutOff = false))
-      .addMatcher(isFulfilled, noteAnswer)
-      .addMatcher(isRejectedWithValue, (state, { type, payload }) => {
-        if (toFailure(payload).status > 0) noteAnswer(state);
-        else if (type.includes('executeQuery')) state.isDown = true;
+      .addMatcher(isPending, (state, { meta }) => void state.telling.push(meta.requestId))
+      .addMatcher(isFulfilled, (state, { meta }) => noteAnswer(state, meta.requestId))
+      .addMatcher(isRejected, (state, { type, payload, meta: { requestId, rejectedWithValue } }) => {
+        if (rejectedWithValue && toFailure(payload).status > 0) noteAnswer(state, requestId);
+        else noteSilence(state, requestId, rejectedWithValue && type.includes('executeQuery'));
       }),
 });
 
