@@ -16,7 +16,7 @@ import { KeepFresh, NotLoaded, shownData } from './Loadable';
 const END_SPACE = 88;
 
 type Props<Data, Item> = {
-  query: QueryResult<Data> & { hasNextPage?: boolean; fetchNextPage?: () => unknown };
+  query: QueryResult<Data>;
   /** `pageItems` for an infinite query. */
   items: (data: Data) => Item[];
   renderItem: (item: Item) => ReactElement;
@@ -34,11 +34,11 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   const { bottom } = useSafeAreaInsets();
   const data = shownData(query);
   const [refreshing, setRefreshing] = useState(false);
-  const rows = data === undefined ? [] : items(data);
+  const latest = data === undefined ? [] : items(data);
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage?.();
   // After a failure the retries are paced, and the list does not add its own.
   const loadMoreUnasked = query.error ? undefined : loadMore;
-  const { list, notePlace } = useReadingPlace(rows, loadMoreUnasked);
+  const { list, rows, notePlace } = useReadingPlace(query, latest, loadMoreUnasked);
 
   async function refresh() {
     setRefreshing(true);

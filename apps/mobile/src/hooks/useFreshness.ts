@@ -15,6 +15,11 @@ export type QueryResult<Data> = {
   startedTimeStamp?: number;
   fulfilledTimeStamp?: number;
   refetch: (options?: { refetchCachedPages?: boolean }) => unknown;
+  endpointName?: string;
+  originalArgs?: unknown;
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
 };
 
 type Options = {
@@ -26,7 +31,8 @@ type Options = {
 
 /**
  * While a query is visible: refreshes it if it is old, on arrival and on return to the app; raises the offline
- * banner during an outage; and retries with growing pauses, and at once when the connection is back.
+ * banner during an outage; retries what failed with growing pauses; and refreshes it whole, at once, when the
+ * connection is back.
  */
 export function useFreshness(
   query: QueryResult<unknown>,
@@ -46,6 +52,9 @@ export function useFreshness(
     const stale = fetchedAt < Math.max(signedInAt, Date.now() - maxAgeMs);
     if (!isFetching && (stale || unanswered)) query.refetch();
   });
+  const retry = useEffectEvent(() =>
+    query.isFetchNextPageError ? query.fetchNextPage?.() : query.refetch(),
+  );
 
   // Other arguments may bring an old entry on screen, and `fetchedAt` is the only sign of that.
   useEffect(() => {
@@ -64,7 +73,7 @@ export function useFreshness(
 
   // A try may fail before it is ever drawn as running, and then only its start time tells of it.
   useEffect(() => {
-    if (unanswered && !isFetching) return backoff.schedule(refreshIfStale);
+    if (unanswered && !isFetching) return backoff.schedule(retry);
   }, [unanswered, isFetching, startedTimeStamp, backoff]);
 
   useEffect(() => {
