@@ -1,3 +1,4 @@
+import { factsOf } from '@city-guide/contract/board/facts';
 import { BOARD_LIMITS } from '@city-guide/contract/board/limits';
 import { useTranslation } from 'react-i18next';
 
@@ -13,17 +14,20 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Skeleton } from '@/components/Skeleton';
 import { useAdHearts } from '@/hooks/ads/useAdHearts';
+import { useFormat } from '@/hooks/useCity';
 import { statusWord } from '@/lib/ads/status-word';
 
 import { shareAd } from '../business/share-ad';
+import { splitFacts } from '../business/split-facts';
 import { useAd } from '../business/useAd';
 import { AdExtras } from '../components/AdExtras';
-import { AdFacts } from '../components/AdFacts';
+import { KeyFacts, OtherFacts } from '../components/AdFacts';
 import { AdFooter } from '../components/AdFooter';
 import { AdHeadline } from '../components/AdHeadline';
 
 export function AdView() {
   const { t } = useTranslation(['ad', 'common']);
+  const format = useFormat();
   const hearts = useAdHearts();
   const { query, ad, outline, drawn } = useAd();
 
@@ -40,6 +44,7 @@ export function AdView() {
   const { status } = outline;
   const isOwn = 'revision' in outline;
   const isPartial = !ad && query.error !== undefined;
+  const { keyFacts, otherFacts } = splitFacts(factsOf(outline, format));
   const footer = (
     <>
       <AdFooter ad={outline} />
@@ -72,13 +77,14 @@ export function AdView() {
           />
         )}
         <AdHeadline ad={outline} />
-        <AdFacts ad={outline} />
+        <KeyFacts facts={keyFacts} />
         {!ad && !isPartial && <Skeleton rows={1} />}
-        {ad && drawn && ad.description !== '' && (
+        {ad && ad.description !== '' && (
           <Card title={t('description')}>
             <AppText selectable>{ad.description}</AppText>
           </Card>
         )}
+        {drawn && <OtherFacts facts={otherFacts} />}
         {ad && !isOwn && drawn && <AdExtras ad={ad} />}
       </ScrollBody>
     </Screen>

@@ -9,6 +9,7 @@ export const ad = {
   linkCopied: 'Link kopiert',
   partial: 'Offline – Beschreibung und Telefonnummer werden geladen, sobald Sie wieder online sind.',
   description: 'Beschreibung',
+  details: 'Weitere Angaben',
   call: 'Anrufen',
   text: 'SMS schreiben',
   callBuyer: 'Anrufen',

@@ -9,6 +9,7 @@ export const ad = {
   linkCopied: 'Link copied',
   partial: 'Offline — the description and phone will load when you are back online.',
   description: 'Description',
+  details: 'More details',
   call: 'Call seller',
   text: 'Text seller',
   callBuyer: 'Call buyer',
