@@ -4,6 +4,7 @@ import {
   button,
   cards,
   describeTruck,
+  field,
   ownAds,
   approve,
   photoFile,
@@ -15,6 +16,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { doubleText } from './support/layout';
 import { signUp } from './support/sign-in';
+import { typeInto } from './support/typing';
 
 test.use({ settings: { SUITE: 'freshness' } });
 
@@ -91,6 +93,46 @@ test('offline, a list keeps its banner and paces its retries, and is fresh again
   await page.mouse.wheel(0, -20_000);
   await expect(card(page, 'newest')).toBeVisible();
   await expect(shown(page, /^51 ads/)).toBeVisible();
+});
+
+test('a page that fails is retried alone, and on reconnecting the whole list is read', async ({ page }) => {
+  await page.goto('/classifieds?q=crate');
+  await expect(card(page, 'Crate carrier 59')).toBeVisible();
+  const asked: string[] = [];
+  let isFailing = true;
+  await page.route('**/api/v1/ads?*', (route) => {
+    const isNext = route.request().url().includes('cursor=');
+    asked.push(isNext ? 'next' : 'first');
+    return isNext && isFailing ? route.fulfill({ status: 503 }) : route.continue();
+  });
+  await scrollTo(page, button(page, 'Retry'));
+  await expect.poll(() => asked.length).toBeGreaterThan(2);
+  expect(asked).not.toContain('first');
+
+  await setOffline(page, true);
+  await setOffline(page, false);
+  await expect.poll(() => asked).toContain('first');
+  isFailing = false;
+  await expect(shown(page, OFFLINE)).toHaveCount(0);
+  await scrollTo(page, card(page, 'Crate carrier 30'));
+});
+
+test('an unsent edit waits offline, says that it is kept, and opens on reconnecting', async ({
+  page,
+  client,
+  member,
+}) => {
+  await publish(client, member, truck({ title: 'Hearse' }));
+  await page.goto('/my-ads');
+  await button(page, /^Edit/).click();
+  await typeInto(field(page, 'Model'), 'Nightliner');
+  await button(page, 'Close').click();
+  await setOffline(page, true);
+  await button(page, /^Edit/).click();
+  await expect(shown(page, 'Any changes that you haven’t sent are safe on this device.')).toBeVisible();
+  await setOffline(page, false);
+  await expect(shown(page, 'Your unsent changes are back.')).toBeVisible();
+  await expect(field(page, 'Model')).toHaveValue('Nightliner');
 });
 
 test('signing up and blocking keep the place, and what was read stays readable offline', async ({ page }) => {

@@ -122,3 +122,21 @@ test('a vacancy is posted, approved, found by a guest and closed', async ({
   await button(page, 'Close vacancy').click();
   await expect(button(card, 'Post again')).toBeVisible();
 });
+
+test('the day’s limit of résumés says when to come back, and offers no Retry', async ({
+  page,
+  client,
+  member,
+}) => {
+  await client.as(member, 'PATCH', '/me', { isEmployer: true });
+  const resume = { position: 'Roofer', experience: 'Ten years.', phone: '087 123 4567' };
+  const ids: string[] = [];
+  while (ids.length <= 50) {
+    const author = await client.demo('members');
+    for (let own = 0; own < 5; own++) ids.push((await client.as(author, 'POST', '/resumes', resume)).id);
+  }
+  for (const id of ids.slice(0, 50)) await client.as(member, 'GET', `/resumes/${id}`);
+  await page.goto(`/resumes/${ids[50]}`);
+  await expect(shown(page, 'You can open 50 different résumés a day. Try again tomorrow.')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+});

@@ -11,7 +11,7 @@ export type EmptyStateProps = {
   icon: IconName;
   title: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; busy?: boolean; onPress: () => void };
 };
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFreshness, type QueryResult } from '@/hooks/useFreshness';
-import { isOutage, toFailure } from '@/lib/failure';
+import { isOutage, isWorthRetrying, toFailure, type Failure } from '@/lib/failure';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -24,21 +24,37 @@ export function KeepFresh({ query, maxAgeMs }: { query: QueryResult<unknown>; ma
   return null;
 }
 
-/** What stands in for missing data: a skeleton, or the failure, with Retry where that may help. */
-export function NotLoaded({ query, skeleton }: { query: QueryResult<unknown>; skeleton?: ReactNode }) {
+function headingOf({ status }: Failure) {
+  if (status === 404) return ['eye-off-outline', 'failure.gone'] as const;
+  if (status === 403) return ['lock-closed-outline', 'failure.closed'] as const;
+  if (status === 429) return ['hourglass-outline', 'failure.limit'] as const;
+  return ['cloud-offline-outline', 'failure.title'] as const;
+}
+
+type NotLoadedProps = { query: QueryResult<unknown> & { isWaitingToOpen?: boolean }; skeleton?: ReactNode };
+
+/** What stands in for missing data or a form: a skeleton, or the failure, with Retry where that may help. */
+export function NotLoaded({ query, skeleton }: NotLoadedProps) {
   const { t } = useTranslation();
+  const retry = { label: t('retry'), busy: query.isFetching, onPress: () => query.refetch() };
+  if (query.isWaitingToOpen)
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('unsent.waiting.title')}
+        message={t('unsent.waiting.message')}
+        action={retry}
+      />
+    );
   if (!query.error || query.isFetching) return skeleton ?? <Skeleton />;
-  const { status, message } = toFailure(query.error);
-  if (status === 404)
-    return <EmptyState icon="eye-off-outline" title={t('failure.gone')} message={message} />;
-  if (status === 403)
-    return <EmptyState icon="lock-closed-outline" title={t('failure.closed')} message={message} />;
+  const failure = toFailure(query.error);
+  const [icon, title] = headingOf(failure);
   return (
     <EmptyState
-      icon={status === 429 ? 'hourglass-outline' : 'cloud-offline-outline'}
-      title={t(status === 429 ? 'failure.limit' : 'failure.title')}
-      message={message}
-      action={{ label: t('retry'), onPress: () => query.refetch() }}
+      icon={icon}
+      title={t(title)}
+      message={failure.message}
+      action={isWorthRetrying(failure) ? retry : undefined}
     />
   );
 }

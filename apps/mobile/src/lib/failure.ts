@@ -47,3 +47,6 @@ export function isOutage(error: unknown) {
   const { status } = toFailure(error);
   return status === 0 || status >= 500;
 }
+
+/** Whether the same request may succeed in a moment: after an outage, or a flood of requests. */
+export const isWorthRetrying = (failure: Failure) => isOutage(failure) || failure.code === 'rate-limit';

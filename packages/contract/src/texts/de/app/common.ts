@@ -83,6 +83,11 @@ export const common = {
     posted:
       'Ihre frühere Fassung ist doch angekommen. Wenn Sie auch diese senden, entsteht ein zweiter Beitrag.',
     arrived: 'Was Sie zuvor gesendet haben, ist angekommen.',
+    waiting: {
+      title: 'Warten auf eine Verbindung',
+      message:
+        'Nicht gesendete Änderungen bleiben auf diesem Gerät erhalten. Das Formular braucht die neueste Fassung und öffnet sich von selbst, sobald Sie wieder online sind.',
+    },
   },
   report: {
     title: 'Melden',

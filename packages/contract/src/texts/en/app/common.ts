@@ -77,6 +77,11 @@ export const common = {
     deleted: 'This was deleted elsewhere. What you typed is still here, and sending it posts it anew.',
     posted: 'Your earlier version was posted after all. Sending this one adds it as well.',
     arrived: 'What you sent earlier was posted.',
+    waiting: {
+      title: 'Waiting for a connection',
+      message:
+        'Any changes that you haven’t sent are safe on this device. The form needs the latest version, and opens by itself when you are back online.',
+    },
   },
   report: {
     title: 'Report',
