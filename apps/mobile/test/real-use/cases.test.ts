@@ -1,8 +1,5 @@
 import { phoneOf, switchPhonesOff } from './phone';
-import { api, commentsOf, decide, listOf, newMember, PHONE, RESUME, SOFA } from './server';
-
-const VACANCY = { title: 'Driver', employerName: 'Sample Haulage', description: 'Day routes.', phone: PHONE };
-const PLACE = { targetType: 'organisation', targetId: 'sample-noodle-yard' };
+import { api, commentsOf, decide, listOf, newMember, PLACE, RESUME, SOFA, VACANCY } from './server';
 
 let member, a;
 beforeEach(async () => {

@@ -52,6 +52,7 @@ const APP = [
   '@/pages/post-job/business/useJobForm',
   '@/pages/review-form/business/useReviewForm',
   '@/pages/notice-settings/business/useNoticeChoices',
+  '@/pages/checkout/business/useCheckout',
 ];
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -106,6 +107,7 @@ function standIns(phone, run) {
       useIsFocused: () => true,
       useFocusEffect() {},
       useLocalSearchParams: () => phone.params,
+      useRoute: () => phone,
       router: {
         navigate: () => counted(answerPrompt()),
         canGoBack: () => true,
@@ -114,6 +116,7 @@ function standIns(phone, run) {
         setParams() {},
       },
     },
+    'expo-web-browser': { openBrowserAsync: async (url) => void phone.browsed.push(url) },
     '@/lib/toast': { showToast: (text) => phone.toasts.push(text) },
     '@/lib/push/local-gateway': { pushGateway: { register: async () => true } },
     '@/lib/drafts/photo-shelf': {
@@ -137,6 +140,7 @@ class Phone {
   atPrompt = undefined;
   prompts = 0;
   toasts = [];
+  browsed = [];
   params = {};
   screens = [];
 
@@ -231,6 +235,12 @@ class Phone {
       renew: ({ id }) => this.do(() => renew(id)),
       remove: (row) => this.do(() => confirm({ about: 'delete', ...row })),
     };
+  }
+
+  async checkout(params) {
+    this.goTo(params);
+    const screen = await this.show(this.app.useCheckout);
+    return { ticket: () => screen.current.ticket, buy: () => this.do(screen.current.buy) };
   }
 
   /** Each of these gives the open form, or nothing when it would not open. */

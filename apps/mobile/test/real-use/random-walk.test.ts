@@ -3,64 +3,68 @@
 import fc from 'fast-check';
 
 import { phoneOf, switchPhonesOff } from './phone';
-import { api, commentsOf, decide, listOf, newMember, RESUME, SOFA } from './server';
+import { api, commentsOf, decide, listOf, newMember, PLACE, RESUME, SOFA, VACANCY } from './server';
+import { buyTicket } from './ticket-move';
 
 const SEED = Number(process.env.WALK_SEED ?? 13);
 const STEPS = Number(process.env.WALK_STEPS ?? 300);
 
-/** A post's `name` is typed once and tells it from every other. Its other two fields change. */
+/**
+ * A post's `name` is typed once and tells it from every other. Its other two fields change. A member has one review
+ * of the place, so it goes by their id.
+ */
 const KINDS = {
   ad: { blank: SOFA, name: 'title', fields: ['description', 'price'] },
   resume: { blank: RESUME, name: 'position', fields: ['experience', 'salaryWanted'] },
+  vacancy: { blank: VACANCY, name: 'title', fields: ['description', 'salaryFrom'] },
+  review: { fields: ['text', 'rating'] },
   comment: { blank: {}, name: 'text', fields: [] },
 };
+const RACED = ['ad', 'resume', 'vacancy', 'review'];
+const nameOf = (kind, fields, member) => (kind === 'review' ? member.id : fields[KINDS[kind].name]);
+const nameIn = (form, fields = form.state().fields) => nameOf(form.kind, fields, form.member);
 
-const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: STEPS * 12 });
+const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: STEPS * 14 });
 const pick = (options) => options[dice.pop() % options.length];
 const weighted = (weights) =>
   pick(Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
 
-const VALUE = /\b7\d{5}\b/g;
+/** A number, which in a review's text has a word after it to make it long enough. */
+const VALUE = /\b7\d{5}\b(?: noodles)?/g;
 /** Who typed each value, and on which phone. */
 const origins = new Map();
 const everStored = new Set();
 /** Values that must be on their phone until they have reached the server. */
 let owed = [];
 const met = new Set();
-/** Phones that have one post open, and are about to send it one after the other. */
-let racing = [];
+/** The next moves, each with its phone, where they are not left to chance. */
+let planned = [];
 let members, phones;
 
 const memberOn = (phone) =>
   phone.token && members.find(({ id }) => id === phone.app.store.getState().kept.ownerId);
 const forgive = (isForgiven) => (owed = owed.filter((debt) => !isForgiven(debt)));
 
-function freshValue(phone) {
-  const value = String(700_000 + origins.size);
+function freshValue(phone, ending = '') {
+  const value = `${700_000 + origins.size}${ending}`;
   origins.set(value, { phone, member: memberOn(phone), seenOn: new Set([phone]) });
   return value;
 }
 
 async function readServer() {
   const read = async (member) => {
-    const [ads, drafts, resumes, comments] = await Promise.all([
-      listOf(member, '/me/ads?group=current'),
-      listOf(member, '/me/ads?group=drafts'),
-      listOf(member, '/me/resumes'),
+    const [ads, drafts, resume, vacancy, review, comment] = await Promise.all([
+      ...['ads?group=current', 'ads?group=drafts', 'resumes', 'vacancies', 'reviews'].map((path) =>
+        listOf(member, `/me/${path}`),
+      ),
       commentsOf(member),
     ]);
-    return Object.entries({ ad: [...ads, ...drafts], resume: resumes, comment: comments }).flatMap(
+    return Object.entries({ ad: [...ads, ...drafts], resume, vacancy, review, comment }).flatMap(
       ([kind, posts]) =>
         posts.map((post) => {
-          const { name, fields } = KINDS[kind];
           const latest = { ...post, ...post.edit };
-          return {
-            member,
-            kind,
-            post,
-            name: latest[name],
-            values: fields.map((field) => String(latest[field] ?? '')),
-          };
+          const values = KINDS[kind].fields.map((field) => String(latest[field] ?? ''));
+          return { member, kind, post, name: nameOf(kind, latest, member), values };
         }),
     );
   };
@@ -89,10 +93,12 @@ function look(phone) {
 
 async function type(phone, field) {
   const { form } = phone;
-  const name = form.state().fields[KINDS[form.kind].name];
-  const value = freshValue(phone);
+  const name = nameIn(form);
+  // Five ratings cannot be unique, so none is traced to its phone.
+  const value =
+    field === 'rating' ? pick([...'12345']) : freshValue(phone, form.kind === 'review' ? ' noodles' : '');
   forgive((debt) => debt.phone === phone && debt.name === name && debt.field === field);
-  owed.push({ phone, name: name || value, field, value });
+  if (origins.has(value)) owed.push({ phone, name: name || value, field, value });
   form.meant.add(value);
   await form.type({ [field]: value });
 }
@@ -100,14 +106,26 @@ async function type(phone, field) {
 async function open(phone, kind, opening) {
   const form = await opening;
   if (!form) return;
-  Object.assign(form, { kind, meant: new Set() });
+  Object.assign(form, { kind, member: memberOn(phone), meant: new Set() });
   look(phone);
   const { blank, name, fields } = KINDS[kind];
-  if (!form.state().fields[name]) {
+  if (kind === 'review') {
+    for (const field of fields) if (!form.state().fields[field]) await type(phone, field);
+  } else if (!nameIn(form)) {
     await type(phone, name);
-    await form.type({ ...blank, [name]: form.state().fields[name] });
+    await form.type({ ...blank, [name]: nameIn(form) });
   }
   if (fields.length > 0) await type(phone, pick(fields));
+}
+
+function openPost(phone, kind, id) {
+  if (kind === 'review') return open(phone, kind, phone.reviewForm(PLACE));
+  return open(phone, kind, kind === 'ad' ? phone.adForm({ edit: id }) : phone.jobForm(kind, id));
+}
+
+function openJob(phone, kind, stored) {
+  const own = stored.find((each) => each.kind === kind && each.member === memberOn(phone));
+  return openPost(phone, kind, pick([own, own, own, undefined])?.post.id);
 }
 
 async function pickRow(phone) {
@@ -124,18 +142,31 @@ const MOVES = {
     if (row && phone.screens.length > 0)
       await open(phone, 'ad', phone.adForm(row.ad ? { edit: row.id } : { draft: row.id }));
   },
-  resume(phone, stored) {
-    const own = stored.filter(({ kind, member }) => kind === 'resume' && member === memberOn(phone));
-    return open(phone, 'resume', phone.jobForm('resume', pick([own[0], own[0], own[0], undefined])?.post.id));
+  resume: (phone, stored) => openJob(phone, 'resume', stored),
+  vacancy: (phone, stored) => openJob(phone, 'vacancy', stored),
+  review: (phone) => openPost(phone, 'review'),
+  async ticket(phone) {
+    for (const hardCase of await buyTicket(phone, { members, memberOn, pick })) met.add(hardCase);
   },
-  /** Opens what the other phone has open, which chance alone would seldom do. */
-  openSame(phone, stored) {
+  /** Has both phones change one post and send it in turn, which chance alone would seldom do. */
+  race(phone, stored) {
+    const kind = pick(RACED.filter((each) => !met.has(`stale ${each}`))) ?? pick(RACED);
+    const own = stored.findLast((each) => each.kind === kind && each.member === memberOn(phone));
+    const other = phones.find((each) => each !== phone);
+    const sending = own
+      ? pick([
+          [phone, other],
+          [other, phone],
+        ])
+      : [phone];
+    planned = sending.map((each) => [each, 'submit']);
+    if (own) planned.unshift([other, 'openSame']);
+    return openPost(phone, kind, own?.post.id);
+  },
+  async openSame(phone, stored) {
     const { form } = phones.find((other) => other !== phone);
-    const same = stored.find(({ name }) => name === form?.state().fields[KINDS[form.kind].name]);
-    if (!same || same.kind === 'comment') return MOVES.openAd(phone);
-    const { kind, post } = same;
-    racing = pick([[...phones], [...phones].reverse(), []]);
-    return open(phone, kind, kind === 'ad' ? phone.adForm({ edit: post.id }) : phone.jobForm(kind, post.id));
+    const same = stored.find(({ name }) => form && name === nameIn(form));
+    if (same) await openPost(phone, same.kind, same.post.id);
   },
   async deleteAd(phone) {
     const { row, remove } = await pickRow(phone);
@@ -155,9 +186,8 @@ const MOVES = {
   },
   close: async ({ form }) => (await form.close(), { form }),
   async discard(phone) {
-    const { fields, restored } = phone.form.state();
-    if (restored.length === 0) return;
-    forgive((debt) => debt.phone === phone && debt.name === fields[KINDS[phone.form.kind].name]);
+    if (phone.form.state().restored.length === 0) return;
+    forgive((debt) => debt.phone === phone && debt.name === nameIn(phone.form));
     await phone.form.discard();
   },
 
@@ -177,8 +207,9 @@ const MOVES = {
   },
 };
 
-function chooseMove(phone) {
+function chooseMove(phone, plan) {
   if (!phone.token) return weighted({ signIn: 4, restart: 1 });
+  if (plan === 'openSame' || (plan && phone.form)) return plan;
   const anywhere = { restart: 2, endSignIn: 2, moderate: 2 };
   return phone.form
     ? weighted({ ...anywhere, type: 5, submit: 12, close: 5, discard: 2 })
@@ -186,8 +217,11 @@ function chooseMove(phone) {
         ...anywhere,
         newAd: 4,
         openAd: 4,
-        openSame: 14,
-        resume: 8,
+        race: 9,
+        resume: 3,
+        vacancy: 3,
+        review: 3,
+        ticket: 3,
         comment: 2,
         deleteAd: 2,
         search: 1,
@@ -213,7 +247,7 @@ function checkServer(phone, before, after, { form, sent, deleted, asDraft, decid
     // Only what was on the screen is published.
     if (post.status !== 'draft')
       expect([name, ...values]).toEqual(
-        [KINDS[kind].name, ...KINDS[kind].fields].map((field) => sent?.[field]),
+        sent && [nameIn(form, sent), ...KINDS[kind].fields.map((field) => sent[field])],
       );
     values.forEach((value, index) => {
       const replaced = old?.values[index];
@@ -239,16 +273,16 @@ function checkNothingIsLost() {
 
 afterAll(switchPhonesOff);
 
-test('no ad, text or price is lost, doubled, published unseen or shown to the wrong person', async () => {
+test('no ad, text, price or ticket is lost, doubled, published unseen or shown to the wrong person', async () => {
   members = [await newMember(Math.min(200, STEPS >> 2)), await newMember(Math.min(200, STEPS >> 3))];
+  for (const member of members) await api(member, 'PATCH', '/me', { isEmployer: true });
   phones = [await phoneOf(members[0]), await phoneOf(members[0])];
   const trail = [];
   let stored = [];
 
   for (let step = 0; step < STEPS; step++) {
-    const racer = racing.pop();
-    const phone = racer ?? pick(phones);
-    const move = racer?.form ? 'submit' : chooseMove(phone);
+    const [phone, plan] = planned.shift() ?? [pick(phones)];
+    const move = chooseMove(phone, plan);
     const holder = memberOn(phone);
     phone.network = weighted({ fine: 13, 'loses a reply': 4, 'breaks down': 2, offline: 1 });
     phone.atPrompt = pick([members[0], members[0], members[0], members[1], undefined]);
@@ -272,13 +306,11 @@ test('no ad, text or price is lost, doubled, published unseen or shown to the wr
   }
 
   const hardCases = [
+    ...RACED.flatMap((kind) => [`changed ${kind}`, `stale ${kind}`]),
     'stored comment',
-    'changed ad',
-    'changed resume',
     'restored',
-    'stale ad',
-    'stale resume',
     'handed over',
+    'paid unheard',
   ];
-  expect([...met]).toEqual(expect.arrayContaining(hardCases));
+  expect(hardCases.filter((each) => !met.has(each))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { DAY } from '@city-guide/contract/common/durations';
 import axios from 'axios';
 
 import { BACKOFFICE_KEY } from '../../../../e2e/support/demo-server';
@@ -28,7 +29,7 @@ export const decide = ({ id, revision }, verdict) =>
     ...(verdict === 'reject' && { reason: 'Misleading' }),
   });
 
-export const PHONE = '087 123 4567';
+const PHONE = '087 123 4567';
 export const SOFA = {
   category: 'goods',
   subcategory: 'home',
@@ -37,6 +38,13 @@ export const SOFA = {
   phone: PHONE,
 };
 export const RESUME = { position: 'Welder', salaryWanted: '3000', experience: 'Eight years.', phone: PHONE };
+export const VACANCY = {
+  title: 'Driver',
+  employerName: 'Sample Haulage',
+  description: 'Day routes.',
+  phone: PHONE,
+};
+export const PLACE = { targetType: 'organisation', targetId: 'sample-noodle-yard' };
 export const STORY = { targetType: 'news', targetId: 'sample-story-2' };
 
 export async function commentsOf(member) {
@@ -52,3 +60,14 @@ export async function commentsOf(member) {
   }
   return comments;
 }
+
+/** A film's session that is days away. */
+export async function lateSessionId(member) {
+  const date = new Date(Date.now() + 3 * DAY).toISOString().slice(0, 10);
+  const [film] = await listOf(member, `/events?category=cinema&date=${date}`);
+  return film.sessions.at(-1).id;
+}
+
+/** Presses a button on the pretend cinema's page. */
+export const payAtCinema = (checkoutUrl, outcome) =>
+  axios.post(checkoutUrl, new URLSearchParams({ outcome }).toString());
