@@ -222,7 +222,7 @@ function chooseMove(phone, plan) {
         vacancy: 3,
         review: 3,
         ticket: 3,
-        comment: 2,
+        comment: 3,
         deleteAd: 2,
         search: 1,
         signOut: 1,
