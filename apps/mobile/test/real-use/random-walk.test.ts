@@ -7,7 +7,9 @@ import { api, commentsOf, decide, listOf, newMember, PLACE, RESUME, SOFA, VACANC
 import { buyTicket } from './ticket-move';
 
 const SEED = Number(process.env.WALK_SEED ?? 13);
-const STEPS = Number(process.env.WALK_STEPS ?? 300);
+const STEPS = Number(process.env.WALK_STEPS ?? 250);
+/** A walk goes on while it has yet to meet one of the hard cases. */
+const MOST_STEPS = 2 * STEPS;
 
 /**
  * A post's `name` is typed once and tells it from every other. Its other two fields change. A member has one review
@@ -24,7 +26,7 @@ const RACED = ['ad', 'resume', 'vacancy', 'review'];
 const nameOf = (kind, fields, member) => (kind === 'review' ? member.id : fields[KINDS[kind].name]);
 const nameIn = (form, fields = form.state().fields) => nameOf(form.kind, fields, form.member);
 
-const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: STEPS * 14 });
+const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: MOST_STEPS * 14 });
 const pick = (options) => options[dice.pop() % options.length];
 const weighted = (weights) =>
   pick(Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
@@ -34,6 +36,7 @@ const VALUE = /\b7\d{5}\b(?: noodles)?/g;
 /** Who typed each value, and on which phone. */
 const origins = new Map();
 const everStored = new Set();
+const everPosted = new Set();
 /** Values that must be on their phone until they have reached the server. */
 let owed = [];
 const met = new Set();
@@ -241,6 +244,7 @@ function checkServer(phone, before, after, { form, sent, deleted, asDraft, decid
       expect(origins.get(value).member.id).toBe(member.id);
       everStored.add(value);
     }
+    if (post.status !== 'draft') everPosted.add(name);
     const old = before.find((each) => each.name === name);
     if (name === decided || (old?.post.revision === post.revision && old?.post.status === post.status))
       continue;
@@ -261,7 +265,10 @@ function checkServer(phone, before, after, { form, sent, deleted, asDraft, decid
   }
 }
 
-function checkNothingIsLost() {
+function checkNothingIsLost(stored) {
+  // An edit that is left goes with its post, also if it was typed after another phone had deleted that.
+  const isDeleted = (name) => everPosted.has(name) && !stored.some((each) => each.name === name);
+  forgive(({ phone: { form }, name }) => isDeleted(name) && !(form && nameIn(form) === name));
   // Another member's sign-in clears the phone, as its prompt warns.
   forgive(
     ({ phone, value }) =>
@@ -271,16 +278,28 @@ function checkNothingIsLost() {
     expect(phone.storage.get('persist:kept').match(VALUE) ?? []).toContain(value);
 }
 
+const HARD_CASES = [
+  ...RACED.flatMap((kind) => [`changed ${kind}`, `stale ${kind}`]),
+  'stored comment',
+  'restored',
+  'handed over',
+  'paid unheard',
+];
+const unmet = () => HARD_CASES.filter((each) => !met.has(each));
+
 afterAll(switchPhonesOff);
 
 test('no ad, text, price or ticket is lost, doubled, published unseen or shown to the wrong person', async () => {
-  members = [await newMember(Math.min(200, STEPS >> 2)), await newMember(Math.min(200, STEPS >> 3))];
+  members = [
+    await newMember(Math.min(200, MOST_STEPS >> 2)),
+    await newMember(Math.min(200, MOST_STEPS >> 3)),
+  ];
   for (const member of members) await api(member, 'PATCH', '/me', { isEmployer: true });
   phones = [await phoneOf(members[0]), await phoneOf(members[0])];
   const trail = [];
   let stored = [];
 
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0; step < (unmet().length > 0 ? MOST_STEPS : STEPS); step++) {
     const [phone, plan] = planned.shift() ?? [pick(phones)];
     const move = chooseMove(phone, plan);
     const holder = memberOn(phone);
@@ -293,7 +312,7 @@ test('no ad, text, price or ticket is lost, doubled, published unseen or shown t
       stored = await readServer();
       checkServer(phone, before, stored, allowed || {});
       look(phone);
-      checkNothingIsLost();
+      checkNothingIsLost(stored);
       if (holder && memberOn(phone) && memberOn(phone) !== holder) {
         expect((await api(phone, 'GET', '/me')).id).toBe(memberOn(phone).id);
         met.add('handed over');
@@ -305,12 +324,5 @@ test('no ad, text, price or ticket is lost, doubled, published unseen or shown t
     }
   }
 
-  const hardCases = [
-    ...RACED.flatMap((kind) => [`changed ${kind}`, `stale ${kind}`]),
-    'stored comment',
-    'restored',
-    'handed over',
-    'paid unheard',
-  ];
-  expect(hardCases.filter((each) => !met.has(each))).toEqual([]);
+  expect(unmet()).toEqual([]);
 });
