@@ -10,6 +10,8 @@ export type Failure = {
   message: string;
   fields: FieldFault[];
   instance?: string;
+  /** A refusal that passes within moments, as a flood's does and a daily limit's does not. */
+  isBrief?: boolean;
 };
 
 const isFailure = (error: unknown): error is Failure =>
@@ -23,13 +25,14 @@ export function toFailure(error: unknown): Failure {
   if (!error.response) {
     return { status: 0, code: 'unreachable', message: i18n.t('failure.unreachable'), fields: [] };
   }
-  const { status, data } = error.response;
+  const { status, data, headers } = error.response;
   return {
     status,
     code: data?.code ?? unexpected.code,
     message: data?.detail ?? data?.title ?? unexpected.message,
     fields: data?.errors ?? [],
     instance: data?.instance,
+    isBrief: 'retry-after' in headers,
   };
 }
 
@@ -49,4 +52,4 @@ export function isOutage(error: unknown) {
 }
 
 /** Whether the same request may succeed in a moment: after an outage, or a flood of requests. */
-export const isWorthRetrying = (failure: Failure) => isOutage(failure) || failure.code === 'rate-limit';
+export const isWorthRetrying = (failure: Failure) => isOutage(failure) || failure.isBrief === true;

@@ -32,7 +32,7 @@ export async function spendAllowance(
   if (spent >= allowance.max)
     throw new Problem(
       429,
-      allowance.code ?? 'member-limit',
+      allowance.code ?? 'rate-limit',
       say(`refusals:allowance.${allowance.kind}`, { count: allowance.max }),
     );
   await trx

@@ -59,6 +59,7 @@ describe('with no proxy configured', () => {
   it('stops a flood, whatever address it claims to forward', async () => {
     const reply = await flood(server, (sent) => ({ 'x-forwarded-for': `2001:db8:${sent}::1` }));
     expect([reply.statusCode, reply.json().code]).toEqual([429, 'rate-limit']);
+    expect(Number(reply.headers['retry-after'])).toBeLessThanOrEqual(60);
   });
 });
 

@@ -1,5 +1,6 @@
 export const post = {
   title: 'Anzeige aufgeben',
+  editTitle: 'Anzeige bearbeiten',
   step: 'Schritt {{step}} von {{total}}',
   draftSaved: 'Gespeichert',
   closed: {

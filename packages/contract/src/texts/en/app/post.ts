@@ -1,5 +1,6 @@
 export const post = {
   title: 'Post an ad',
+  editTitle: 'Edit ad',
   step: 'Step {{step}} of {{total}}',
   draftSaved: 'Draft saved',
   closed: {
