@@ -135,9 +135,51 @@ it.each(Object.entries({
   'auto bis 130000 km': 'polo', 'auto bis 130 tkm': 'polo', 'auto ab bj 2015': 'zoe', 'auto von 3000 bis 5000': 'polo', 'tgx 18.470': 'man',
   '2010er polo': 'polo', 'auto bj. 10': 'polo', 'auto ez 05/2010': 'polo', 'auto von 2010': 'polo', 'wohnung bis 900 € kalt': 'altbau',
   'auto für 4000': 'polo', 'auto nicht älter als 10 jahre': 'zoe', 'polo oder zoe': 'polo zoe', 'wohnung ohne balkon': 'mitte kauf', 'alter polo': 'polo',
+  'polo bzw. zoe': 'polo zoe', 'wohnung nicht in mitte': 'altbau', 'lkw ohne': 'man',
   fahrrad: 'rad', fahrräder: 'rad', küche: 'altbau', tisch: 'tisch', reifen: '', tuev: 'polo',
   kuehlschrank: 'kuehl kuehl2', kühlschrank: 'kuehl kuehl2', 'altbau balkon': 'altbau', 'balkon altbau': 'altbau',
 }))('in German, %s', finds(german));
+
+const choices = boardOf('en-IE', {
+  golf: car('VW Golf', ['Volkswagen', 'Golf', 2010, 1], 2500, { fuel: 'diesel', colour: 'red' }),
+  newGolf: car('New VW Golf', ['Volkswagen', 'Golf', 2024, 1], 9000, { fuel: 'petrol', colour: 'black' }),
+  polo: car('VW Polo', ['Volkswagen', 'Polo', 2012, 1], 4000, { fuel: 'petrol', colour: 'white' }),
+  focus: car('Ford Focus', ['Ford', 'Focus', 2012, 1], 4500, { fuel: 'diesel' }),
+  bmw: car('BMW 3 Series', ['BMW', '3 Series', 2012, 1], 4500, { fuel: 'hybrid' }),
+  a4: car('Audi A4', ['Audi', 'A4', 2012, 1], 4500),
+  oldTown: flat('Bright', 'rent-month', 2, 'Old Town', 900),
+  harbour: flat('Quiet', 'rent-month', 3, 'Harbour', 900),
+  northSide: flat('Sunny', 'rent-month', 4, 'North Side', 900),
+  smallHeater: thing('Small gas heater'),
+  largeHeater: thing('Large gas heater'),
+  smallShirt: thing('Small polo shirt'),
+  largeShirt: thing('Large polo shirt'),
+  leatherSofa: thing('Leather sofa'),
+  fabricSofa: thing('Fabric sofa'),
+  oakTable: thing('Oak table'),
+  pineTable: thing('Pine table'),
+  toys: thing('Toys for under 3 years'),
+});
+
+// prettier-ignore
+it.each(Object.entries({
+  'small gas heater': 'smallHeater', 'large polo shirt': 'largeShirt', 'small polo': 'polo smallShirt', 'old focus or small bmw': 'focus bmw',
+  'flat in old town or harbour': 'oldTown harbour', 'flat in harbour or north side': 'harbour northSide', 'audi a4 or bmw 3 series': 'a4 bmw',
+  'golf or ford focus': 'golf newGolf focus', 'ford focus or golf': 'golf newGolf focus', 'vw golf or polo': 'golf newGolf polo',
+  'vw polo or ford focus or audi a4': 'polo focus a4', 'golf diesel or polo petrol': 'golf polo', 'golf under 3000 or focus under 5000': 'golf focus',
+  'leather sofa or oak table': 'leatherSofa oakTable', 'oak or pine table': 'oakTable pineTable', 'pine table or sofa': 'pineTable',
+  'vw petrol/diesel': 'golf newGolf polo', 'vw 2010 or 2024': 'golf newGolf', '2 or 4 rooms': 'oldTown northSide',
+  'vw not polo': 'golf newGolf', 'flat not in old town': 'harbour northSide', 'vw not red or black': 'polo', 'golf but not a diesel': 'newGolf',
+  'golf not diesel or focus': 'newGolf focus', 'golf not': 'golf newGolf', 'toys under 3 years': 'toys',
+}))('among choices, %s', finds(choices));
+
+it.each([
+  ['golf under 3 years', [{ range: 'year', min: 2024 }]],
+  ['toys under 3 years', []],
+  ['sofa under 3 years', []],
+])('shows an age as a limit only for vehicles: %s', (q, limits) => {
+  expect(choices.search(q).query.reading.needs.flatMap(({ limit }) => limit ?? [])).toEqual(limits);
+});
 
 const namesakes = boardOf('de-DE', {
   passat: car('VW Passat', ['Volkswagen', 'Passat', 2010, 1], 1),
@@ -165,6 +207,8 @@ it.each([
   [english, 'scnia', 'scania'],
   [english, 'Glof deisel under €3,000', 'golf diesel under €3,000'],
   [english, 'apartmnet', 'apartment'],
+  [choices, 'golf or fokus', 'golf or focus'],
+  [choices, 'golf except deisel', 'golf except diesel'],
   [namesakes, 'opel korsa', 'opel corsa'],
   [namesakes, 'citreon', 'citroën'],
   [german, 'einbaukche', 'einbauküche'],
@@ -193,6 +237,7 @@ it.each([
 
 it.each([
   ['golf sedan', {}, { words: 'sedan', query: 'q=golf', count: 3 }],
+  ['sofa not leather', {}, { words: 'not leather', query: 'q=sofa', count: 1 }],
   ['audi under 100', {}, { words: 'under 100', query: 'q=audi', count: 2 }],
   ['audi under 9 km on the clock', {}, { words: 'under 9 km on the clock', query: 'q=audi', count: 2 }],
   ['audi', { choices: { fuel: ['gas'] } }, { filter: 'fuel', query: 'q=audi', count: 2 }],
@@ -229,6 +274,10 @@ it('reads any text without failing, and counts what it lists', () => {
     fc.constantFrom(
       'golf',
       'under',
+      'or',
+      'not',
+      'small',
+      '/',
       'from',
       'to',
       'bis',

@@ -1,5 +1,5 @@
 export const words = {
-  fillers: `der, die, das, den, dem, des, ein, eine, einen, einem, einer, und, oder, in, im, am, an, auf, aus, bei, mit,
+  fillers: `der, die, das, den, dem, des, ein, eine, einen, einem, einer, und, oder, bzw, in, im, am, an, auf, aus, bei, mit,
     von, vom, zu, zum, zur, für, als, aber, auch, nur, sehr, ist, hat, inkl, inklusive, mein, meine, meinen, nahe, nähe,
     in der nähe, Umgebung, Bezirk, Stadtteil, Ortsteil, ich, wir, suche, suchen, gesucht, brauche, brauchen, möchte,
     bitte, gern, gerne, möglichst, am besten, am liebsten, dringend, guter Zustand, gutem Zustand, gut erhalten,

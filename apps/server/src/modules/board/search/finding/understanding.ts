@@ -4,7 +4,7 @@ import type { AdSet } from '../memory/ad-set';
 import { firstOf } from '../memory/ranking';
 import { withConnectives } from '../reader/connectives';
 import type { Criterion } from '../reader/criteria';
-import { metByAll, readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
+import { A_VEHICLE, metByAll, readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
 import { guessesFor, namesMisspeltAs } from './typos';
 
 const MAX_TYPOS = 3;
@@ -29,9 +29,24 @@ export function readOnBoard(board: BoardView, typed: string): Reading {
   return readQuery(index.lexicon, surroundings, typed);
 }
 
+/** "Toys under 3 years" limits no year of manufacture. */
+function withAgesOfVehiclesOnly({ index, current }: BoardView, reading: Reading): Reading {
+  const others = reading.needs.filter(({ isAge }) => !isAge);
+  if (others.length === reading.needs.length) return reading;
+  if (!index.filter(current, { allOf: [A_VEHICLE, metByAll(others)] }).isEmpty()) return reading;
+  return {
+    ...reading,
+    needs: reading.needs.map((need) => (need.isAge ? { ...need, limit: undefined } : need)),
+  };
+}
+
 function readLiterally(board: BoardView, typed: string): Understanding {
   const { index, current } = board;
-  const reading = withConnectives(index.lexicon, readOnBoard(board, typed));
+  const hasAny = (criterion: Criterion) => !index.filter(current, criterion).isEmpty();
+  const reading = withAgesOfVehiclesOnly(
+    board,
+    withConnectives(index.lexicon, readOnBoard(board, typed), hasAny),
+  );
   // Punctuation alone finds nothing.
   const criterion = reading.needs.length > 0 ? metByAll(reading.needs) : { anyOf: [] };
   return { reading, criterion, matches: index.filter(current, criterion) };
@@ -50,14 +65,17 @@ function asWritten({ index, current }: BoardView, word: string): string {
   return written;
 }
 
+const wordsIn = (need: Need): Need[] => need.parts?.flatMap(wordsIn) ?? [need];
+
 /** Of the guesses for each word that no ad meets, the one that goes best with the rest of the query. */
 function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
   const { index, current } = board;
-  const mistyped = needs.filter(
-    (need) => need.unknownWord && index.filter(current, need.criterion).isEmpty(),
-  );
+  const mistyped = needs
+    .flatMap(wordsIn)
+    .filter((need) => need.unknownWord && index.filter(current, need.criterion).isEmpty());
   if (mistyped.length === 0 || mistyped.length > MAX_TYPOS) return [];
-  let rest = index.filter(current, metByAll(needs.filter((need) => !mistyped.includes(need))));
+  const isSound = (need: Need) => !wordsIn(need).some((word) => mistyped.includes(word));
+  let rest = index.filter(current, metByAll(needs.filter(isSound)));
   return mistyped.flatMap((need): [Need, string][] => {
     const [best] = guessesFor(board, need.unknownWord ?? '')
       .map((word) => ({ word, matches: readLiterally(board, word).matches }))
@@ -75,7 +93,9 @@ function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
 
 export function understand(board: BoardView, typed: string): Understanding {
   const literal = readLiterally(board, typed);
-  const changes = literal.matches.isEmpty() ? corrections(board, literal.reading) : [];
+  // One side of an "or" may find ads while the other is mistyped.
+  const mayBeMistyped = literal.matches.isEmpty() || literal.reading.needs.some(({ parts }) => parts);
+  const changes = mayBeMistyped ? corrections(board, literal.reading) : [];
   if (changes.length === 0) return literal;
   const correctedQuery = rewrite(literal.reading, changes);
   return { ...readLiterally(board, correctedQuery), correctedQuery };

@@ -1,76 +1,98 @@
-import type { Criterion } from './criteria';
+import { asChoices, fieldOf, joined, joinNeighbours, type HasAny } from './joining';
 import type { Lexicon } from './lexicon';
 import type { Phrases } from './phrases';
 import { metByAll, type Need, type Reading } from './read-query';
 
-const fieldOf = ({ meanings: [meaning] }: Need) =>
-  meaning && ('tag' in meaning ? meaning.tag.split(':')[0] : 'range' in meaning ? meaning.range : undefined);
+/** Applies a buyer's "not" and "or" to the needs beside them. */
+export function withConnectives(lexicon: Lexicon, reading: Reading, hasAny: HasAny): Reading {
+  const { text, tokens } = reading;
+  const { alternatives, negations, language } = lexicon;
+  const isSaid = (list: Phrases<unknown>, from = 0, to = text.length) =>
+    tokens.some(({ start, end }, at) => start >= from && end <= to && list.at(tokens, at));
+  if (!isSaid(alternatives) && !isSaid(negations) && !text.includes('/')) return reading;
 
-const joined = (needs: Need[], criterion: Criterion): Need => ({
-  start: needs[0]?.start ?? 0,
-  end: needs.at(-1)?.end ?? 0,
-  criterion,
-  meanings: [],
-});
+  const wordsOf = ({ start, end }: Need) => text.slice(start, end).toLowerCase();
+  const between = (need: Need, next: Need) => text.slice(need.end, next.start);
+  const isNegation = (need: Need) =>
+    need.unknownWord !== undefined && isSaid(negations, need.start, need.end);
 
-/** The list with each two neighbours as one, where `join` gives one for them. */
-function joinNeighbours(all: Need[], join: (first: Need, second: Need) => Need | false): Need[] {
-  return all.reduce((needs: Need[], need) => {
-    const last = needs.at(-1);
-    const both = last && join(last, need);
-    return both ? needs.with(-1, both) : [...needs, need];
-  }, []);
-}
-
-const isSaid = ({ tokens }: Reading, list: Phrases<unknown>, from: number, to: number) =>
-  tokens.some(({ start, end }, at) => start >= from && end <= to && list.at(tokens, at));
-
-/** "Not diesel" rules out what an ad is. Before a plain word, as in "non stick", the negation is a word like any other. */
-function withNegations({ negations }: Lexicon, reading: Reading): Need[] {
-  return joinNeighbours(reading.needs, (not, need) => {
-    if (!not.unknownWord || need.meanings.length === 0 || need.limit) return false;
+  /** "Not diesel" rules out what an ad is. Before a plain word, as in "non stick", the negation is a word like any other. */
+  function negated(not: Need, need: Need): Need {
     // A text may itself say "no balcony".
     const isNotSaid = { anyOf: [{ not: need.criterion }, not.criterion] };
-    const criterion = { allOf: [{ not: { anyOf: need.meanings } }, isNotSaid] };
-    return isSaid(reading, negations, not.start, not.end) && joined([not, need], criterion);
-  });
-}
-
-/** "Or" joins its neighbours. Sides that begin alike, as in "VW Golf or Ford Focus", are as long as the first. */
-function withAlternatives({ alternatives }: Lexicon, reading: Reading, all: Need[]): Need[] {
-  const { text } = reading;
-  if (!isSaid(reading, alternatives, 0, text.length)) return all;
-  const kindOf = (need: Need) => fieldOf(need) ?? text.slice(need.start, need.end).toLowerCase();
-  // The commas of "Golf, Polo or Fox" stand for "or" too.
-  const isListed = (need?: Need, next?: Need) =>
-    need &&
-    next &&
-    !need.limit &&
-    fieldOf(need) === fieldOf(next) &&
-    text.slice(need.end, next.start).includes(',');
-
-  // "A4" is two needs, but one choice.
-  const rest = joinNeighbours(
-    all,
-    (a, b) => a.end === b.start && !a.limit && !b.limit && joined([a, b], metByAll([a, b])),
-  );
-  const needs: Need[] = [];
-  for (let need; (need = rest.shift());) {
-    const [last, kind] = [needs.at(-1), kindOf(need)];
-    if (!last || last.limit || need.limit || !isSaid(reading, alternatives, last.end, need.start)) {
-      needs.push(need);
-      continue;
-    }
-    const left = needs.splice(needs.findLastIndex((each) => kindOf(each) === kind));
-    const sides = [left, [need, ...rest.splice(0, left.length - 1)]];
-    while (isListed(needs.at(-1), sides[0]?.[0])) sides.unshift(needs.splice(-1));
-    needs.push(joined(sides.flat(), { anyOf: sides.map(metByAll) }));
+    const isNot = { allOf: [{ not: { anyOf: need.meanings } }, isNotSaid] };
+    const criterion = need.meanings.length > 0 ? isNot : metByAll([not, need]);
+    return { start: not.start, end: need.end, criterion, meanings: [], parts: [need] };
   }
-  return needs;
+
+  const withNegations = (needs: Need[]) =>
+    joinNeighbours(needs, (not, need) => isNegation(not) && !need.limit && negated(not, need));
+
+  /** What the two sides of an "or" are lined up by. */
+  function kindOf(need: Need): string {
+    const forms = language.tokensOf(wordsOf(need)).map(({ word }) => ({ word, stem: language.stem(word) }));
+    const isThing = [lexicon.things, lexicon.titles.things].some(
+      (list) => list.at(forms, 0)?.length === forms.length,
+    );
+    return isThing ? 'thing' : (fieldOf(need) ?? (/^\d/.test(wordsOf(need)) ? 'number' : 'word'));
+  }
+
+  const isOr = (need: Need, next: Need) =>
+    isSaid(alternatives, need.end, next.start) ||
+    (between(need, next).trim() === '/' && fieldOf(need) !== undefined && fieldOf(need) === fieldOf(next));
+
+  /** The commas of "Golf, Polo or Fox" stand for "or" too. */
+  const isListed = (need?: Need, next?: Need) =>
+    need && next && !need.limit && kindOf(need) === kindOf(next) && between(need, next).includes(',');
+
+  /** The make of "VW Golf or Polo" holds for both models, and that of "Ford Focus or Golf" does not. */
+  const isOtherMake = (make: Need | undefined, model: Need) =>
+    make &&
+    fieldOf(make) === 'make' &&
+    fieldOf(model) === 'model' &&
+    !hasAny({ allOf: [{ anyOf: make.meanings }, { anyOf: model.meanings }] });
+
+  /** How many needs the sides take. The left one begins as the right one does, and the right one ends as the left does. */
+  function lengthsOfSides(before: Need[], last: Need, first: Need, rest: Need[]): [number, number] {
+    const back = before.toReversed();
+    const after = rest.slice(
+      0,
+      rest.findIndex((need, at) => isOr(need, rest[at + 1] ?? need)) + 1 || undefined,
+    );
+    const repeated = back.findIndex((need) => wordsOf(need) === wordsOf(first)) + 1;
+    if (repeated > 0) return [repeated, Math.min(repeated, after.length)];
+    const left = back.findIndex((need) => kindOf(need) === kindOf(first)) + 1 || 1;
+    const right = after.findIndex((need) => kindOf(need) === kindOf(last)) + 1 || 1;
+    return [isOtherMake(back[left], first) ? left + 1 : left, right];
+  }
+
+  function withAlternatives(rest: Need[]): Need[] {
+    const needs: Need[] = [];
+    for (let first; (first = rest[0]);) {
+      const last = needs.at(-1);
+      const [left, right] = last && isOr(last, first) ? lengthsOfSides(needs, last, first, rest) : [0, 0];
+      // A limit alone is no alternative to anything.
+      if (left === 0 || first.limit || (left === 1 && last?.limit)) {
+        needs.push(...rest.splice(0, 1));
+        continue;
+      }
+      const sides = [needs.splice(-left), rest.splice(0, right)];
+      while (isListed(needs.at(-1), sides[0]?.[0])) sides.unshift(needs.splice(-1));
+      needs.push(anyOfSides(sides.map(withNegations)));
+    }
+    return needs;
+  }
+
+  const needs = withNegations(withAlternatives(asChoices(text, reading.needs, hasAny)));
+  // "Golf not" is on its way to ruling something out.
+  const isDangling = (need: Need, at: number) => at > 0 && at === needs.length - 1 && isNegation(need);
+  return { ...reading, needs: needs.filter((need, at) => !isDangling(need, at)) };
 }
 
-/** Applies a buyer's "not" and "or" to the needs beside them. */
-export const withConnectives = (lexicon: Lexicon, reading: Reading): Reading => ({
-  ...reading,
-  needs: withAlternatives(lexicon, reading, withNegations(lexicon, reading)),
-});
+/** It means what its sides end in, so that "not red or blue" rules out both. */
+const anyOfSides = (sides: Need[][]) =>
+  joined(
+    sides.flat(),
+    sides.flatMap((side) => side.at(-1)?.meanings ?? []),
+    { anyOf: sides.map(metByAll) },
+  );

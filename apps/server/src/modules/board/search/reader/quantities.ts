@@ -19,6 +19,8 @@ export type Quantity = {
   first: Amount;
   second?: Amount;
   hasDash?: boolean;
+  /** Set where "or" stands between the numbers. */
+  isEither?: boolean;
   /** The index of the token after it. */
   next: number;
 };
@@ -126,6 +128,7 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
 
   at = afterFirst;
   const hasDash = /^ ?[-–—] ?$/.test(tokens[at]?.gap ?? '') || /^(?:19|20)\d\d\/\d/.test(text.slice(from));
+  const isEither = lexicon.alternatives.at(tokens, at) !== undefined;
   const second = hasDash || take(lexicon.joiners) ? takeAmount(true) : undefined;
-  return second ? [{ lead, measure, first, second, hasDash, next: at }, single] : [single];
+  return second ? [{ lead, measure, first, second, hasDash, isEither, next: at }, single] : [single];
 }

@@ -18,6 +18,12 @@ export type Need = {
   limit?: Span;
   /** Set for a word that the reader does not know, and that may therefore be mistyped. */
   unknownWord?: string;
+  /** Set for the "small" of "small van". */
+  isVague?: boolean;
+  /** Set for a limit on the year that was typed as an age. */
+  isAge?: boolean;
+  /** The needs that it was joined from. */
+  parts?: Need[];
 };
 
 export type Reading = { text: string; tokens: Token[]; needs: Need[] };
@@ -43,6 +49,8 @@ const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) 
 export const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
 
 const isMake = (meaning: Criterion) => 'tag' in meaning && meaning.tag.startsWith('make:');
+
+export const A_VEHICLE: Criterion = { tag: tagOf('category', 'transport') };
 
 const OF_VEHICLES = new RegExp(
   `^(?:make|body|fuel|gearbox):|^subcategory:(?:${SUBCATEGORIES.transport.join('|')})$`,
@@ -90,7 +98,7 @@ export function readQuery(
         (quantity.lead && !isAge && ['year', 'mileage', 'rooms', 'area'].includes(spans[0].range));
       const criterion = anyOf(isOfFieldsOnly ? spans : [...spans, said]);
       const limit = isLimit && spans.length === 1 ? spans[0] : undefined;
-      return needOf(index, quantity.next, { criterion, meanings: spans, limit });
+      return needOf(index, quantity.next, { criterion, meanings: spans, limit, isAge });
     }
     return undefined;
   }
@@ -171,11 +179,17 @@ export function readQuery(
     lexicon.meanings.at(forms, index)?.values.some(isOfVehicles) ??
     surroundings.isName(tokens[index]?.word ?? '');
 
+  /** No field tells which van is small, and few ads do. A "small gas heater" must still say so. */
+  function readVague(index: number): Need | undefined {
+    if (lexicon.vague.at(tokens, index)?.length !== 1 || !tokens[index + 1] || !namesVehicle(index + 1))
+      return undefined;
+    const criterion = anyOf([A_VEHICLE, readWord(index, false).criterion]);
+    return needOf(index, index + 1, { criterion, meanings: [], isVague: true });
+  }
+
   function fillersAt(index: number, mayBeArticle = index === 0): number {
     const [token, next] = [tokens[index], tokens[index + 1]];
     if (next?.type === 'number' && next.word.length === 1 && lexicon.generations.at(tokens, index)) return 1;
-    // No field tells which van is small, and few ads do.
-    if (next && lexicon.vague.at(tokens, index)?.length === 1 && namesVehicle(index + 1)) return 1;
     // The "a" of "Mercedes A Class" and "A4" is no article.
     const isLetter =
       token?.word.length === 1 &&
@@ -195,6 +209,7 @@ export function readQuery(
     return (
       readQuantity(index) ??
       readNamedText(index) ??
+      readVague(index) ??
       (skipped > 0 ? undefined : readWord(index, index === tokens.length - 1))
     );
   }
@@ -206,10 +221,12 @@ export function readQuery(
       index > 0 &&
       index + (lexicon.leads.at(tokens, index)?.length ?? 0) === tokens.length &&
       !surroundings.isInUse(`${tokens[index - 1]?.word}${tokens[index]?.word}`);
-    // An article follows "looking for" or "rent", and neither "Mercedes" nor "vitamin".
+    // An article follows "looking for", "not" or "rent", and neither "Mercedes" nor "vitamin".
     const last = needs.at(-1);
     const mayBeArticle =
-      last?.end !== tokens[index - 1]?.end || (last?.meanings.some((meaning) => !isMake(meaning)) ?? true);
+      last?.end !== tokens[index - 1]?.end ||
+      lexicon.negations.at(tokens, index - 1) !== undefined ||
+      (last?.meanings.some((meaning) => !isMake(meaning)) ?? true);
     const skipped = isDangling ? tokens.length - index : fillersAt(index, mayBeArticle);
     const need = needAt(index, skipped);
     if (need) needs.push(need);
@@ -232,7 +249,7 @@ export function rewrite({ text }: Reading, changes: [Need, string][]): string {
     .toSorted(([a], [b]) => b.start - a.start)
     .reduce(
       (rest, [{ start, end }, words]) =>
-        rest.slice(0, start) + words + rest.slice(end).replace(words ? '' : /^[-+,.]+/, ''),
+        rest.slice(0, start) + words + rest.slice(end).replace(words ? '' : /^[-+,./]+/, ''),
       text,
     )
     .replace(/\s+/g, ' ')

@@ -150,6 +150,15 @@ export function readSpans(typed: Quantity, currentYear: number, isLast: boolean)
   if (name === 'year' && !isYear(first, currentYear)) return undefined;
   if (BY_NAME.get(name)?.type === 'month') return lastingInto(name, first, currentYear);
 
+  // "3 or 5 doors" leaves out 4, while "3000 or 4000" is a rough budget.
+  if (second && quantity.isEither && !lead && !unitNamed(name) && second.value > first.value + 1)
+    return {
+      spans: names.flatMap((range) =>
+        [first, second].map(({ value }) => ({ range, min: value, max: value })),
+      ),
+      isLimit: false,
+    };
+
   const converted = ({ value }: Amount) =>
     unit && unit.factor !== 1 ? Math.round(value * unit.factor) : value;
   const range = second
