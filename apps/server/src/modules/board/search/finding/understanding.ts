@@ -42,7 +42,8 @@ function withAgesOfVehiclesOnly({ index, current }: BoardView, reading: Reading)
 
 function readLiterally(board: BoardView, typed: string): Understanding {
   const { index, current } = board;
-  const hasAny = (criterion: Criterion) => !index.filter(current, criterion).isEmpty();
+  const hasAny = (criterion: Criterion) =>
+    'tag' in criterion ? index.hasTag(current, criterion.tag) : !index.filter(current, criterion).isEmpty();
   const reading = withAgesOfVehiclesOnly(
     board,
     withConnectives(index.lexicon, readOnBoard(board, typed), hasAny),
