@@ -67,6 +67,9 @@ test('does not offer the suggestions of other words while an answer is late', as
   await type(page, 'vw');
   await expect(suggestions(page).first()).toContainText('Volkswagen');
   await page.route('**/ads/suggestions*', () => {});
+  await type(page, ' under 3000');
+  await expect(cards(page)).toHaveText([/Golf/]);
+  expect(await suggestions(page).count()).toBe(0);
   await button(page, 'Clear search').click();
   await type(page, 'yaris');
   await expect(cards(page)).toHaveText([/Yaris/]);

@@ -9,6 +9,10 @@ import type { SearchWords } from './useSearchWords';
 
 const SHOWN = 5;
 
+/** Whether the longer text is the shorter one typed on, by at most one more word. */
+const isTypedOn = (shorter: string, longer: string) =>
+  longer.startsWith(shorter) && longer.slice(shorter.length).split(/\s+/).length <= 2;
+
 /** What to offer while a buyer types: the latest recent search that starts so, and what the server suggests. */
 export function useSuggestions({ text, recent, isHelping }: SearchWords) {
   const typed = useDebounced(text.trim(), 120);
@@ -17,7 +21,7 @@ export function useSuggestions({ text, recent, isHelping }: SearchWords) {
   // The last ones stay while newer ones load, so that the list does not jump at each key, but not under other words.
   const [answered, setAnswered] = useState(typed);
   if (suggested.currentData && answered !== typed) setAnswered(typed);
-  const stillFits = !suggested.isError && (typed.startsWith(answered) || answered.startsWith(typed));
+  const stillFits = !suggested.isError && (isTypedOn(answered, typed) || isTypedOn(typed, answered));
   const earlier = recent.find(
     (words) => foldText(words).startsWith(foldText(typed)) && words.length > typed.length,
   );

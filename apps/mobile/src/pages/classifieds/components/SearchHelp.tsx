@@ -42,6 +42,6 @@ export function SearchHelp({ words, suggestions }: Props) {
 
 const look = StyleSheet.create({
   card: { paddingVertical: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   label: { flex: 1 },
 });
