@@ -324,6 +324,8 @@ export const words = {
   titles: {
     /** At the start or the end of a line, or after a thing. */
     wanted: 'wanted, want to buy, wtb',
+    /** Phrases in which such a word asks for nothing. */
+    notWanted: 'not wanted, no longer wanted, never wanted, most wanted, wanted poster',
     /** At the start, or between who asks and a thing: "Family seeks flat". */
     seeks: 'looking for, looking to buy, looking to rent, searching for, seeking, seeks, seek, in search of',
     /** Whom an offer looks for, in every form: "Flatmate wanted" offers a room. */
@@ -338,15 +340,17 @@ export const words = {
       voor, met, te koop, zonder, za, na, do, dla, bez, po, od, sprzedam, за, на, для, без, продам`,
     price: {
       /** Before a price, and taken out of the title with it. */
-      intros: 'for, for only, price, asking, just, budget, yours for',
+      intros: 'for, for only, price, asking, just, budget, maximum, yours for',
       /** The same, unless they end a phrase, as in "collection only". */
       openers: 'only, now, now only, at, max',
       /** Right before a sum that is a bound or an addition. */
       limits: 'from, from only, to, up to, under, over, min, around, about, and, or, plus, +',
       /** Anywhere in the clause before a sum that is not the price. */
-      others: `was, were, rrp, retail, retails, new price, originally, original price, bought, paid, cost, costs, worth, value,
+      others: `was, were, rrp, retail, retails, new price, when new, originally, original price, bought, paid, cost, costs, worth, value,
         valued, spent, save, discount, reduced by, voucher, gift card, credit, deposit, bills, charge, charges, fee, tax, ex vat,
-        delivery, postage, shipping, reward, each, per item, per hour, per day, hourly, daily, weekly, finance`,
+        insurance, rental income, delivery, deliver, postage, shipping, reward, each, per item, per person, per bag, per kg,
+        per acre, per hectare, per m², per m2, per sqm, per hour, per day, per week, a week, per year, a year, hourly, daily,
+        weekly, yearly, finance`,
       firm: 'firm, fixed, cash, no offers',
       negotiable: 'ono, o.n.o, ovno, obo, neg, negotiable, or nearest offer, or best offer',
       monthly: 'per month, a month, month, monthly, pcm, pm',

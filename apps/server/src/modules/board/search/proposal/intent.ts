@@ -8,8 +8,9 @@ const NAMES_A_THING = /^(?:subcategory|make):/;
  * a preposition and x for any other, with a comma between clauses.
  */
 function shapeOf({ index, tokens, parts, found }: Title) {
-  const { wanted, seeks, takers, prepositions, things } = index.lexicon.titles;
+  const { notWanted, wanted, seeks, takers, prepositions, things } = index.lexicon.titles;
   const signs = [
+    ...found(notWanted).map((phrase) => ({ ...phrase, letter: 'x' })),
     ...found(wanted).map((phrase) => ({ ...phrase, letter: 'W' })),
     ...found(seeks).map((phrase) => ({ ...phrase, letter: 'S' })),
     ...found(takers).map((phrase) => ({ ...phrase, letter: 'T' })),

@@ -40,6 +40,14 @@ it.each([
   ['a bound', 'Bikes from €50; Bikes from just €50; Rowery od 50 €; Sofa 100 to 120 €; Truck €31,500 + VAT'],
   ['a rate', 'Chairs €20 each; Chairs €20 (each); Lessons €20/hour; Lessons €20 / hour; Room €150 pw'],
   [
+    'a rate set apart',
+    'Room €150, per week, bills included; Room, per week €150; Land per m2 €50; Stühle à 20 €',
+  ],
+  [
+    'an extra',
+    'Free sofa, can deliver for €20; Sofa, when new €800; Sofa 800 €, NP, jetzt günstig; Wohnung, Mieteinnahmen 800 € monatlich',
+  ],
+  [
     'another sum',
     '€50 voucher; Voucher €50; 2 euro coin; Sofa, bought last year for €800; Flat, Kaution 900 €',
   ],

@@ -75,7 +75,9 @@ function introIn(before: string, { intros, openers, negotiable, monthly }: Price
 function termsIn(after: string, { firm, negotiable, monthly, others }: PriceWords) {
   const term = anyOf([...firm, ...negotiable, ...monthly]);
   const first = pattern(String.raw`^(?:[\s,./]*${term}|\s?\(${term}\))`);
-  const clauseEnd = pattern(String.raw`^(?=\s*$|\s?${BREAK})(?!${MARKS}${anyOf(others)}${MARKS}$)`);
+  const clauseEnd = pattern(
+    String.raw`^(?=\s*$|\s?${BREAK})(?!${MARKS}${anyOf(others)}(?:${MARKS}$|${BREAK}))`,
+  );
   let [rest, terms] = [after, clauseEnd.test(after) ? '' : undefined];
   while (first.test(rest)) {
     rest = rest.replace(first, '');

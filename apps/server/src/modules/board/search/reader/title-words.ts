@@ -27,6 +27,7 @@ export function titleWords(language: SearchLanguage, listed: (key: string) => st
 
   return {
     wanted: anyOf(listed('titles.wanted')),
+    notWanted: anyOf(listed('titles.notWanted')),
     seeks: anyOf(listed('titles.seeks')),
     takers: anyOf(listed('titles.takers')),
     prepositions: anyOf(listed('titles.prepositions')),
