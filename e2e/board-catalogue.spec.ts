@@ -78,6 +78,50 @@ test('a price in the line moves to the price step, also with a category chosen b
   await expect(field(page, 'Price')).toHaveValue('80');
 });
 
+test('a line’s price goes with the line, and leaves the seller’s own alone', async ({ page, member: _ }) => {
+  const line = field(page, 'What are you selling?');
+  // By keyboard, since a tap this soon on one spot could count as the second of a double tap.
+  async function press(...names: string[]) {
+    for (const name of names) {
+      await expect(button(page, name)).toBeEnabled();
+      await button(page, name).press('Enter');
+    }
+  }
+  async function retype(text: string) {
+    await press('Back', 'Back', 'Back');
+    await typeInto(line, text);
+  }
+  async function expectPrice(price: string) {
+    await press('Next: photos', 'Next: price');
+    await expect(field(page, 'Price')).toHaveValue(price);
+  }
+
+  await page.goto('/post');
+  await typeInto(line, 'Green sofa €120 ono');
+  await press('Use these details', 'Back');
+  await expect(line).toHaveValue('Green sofa €120 ono');
+  await press('Next: details');
+  await expectPrice('120');
+
+  await retype('Green sofa €90');
+  await expect(shown(page, /^€90$/)).toBeVisible();
+  await press('Next: details');
+  await expectPrice('90');
+  await expect(page.getByRole('radio', { name: 'Fixed' })).toBeChecked();
+
+  await page.route('**/ads/proposal*', (route) => route.abort());
+  await retype('Green sofa €70');
+  await press('Next: details');
+  await expectPrice('');
+  await page.unrouteAll();
+
+  await typeInto(field(page, 'Price'), '300');
+  await retype('Green sofa, new legs €20');
+  await press('Use these details');
+  await expect(field(page, 'Title')).toHaveValue('Green sofa, new legs €20');
+  await expectPrice('300');
+});
+
 test('a business card with a price drop is as tall as a private one', async ({ page, client, member }) => {
   for (const sellerType of ['private', 'business']) {
     const ad = truck({ title: 'Refrigerated lorry', attributes: { sellerType, district: 'Harbour' } });

@@ -99,6 +99,11 @@ const draft = z.object({
   photos: soundItems(z.object({ key: z.string(), uploaded: adPhoto.optional().catch(undefined) })),
   /** Without it, every field counts as changed. */
   replaced: replaced.optional().catch(undefined),
+  /** The first step's line, and the fields that were filled in from it. */
+  line: z
+    .object({ text: z.string(), filled: z.record(z.string()) })
+    .optional()
+    .catch(undefined),
   /** It was sent for review, and no answer came. */
   mayBePosted: z.boolean().optional().catch(undefined),
   updatedAt: z.number().catch(0),

@@ -6,7 +6,7 @@ import {
   findLabel,
   subcategoryLabel,
 } from '@city-guide/contract/board/labels';
-import { attributePath } from '@city-guide/contract/board/scope';
+import { attributePath, type AttributeValues } from '@city-guide/contract/board/scope';
 
 import type { CityFormat } from '@/lib/city-format';
 import { i18n } from '@/lib/i18n';
@@ -16,6 +16,12 @@ const attributeAt = (path: string) => ATTRIBUTES.find((attribute) => attributePa
 export function fieldLabel(path: string): string {
   const attribute = attributeAt(path);
   return attribute ? attributeLabel(attribute) : i18n.t(`post:fields.${path}`, { defaultValue: path });
+}
+
+export function priceLabel({ intent, attributes }: { intent?: string; attributes?: AttributeValues }) {
+  if (intent === 'wanted') return i18n.t('post:wanted.budget');
+  const deal = attributes?.deal;
+  return fieldLabel(deal === 'rent-month' || deal === 'rent-day' ? deal : 'price');
 }
 
 /** A field's value as the list of changes shows it. */

@@ -1,5 +1,6 @@
 import { valuesFrom } from '@/lib/drafts/draft';
 
+import { lineOf, takesPrice } from './line';
 import { reducePosting, startPosting } from './posting';
 
 const opened = (fields = {}, rest = {}) =>
@@ -42,6 +43,49 @@ test('the title follows a make that is typed key by key, and can be emptied', ()
   const state = after(opened({ category: 'transport' }), ...keys, typed({ 'vehicle.year': '2015' }));
   expect(state.draft.values.title).toBe('Land Rover, 2015');
   expect(after(state, typed({ title: '' })).draft.values.title).toBe('');
+});
+
+describe('the first line', () => {
+  const lineTyped = (text) => ({ type: 'lineTyped', text });
+  const lineTaken = (price?, details?) => ({ type: 'lineTaken', price, details });
+  const flat = after(
+    opened(),
+    lineTyped('Flat with balcony €900 ono'),
+    lineTaken(
+      { title: 'Flat with balcony', price: '900', priceType: 'negotiable' },
+      { 'attributes.features': 'balcony', 'attributes.rooms': '2' },
+    ),
+  );
+
+  test('is shown with its price until the title is rewritten', () => {
+    expect(lineOf(flat.draft)).toBe('Flat with balcony €900 ono');
+    expect(lineOf(after(flat, typed({ title: 'Sunny flat' })).draft)).toBe('Sunny flat');
+    expect(after(flat, lineTaken()).draft).toEqual(flat.draft);
+  });
+
+  test('takes its price back when it changes, and leaves one that the seller typed', () => {
+    const changed = after(flat, lineTyped('House'));
+    expect(changed.draft.values).toMatchObject({ title: 'House', price: '', priceType: 'fixed' });
+    for (const [state, price] of [
+      [flat, '950'],
+      [changed, '900'],
+    ])
+      expect(after(state, typed({ price }), lineTyped('Villa')).draft.values.price).toBe(price);
+  });
+
+  test('gives way to the next line’s details, except where the seller has changed one', () => {
+    const changed = after(flat, typed({ 'attributes.rooms': '3' }), lineTyped('House for sale'));
+    expect(after(changed, lineTaken()).draft.values.attributes).toEqual({ features: 'balcony', rooms: '3' });
+    expect(
+      after(changed, lineTaken(undefined, { 'attributes.deal': 'sale' })).draft.values.attributes,
+    ).toEqual({ features: '', rooms: '3', deal: 'sale' });
+  });
+
+  test('may price only a new ad that has no price', () => {
+    const edit = opened({ intent: 'wanted' }, { ad: { id: 'a', status: 'active' } });
+    const forms = [opened(), opened({ price: '300' }), opened({ priceType: 'free' }), edit];
+    expect(forms.map(({ draft }) => takesPrice(draft))).toEqual([true, false, false, false]);
+  });
 });
 
 test('photos are moved, removed and put back in their place, up to the limit', () => {

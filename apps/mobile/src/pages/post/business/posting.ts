@@ -6,6 +6,7 @@ import { editOf, fieldsOf, isUnsent, valuesFrom, type Draft, type DraftPhoto } f
 import { withTyped, type FieldChange, type Fields } from '@/lib/forms/edit';
 
 import type { Start, Transfer } from '../types/post.types';
+import { retyped, taken, type LineChange } from './line';
 import { stepOf, STEPS, type StepName } from './steps';
 import { titleAfter } from './suggested-title';
 
@@ -28,6 +29,8 @@ export type Posting = {
 /** What the seller does. None of it counts while the form is sending. */
 type Input =
   | { type: 'typed'; fields: Fields }
+  | { type: 'lineTyped'; text: string }
+  | { type: 'lineTaken'; price?: Fields; details?: Fields }
   | { type: 'stepped'; step: StepName }
   | { type: 'photoAdded'; photo: DraftPhoto; index?: number }
   | { type: 'photoRemoved'; key: string }
@@ -74,16 +77,26 @@ const inserted = (photos: DraftPhoto[], photo: DraftPhoto, index = photos.length
 
 const without = (photos: DraftPhoto[], key: string) => photos.filter((photo) => photo.key !== key);
 
+function withFields(state: Posting, fields: Fields): Posting {
+  const typed = valuesFrom({ ...fieldsOf(state.draft), ...fields });
+  return edited(
+    { ...state, isTypedSince: true },
+    { values: { ...typed, title: titleAfter(state.draft.values, typed) } },
+  );
+}
+
+const withLine = (state: Posting, { fields, line }: LineChange) =>
+  withFields({ ...state, draft: { ...state.draft, line } }, fields);
+
 function afterInput(state: Posting, action: Input): Posting {
-  const { values, photos } = state.draft;
+  const { photos } = state.draft;
   switch (action.type) {
-    case 'typed': {
-      const typed = valuesFrom({ ...fieldsOf(state.draft), ...action.fields });
-      return edited(
-        { ...state, isTypedSince: true },
-        { values: { ...typed, title: titleAfter(values, typed) } },
-      );
-    }
+    case 'typed':
+      return withFields(state, action.fields);
+    case 'lineTyped':
+      return withLine(state, retyped(state.draft, action.text));
+    case 'lineTaken':
+      return withLine(state, taken(state.draft, action.price, action.details));
     case 'stepped':
       return { ...onStep(state, action.step), refusal: undefined };
     case 'photoAdded':

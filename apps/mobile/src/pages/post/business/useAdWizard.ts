@@ -130,6 +130,8 @@ export function useAdWizard(start: Start, city: City) {
     photoWork,
     photoFailure,
     type: (fields: Fields) => void dispatch({ type: 'typed', fields }),
+    typeLine: (text: string) => void dispatch({ type: 'lineTyped', text }),
+    takeLine: (price?: Fields, details?: Fields) => void dispatch({ type: 'lineTaken', price, details }),
     goTo,
     back: () => goBy(-1),
     next: () => (step === 'price' ? void submit() : passes(step) && goBy(1)),

@@ -8,8 +8,10 @@ import { useState } from 'react';
 
 import { useDebounced } from '@/hooks/useDebounced';
 import { kindOf } from '@/lib/drafts/draft-input';
+import type { Fields } from '@/lib/forms/edit';
 
 import { useAdProposalQuery } from '../services/post.service';
+import { lineOf, takesPrice } from './line';
 import type { Wizard } from './useAdWizard';
 
 const SHORTEST_LINE = 2;
@@ -18,28 +20,40 @@ const NO_VEHICLE = Object.fromEntries(
   ATTRIBUTES.filter(({ category }) => category === 'transport').map((each) => [attributePath(each), '']),
 );
 
-/** The price moves from the title to its own field. */
-const priceFieldsOf = ({ price, priceType = 'fixed', title }: Proposal = {}) =>
-  price && title ? { price: String(price), priceType, title } : undefined;
+/** The price moves from the title to its own field. A bare sum leaves the kind of price as it is. */
+const priceFieldsOf = ({ price, priceType, title }: Proposal = {}): Fields | undefined =>
+  price && title
+    ? { price: String(price), title, ...(priceType === 'negotiable' && { priceType }) }
+    : undefined;
 
-/** What the board makes of the title. Nothing is filled in until the seller confirms it. */
+/** The first step: its line, and what the board makes of it. Nothing is filled in until the seller goes on. */
 export function useProposal(wizard: Wizard) {
-  const { values } = wizard.draft;
-  const line = [...values.title.trim()].slice(0, BOARD_LIMITS.queryMax).join('');
-  const isWhole = line === values.title.trim();
-  // A title that already has its category gets no second opinion until it changes.
-  const [placed] = useState(kindOf(values) && line);
+  const { draft } = wizard;
+  const { values } = draft;
+  const text = lineOf(draft);
+  const line = [...text.trim()].slice(0, BOARD_LIMITS.queryMax).join('');
+  const isPlaced = kindOf(values) !== undefined;
+  // A line that already has its category gets no second opinion until it changes.
+  const [isRetyped, setRetyped] = useState(false);
   const settled = useDebounced(line);
-  const skip = settled.length < SHORTEST_LINE || settled === placed;
+  const skip = settled.length < SHORTEST_LINE || (isPlaced && !isRetyped);
   const { data, isError, isFetching } = useAdProposalQuery(settled, { skip });
   const answer = skip || isError ? undefined : data;
   const kind = answer && kindOf(answer);
   // What the seller has chosen, now or before leaving this step, outweighs the line's words.
-  const [isIntentChosen, setIntentChosen] = useState(placed !== undefined);
-  const intent = (kind && !isIntentChosen ? answer.intent : undefined) ?? values.intent;
+  const [isIntentChosen, setIntentChosen] = useState(false);
+  const intent = (kind && !isIntentChosen && !isPlaced ? answer.intent : undefined) ?? values.intent;
   const isCurrent = settled === line && !isFetching;
-  const priced = isWhole ? priceFieldsOf(answer) : undefined;
+  const priced = line === text.trim() && takesPrice(draft) ? priceFieldsOf(answer) : undefined;
   const proposal = kind && { attributes: {}, ...answer, ...kind, intent, price: priced && answer?.price };
+
+  /** The line's price holds whatever the category. */
+  function goOn(chosen: Fields, details?: Fields) {
+    setRetyped(false);
+    wizard.type({ ...chosen, intent });
+    wizard.takeLine(isCurrent ? priced : undefined, details);
+    wizard.goTo('details');
+  }
 
   function confirm() {
     if (!proposal || !isCurrent) return;
@@ -49,34 +63,26 @@ export function useProposal(wizard: Wizard) {
     });
     const [before, named] = [values.vehicle.make?.trim(), proposal.vehicle?.make];
     const isAnotherVehicle = before && named && canonicalMake(before) !== named;
-    wizard.type({
-      ...(isAnotherVehicle && NO_VEHICLE),
-      ...kind,
-      intent,
-      ...priced,
-      ...Object.fromEntries(details),
-    });
-    wizard.goTo('details');
-  }
-
-  /** The line's price holds whatever the category. */
-  function chooseKind(chosen: Kind) {
-    wizard.type({ ...chosen, intent, ...(isCurrent && priced) });
-    wizard.goTo('details');
-  }
-
-  function chooseIntent(chosen: Intent) {
-    setIntentChosen(true);
-    wizard.type({ intent: chosen });
+    goOn({ ...(isAnotherVehicle && NO_VEHICLE), ...kind }, Object.fromEntries(details));
   }
 
   return {
+    text,
     proposal,
     intent,
-    chooseIntent,
-    chooseKind,
     isCurrent,
-    confirm,
     isUnknown: !skip && isCurrent && !proposal,
+    type(typed: string) {
+      setRetyped(true);
+      wizard.typeLine(typed);
+    },
+    chooseIntent(chosen: Intent) {
+      setIntentChosen(true);
+      wizard.type({ intent: chosen });
+    },
+    chooseKind: (chosen: Kind) => goOn(chosen),
+    confirm,
   };
 }
+
+export type Line = ReturnType<typeof useProposal>;

@@ -20,6 +20,7 @@ import { kindOf } from '@/lib/drafts/draft-input';
 import { fieldLabel, fieldWords } from '../business/field-words';
 import { STEPS } from '../business/steps';
 import { useAdWizard } from '../business/useAdWizard';
+import { useProposal } from '../business/useProposal';
 import type { Start } from '../types/post.types';
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';
@@ -37,6 +38,7 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
   const { t } = useTranslation(['post', 'common']);
   const format = useFormat();
   const wizard = useAdWizard(start, city);
+  const line = useProposal(wizard);
   const { step, draft, isSending: busy } = wizard;
   const index = STEPS.indexOf(step);
   const kind = kindOf(draft.values);
@@ -57,7 +59,7 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
         grow
         label={t(isEdit && step === 'price' ? 'saveChanges' : `steps.${step}.next`)}
         busy={busy}
-        onPress={wizard.next}
+        onPress={step === 'category' && kind ? () => line.chooseKind(kind) : wizard.next}
       />
     </>
   );
@@ -106,7 +108,7 @@ export function AdWizard({ start, city, onResume, onDiscard }: Props) {
             labelOf={fieldLabel}
             show={(path, value) => fieldWords(path, value, format)}
           />
-          {step === 'category' && <CategoryStep wizard={wizard} onResume={onResume} />}
+          {step === 'category' && <CategoryStep wizard={wizard} line={line} onResume={onResume} />}
           {step === 'details' && kind && <DetailsStep key={scopePath(kind)} wizard={wizard} kind={kind} />}
           {step === 'photos' && <PhotosStep wizard={wizard} />}
           {step === 'price' && (

@@ -20,7 +20,7 @@ import { scopePath } from '@/lib/ads/search-chips';
 import { isUnsent, type Draft } from '@/lib/drafts/draft';
 
 import type { Wizard } from '../business/useAdWizard';
-import { useProposal } from '../business/useProposal';
+import type { Line } from '../business/useProposal';
 import { ProposalCard } from './ProposalCard';
 
 const ICONS = {
@@ -30,7 +30,7 @@ const ICONS = {
   services: 'construct-outline',
 } as const;
 
-type Props = { wizard: Wizard; onResume: (draft: Draft) => void };
+type Props = { wizard: Wizard; line: Line; onResume: (draft: Draft) => void };
 
 function LatestDraft({ onResume }: Pick<Props, 'onResume'>) {
   const { t } = useTranslation('post');
@@ -74,22 +74,13 @@ function CategoryCards({ wizard, onChoose }: { wizard: Wizard; onChoose: (kind: 
   );
 }
 
-export function CategoryStep({ wizard, onResume }: Props) {
+export function CategoryStep({ wizard, line, onResume }: Props) {
   const { t } = useTranslation('post');
-  const { title, category } = wizard.draft.values;
-  const {
-    proposal: answer,
-    intent,
-    chooseIntent,
-    chooseKind,
-    isCurrent,
-    isUnknown,
-    confirm,
-  } = useProposal(wizard);
+  const { category } = wizard.draft.values;
   const [isByHand, setByHand] = useState(false);
   // A slow answer must not move the list from under the seller's finger.
   const [isBrowsing, setBrowsing] = useState(false);
-  const proposal = isBrowsing ? undefined : answer;
+  const proposal = isBrowsing ? undefined : line.proposal;
   const isWanted = wizard.draft.values.intent === 'wanted';
 
   return (
@@ -97,22 +88,22 @@ export function CategoryStep({ wizard, onResume }: Props) {
       <InputBox
         aria-label={t(isWanted ? 'wanted.title' : 'steps.category.title')}
         placeholder={t(isWanted ? 'wanted.example' : 'line.example')}
-        value={title}
+        value={line.text}
         onChangeText={(text) => {
           setBrowsing(false);
-          wizard.type({ title: text });
+          line.type(text);
         }}
-        onSubmitEditing={confirm}
+        onSubmitEditing={line.confirm}
         enterKeyHint="next"
       />
       <Segments
         options={INTENTS.map((value) => ({ value, label: t(`intents.${value}`) }))}
-        value={intent}
-        onChange={chooseIntent}
+        value={line.intent}
+        onChange={line.chooseIntent}
       />
       <Callout message={wizard.errorOf('category')} />
       {!category && !wizard.isKept && <LatestDraft onResume={onResume} />}
-      {proposal && <ProposalCard proposal={proposal} isCurrent={isCurrent} onConfirm={confirm} />}
+      {proposal && <ProposalCard proposal={proposal} line={line} />}
       {proposal && !isByHand ? (
         <TextButton
           label={t('line.byHand')}
@@ -121,8 +112,8 @@ export function CategoryStep({ wizard, onResume }: Props) {
         />
       ) : (
         <Column gap="md" onTouchStart={() => setBrowsing(!proposal)}>
-          <AppText variant="label">{t(isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
-          <CategoryCards wizard={wizard} onChoose={chooseKind} />
+          <AppText variant="label">{t(line.isUnknown ? 'line.unknown' : 'line.orByHand')}</AppText>
+          <CategoryCards wizard={wizard} onChoose={line.chooseKind} />
         </Column>
       )}
     </Column>

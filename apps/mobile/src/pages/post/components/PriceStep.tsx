@@ -12,6 +12,7 @@ import { Field } from '@/components/Field';
 import { useFormat } from '@/hooks/useCity';
 import { hasAmount } from '@/lib/drafts/draft-input';
 
+import { priceLabel } from '../business/field-words';
 import type { Wizard } from '../business/useAdWizard';
 import { useSimilarPrices } from '../business/useBoardHelp';
 import { AttributeInput } from './AttributeInput';
@@ -26,7 +27,6 @@ export function PriceStep({ wizard, live }: { wizard: Wizard; live?: OwnAd }) {
   const values = { ...draft.values, phone: '' };
   // A price that cannot be read yet leaves the rest of the preview standing.
   const ad = read(values, true).ad ?? read({ ...values, price: '' }, true).ad;
-  const deal = ad?.attributes.deal;
   const isWanted = values.intent === 'wanted';
   const similarPrices = useSimilarPrices(ad, draft.ad?.id);
   const thumbUrl = draft.photos[0]?.uploaded?.thumbUrl ?? null;
@@ -47,13 +47,7 @@ export function PriceStep({ wizard, live }: { wizard: Wizard; live?: OwnAd }) {
           name="price"
           optional={isWanted}
           hint={similarPrices}
-          label={t(
-            isWanted
-              ? 'wanted.budget'
-              : deal === 'rent-month' || deal === 'rent-day'
-                ? `fields.${deal}`
-                : 'fields.price',
-          )}
+          label={priceLabel({ intent: values.intent, attributes: ad?.attributes })}
           unit={currencySign}
           inputMode="numeric"
         />

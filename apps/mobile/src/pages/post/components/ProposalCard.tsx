@@ -1,6 +1,4 @@
 import { factsOf } from '@city-guide/contract/board/facts';
-import type { WithAttributes } from '@city-guide/contract/board/scope';
-import type { Intent } from '@city-guide/contract/board/states';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -11,19 +9,17 @@ import { Column, Row } from '@/components/Stacks';
 import { useFormat } from '@/hooks/useCity';
 import { scopePath } from '@/lib/ads/search-chips';
 
-type Props = {
-  proposal: WithAttributes & { intent?: Intent; price?: number };
-  isCurrent: boolean;
-  onConfirm: () => void;
-};
+import { priceLabel } from '../business/field-words';
+import type { Line } from '../business/useProposal';
 
-export function ProposalCard({ proposal, isCurrent, onConfirm }: Props) {
+type Props = { proposal: NonNullable<Line['proposal']>; line: Line };
+
+export function ProposalCard({ proposal, line }: Props) {
   const { t } = useTranslation(['post', 'catalogue']);
   const format = useFormat();
-  const priceLabel = t(proposal.intent === 'wanted' ? 'wanted.budget' : 'fields.price');
   const facts = [
     ...factsOf(proposal, format),
-    ...(proposal.price ? [{ label: priceLabel, text: format.money(proposal.price) }] : []),
+    ...(proposal.price ? [{ label: priceLabel(proposal), text: format.money(proposal.price) }] : []),
   ];
   return (
     <Card>
@@ -44,7 +40,7 @@ export function ProposalCard({ proposal, isCurrent, onConfirm }: Props) {
           </AppText>
         </Row>
       ))}
-      <ActionButton label={t('line.confirm')} disabled={!isCurrent} onPress={onConfirm} />
+      <ActionButton label={t('line.confirm')} disabled={!line.isCurrent} onPress={line.confirm} />
     </Card>
   );
 }
