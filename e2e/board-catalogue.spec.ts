@@ -134,6 +134,16 @@ test('a business card with a price drop is as tall as a private one', async ({ p
   expect(business?.height).toBe(other?.height);
 });
 
+test('at twice the size, a card’s price stays clear of its heart', async ({ page, client, member }) => {
+  await publish(client, member, truck({ title: 'Dear lorry', price: 131500 }));
+  await page.setViewportSize({ width: 195, height: 422 });
+  await page.goto(`/sellers/${member.id}`);
+  const price = await cards(page).getByText('€131,500').boundingBox();
+  const heart = await cards(page).locator('> :last-child').boundingBox();
+  expect(price!.height).toBeLessThan(30);
+  expect(price!.x + price!.width).toBeLessThanOrEqual(heart!.x);
+});
+
 test('a slow proposal leaves the list alone once the seller has touched it', async ({ page, member: _ }) => {
   const held = [];
   await page.route('**/ads/proposal*', (route) => held.push(route));

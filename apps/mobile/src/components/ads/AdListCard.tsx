@@ -24,30 +24,32 @@ type Summary = WithAttributes &
     publishedAt: string | number;
   };
 
+/** The narrowest screen, in points of normal text, on which a price fits beside the photo. */
+const LEAST_FOR_A_ROW = 240;
+
 /** The inside of a list card, which the form's preview shows too. */
 export function AdSummary({ ad }: { ad: Summary }) {
   const { t } = useTranslation(['ad', 'posts', 'catalogue']);
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const price = usePriceText(ad);
   const facts = keyFactsOf(ad, format);
   const { district, sellerType } = ad.attributes;
   const business = sellerType === 'business' && t('business');
   // Larger text does not fit on the photo.
   const isOnPhoto = fontScale <= 1;
+  const isStacked = width / fontScale < LEAST_FOR_A_ROW;
   const origin = [!isOnPhoto && business, district, format.recent(ad.publishedAt)];
   const ended = ad.status !== 'active';
   const drop = ad.previousPrice ? format.money(ad.previousPrice - (ad.price ?? 0)) : undefined;
 
   return (
-    <Row gap="md" style={look.summary}>
-      <Picture url={ad.thumbUrl} style={[look.photo, ended && look.ended]} />
-      {business && isOnPhoto && (
-        <View style={look.onPhoto}>
-          <Badge label={business} />
-        </View>
-      )}
-      <Column grow style={look.texts}>
+    <Row gap="md" style={[look.summary, isStacked && look.stacked]}>
+      <View style={[look.photo, isStacked ? look.below : look.beside]}>
+        <Picture url={ad.thumbUrl} style={[StyleSheet.absoluteFill, ended && look.ended]} />
+        {business && isOnPhoto && <Badge label={business} />}
+      </View>
+      <Column grow={!isStacked} style={look.texts}>
         <Row wrap style={look.priceLine}>
           <AppText variant="price" style={look.price}>
             {price}
@@ -96,8 +98,11 @@ export function AdListCard({ ad, hearts, onOpen }: { ad: AdCard; hearts: Hearts;
 
 const look = StyleSheet.create({
   summary: { alignItems: 'stretch' },
-  photo: { width: '36%', maxWidth: 168, minHeight: 104 },
-  onPhoto: { position: 'absolute', left: 6, bottom: 6 },
+  // The price stays on top, beside the heart.
+  stacked: { flexDirection: 'column-reverse', padding: space.xs },
+  photo: { justifyContent: 'flex-end', padding: 6 },
+  beside: { width: '36%', maxWidth: 168, minHeight: 104 },
+  below: { height: 160 },
   ended: { opacity: 0.5 },
   texts: { gap: 2, paddingVertical: space.xs, paddingRight: space.xs },
   priceLine: { rowGap: 0, columnGap: 6, paddingRight: TOUCH_TARGET - space.md },
