@@ -19,6 +19,11 @@ test('takes the answer to a later request as the end of the outage, whatever the
   expect(after(lost, asked('new'), answered('new'))).toMatchObject({ isDown: false, recoveries: 1 });
 });
 
+test('does not take a failure that the server sent as a reason to try everything again at once', () => {
+  const failed = read.rejected(null, 'second', undefined, { status: 503, fields: [] });
+  expect(after(asked('first'), asked('second'), unanswered('first'), failed).recoveries).toBe(0);
+});
+
 test('goes offline when a read gets no answer, unless a later request has had one', () => {
   expect(after(asked('old'), asked('new'), answered('old'), unanswered('new')).isDown).toBe(true);
   expect(after(asked('old'), asked('new'), answered('new'), unanswered('old')).isDown).toBe(false);

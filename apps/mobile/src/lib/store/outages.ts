@@ -18,11 +18,12 @@ const initialState = {
 
 type Outages = typeof initialState;
 
-function noteAnswer(state: Outages, requestId: string) {
+function noteAnswer(state: Outages, requestId: string, isSuccess: boolean) {
   const position = state.telling.indexOf(requestId);
   if (position < 0) return;
   state.telling.splice(0, position + 1);
-  if (state.isDown) state.recoveries++;
+  // Were a failure to count, it and an unanswered read would set each other off without a pause.
+  if (state.isDown && isSuccess) state.recoveries++;
   state.isDown = false;
 }
 
@@ -48,9 +49,9 @@ export const outagesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addMatcher(isPending, (state, { meta }) => void state.telling.push(meta.requestId))
-      .addMatcher(isFulfilled, (state, { meta }) => noteAnswer(state, meta.requestId))
+      .addMatcher(isFulfilled, (state, { meta }) => noteAnswer(state, meta.requestId, true))
       .addMatcher(isRejected, (state, { type, payload, meta: { requestId, rejectedWithValue } }) => {
-        if (rejectedWithValue && toFailure(payload).status > 0) noteAnswer(state, requestId);
+        if (rejectedWithValue && toFailure(payload).status > 0) noteAnswer(state, requestId, false);
         else noteSilence(state, requestId, rejectedWithValue && type.includes('executeQuery'));
       }),
 });
