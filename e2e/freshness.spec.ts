@@ -117,6 +117,20 @@ test('a page that fails is retried alone, and on reconnecting the whole list is 
   await scrollTo(page, card(page, 'Crate carrier 30'));
 });
 
+test('a page refused in a flood of requests leaves the list in place, and comes by itself', async ({
+  page,
+}) => {
+  await page.goto('/classifieds?q=crate');
+  await page.route('**/api/v1/ads?*cursor=*', (route) =>
+    route.fulfill({ status: 429, headers: { 'retry-after': '1' }, json: { code: 'rate-limit' } }),
+  );
+  await scrollTo(page, button(page, 'Retry'));
+  await expect(card(page, 'Crate carrier 41')).toBeInViewport();
+  await expect(shown(page, OFFLINE)).toHaveCount(0);
+  await page.unrouteAll();
+  await scrollTo(page, card(page, 'Crate carrier 30'));
+});
+
 test('an unsent edit waits offline, says that it is kept, and opens on reconnecting', async ({
   page,
   client,

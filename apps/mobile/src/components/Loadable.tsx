@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFreshness, type QueryResult } from '@/hooks/useFreshness';
-import { isOutage, isWorthRetrying, toFailure, type Failure } from '@/lib/failure';
+import { isRefusal, isWorthRetrying, toFailure, type Failure } from '@/lib/failure';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-/** An outage keeps saved data on screen, and a refusal hides it. */
 export const shownData = <Data,>({ error, currentData }: QueryResult<Data>) =>
-  error && !isOutage(error) ? undefined : currentData;
+  isRefusal(error) ? undefined : currentData;
 
 /** A query's data, kept fresh while its screen is in front. */
 export function useShownData<Data>(query: QueryResult<Data>, maxAgeMs?: number) {

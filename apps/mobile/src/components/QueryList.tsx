@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { QueryResult } from '@/hooks/useFreshness';
+import { retryFailed, type QueryResult } from '@/hooks/useFreshness';
 import { useReadingPlace } from '@/hooks/useReadingPlace';
 import { palette, space } from '@/theme';
 
@@ -35,10 +35,9 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
   const data = shownData(query);
   const [refreshing, setRefreshing] = useState(false);
   const latest = data === undefined ? [] : items(data);
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage?.();
   // After a failure the retries are paced, and the list does not add its own.
-  const loadMoreUnasked = query.error ? undefined : loadMore;
-  const { list, rows, notePlace } = useReadingPlace(query, latest, loadMoreUnasked);
+  const loadMore = () => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage?.();
+  const { list, rows, notePlace } = useReadingPlace(query, latest, loadMore);
 
   async function refresh() {
     setRefreshing(true);
@@ -49,7 +48,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
 
   const more =
     query.error && !query.isFetching ? (
-      <ActionButton small kind="secondary" label={t('retry')} onPress={loadMore} />
+      <ActionButton small kind="secondary" label={t('retry')} onPress={() => retryFailed(query)} />
     ) : (
       <ActivityIndicator aria-label={t('loadingMore')} color={palette.link} />
     );
@@ -73,7 +72,7 @@ export function QueryList<Data, Item extends { id: string | number }>(props: Pro
           data !== undefined && query.hasNextPage ? <View style={look.cell}>{more}</View> : null
         }
         onScroll={notePlace}
-        onEndReached={loadMoreUnasked}
+        onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         refreshing={refreshing}
         onRefresh={query.isUninitialized ? undefined : refresh}

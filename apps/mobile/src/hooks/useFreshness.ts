@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { createBackoff, USUAL_MAX_AGE_MS } from '@/lib/api/freshness';
-import { isOutage } from '@/lib/failure';
+import { isOutage, isWorthRetrying } from '@/lib/failure';
 import { useAppDispatch, useAppSelector } from '@/lib/store';
 import { outageBegan, outageEnded } from '@/lib/store/outages';
 
@@ -21,6 +21,10 @@ export type QueryResult<Data> = {
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => unknown;
 };
+
+/** Asks again for what failed: a further page alone, or else the whole. */
+export const retryFailed = (query: QueryResult<unknown>) =>
+  query.isFetchNextPageError ? query.fetchNextPage?.() : query.refetch();
 
 type Options = {
   visible: boolean;
@@ -44,17 +48,15 @@ export function useFreshness(
   const isDown = useAppSelector((state) => active && state.outages.isDown);
   const recoveries = useAppSelector((state) => (active ? state.outages.recoveries : 0));
   const [backoff] = useState(createBackoff);
-  const unanswered = (active && isOutage(query.error)) || (isDown && isProbe);
-  const showsSavedData = (unanswered || isDown) && query.currentData !== undefined;
+  const needsRetry = (active && isWorthRetrying(query.error)) || (isDown && isProbe);
+  const showsSavedData = (isDown || (active && isOutage(query.error))) && query.currentData !== undefined;
   const { isFetching, startedTimeStamp, fulfilledTimeStamp: fetchedAt = 0 } = query;
 
   const refreshIfStale = useEffectEvent(() => {
     const stale = fetchedAt < Math.max(signedInAt, Date.now() - maxAgeMs);
-    if (!isFetching && (stale || unanswered)) query.refetch();
+    if (!isFetching && (stale || needsRetry)) query.refetch();
   });
-  const retry = useEffectEvent(() =>
-    query.isFetchNextPageError ? query.fetchNextPage?.() : query.refetch(),
-  );
+  const retry = useEffectEvent(() => retryFailed(query));
 
   // Other arguments may bring an old entry on screen, and `fetchedAt` is the only sign of that.
   useEffect(() => {
@@ -73,8 +75,8 @@ export function useFreshness(
 
   // A try may fail before it is ever drawn as running, and then only its start time tells of it.
   useEffect(() => {
-    if (unanswered && !isFetching) return backoff.schedule(retry);
-  }, [unanswered, isFetching, startedTimeStamp, backoff]);
+    if (needsRetry && !isFetching) return backoff.schedule(retry);
+  }, [needsRetry, isFetching, startedTimeStamp, backoff]);
 
   useEffect(() => {
     if (!showsSavedData) return;

@@ -44,7 +44,7 @@ export const goneFailure = (): Failure => ({
   fields: [],
 });
 
-/** An outage may pass, so saved data stays on screen. A refusal is the server's answer. */
+/** No answer came, or the server is at fault. A write may have arrived all the same. */
 export function isOutage(error: unknown) {
   if (!error) return false;
   const { status } = toFailure(error);
@@ -52,4 +52,7 @@ export function isOutage(error: unknown) {
 }
 
 /** Whether the same request may succeed in a moment: after an outage, or a flood of requests. */
-export const isWorthRetrying = (failure: Failure) => isOutage(failure) || failure.isBrief === true;
+export const isWorthRetrying = (error: unknown) => isOutage(error) || toFailure(error).isBrief === true;
+
+/** Whether a read was refused for good. Its saved data is then hidden, which a passing failure leaves on screen. */
+export const isRefusal = (error: unknown) => Boolean(error) && !isWorthRetrying(error);

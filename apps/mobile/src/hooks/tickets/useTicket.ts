@@ -2,7 +2,7 @@ import { SECOND } from '@city-guide/contract/common/durations';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 
-import { isOutage } from '@/lib/failure';
+import { isRefusal } from '@/lib/failure';
 import { store } from '@/lib/store';
 import { keptValue, useKept } from '@/lib/store/kept-value';
 import { saveOwnTickets, ticketsApi } from '@/lib/tickets/tickets.service';
@@ -39,8 +39,7 @@ export const watchTicket = watchedTicket.set;
 /** Follows the latest order on every screen and after a restart, and saves its outcome for reading offline. */
 export function useTicketWatch() {
   const { currentData: ticket, isFetching, error } = useTicket(useKept(watchedTicket));
-  const isRefused = error !== undefined && !isOutage(error);
-  const isOver = (ticket?.isWatched === false || isRefused) && !isFetching;
+  const isOver = (ticket?.isWatched === false || isRefusal(error)) && !isFetching;
   useEffect(() => {
     if (!isOver) return;
     watchedTicket.set(undefined);

@@ -1,7 +1,7 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, type PersistedState } from 'redux-persist';
 
-import { isOutage } from '../failure';
+import { isRefusal } from '../failure';
 import { storedSchema } from './stored';
 
 type Entry = { data?: unknown; error?: unknown; fulfilledTimeStamp?: number; status: QueryStatus };
@@ -32,7 +32,7 @@ export function entriesWorthSaving(entries: Entries): Entries {
   const saved: Entries = {};
   let room = MOST_CHARACTERS;
   for (const [key, entry] of newestFirst) {
-    if (entry?.data === undefined || (entry.error && !isOutage(entry.error))) continue;
+    if (entry?.data === undefined || isRefusal(entry.error)) continue;
     const settled = {
       ...entry,
       data: firstPages(entry.data),

@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect } from 'react';
 import { useShownData } from '@/components/Loadable';
 import { adsApi } from '@/lib/ads/ads.service';
 import { pageItems } from '@/lib/api/paging';
-import { isOutage } from '@/lib/failure';
+import { isRefusal } from '@/lib/failure';
 import { useAppSelector, type AppState } from '@/lib/store';
 
 import { useSimilarAdsQuery } from '../services/ad.service';
@@ -27,7 +27,7 @@ export function useAd() {
   }, [drawn, refetch, id]);
 
   const ad = useShownData(query);
-  const isAwaited = !ad && (!query.error || isOutage(query.error));
+  const isAwaited = !ad && !isRefusal(query.error);
   // On a slow or absent connection, what the list knew of the ad shows at once.
   const listed = useAppSelector((state) => (isAwaited ? findListed(state, id) : undefined));
   return { query, ad, drawn, outline: ad ?? listed };
