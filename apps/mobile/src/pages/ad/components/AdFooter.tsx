@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -38,7 +39,7 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
 
   return (
     <>
-      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+      <Column style={look.price}>
         <AppText variant={price.length > 10 ? 'price' : 'display'}>{price}</AppText>
         {terms.length > 0 && (
           <AppText variant="caption" ink="muted">
@@ -61,18 +62,18 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
         />
       )}
       {!isOwn && phone && (
-        <Row style={{ maxWidth: '100%' }}>
+        <Row style={look.contact}>
           <IconButton
             icon="chatbubble-outline"
             label={t(isWanted ? 'textBuyer' : 'text')}
             onPress={text}
-            style={{ width: 52, height: 52 }}
+            style={look.text}
           />
           <ActionButton
             icon="call-outline"
             label={t(isWanted ? 'callBuyer' : 'call')}
             onPress={() => setDialling(true)}
-            style={{ flexShrink: 1 }}
+            style={look.call}
           />
         </Row>
       )}
@@ -89,3 +90,11 @@ export function AdFooter({ ad }: { ad: AdOutline }) {
     </>
   );
 }
+
+const look = StyleSheet.create({
+  // The price takes the spare room of a shared line. Under a long price, the buttons fill their own.
+  price: { flexGrow: 1000, flexShrink: 1 },
+  contact: { flexGrow: 1, maxWidth: '100%' },
+  text: { width: 52, height: 52 },
+  call: { flexGrow: 1, flexShrink: 1 },
+});
