@@ -18,6 +18,7 @@ import { keptSlice } from './kept';
 import { outagesSlice } from './outages';
 import { CACHE_VERSION, capCache, openCache } from './saved-cache';
 import { storedSchema } from './stored';
+import { withdrawalsSlice } from './withdrawals';
 
 const sessionEffects = createListenerMiddleware();
 
@@ -44,6 +45,7 @@ const openKept = async (stored: PersistedState) =>
 const reducer = combineReducers({
   session: sessionSlice.reducer,
   outages: outagesSlice.reducer,
+  withdrawnAt: withdrawalsSlice.reducer,
   kept: persistReducer({ ...onDevice, key: 'kept', version: 1, migrate: openKept }, keptSlice.reducer),
   backend: persistReducer(
     {
