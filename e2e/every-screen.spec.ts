@@ -77,6 +77,20 @@ test('a screen that was never opened still opens once the network has gone', asy
   await expect(shown(page, 'Couldn’t load this')).toBeVisible();
 });
 
+for (const part of ['emergency', 'all'])
+  test(`the app’s code is still fetched early after its part “${part}” was dropped`, async ({
+    page,
+    member: _,
+  }) => {
+    await page.route(new RegExp(`/${part}-\\w+\\.js`), (route) => route.abort(), { times: 1 });
+    const last = page.waitForResponse(/\/weather-\w+\.js/, { timeout: 60_000 });
+    await page.goto('/classifieds');
+    await (await last).finished();
+    await page.context().setOffline(true);
+    await button(page, 'Post an ad').click();
+    await expect(shown(page, 'Step 1 of 4')).toBeVisible();
+  });
+
 test('the web entry is under 650 kB gzipped', () => {
   expect(webEntryBytes()).toBeLessThan(650_000);
 });

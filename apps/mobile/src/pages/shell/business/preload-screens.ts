@@ -1,2 +1,2 @@
 /** A phone has every screen in its one bundle. */
-export async function preloadScreens() {}
+export function preloadScreens() {}

@@ -17,7 +17,7 @@ export function BackgroundWork() {
   useCityRefresh();
   useTextsRefresh();
   useEmergencyRefresh();
-  useEffect(() => void preloadScreens().catch(() => {}), []);
+  useEffect(() => preloadScreens(), []);
   useMemberRefresh();
   useNoticeDelivery();
   useTicketWatch();
