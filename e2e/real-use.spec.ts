@@ -165,3 +165,22 @@ test('deleting the account empties the search box', async ({ page, member: _ }) 
   await page.getByRole('tab', { name: 'Classifieds' }).click();
   await expect(page.getByRole('searchbox')).toHaveValue('');
 });
+
+test('a photo offers Retry only while another try can help', async ({ page, member: _ }) => {
+  const refuseWith = (status, detail, headers = {}) =>
+    page.route('**/api/v1/photos', (route) => route.fulfill({ status, headers, json: { detail } }));
+  await refuseWith(429, 'Too many photos are being uploaded.', { 'retry-after': '1' });
+  await page.goto('/post');
+  await describeTruck(page);
+  await button(page, 'Next: photos').click();
+  await addPhotos(page, [await photoFile('red')]);
+  await expect(button(page, 'Retry photo 1')).toBeVisible();
+
+  await refuseWith(429, 'That was the last photo for today.');
+  await button(page, 'Retry photo 1').click();
+  await expect(shown(page, 'That was the last photo for today.')).toBeVisible();
+  await expect(shown(page, /^Not uploaded$/)).toBeVisible();
+  await expect(button(page, 'Retry photo 1')).toHaveCount(0);
+  await button(page, 'Remove photo 1').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'last photo' })).toHaveCount(0);
+});

@@ -8,6 +8,8 @@ export class Problem extends Error {
   instance?: string;
   /** Further members of the reply's body. */
   extensions?: object;
+  /** For a refusal that passes within moments. */
+  retryAfterSeconds?: number;
 
   constructor(
     readonly status: number,

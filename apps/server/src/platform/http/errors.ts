@@ -52,6 +52,7 @@ export function sendProblem(failure: Failure, request: FastifyRequest, reply: Fa
   if (problem.status >= 500)
     request.log.error({ err: failure }, `${request.method} ${request.routeOptions.url} failed`);
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  if (problem.retryAfterSeconds) reply.header('retry-after', problem.retryAfterSeconds);
   return reply
     .code(problem.status)
     .type('application/problem+json')

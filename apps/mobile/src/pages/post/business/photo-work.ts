@@ -4,22 +4,28 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 
 import { photoShelf } from '@/lib/drafts/photo-shelf';
 import { notePickingFor, takeStrandedPhotos } from '@/lib/drafts/stranded-photos';
-import { toFailure } from '@/lib/failure';
+import { isRefusal, toFailure } from '@/lib/failure';
 import { i18n } from '@/lib/i18n';
 import { offerUndo } from '@/lib/member/undo';
 import { send } from '@/lib/store/send';
 
 import { pickPhotos, shrinkPhoto } from '../services/photo-picker.service';
 import { uploadPhoto } from '../services/post.service';
-import type { PhotoSource, Transfer } from '../types/post.types';
+import type { PhotoSource, Transfer, UploadFailure } from '../types/post.types';
 import type { PostingStore } from './posting-store';
 
 const t = i18n.getFixedT(null, 'post', 'photos');
 
+function uploadFailure(error: unknown): UploadFailure {
+  const { message, status } = toFailure(error);
+  // After a 401, another try asks to sign in.
+  return { message, isFinal: isRefusal(error) && status !== 401 };
+}
+
 /** Picks, shrinks and uploads a form's photos, each with its own progress and retry. */
 export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
   // Each resolves to why it failed, or to nothing. None rejects.
-  const running = new Map<string, Promise<string | undefined>>();
+  const running = new Map<string, Promise<UploadFailure | undefined>>();
   const photos = () => getState().draft.photos;
   const report = (key: string, transfer: Transfer) => dispatch({ type: 'transferred', key, transfer });
   const note = (notice?: string, unreadable?: string) =>
@@ -28,12 +34,12 @@ export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
   async function transmit(key: string) {
     const file = await photoShelf.formPart(key).catch(() => undefined);
     // Photos wait their turn to be shrunk, and meanwhile somebody else may have signed in.
-    if (!file || !current()) return t('lost');
+    if (!file || !current()) return { message: t('lost'), isFinal: true };
     const { data: uploaded, error } = await send(uploadPhoto, {
       file,
       onProgress: (progress) => report(key, { progress }),
     });
-    if (!uploaded) return toFailure(error).message;
+    if (!uploaded) return uploadFailure(error);
     dispatch({ type: 'photoStored', photo: { key, uploaded } });
   }
 
@@ -52,7 +58,7 @@ export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
 
   function dropUnreadable(key: string) {
     note(t('unreadable'), key);
-    return t('unreadable');
+    return { message: t('unreadable'), isFinal: true };
   }
 
   const roomLeft = () => PHOTO_LIMITS.perAd - photos().length;
@@ -93,7 +99,7 @@ export function createPhotoWork({ dispatch, getState, current }: PostingStore) {
       take(stranded);
     }
     const waiting = photos().filter((photo) => !photo.uploaded);
-    return (await Promise.all(waiting.map(({ key }) => upload(key)))).find(Boolean);
+    return (await Promise.all(waiting.map(({ key }) => upload(key)))).find(Boolean)?.message;
   }
 
   function remove(key: string) {

@@ -27,7 +27,15 @@ export function PhotoTile({ photo, index, wizard }: { photo: DraftPhoto; index: 
     <>
       <View style={look.frame}>
         <Picture url={address} label={t('common:gallery.photo', { position, total })} style={look.photo} />
-        {!photo.uploaded && failure && (
+        {!photo.uploaded && failure?.isFinal && (
+          <View style={[StyleSheet.absoluteFill, look.failed]}>
+            <Icon name="alert-circle-outline" ink="danger" />
+            <AppText variant="label" ink="danger" centered>
+              {t('photos.notUploaded')}
+            </AppText>
+          </View>
+        )}
+        {!photo.uploaded && failure && !failure.isFinal && (
           <Tappable
             aria-label={t('photos.retry', { position })}
             onPress={() => retry(photo.key)}

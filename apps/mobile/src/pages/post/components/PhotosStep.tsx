@@ -30,7 +30,7 @@ export function PhotosStep({ wizard }: { wizard: Wizard }) {
   const { photos } = wizard.draft;
   const side = Math.floor((width - space.sm * (COLUMNS - 1)) / COLUMNS);
   const failure = photos
-    .map(({ key, uploaded }) => !uploaded && wizard.transfers[key]?.failure)
+    .map(({ key, uploaded }) => !uploaded && wizard.transfers[key]?.failure?.message)
     .find(Boolean);
 
   function drop(from: number, x: number, y: number) {

@@ -5,7 +5,10 @@ import type { FieldChange } from '@/lib/forms/edit';
 
 export type PhotoSource = 'library' | 'camera';
 
-export type Transfer = { progress: number; failure?: string };
+/** Why a photo did not upload. It is final if the same file would be refused again. */
+export type UploadFailure = { message: string; isFinal: boolean };
+
+export type Transfer = { progress: number; failure?: UploadFailure };
 
 /** What the route asks for: a kept draft by its key, an ad to edit or to copy by its id, or nothing. */
 export type PostTarget = { draft?: string; edit?: string; copy?: string };

@@ -127,9 +127,11 @@ describe('an unfinished upload', () => {
     const members = await fourMembers();
     const answers = [];
     for (let n = 0; n < UPLOAD_PLACES.all; n++)
-      (await begin(members[n % 4])).on('response', ({ statusCode }) => answers.push(statusCode));
+      (await begin(members[n % 4])).on('response', ({ statusCode, headers }) =>
+        answers.push([statusCode, headers['retry-after']]),
+      );
     while (answers.length === 0) expect(await board.photo(token)).toHaveProperty('id');
-    expect(answers).toEqual([429]);
+    expect(answers).toEqual([[429, '1']]);
   });
 });
 

@@ -14,7 +14,8 @@ import { storePhoto } from './upload';
 import { createUploadPlaces } from './upload-places';
 import { isValidPass, isWithheld } from './withholding';
 
-const busy = () => new Problem(429, 'rate-limit', say('refusals:photo.busy'));
+const busy = () =>
+  Object.assign(new Problem(429, 'rate-limit', say('refusals:photo.busy')), { retryAfterSeconds: 1 });
 
 export const photoUploadRoute: Routes = async (api, context) => {
   await api.register(multipart, {

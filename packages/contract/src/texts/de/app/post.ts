@@ -100,6 +100,7 @@ export const post = {
     removed: 'Foto entfernt',
     cover: 'Titelbild',
     uploading: 'Foto {{position}} wird hochgeladen',
+    notUploaded: 'Nicht hochgeladen',
     retry: 'Foto {{position}} erneut hochladen',
     remove: 'Foto {{position}} entfernen',
     earlier: 'Foto {{position}} nach vorn',

@@ -88,6 +88,7 @@ export const post = {
     removed: 'Photo removed',
     cover: 'Cover',
     uploading: 'Uploading photo {{position}}',
+    notUploaded: 'Not uploaded',
     retry: 'Retry photo {{position}}',
     remove: 'Remove photo {{position}}',
     earlier: 'Move photo {{position}} earlier',
