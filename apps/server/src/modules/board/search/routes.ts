@@ -5,7 +5,7 @@ import { viewBoard } from './live/board-view';
 import { countsOf } from './finding/counts';
 import { pageOf } from './finding/page';
 import { propose } from './proposal/propose';
-import { rewrite, type Need } from './reader/read-query';
+import { rewrite, type Need } from './reader/reading';
 import { select, type Selection } from './finding/selection';
 import { suggest } from './finding/suggestions';
 

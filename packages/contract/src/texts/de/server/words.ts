@@ -1,3 +1,5 @@
+import { titles } from './title-words';
+
 export const words = {
   fillers: `der, die, das, den, dem, des, ein, eine, einen, einem, einer, und, oder, bzw, in, im, am, an, auf, aus, bei, mit,
     von, vom, zu, zum, zur, für, als, aber, auch, nur, sehr, ist, hat, inkl, inklusive, mein, meine, meinen, nahe, nähe,
@@ -292,104 +294,5 @@ export const words = {
     exotisch, synthetisch, pneumatisch, realistisch, minimalistisch, hundert, Spieler, Beispiel, Verkleidung, Bekleidung,
     Kleidung, Datenbank, ergreifen, zugreifen, Mitteilung, Tiergarten, Kindergarten`,
 
-  titles: {
-    wanted: 'gesucht, kaufe, Ankauf',
-    notWanted: 'nicht gesucht, nicht mehr gesucht, sehr gesucht, selten und gesucht, suchen Sie, Sie suchen',
-    seeks: 'suche, suchen, sucht',
-    takers: `Mitbewohner, Mitbewohnerin, Mitbewohnerinnen, Mitbewohnende, Mieter, Mieterin, Mieterinnen, Nachmieter,
-      Nachmieterin, Nachmieterinnen, Untermieter, Untermieterin, Zwischenmieter, Zwischenmieterin, Pächter, Nachpächter,
-      Käufer, Käuferin, Abnehmer, Besitzer, Besitzerin, Schüler, Nachhilfeschüler, Kunden, Aufträge, Zuhause,
-      Heimwerker, Bastler`,
-    prepositions: 'für, als, von, mit',
-    price: {
-      intros: 'für, um, Preis, nur, Budget, maximal, Kaufpreis',
-      openers: 'jetzt',
-      limits: 'ab, bis, bis zu, unter, über, ca, und, oder, plus, zzgl, +',
-      others: `NP, Neupreis, UVP, OP, statt, war, ehemals, vorher, gekauft, bezahlt, gekostet, Wert, investiert, Rabatt,
-        Gutschein, Guthaben, Kaution, Nebenkosten, NK, Warmmiete, warm, Hausgeld, Provision, Ablöse, Abstand, Steuer, Versand,
-        Lieferung, Transport, Versicherung, Stellplatz, Mieteinnahmen, vermietet, Belohnung, Finderlohn, je, à, pro Stück,
-        Stückpreis, pro Person, pro kg, pro m², pro qm, pro Stunde, pro Tag, pro Woche, pro Jahr, wöchentlich, jährlich, Rate,
-        Anzahlung, netto`,
-      firm: 'FP, Festpreis, bar',
-      negotiable: 'VB, VHB, verhandelbar, Verhandlungsbasis',
-      monthly: 'kalt, Miete, Kaltmiete, monatlich, mtl, im Monat, pro Monat, Monat',
-    },
-    things: {
-      electronics: {
-        phones: 'Handy, iPhone, Smartphone, Samsung Galaxy, Google Pixel, Xiaomi, Huawei, Nokia, Telefon',
-        computers: `Laptop, Notebook, MacBook, ThinkPad, iMac, PC, Computer, iPad, Tablet, Monitor, Drucker, Router,
-          Grafikkarte, Tastatur`,
-        'tv-audio':
-          'Fernseher, TV, Soundbar, Lautsprecher, Kopfhörer, AirPods, Verstärker, Plattenspieler, Beamer',
-        'photo-video': 'Kamera, Objektiv, GoPro, Drohne, Stativ, Nikon, Canon EOS',
-        gaming: 'PlayStation, PS4, PS5, Xbox, Nintendo, Spielkonsole',
-      },
-      home: {
-        furniture: `Sofa, Couch, Ecksofa, Schlafsofa, Sessel, Stuhl, Bürostuhl, Tisch, Esstisch, Couchtisch,
-          Schreibtisch, Bett, Doppelbett, Matratze, Schrank, Kleiderschrank, Kommode, Regal, Sideboard,
-          Hocker, Vitrine`,
-        appliances: `Kühlschrank, Gefrierschrank, Waschmaschine, Trockner, Spülmaschine, Geschirrspüler, Herd, Backofen,
-          Mikrowelle, Staubsauger, Wasserkocher, Kaffeemaschine`,
-        kitchenware: 'Topf, Pfanne, Besteck, Geschirr, Teller, Tasse',
-        decor: 'Teppich, Vorhang, Gardine, Kissen, Vase, Bilderrahmen',
-        lighting: 'Lampe, Stehlampe, Leuchte, Kronleuchter',
-        gardening: 'Rasenmäher, Heckenschere, Grill, Gewächshaus, Sonnenschirm, Pflanze',
-      },
-      clothing: {
-        womenswear: 'Kleid, Abendkleid, Brautkleid, Bluse, Leggings',
-        footwear: 'Schuhe, Stiefel, Turnschuhe, Sneaker, Sandalen, Pumps',
-        accessories: 'Handtasche, Geldbörse, Schal, Sonnenbrille, Mütze',
-        'jewellery-watches': 'Halskette, Armband, Ohrringe, Armbanduhr',
-        any: 'Jacke, Winterjacke, Mantel, Jeans, Hose, Hemd, Shirt, Pullover, Anzug',
-      },
-      kids: {
-        toys: 'Spielzeug, Lego, Playmobil, Puppe, Barbie, Kuscheltier, Puzzle',
-        'prams-seats': 'Kinderwagen, Buggy, Kindersitz, Babyschale',
-        nursery: 'Babybett, Gitterbett, Hochstuhl, Wickelkommode, Babyphone',
-      },
-      sports: {
-        bicycles: `Fahrrad, Damenfahrrad, Herrenfahrrad, Kinderfahrrad, Damenrad, Herrenrad, Rennrad, Mountainbike,
-          E-Bike, Pedelec`,
-        fitness: 'Laufband, Hanteln, Heimtrainer, Crosstrainer, Rudergerät, Hantelbank',
-        camping: 'Zelt, Schlafsack, Angelrute',
-        'winter-sports': 'Ski, Skischuhe, Snowboard, Schlittschuhe, Schlitten',
-        'water-sports': 'Kajak, Kanu, Surfbrett, Neoprenanzug',
-        'ball-sports': 'Golfschläger, Tennisschläger, Fußball, Basketball',
-      },
-      'vehicle-parts': {
-        'tyres-wheels': 'Reifen, Winterreifen, Sommerreifen, Felgen, Alufelgen, Kompletträder',
-        mechanical: 'Getriebe, Kupplung, Turbolader, Auspuff, Bremsscheiben, Stoßdämpfer',
-        bodywork: 'Stoßstange, Motorhaube, Kotflügel, Heckklappe, Außenspiegel',
-        electrics: 'Scheinwerfer, Rückleuchte, Lichtmaschine, Anlasser, Autobatterie',
-        accessories: 'Dachträger, Dachbox, Fußmatten, Sitzbezüge',
-      },
-      'books-music': {
-        books: 'Buch, Roman, Taschenbuch, Lehrbuch, Comics',
-        recordings: 'Schallplatte, Vinyl, Blu-ray',
-        instruments: 'Gitarre, Klavier, Geige, Schlagzeug, Saxophon, Keyboard, Flöte',
-      },
-      pets: {
-        any: 'Welpe, Hund, Katze, Kätzchen, Kaninchen, Hamster, Aquarium, Kratzbaum, Käfig',
-      },
-      antiques: {
-        any: 'antik, Münzen, Briefmarken, Orden, Gemälde, Ansichtskarten',
-      },
-      'health-beauty': {
-        any: 'Parfum, Schminke, Föhn, Glätteisen, Rasierer, Rollstuhl, Rollator',
-      },
-      tools: {
-        any: `Bohrmaschine, Akkuschrauber, Säge, Kettensäge, Winkelschleifer, Schweißgerät, Leiter, Gerüst,
-          Fliesen, Ziegel`,
-      },
-      'farm-business': {
-        any: 'Heu, Stroh, Pflug, Rinder, Schafe, Hühner, Paletten, Registrierkasse',
-      },
-      repair: {
-        any: 'Klempner, Elektriker, Tischler, Maler, Dachdecker, Schlüsseldienst',
-      },
-      beauty: {
-        any: 'Friseur, Maniküre, Fußpflege, Massage',
-      },
-    },
-  },
+  titles,
 };

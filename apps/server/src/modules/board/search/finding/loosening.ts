@@ -1,6 +1,6 @@
 import { filtersToQuery, type AdFilters } from '@city-guide/contract/board/filters';
 import type { WiderSearch } from '@city-guide/contract/board/finding';
-import { rewrite } from '../reader/read-query';
+import { rewrite } from '../reader/reading';
 import { select, type Selection } from './selection';
 
 /** A query with more words and filters than this is not mended by dropping one. */

@@ -3,8 +3,9 @@ import type { BoardView } from '../live/board-view';
 import type { AdSet } from '../memory/ad-set';
 import { firstOf } from '../memory/ranking';
 import { withConnectives } from '../reader/connectives';
-import type { Criterion } from '../reader/criteria';
-import { A_VEHICLE, metByAll, readQuery, rewrite, type Need, type Reading } from '../reader/read-query';
+import { A_VEHICLE, type Criterion } from '../reader/criteria';
+import { readQuery } from '../reader/read-query';
+import { metByAll, rewrite, type Need, type Reading } from '../reader/reading';
 import { guessesFor, namesMisspeltAs } from './typos';
 
 const MAX_TYPOS = 3;

@@ -4,7 +4,7 @@ import type { Group } from '../memory/ad-index';
 import type { AdSet } from '../memory/ad-set';
 import { tagOf, type Criterion } from '../reader/criteria';
 import type { Phrases } from '../reader/phrases';
-import type { Need } from '../reader/read-query';
+import type { Need } from '../reader/reading';
 import { readOnBoard } from '../finding/understanding';
 
 const LONGEST_NAME = 5;

@@ -1,20 +1,16 @@
-import { asChoices, fieldOf, joined, joinNeighbours, type HasAny } from './joining';
+import { withAlternatives } from './alternatives';
+import { asChoices, joinNeighbours, type HasAny } from './joining';
 import type { Lexicon } from './lexicon';
-import type { Phrases } from './phrases';
-import { metByAll, type Need, type Reading } from './read-query';
+import { isSaid, metByAll, type Need, type Reading } from './reading';
 
 /** Applies a buyer's "not" and "or" to the needs beside them. */
 export function withConnectives(lexicon: Lexicon, reading: Reading, hasAny: HasAny): Reading {
-  const { text, tokens } = reading;
-  const { alternatives, negations, language } = lexicon;
-  const isSaid = (list: Phrases<unknown>, from = 0, to = text.length) =>
-    tokens.some(({ start, end }, at) => start >= from && end <= to && list.at(tokens, at));
-  if (!isSaid(alternatives) && !isSaid(negations) && !text.includes('/')) return reading;
+  const { text } = reading;
+  const { alternatives, negations } = lexicon;
+  if (!isSaid(reading, alternatives) && !isSaid(reading, negations) && !text.includes('/')) return reading;
 
-  const wordsOf = ({ start, end }: Need) => text.slice(start, end).toLowerCase();
-  const between = (need: Need, next: Need) => text.slice(need.end, next.start);
   const isNegation = (need: Need) =>
-    need.unknownWord !== undefined && isSaid(negations, need.start, need.end);
+    need.unknownWord !== undefined && isSaid(reading, negations, need.start, need.end);
 
   /** "Not diesel" rules out what an ad is. Before a plain word, as in "non stick", the negation is a word like any other. */
   function negated(not: Need, need: Need): Need {
@@ -28,71 +24,11 @@ export function withConnectives(lexicon: Lexicon, reading: Reading, hasAny: HasA
   const withNegations = (needs: Need[]) =>
     joinNeighbours(needs, (not, need) => isNegation(not) && !need.limit && negated(not, need));
 
-  /** What the two sides of an "or" are lined up by. */
-  function kindOf(need: Need): string {
-    const forms = language.tokensOf(wordsOf(need)).map(({ word }) => ({ word, stem: language.stem(word) }));
-    const isThing = [lexicon.things, lexicon.titles.things].some(
-      (list) => list.at(forms, 0)?.length === forms.length,
-    );
-    return isThing ? 'thing' : (fieldOf(need) ?? (/^\d/.test(wordsOf(need)) ? 'number' : 'word'));
-  }
-
-  const isOr = (need: Need, next: Need) =>
-    isSaid(alternatives, need.end, next.start) ||
-    (between(need, next).trim() === '/' && fieldOf(need) !== undefined && fieldOf(need) === fieldOf(next));
-
-  /** The commas of "Golf, Polo or Fox" stand for "or" too. */
-  const isListed = (need?: Need, next?: Need) =>
-    need && next && !need.limit && kindOf(need) === kindOf(next) && between(need, next).includes(',');
-
-  /** The make of "VW Golf or Polo" holds for both models, and that of "Ford Focus or Golf" does not. */
-  const isOtherMake = (make: Need | undefined, model: Need) =>
-    make &&
-    fieldOf(make) === 'make' &&
-    fieldOf(model) === 'model' &&
-    !hasAny({ allOf: [{ anyOf: make.meanings }, { anyOf: model.meanings }] });
-
-  /** How many needs the sides take. The left one begins as the right one does, and the right one ends as the left does. */
-  function lengthsOfSides(before: Need[], last: Need, first: Need, rest: Need[]): [number, number] {
-    const back = before.toReversed();
-    const after = rest.slice(
-      0,
-      rest.findIndex((need, at) => isOr(need, rest[at + 1] ?? need)) + 1 || undefined,
-    );
-    const repeated = back.findIndex((need) => wordsOf(need) === wordsOf(first)) + 1;
-    if (repeated > 0) return [repeated, Math.min(repeated, after.length)];
-    const left = back.findIndex((need) => kindOf(need) === kindOf(first)) + 1 || 1;
-    const right = after.findIndex((need) => kindOf(need) === kindOf(last)) + 1 || 1;
-    return [isOtherMake(back[left], first) ? left + 1 : left, right];
-  }
-
-  function withAlternatives(rest: Need[]): Need[] {
-    const needs: Need[] = [];
-    for (let first; (first = rest[0]);) {
-      const last = needs.at(-1);
-      const [left, right] = last && isOr(last, first) ? lengthsOfSides(needs, last, first, rest) : [0, 0];
-      // A limit alone is no alternative to anything.
-      if (left === 0 || first.limit || (left === 1 && last?.limit)) {
-        needs.push(...rest.splice(0, 1));
-        continue;
-      }
-      const sides = [needs.splice(-left), rest.splice(0, right)];
-      while (isListed(needs.at(-1), sides[0]?.[0])) sides.unshift(needs.splice(-1));
-      needs.push(anyOfSides(sides.map(withNegations)));
-    }
-    return needs;
-  }
-
-  const needs = withNegations(withAlternatives(asChoices(text, reading.needs, hasAny)));
+  const choices = asChoices(text, reading.needs, hasAny);
+  const needs = withNegations(
+    withAlternatives(lexicon, { ...reading, needs: choices }, hasAny, withNegations),
+  );
   // "Golf not" is on its way to ruling something out.
   const isDangling = (need: Need, at: number) => at > 0 && at === needs.length - 1 && isNegation(need);
   return { ...reading, needs: needs.filter((need, at) => !isDangling(need, at)) };
 }
-
-/** It means what its sides end in, so that "not red or blue" rules out both. */
-const anyOfSides = (sides: Need[][]) =>
-  joined(
-    sides.flat(),
-    sides.flatMap((side) => side.at(-1)?.meanings ?? []),
-    { anyOf: sides.map(metByAll) },
-  );

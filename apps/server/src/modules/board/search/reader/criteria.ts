@@ -18,3 +18,5 @@ export type Criterion =
 
 /** One thing that an ad is, as in `fuel:diesel`. All spellings of a value share a tag. */
 export const tagOf = (name: string, value: string) => `${name}:${spellingKey(value)}`;
+
+export const A_VEHICLE: Criterion = { tag: tagOf('category', 'transport') };

@@ -1,5 +1,5 @@
 import { tagOf, type Criterion } from './criteria';
-import { metByAll, type Need } from './read-query';
+import { metByAll, type Need } from './reading';
 
 /** Whether any ad on the board meets the criterion. */
 export type HasAny = (criterion: Criterion) => boolean;

@@ -1,32 +1,12 @@
 import { SUBCATEGORIES } from '@city-guide/contract/board/catalogue';
 import { wordingOf } from '../../../../platform/language/terms';
 import { isBoundTo, normalText, type Token } from '../../../../platform/language/tokens';
-import { tagOf, type Criterion, type Span } from './criteria';
+import { A_VEHICLE, tagOf, type Criterion } from './criteria';
 import { withFieldNamesJoined } from './field-names';
 import type { Lexicon } from './lexicon';
 import { quantitiesAt } from './quantities';
+import { metByAll, type Need, type Reading } from './reading';
 import { readSpans } from './spans';
-
-/** A word or phrase of a query, which every ad that is found must meet. */
-export type Need = {
-  start: number;
-  end: number;
-  criterion: Criterion;
-  /** What the reader took it to mean, if anything. */
-  meanings: Criterion[];
-  /** Set where it was read as a limit, such as "under 3000". */
-  limit?: Span;
-  /** Set for a word that the reader does not know, and that may therefore be mistyped. */
-  unknownWord?: string;
-  /** Set for the "small" of "small van". */
-  isVague?: boolean;
-  /** Set for a limit on the year that was typed as an age. */
-  isAge?: boolean;
-  /** The needs that it was joined from. */
-  parts?: Need[];
-};
-
-export type Reading = { text: string; tokens: Token[]; needs: Need[] };
 
 /** What the reader needs to know of the world. */
 export type Surroundings = {
@@ -46,11 +26,7 @@ const SHORTEST_START_OF_MEANING = 4;
 const anyOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { anyOf: criteria };
 const allOf = (criteria: Criterion[]) => (criteria.length === 1 && criteria[0]) || { allOf: criteria };
 
-export const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
-
 const isMake = (meaning: Criterion) => 'tag' in meaning && meaning.tag.startsWith('make:');
-
-export const A_VEHICLE: Criterion = { tag: tagOf('category', 'transport') };
 
 const OF_VEHICLES = new RegExp(
   `^(?:make|body|fuel|gearbox):|^subcategory:(?:${SUBCATEGORIES.transport.join('|')})$`,
@@ -241,17 +217,4 @@ export function readQuery(
       type === 'sign' ? [] : readWord(index, index === tokens.length - 1),
     ),
   };
-}
-
-/** The query with something else, or nothing, in the place of some of its needs. */
-export function rewrite({ text }: Reading, changes: [Need, string][]): string {
-  return changes
-    .toSorted(([a], [b]) => b.start - a.start)
-    .reduce(
-      (rest, [{ start, end }, words]) =>
-        rest.slice(0, start) + words + rest.slice(end).replace(words ? '' : /^[-+,./]+/, ''),
-      text,
-    )
-    .replace(/\s+/g, ' ')
-    .trim();
 }
