@@ -52,7 +52,8 @@ export function isOutage(error: unknown) {
 }
 
 /** Whether the same request may succeed in a moment: after an outage, or a flood of requests. */
-export const isWorthRetrying = (error: unknown) => isOutage(error) || toFailure(error).isBrief === true;
+export const isWorthRetrying = (error: unknown) =>
+  Boolean(error) && (isOutage(error) || toFailure(error).isBrief === true);
 
 /** Whether a read was refused for good. Its saved data is then hidden, which a passing failure leaves on screen. */
 export const isRefusal = (error: unknown) => Boolean(error) && !isWorthRetrying(error);
