@@ -1,4 +1,5 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { build } from 'esbuild';
 
 /** Bundles the server's own code and the contract. Libraries stay in node_modules. */
@@ -13,6 +14,9 @@ export default async function buildServer() {
     },
     outdir: 'dist',
     bundle: true,
+    // What the code imports late then loads its libraries late too.
+    splitting: true,
+    chunkNames: 'part-[hash]',
     platform: 'node',
     format: 'esm',
     target: 'node20.19',
@@ -26,4 +30,7 @@ export default async function buildServer() {
     writeFileSync(`${path}.${process.pid}`, contents, { mode: 0o755 });
     renameSync(`${path}.${process.pid}`, path);
   }
+  for (const file of readdirSync('dist').map((name) => resolve('dist', name)))
+    if (/part-\w+\.js$/.test(file) && !outputFiles.some(({ path }) => path === file))
+      rmSync(file, { force: true });
 }

@@ -1,4 +1,3 @@
-import { buildApp, MODULES } from './app';
 import { adoptDatabase, openContext } from './open-context';
 import { openListener } from './platform/http/listener';
 import { inTurn } from './platform/locks';
@@ -15,7 +14,11 @@ export async function startServer(settings: Settings) {
   }
 
   try {
-    const { context, database } = await openContext(settings, listener.url);
+    // The application's code takes as long to load as the embedded database to open.
+    const [{ context, database }, { buildApp, MODULES }] = await Promise.all([
+      openContext(settings, listener.url),
+      import('./app'),
+    ]);
     closers.unshift(database.close);
     const notes: string[] = [];
     await inTurn(context, 'start', async () => {

@@ -6,7 +6,6 @@ import { readEnvFile } from '../platform/env-file';
 import { OperatorError, Problem, withCauses } from '../platform/problem';
 import { readSettings } from '../platform/settings';
 import { writeTexts } from '../platform/texts-file';
-import { runTask } from './run-task';
 import { serve } from './serve';
 
 const USAGE = `Usage: city-guide <command>
@@ -30,6 +29,7 @@ async function run([command, ...words]: string[]) {
   if (command !== 'demo' && existsSync('.env')) populate(process.env, readEnvFile('.env'));
   if ((command === 'start' || command === 'demo') && !file) return serve(readSettings(command, process.env));
   if ((command === 'import' || command === 'backup' || command === 'restore') && file && rest.length === 0) {
+    const { runTask } = await import('./run-task');
     return console.log(
       await runTask(readSettings('start', process.env), { task: command, file: resolve(file), allowRemoval }),
     );

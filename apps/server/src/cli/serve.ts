@@ -1,7 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import type { Settings } from '../platform/settings';
 import { startServer } from '../server';
-import { acceptTasks } from './hand-over';
 
 export async function serve(settings: Settings) {
   // With memory to spare, V8 would let the heap grow to four times what is in use before collecting.
@@ -9,6 +8,7 @@ export async function serve(settings: Settings) {
   // Pages of ads then come from the pool, and need no allocation each.
   Buffer.poolSize = 128 * 1024;
   const server = await startServer(settings);
+  const { acceptTasks } = await import('./hand-over');
   const stopTasks = settings.DATABASE_URL ? undefined : await acceptTasks(server.context);
   const { publicUrl } = server.context;
   console.log(

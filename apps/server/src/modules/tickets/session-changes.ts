@@ -1,5 +1,5 @@
 import { DAY } from '@city-guide/contract/common/durations';
-import { isEqual } from 'date-fns';
+import { isEqual } from 'date-fns/isEqual';
 import { sql } from 'kysely';
 import { shifted } from '../../platform/clock';
 import type { Context } from '../../platform/context';

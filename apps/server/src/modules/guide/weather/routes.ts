@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import type { Context } from '../../../platform/context';
 import { prepared } from '../../../platform/database/prepared';
 import { route } from '../../../platform/http/route';
