@@ -34,7 +34,7 @@ export function readOnBoard(board: BoardView, typed: string): Reading {
 function withAgesOfVehiclesOnly({ index, current }: BoardView, reading: Reading): Reading {
   const others = reading.needs.filter(({ isAge }) => !isAge);
   if (others.length === reading.needs.length) return reading;
-  if (!index.filter(current, { allOf: [A_VEHICLE, metByAll(others)] }).isEmpty()) return reading;
+  if (index.hasAny(current, { allOf: [A_VEHICLE, metByAll(others)] })) return reading;
   return {
     ...reading,
     needs: reading.needs.map((need) => (need.isAge ? { ...need, limit: undefined } : need)),
@@ -43,8 +43,7 @@ function withAgesOfVehiclesOnly({ index, current }: BoardView, reading: Reading)
 
 function readLiterally(board: BoardView, typed: string): Understanding {
   const { index, current } = board;
-  const hasAny = (criterion: Criterion) =>
-    'tag' in criterion ? index.hasTag(current, criterion.tag) : !index.filter(current, criterion).isEmpty();
+  const hasAny = (criterion: Criterion) => index.hasAny(current, criterion);
   const reading = withAgesOfVehiclesOnly(
     board,
     withConnectives(index.lexicon, readOnBoard(board, typed), hasAny),
@@ -74,7 +73,7 @@ function corrections(board: BoardView, { needs }: Reading): [Need, string][] {
   const { index, current } = board;
   const mistyped = needs
     .flatMap(wordsIn)
-    .filter((need) => need.unknownWord && index.filter(current, need.criterion).isEmpty());
+    .filter((need) => need.unknownWord && !index.hasAny(current, need.criterion));
   if (mistyped.length === 0 || mistyped.length > MAX_TYPOS) return [];
   const isSound = (need: Need) => !wordsIn(need).some((word) => mistyped.includes(word));
   let rest = index.filter(current, metByAll(needs.filter(isSound)));

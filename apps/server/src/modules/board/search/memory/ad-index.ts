@@ -158,6 +158,10 @@ export class AdIndex {
     return this.tags.isAnyIn(set, tag);
   }
 
+  hasAny(set: AdSet, criterion: Criterion) {
+    return 'tag' in criterion ? this.hasTag(set, criterion.tag) : !this.filter(set, criterion).isEmpty();
+  }
+
   /** The ads of a set that meet the criterion. The set stays as it is, and may itself be the answer. */
   filter(set: AdSet, criterion: Criterion, depth: Depth = 'description'): AdSet {
     if ('allOf' in criterion)

@@ -1,6 +1,7 @@
 import type { SearchLanguage } from '../../../../platform/language/language';
 import { termsOf } from '../../../../platform/language/terms';
 import { isOneTypoApart } from '../reader/one-typo';
+import { append } from './append';
 
 const SHORTEST_MISSPELT = 5;
 
@@ -18,12 +19,6 @@ export type AdsByTerm = Record<Part, { words: SlotsByTerm; pairs: SlotsByTerm }>
   typos: [word: string, name: string][];
 };
 
-function note(slots: SlotsByTerm, term: string, slot: number) {
-  const list = slots.get(term);
-  if (!list) slots.set(term, [slot]);
-  else if (list.at(-1) !== slot) list.push(slot);
-}
-
 const noTerms = () => ({ words: new Map(), pairs: new Map() });
 
 export function adsByTerm(language: SearchLanguage, ads: AdTexts[]): AdsByTerm {
@@ -31,8 +26,8 @@ export function adsByTerm(language: SearchLanguage, ads: AdTexts[]): AdsByTerm {
 
   function read(slot: number, text: string, part: Part): string[] {
     const { words, pairs } = termsOf(language.tokensOf(text), part === 'description' ? 'body' : 'heading');
-    for (const word of words) note(found[part].words, word, slot);
-    for (const pair of pairs) note(found[part].pairs, pair, slot);
+    for (const word of words) append(found[part].words, word, slot);
+    for (const pair of pairs) append(found[part].pairs, pair, slot);
     return words;
   }
 

@@ -1,4 +1,5 @@
 import type { Lexicon } from '../reader/lexicon';
+import { append } from './append';
 import { countWhile } from './count-while';
 import { Numbering } from './numbering';
 
@@ -19,12 +20,6 @@ function gramsOf(text: string): string[] {
 }
 
 export type Word = { number: number; text: string; stem: string };
-
-function append(lists: Map<string, Word[]>, key: string, word: Word) {
-  const list = lists.get(key);
-  if (!list) lists.set(key, [word]);
-  else if (list.at(-1) !== word) list.push(word);
-}
 
 /** Every word that an ad has had, to be found by its stem or by any piece of it. */
 export class Vocabulary {

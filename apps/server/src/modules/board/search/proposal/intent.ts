@@ -7,14 +7,14 @@ const NAMES_A_THING = /^(?:subcategory|make):/;
  * The line as one letter for each word that matters: W for "wanted", S for "seeks", T for a taker, N for a thing, P for
  * a preposition and x for any other, with a comma between clauses.
  */
-function shapeOf({ index, tokens, parts, found }: Title) {
-  const { notWanted, wanted, seeks, takers, prepositions, things } = index.lexicon.titles;
+function shapeOf({ index, tokens, parts, things, found }: Title) {
+  const { notWanted, wanted, seeks, takers, prepositions } = index.lexicon.titles;
   const signs = [
     ...found(notWanted).map((phrase) => ({ ...phrase, letter: 'x' })),
     ...found(wanted).map((phrase) => ({ ...phrase, letter: 'W' })),
     ...found(seeks).map((phrase) => ({ ...phrase, letter: 'S' })),
     ...found(takers).map((phrase) => ({ ...phrase, letter: 'T' })),
-    ...found(things, { inAnyForm: true }).map((phrase) => ({ ...phrase, letter: 'N' })),
+    ...things.map((phrase) => ({ ...phrase, letter: 'N' })),
     ...parts
       .filter(({ meanings }) => meanings.length > 0)
       .map((part) => ({ ...part, letter: part.tags.some((tag) => NAMES_A_THING.test(tag)) ? 'N' : 'x' })),

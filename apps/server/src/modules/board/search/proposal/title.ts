@@ -20,13 +20,12 @@ const tagsIn = (meaning: Criterion): string[] =>
 /** A seller's line as the search reader takes it, beside the offers that it can be compared with. */
 export function readTitle(board: BoardView, typed: string) {
   const { index } = board;
-  const { language, titles, negations } = index.lexicon;
+  const { titles, negations } = index.lexicon;
   // The make is not the Rover that its name holds.
-  const { text, tokens, needs } = readOnBoard(
+  const { text, tokens, forms, needs } = readOnBoard(
     board,
     typed.replace(/(?<!rover )range rover/i, 'Land Rover $&'),
   );
-  const forms = tokens.map(({ word }) => ({ word, stem: language.stem(word) }));
 
   /** Without `inAnyForm`, a tenant ("Mieter") is not the rent ("Miete"), nor is "want" "wanted". */
   const found = <Value>(phrases: Phrases<Value>, { inAnyForm = false } = {}) =>
@@ -37,6 +36,7 @@ export function readTitle(board: BoardView, typed: string) {
       return value === undefined ? [] : { value, start, end, words: text.slice(start, end), next };
     });
 
+  const things = found(titles.things, { inAnyForm: true });
   const denied = found(negations, { inAnyForm: true }).map(({ next }) => next);
   const parts = needs
     .slice(0, BOARD_LIMITS.queryWords)
@@ -58,7 +58,8 @@ export function readTitle(board: BoardView, typed: string) {
     tokens,
     parts,
     found,
-    thing: found(titles.things, { inAnyForm: true }).find(({ start }) => !isInsidePhrase(start)),
+    things,
+    thing: things.find(({ start }) => !isInsidePhrase(start)),
     says: (name: string, value: string) => parts.some(({ tags }) => tags.includes(tagOf(name, value))),
     states: (...names: string[]) =>
       parts.some(({ tags, ranges }) =>

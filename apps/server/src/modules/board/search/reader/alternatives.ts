@@ -1,6 +1,9 @@
+import type { Token } from '../../../../platform/language/tokens';
 import { fieldOf, joined, type HasAny } from './joining';
 import type { Lexicon } from './lexicon';
 import { isSaid, metByAll, type Need, type Reading } from './reading';
+
+const isWithin = ({ start, end }: Need, token?: Token) => token && start <= token.start && token.end <= end;
 
 /** It means what its sides end in, so that "not red or blue" rules out both. */
 const anyOfSides = (sides: Need[][]) =>
@@ -17,14 +20,14 @@ export function withAlternatives(
   hasAny: HasAny,
   readSide: (side: Need[]) => Need[],
 ): Need[] {
-  const { text } = reading;
-  const { alternatives, language } = lexicon;
+  const { text, tokens } = reading;
+  const { alternatives } = lexicon;
   const wordsOf = ({ start, end }: Need) => text.slice(start, end).toLowerCase();
   const between = (need: Need, next: Need) => text.slice(need.end, next.start);
 
   /** What the two sides of an "or" are lined up by. */
   function kindOf(need: Need): string {
-    const forms = language.tokensOf(wordsOf(need)).map(({ word }) => ({ word, stem: language.stem(word) }));
+    const forms = reading.forms.filter((_, at) => isWithin(need, tokens[at]));
     const isThing = [lexicon.things, lexicon.titles.things].some(
       (list) => list.at(forms, 0)?.length === forms.length,
     );

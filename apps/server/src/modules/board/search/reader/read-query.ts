@@ -208,11 +208,12 @@ export function readQuery(
     if (need) needs.push(need);
     index = need ? tokens.findLastIndex(({ end }) => end === need.end) + 1 : index + skipped;
   }
-  if (needs.length > 0) return { text, tokens, needs: withFieldNamesJoined(lexicon, tokens, needs) };
+  if (needs.length > 0) return { text, tokens, forms, needs: withFieldNamesJoined(lexicon, tokens, needs) };
   // With nothing else to go by, even "in" is a word, or the start of one.
   return {
     text,
     tokens,
+    forms,
     needs: tokens.flatMap(({ type }, index) =>
       type === 'sign' ? [] : readWord(index, index === tokens.length - 1),
     ),

@@ -1,6 +1,6 @@
 import type { Token } from '../../../../platform/language/tokens';
 import type { Criterion, Span } from './criteria';
-import type { Phrases } from './phrases';
+import type { Phrases, Word } from './phrases';
 
 /** A word or phrase of a query, which every ad that is found must meet. */
 export type Need = {
@@ -21,7 +21,8 @@ export type Need = {
   parts?: Need[];
 };
 
-export type Reading = { text: string; tokens: Token[]; needs: Need[] };
+/** `forms` are the tokens' words with their stems. */
+export type Reading = { text: string; tokens: Token[]; forms: Word[]; needs: Need[] };
 
 export const metByAll = (needs: Need[]): Criterion => ({ allOf: needs.map(({ criterion }) => criterion) });
 
