@@ -123,6 +123,7 @@ it.each(Object.entries({
   'golf petrol or diesel': 'golf4 golf5', 'audi saloon or estate under 5000': 'a4', 'vw golf or audi a4': 'golf4 golf5 golf6 a4',
   'a4 or a6': 'a4 a6', 'golf 4 or golf 5': 'golf4 golf5', 'golf for 2500-3000': 'golf5', 'golf for about 3000': 'golf5', 'sofa, carpet or tent': 'sofa carpet tent', 'audi, scania or vw diesel': 'scania golf5', 'golf not diesel': 'golf4 golf6', 'audi except estate': 'a4',
   'big audi estate': 'a6', 'old golf': 'golf4 golf5 golf6', 'small carpet': '', 'old town': 'rental', 'golf mark 4': 'golf4',
+  'flat under 1200k': 'rental owned',
   'c++': 'book', 自転車: 'bicycle', 車: 'bicycle wheel',
   merced: 'aClass cClass', 'golf dies': 'golf5', 'audi car': 'a4 a6', 'wool car': '', carp: 'carpet', the: 'book', '???': '',
 }))('in English, %s', finds(english));

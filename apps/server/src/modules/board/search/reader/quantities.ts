@@ -80,8 +80,8 @@ export function quantitiesAt(lexicon: Lexicon, text: string, tokens: Token[], st
     const digits = takeDigits(isAnnounced || sign !== undefined);
     const number = digits ? Number(digits) : take(lexicon.numbers)?.[0];
     if (!token || number === undefined || Number.isNaN(number)) return undefined;
-    // The "Grand" of "2012 Grand Scenic" counts nothing.
-    const isInThousands = number < 1000 && take(lexicon.thousands) !== undefined;
+    // The "Grand" of "2012 Grand Scenic" counts nothing, while the k of "1200k" does.
+    const isInThousands = (number < 1000 || tokens[at]?.gap === '') && take(lexicon.thousands) !== undefined;
     const unit = sign ?? takeUnit();
     const measure = (unit ?? MONEY).ranges[0] === 'price' && take(lexicon.asides) ? MONEY : unit;
     if (!digits && !measure && !isInThousands) return undefined;
